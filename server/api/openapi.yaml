@@ -1,0 +1,189 @@
+# `npm run generate` rewrites `paths` and `components.schemas` from the files in domains/.
+openapi: 3.0.3
+info:
+  title: Tidewire API
+  version: 1.0.0
+  description: Amounts are integer minor units. Errors are RFC 9457 problems with a stable `code`.
+security:
+  - session: []
+components:
+  securitySchemes:
+    session:
+      type: http
+      scheme: bearer
+      description: The token of an active session.
+    pendingSession:
+      type: http
+      scheme: bearer
+      description: The token of an active session, or of one that still needs registration or the PIN.
+    paymentPin:
+      type: apiKey
+      in: header
+      name: X-Payment-Pin
+      description: The user's PIN.
+    paymentSignature:
+      type: apiKey
+      in: header
+      name: X-Payment-Signature
+      description: >-
+        The device key's Ed25519 signature in hex, over four lines joined by a line feed: the
+        method, the path, the idempotency key, and the SHA-256 of the body in hex.
+  schemas:
+    AuthErrorCode:
+      $ref: ./domains/auth.yaml#/components/schemas/AuthErrorCode
+    ContactChannel:
+      $ref: ./domains/auth.yaml#/components/schemas/ContactChannel
+    SignInCodeRequest:
+      $ref: ./domains/auth.yaml#/components/schemas/SignInCodeRequest
+    CodeChallenge:
+      $ref: ./domains/auth.yaml#/components/schemas/CodeChallenge
+    OneTimeCode:
+      $ref: ./domains/auth.yaml#/components/schemas/OneTimeCode
+    CodeVerification:
+      $ref: ./domains/auth.yaml#/components/schemas/CodeVerification
+    PendingSession:
+      $ref: ./domains/auth.yaml#/components/schemas/PendingSession
+    HandleAvailability:
+      $ref: ./domains/auth.yaml#/components/schemas/HandleAvailability
+    Registration:
+      $ref: ./domains/auth.yaml#/components/schemas/Registration
+    PinVerification:
+      $ref: ./domains/auth.yaml#/components/schemas/PinVerification
+    DeviceKeyEnrollment:
+      $ref: ./domains/auth.yaml#/components/schemas/DeviceKeyEnrollment
+    CommonErrorCode:
+      $ref: ./domains/common.yaml#/components/schemas/CommonErrorCode
+    Problem:
+      $ref: ./domains/common.yaml#/components/schemas/Problem
+    CurrencyCode:
+      $ref: ./domains/common.yaml#/components/schemas/CurrencyCode
+    CountryCode:
+      $ref: ./domains/common.yaml#/components/schemas/CountryCode
+    Language:
+      $ref: ./domains/common.yaml#/components/schemas/Language
+    PositiveAmountMinor:
+      $ref: ./domains/common.yaml#/components/schemas/PositiveAmountMinor
+    Money:
+      $ref: ./domains/common.yaml#/components/schemas/Money
+    Decimal:
+      $ref: ./domains/common.yaml#/components/schemas/Decimal
+    Pin:
+      $ref: ./domains/common.yaml#/components/schemas/Pin
+    Handle:
+      $ref: ./domains/common.yaml#/components/schemas/Handle
+    DisplayName:
+      $ref: ./domains/common.yaml#/components/schemas/DisplayName
+    TimeZone:
+      $ref: ./domains/common.yaml#/components/schemas/TimeZone
+    Note:
+      $ref: ./domains/common.yaml#/components/schemas/Note
+    UserSummary:
+      $ref: ./domains/common.yaml#/components/schemas/UserSummary
+    FxErrorCode:
+      $ref: ./domains/fx.yaml#/components/schemas/FxErrorCode
+    ExchangeRate:
+      $ref: ./domains/fx.yaml#/components/schemas/ExchangeRate
+    FixedSide:
+      $ref: ./domains/fx.yaml#/components/schemas/FixedSide
+    QuoteRequest:
+      $ref: ./domains/fx.yaml#/components/schemas/QuoteRequest
+    Quote:
+      $ref: ./domains/fx.yaml#/components/schemas/Quote
+    PaymentsErrorCode:
+      $ref: ./domains/payments.yaml#/components/schemas/PaymentsErrorCode
+    PaymentResolution:
+      $ref: ./domains/payments.yaml#/components/schemas/PaymentResolution
+    PublicConfig:
+      $ref: ./domains/system.yaml#/components/schemas/PublicConfig
+    FeatureAvailability:
+      $ref: ./domains/system.yaml#/components/schemas/FeatureAvailability
+    TransfersErrorCode:
+      $ref: ./domains/transfers.yaml#/components/schemas/TransfersErrorCode
+    TransferRequest:
+      $ref: ./domains/transfers.yaml#/components/schemas/TransferRequest
+    ExchangeRequest:
+      $ref: ./domains/transfers.yaml#/components/schemas/ExchangeRequest
+    RecentRecipientList:
+      $ref: ./domains/transfers.yaml#/components/schemas/RecentRecipientList
+    RecentRecipient:
+      $ref: ./domains/transfers.yaml#/components/schemas/RecentRecipient
+    UsersErrorCode:
+      $ref: ./domains/users.yaml#/components/schemas/UsersErrorCode
+    Profile:
+      $ref: ./domains/users.yaml#/components/schemas/Profile
+    ProfileUpdate:
+      $ref: ./domains/users.yaml#/components/schemas/ProfileUpdate
+    UserLookup:
+      $ref: ./domains/users.yaml#/components/schemas/UserLookup
+    WalletErrorCode:
+      $ref: ./domains/wallet.yaml#/components/schemas/WalletErrorCode
+    Wallet:
+      $ref: ./domains/wallet.yaml#/components/schemas/Wallet
+    Balance:
+      $ref: ./domains/wallet.yaml#/components/schemas/Balance
+    TransactionType:
+      $ref: ./domains/wallet.yaml#/components/schemas/TransactionType
+    TransactionStatus:
+      $ref: ./domains/wallet.yaml#/components/schemas/TransactionStatus
+    TransactionDirection:
+      $ref: ./domains/wallet.yaml#/components/schemas/TransactionDirection
+    Transaction:
+      $ref: ./domains/wallet.yaml#/components/schemas/Transaction
+    Conversion:
+      $ref: ./domains/wallet.yaml#/components/schemas/Conversion
+    TransactionPage:
+      $ref: ./domains/wallet.yaml#/components/schemas/TransactionPage
+    ErrorCode:
+      oneOf:
+        - $ref: "#/components/schemas/AuthErrorCode"
+        - $ref: "#/components/schemas/CommonErrorCode"
+        - $ref: "#/components/schemas/FxErrorCode"
+        - $ref: "#/components/schemas/PaymentsErrorCode"
+        - $ref: "#/components/schemas/TransfersErrorCode"
+        - $ref: "#/components/schemas/UsersErrorCode"
+        - $ref: "#/components/schemas/WalletErrorCode"
+paths:
+  /auth/code:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1code
+  /auth/verify:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1verify
+  /auth/handles/{handle}:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1handles~1{handle}
+  /auth/register:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1register
+  /auth/pin/verify:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1pin~1verify
+  /auth/device-key:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1device-key
+  /auth/session:
+    $ref: ./domains/auth.yaml#/paths/~1auth~1session
+  /rates/{sourceCurrency}/{targetCurrency}:
+    $ref: ./domains/fx.yaml#/paths/~1rates~1{sourceCurrency}~1{targetCurrency}
+  /quotes:
+    $ref: ./domains/fx.yaml#/paths/~1quotes
+  /payments/{idempotencyKey}/resolve:
+    $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
+  /health/live:
+    $ref: ./domains/system.yaml#/paths/~1health~1live
+  /health/ready:
+    $ref: ./domains/system.yaml#/paths/~1health~1ready
+  /config:
+    $ref: ./domains/system.yaml#/paths/~1config
+  /transfers:
+    $ref: ./domains/transfers.yaml#/paths/~1transfers
+  /transfers/recipients:
+    $ref: ./domains/transfers.yaml#/paths/~1transfers~1recipients
+  /exchanges:
+    $ref: ./domains/transfers.yaml#/paths/~1exchanges
+  /me:
+    $ref: ./domains/users.yaml#/paths/~1me
+  /users/lookup:
+    $ref: ./domains/users.yaml#/paths/~1users~1lookup
+  /wallet:
+    $ref: ./domains/wallet.yaml#/paths/~1wallet
+  /wallet/balances/{currency}:
+    $ref: ./domains/wallet.yaml#/paths/~1wallet~1balances~1{currency}
+  /transactions:
+    $ref: ./domains/wallet.yaml#/paths/~1transactions
+  /transactions/{transactionId}:
+    $ref: ./domains/wallet.yaml#/paths/~1transactions~1{transactionId}

@@ -1,0 +1,35 @@
+package main
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+
+	"tidewire/server/internal/app"
+	"tidewire/server/internal/gateways/email"
+	"tidewire/server/internal/gateways/sms"
+)
+
+type gatewayConfig struct {
+	Email email.Config
+	SMS   sms.Config
+}
+
+// createGateways leaves a gateway nil if it is not configured, and fails if it is misconfigured.
+func createGateways(environment map[string]string) (gateways app.Gateways, err error) {
+	config, err := env.ParseAsWithOptions[gatewayConfig](env.Options{Environment: environment})
+	if err != nil {
+		return gateways, fmt.Errorf("load gateway configuration: %w", err)
+	}
+	if config.Email.Host != "" {
+		if gateways.Email, err = email.NewSMTPSender(config.Email); err != nil {
+			return gateways, err
+		}
+	}
+	if config.SMS.URL != "" {
+		if gateways.SMS, err = sms.NewKannelSender(config.SMS); err != nil {
+			return gateways, err
+		}
+	}
+	return gateways, nil
+}

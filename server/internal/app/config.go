@@ -1,0 +1,33 @@
+package app
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+
+	"tidewire/server/internal/auth"
+	"tidewire/server/internal/fx"
+	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/users"
+)
+
+// Config combines the settings of all packages. Each declares its variables and defaults in tags.
+type Config struct {
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	HTTP     httpapi.Config
+	Database database.Config
+	Users    users.Config
+	Auth     auth.Config
+	FX       fx.Config
+}
+
+// LoadConfig parses environment. Its error names every missing or malformed variable.
+func LoadConfig(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, fmt.Errorf("load configuration: %w", err)
+	}
+	return config, nil
+}

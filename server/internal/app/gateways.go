@@ -1,0 +1,9 @@
+package app
+
+import "tidewire/server/internal/auth"
+
+// Gateways connect to external systems. A nil gateway turns its feature off.
+type Gateways struct {
+	Email auth.EmailSender
+	SMS   auth.SMSSender
+}

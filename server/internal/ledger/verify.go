@@ -1,0 +1,46 @@
+package ledger
+
+import (
+	"context"
+	"fmt"
+	"strings"
+)
+
+// violationsSQL is one statement, so it reads one snapshot and is valid while payments run.
+const violationsSQL = `
+SELECT format('posting id=%s sums to %s in currency=%s', posting_id, sum(amount_minor), currency)
+FROM entries GROUP BY posting_id, currency HAVING sum(amount_minor) <> 0
+UNION ALL
+SELECT format('balance user_id=%s account_kind=%s currency=%s is %s but its entries sum to %s',
+    user_id, account_kind, currency, coalesce(amount_minor, 0), coalesce(sum_minor, 0))
+FROM balances FULL JOIN (
+    SELECT owner_id AS user_id, account_kind, currency, sum(amount_minor) AS sum_minor
+    FROM entries WHERE account_kind IN ? GROUP BY 1, 2, 3
+) AS sums USING (user_id, account_kind, currency)
+WHERE coalesce(amount_minor, 0) <> coalesce(sum_minor, 0)
+UNION ALL
+SELECT format('balance user_id=%s currency=%s is negative', user_id, currency) FROM balances WHERE amount_minor < 0
+UNION ALL
+SELECT format('entry references missing posting id=%s', posting_id)
+FROM entries WHERE NOT EXISTS (SELECT FROM postings WHERE id = posting_id)
+UNION ALL
+SELECT format('transaction id=%s status=%s has no posting', id, status)
+FROM transactions
+WHERE (status = 'completed' OR posting_id IS NOT NULL) AND NOT EXISTS (SELECT FROM postings WHERE id = posting_id)
+UNION ALL
+SELECT format('transaction id=%s status=reversed has no reversal', id)
+FROM transactions
+WHERE status = 'reversed' AND NOT EXISTS (SELECT FROM postings WHERE reversed_posting_id = posting_id)
+LIMIT 100`
+
+// Verify checks the invariants of the whole ledger. Its error lists up to 100 violations.
+func (s *Service) Verify(ctx context.Context) error {
+	var violations []string
+	if err := s.db.Conn(ctx).Raw(violationsSQL, userAccountKinds).Scan(&violations).Error; err != nil {
+		return fmt.Errorf("select ledger violations: %w", err)
+	}
+	if len(violations) > 0 {
+		return fmt.Errorf("ledger is inconsistent:\n%s", strings.Join(violations, "\n"))
+	}
+	return nil
+}

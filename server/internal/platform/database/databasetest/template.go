@@ -1,0 +1,100 @@
+package databasetest
+
+import (
+	"context"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"io/fs"
+	"slices"
+
+	"github.com/jackc/pgx/v5"
+
+	"tidewire/server/internal/platform/database"
+	"tidewire/server/migrations"
+)
+
+const (
+	templatePrefix         = "tidewire_template_"
+	incompleteTemplateName = templatePrefix + "incomplete"
+)
+
+// prepareTemplate creates the template for the current migrations and drops outdated templates.
+// A process holds a shared lock on its template, so that another checkout's tests do not drop it.
+func (s *server) prepareTemplate(ctx context.Context) (err error) {
+	if s.templateName, err = buildTemplateName(); err != nil {
+		return err
+	}
+	if err := s.execute(ctx, "SELECT pg_advisory_lock(hashtext($1))", templatePrefix); err != nil {
+		return err
+	}
+	defer func() {
+		err = errors.Join(err, s.execute(ctx, "SELECT pg_advisory_unlock(hashtext($1))", templatePrefix))
+	}()
+	if err := s.execute(ctx, "SELECT pg_advisory_lock_shared(hashtext($1))", s.templateName); err != nil {
+		return err
+	}
+
+	var names []string
+	err = s.connection.QueryRow(ctx,
+		"SELECT array(SELECT datname::text FROM pg_database WHERE starts_with(datname, $1))", templatePrefix).Scan(&names)
+	if err != nil {
+		return fmt.Errorf("list templates: %w", err)
+	}
+	for _, name := range names {
+		if err := s.dropUnusedTemplate(ctx, name); err != nil {
+			return err
+		}
+	}
+	if slices.Contains(names, s.templateName) {
+		return nil
+	}
+	return s.createTemplate(ctx)
+}
+
+func (s *server) dropUnusedTemplate(ctx context.Context, name string) error {
+	if name == s.templateName {
+		return nil
+	}
+	var isUnused bool
+	err := s.connection.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock(hashtext($1))", name).Scan(&isUnused)
+	if err != nil || !isUnused {
+		return database.WrapError(err, "check usage of template name=%s", name)
+	}
+	return s.execute(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+}
+
+func (s *server) createTemplate(ctx context.Context) error {
+	if err := s.execute(ctx, "CREATE DATABASE "+incompleteTemplateName+" TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
+		return err
+	}
+	config, err := s.buildConfig(incompleteTemplateName)
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(ctx, config)
+	if err != nil {
+		return err
+	}
+	if err := errors.Join(db.Migrate(ctx, migrations.Files), db.Close()); err != nil {
+		return err
+	}
+	return s.execute(ctx, "ALTER DATABASE "+incompleteTemplateName+" RENAME TO "+s.templateName)
+}
+
+func buildTemplateName() (string, error) {
+	fileNames, err := fs.Glob(migrations.Files, "*.sql")
+	if err != nil {
+		return "", fmt.Errorf("list migrations: %w", err)
+	}
+	hash := sha256.New()
+	for _, fileName := range fileNames {
+		content, err := migrations.Files.ReadFile(fileName)
+		if err != nil {
+			return "", fmt.Errorf("read migration %s: %w", fileName, err)
+		}
+		hash.Write([]byte(fileName))
+		hash.Write(content)
+	}
+	return fmt.Sprintf("%s%x", templatePrefix, hash.Sum(nil)[:8]), nil
+}

@@ -1,0 +1,57 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/gofiber/fiber/v3"
+
+	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/problem"
+)
+
+func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
+	return func(c fiber.Ctx, err error) error {
+		response := convertToProblem(err)
+		if response.Status >= http.StatusInternalServerError {
+			logger.ErrorContext(c.Context(), "request failed", "route", c.Route().Path, "error", err)
+		}
+		if seconds, ok := response.Parameters[problem.RetryAfterParameter]; ok {
+			c.Set(fiber.HeaderRetryAfter, fmt.Sprint(seconds))
+		}
+		return c.Status(response.Status).JSON(response.ToAPI(), "application/problem+json")
+	}
+}
+
+func convertToProblem(err error) *problem.Error {
+	if domainErr, ok := errors.AsType[*problem.Error](err); ok {
+		return domainErr
+	}
+	if fiberErr, ok := errors.AsType[*fiber.Error](err); ok {
+		return convertFiberError(fiberErr)
+	}
+	switch {
+	case database.IsInvalidText(err):
+		return problem.ErrInvalidRequest.WithDetail("text contains a NUL character or invalid UTF-8")
+	case database.IsUnavailable(err), errors.Is(err, context.DeadlineExceeded):
+		return problem.ErrServiceUnavailable
+	default:
+		return problem.ErrInternal
+	}
+}
+
+func convertFiberError(err *fiber.Error) *problem.Error {
+	switch {
+	case err.Code == http.StatusNotFound, err.Code == http.StatusMethodNotAllowed:
+		return problem.ErrNotFound.WithDetail("no route matches the method and path")
+	case err.Code == http.StatusRequestEntityTooLarge:
+		return problem.ErrRequestTooLarge
+	case err.Code < http.StatusInternalServerError:
+		return problem.ErrInvalidRequest.WithDetail("%s", err.Message)
+	default:
+		return problem.ErrInternal
+	}
+}

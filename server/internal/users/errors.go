@@ -1,0 +1,16 @@
+package users
+
+import (
+	"net/http"
+
+	"tidewire/server/internal/api/authapi"
+	"tidewire/server/internal/api/usersapi"
+	"tidewire/server/internal/platform/problem"
+)
+
+// The problems of this package.
+var (
+	ErrUserNotFound  = problem.New(http.StatusNotFound, usersapi.UsersErrorCodeUserNotFound, "user does not exist")
+	ErrHandleTaken   = problem.New(http.StatusConflict, authapi.AuthErrorCodeHandleTaken, "handle is not available")
+	ErrAccountExists = problem.New(http.StatusConflict, authapi.AuthErrorCodeAccountExists, "contact already has an account")
+)
