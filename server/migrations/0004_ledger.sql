@@ -72,7 +72,8 @@ CREATE TABLE transactions (
     failure_reason  text             NOT NULL,
     -- The folded title and note.
     search_text     text             NOT NULL,
-    created_at      timestamptz      NOT NULL
+    created_at      timestamptz      NOT NULL,
+    CONSTRAINT transactions_posting_required CHECK (status <> 'completed' OR posting_id IS NOT NULL)
 );
 CREATE INDEX transactions_history_idx ON transactions (user_id, created_at, id);
 CREATE INDEX transactions_currency_idx ON transactions (user_id, currency, created_at, id);

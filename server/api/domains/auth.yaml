@@ -40,7 +40,12 @@ paths:
       operationId: getHandleAvailability
       security: [{ pendingSession: [] }]
       parameters:
-        - { name: handle, in: path, required: true, schema: { $ref: './common.yaml#/components/schemas/Handle' } }
+        - {
+            name: handle,
+            in: path,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/Handle' },
+          }
       responses:
         '200':
           description: Whether a new account can take the handle.

@@ -5,8 +5,18 @@ paths:
     get:
       operationId: getExchangeRate
       parameters:
-        - { name: sourceCurrency, in: path, required: true, schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' } }
-        - { name: targetCurrency, in: path, required: true, schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' } }
+        - {
+            name: sourceCurrency,
+            in: path,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' },
+          }
+        - {
+            name: targetCurrency,
+            in: path,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' },
+          }
       responses:
         '200':
           description: The current rate.
@@ -34,7 +44,15 @@ components:
   schemas:
     FxErrorCode:
       type: string
-      enum: [rate_unavailable, rate_changed, quote_expired, quote_used, quote_mismatch, amount_too_small]
+      enum:
+        [
+          rate_unavailable,
+          rate_changed,
+          quote_expired,
+          quote_used,
+          quote_mismatch,
+          amount_too_small,
+        ]
     ExchangeRate:
       type: object
       required: [rate, feePercent, updatedAt]

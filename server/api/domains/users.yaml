@@ -48,7 +48,8 @@ components:
       enum: [user_not_found]
     Profile:
       type: object
-      required: [id, displayName, handle, homeCountry, timeZone, language, displayCurrency, createdAt]
+      required:
+        [id, displayName, handle, homeCountry, timeZone, language, displayCurrency, createdAt]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }

@@ -16,7 +16,12 @@ paths:
       operationId: openBalance
       summary: Opens a balance at zero. An open balance is left unchanged.
       parameters:
-        - { name: currency, in: path, required: true, schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' } }
+        - {
+            name: currency,
+            in: path,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' },
+          }
       responses:
         '200':
           description: The wallet with the balance.
@@ -28,7 +33,11 @@ paths:
     get:
       operationId: listTransactions
       parameters:
-        - { name: currency, in: query, schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' } }
+        - {
+            name: currency,
+            in: query,
+            schema: { $ref: './common.yaml#/components/schemas/CurrencyCode' },
+          }
         - { name: type, in: query, schema: { $ref: '#/components/schemas/TransactionType' } }
         - name: search
           in: query
@@ -105,7 +114,19 @@ components:
     Transaction:
       description: One user's view of a posting, in one currency. An exchange has two.
       type: object
-      required: [id, type, status, direction, currency, amountMinor, feeMinor, totalMinor, reference, createdAt]
+      required:
+        [
+          id,
+          type,
+          status,
+          direction,
+          currency,
+          amountMinor,
+          feeMinor,
+          totalMinor,
+          reference,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/TransactionType' }

@@ -92,9 +92,6 @@ func (t *Transaction) prepareInsert(reference string, now time.Time) error {
 	if !t.Currency.IsSupported() || t.AmountMinor <= 0 || t.FeeMinor < 0 {
 		return fmt.Errorf("invalid transaction currency=%q amount_minor=%d fee_minor=%d", t.Currency, t.AmountMinor, t.FeeMinor)
 	}
-	if t.Status == StatusCompleted && t.PostingID == nil {
-		return fmt.Errorf("completed transaction type=%s requires a posting", t.Type)
-	}
 	t.ID = database.NewID()
 	t.Reference = reference
 	t.SearchText = usertext.FoldText(t.Title + " " + t.Note)

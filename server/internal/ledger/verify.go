@@ -26,7 +26,7 @@ FROM entries WHERE NOT EXISTS (SELECT FROM postings WHERE id = posting_id)
 UNION ALL
 SELECT format('transaction id=%s status=%s has no posting', id, status)
 FROM transactions
-WHERE (status = 'completed' OR posting_id IS NOT NULL) AND NOT EXISTS (SELECT FROM postings WHERE id = posting_id)
+WHERE posting_id IS NOT NULL AND NOT EXISTS (SELECT FROM postings WHERE id = posting_id)
 UNION ALL
 SELECT format('transaction id=%s status=reversed has no reversal', id)
 FROM transactions
