@@ -78,7 +78,7 @@ CREATE TABLE transactions (
 CREATE INDEX transactions_history_idx ON transactions (user_id, created_at, id);
 CREATE INDEX transactions_currency_idx ON transactions (user_id, currency, created_at, id);
 CREATE INDEX transactions_type_idx ON transactions (user_id, type, created_at, id, currency);
-CREATE INDEX transactions_counterparty_idx ON transactions (user_id, counterparty_id)
+CREATE INDEX transactions_counterparty_idx ON transactions (user_id, counterparty_id, created_at, id)
     WHERE counterparty_id IS NOT NULL;
 CREATE INDEX transactions_reference_idx ON transactions (reference);
 CREATE INDEX transactions_posting_idx ON transactions (posting_id);
