@@ -1,0 +1,1 @@
+export { PersonalQrCodeScreen as default } from '@/features/transfers';

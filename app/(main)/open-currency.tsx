@@ -1,0 +1,1 @@
+export { OpenCurrencyScreen as default } from '@/features/wallet';

@@ -1,0 +1,1 @@
+export { ScanToPayScreen as default } from '@/features/pay';

@@ -1,0 +1,1 @@
+export { SendMoneyScreen as default } from '@/features/transfers';

@@ -1,0 +1,1 @@
+export { CodeEntryScreen as default } from '@/features/onboarding';

@@ -1,0 +1,1 @@
+export { FingerprintOfferScreen as default } from '@/features/onboarding';

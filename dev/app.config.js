@@ -1,0 +1,1 @@
+module.exports = { ...require('../app.config'), platforms: ['ios', 'android', 'web'] };

@@ -1,0 +1,25 @@
+import type { AppDependencies } from '@/features/shell';
+import { usePreferencesStore } from '@/store/preferencesStore';
+
+import { createFakeAdapters } from '../fakes';
+import { fakeDevice } from '../fakes/fakeDevice';
+import { getDevServerUrl } from '../serverUrl';
+import { browserConnectivity } from './connectivity';
+import type { BrowserControls } from './controls';
+
+export function createBrowserDependencies(): AppDependencies {
+  const controls: BrowserControls = {
+    fakeDevice,
+    setLanguage: (language) => usePreferencesStore.setState({ language }),
+  };
+  window.tidewireControls = controls;
+  Object.assign(fakeDevice, window.tidewireLaunchOptions?.device);
+
+  return {
+    serverUrl: window.tidewireLaunchOptions?.serverUrl ?? getDevServerUrl(),
+    adapters: {
+      ...createFakeAdapters(),
+      connectivity: browserConnectivity,
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { DeviceKeyResult } from '@/services/adapters/core';
+
+/** What the fake adapters answer and what they have recorded. Tests set and read its fields. */
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+export function createFakeDevice() {
+  return {
+    hasBiometrics: true,
+    /** The results of the next fingerprint scans. Later scans succeed. */
+    scanResults: [] as DeviceKeyResult['status'][],
+    isCameraAllowed: true,
+    areContactsAllowed: true,
+    contactPhoneNumbers: ['+49 171 3920012'],
+    sharedTexts: [] as string[],
+    settingsOpenCount: 0,
+  };
+}
+
+export const fakeDevice = createFakeDevice();

@@ -1,0 +1,17 @@
+import type { Adapters } from '@/services/adapters';
+
+import { fakeBiometrics } from './biometrics';
+import { fakeCamera } from './camera';
+import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
+
+/** Adapters that run in a browser and in Jest. */
+export function createFakeAdapters(): Adapters {
+  return {
+    biometrics: fakeBiometrics,
+    camera: fakeCamera,
+    connectivity: fakeConnectivity,
+    contactPicker: fakeContactPicker,
+    credentialStorage: fakeCredentialStorage,
+    systemUi: fakeSystemUi,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const LAYOUT_DELAY_MS = 400;
+
+const LIGHT_VARIANT = {
+  name: 'light',
+  colorScheme: 'light',
+  language: 'system',
+  viewport: { width: 390, height: 844 },
+} as const;
+const VARIANTS = [
+  LIGHT_VARIANT,
+  { ...LIGHT_VARIANT, name: 'dark', colorScheme: 'dark' },
+  { ...LIGHT_VARIANT, name: 'german-small', language: 'de', viewport: { width: 320, height: 568 } },
+] as const;
+
+async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.setViewportSize(variant.viewport);
+  await page.evaluate(
+    (language) => window.tidewireControls.setLanguage(language),
+    variant.language,
+  );
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** Saves the current screen in light, in dark, and in German on a small phone. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${variant.name}/${name}.png`,
+      style: '#dev-inbox { display: none }',
+    });
+  }
+  await applyVariant(page, LIGHT_VARIANT);
+}

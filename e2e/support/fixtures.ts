@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { test as baseTest, type BrowserContext, expect, type Page } from '@playwright/test';
+import sirv from 'sirv';
+
+import type { Credentials } from '@/store/sessionStore';
+import { derivePinHash } from '@/utils/pin';
+
+import type { LaunchOptions } from '../../dev/browser/controls';
+import { unlockApp } from './actions';
+import { WEB_DIRECTORY } from './buildArtifacts';
+import { DevServer, PIN, type TestUser } from './DevServer';
+
+type AppOptions = { user?: TestUser; path?: string; device?: LaunchOptions['device'] };
+
+type TestFixtures = {
+  isSeeded: boolean;
+  server: DevServer;
+  /** Opens the app on a new device. With `user`, it is signed in and unlocked. */
+  openApp: (options?: AppOptions) => Promise<Page>;
+};
+
+function createStoredCredentials({ token, profile }: TestUser) {
+  const credentials: Credentials = {
+    version: 1,
+    token,
+    profile,
+    pinSalt: 'salt',
+    pinHash: derivePinHash(PIN, 'salt'),
+    failedPinCount: 0,
+    pinLockedUntilMs: 0,
+    biometricStatus: 'disabled',
+  };
+  return { name: 'fake.credentials', value: JSON.stringify(credentials) };
+}
+
+function collectErrors(page: Page, errors: string[]): void {
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // The browser logs each failed request itself; such a message has no arguments.
+    if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+  });
+}
+
+export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
+  isSeeded: [false, { option: true }],
+
+  appUrl: [
+    async ({}, use) => {
+      const webServer = http
+        .createServer(sirv(WEB_DIRECTORY, { single: true }))
+        .listen(0, '127.0.0.1');
+      await once(webServer, 'listening');
+      await use(`http://127.0.0.1:${(webServer.address() as AddressInfo).port}`);
+      webServer.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ isSeeded }, use, testInfo) => {
+    const server = await DevServer.start(isSeeded);
+    await use(server);
+    await server.stop();
+    if (testInfo.status !== 'passed')
+      await writeFile(testInfo.outputPath('server.log'), server.output);
+  },
+
+  openApp: async ({ browser, appUrl, server }, use) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await use(async ({ user, path = '/', device } = {}) => {
+      const localStorage = user ? [createStoredCredentials(user)] : [];
+      const context = await browser.newContext({
+        baseURL: appUrl,
+        storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+      });
+      contexts.push(context);
+      await context.addInitScript(
+        (options) => {
+          window.tidewireLaunchOptions = options;
+        },
+        { serverUrl: server.url, device },
+      );
+      const page = await context.newPage();
+      collectErrors(page, errors);
+      await page.goto(path);
+      if (user) await unlockApp(page);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, 'errors logged by the app').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,186 @@
+import type { Page } from '@playwright/test';
+
+import {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  readFakeDevice,
+  restartApp,
+  typePin,
+  unlockApp,
+} from './support/actions';
+import type { TestUser } from './support/DevServer';
+import { test as baseTest, expect } from './support/fixtures';
+
+const test = baseTest.extend<{ sender: TestUser; recipient: TestUser }>({
+  sender: async ({ server }, use) =>
+    use(await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] })),
+  recipient: async ({ server }, use) => use(await server.createUser({ displayName: 'Leo Novak' })),
+  page: async ({ openApp, sender }, use) => use(await openApp({ user: sender, path: '/wallet' })),
+});
+
+async function fillTransfer(page: Page, { profile }: TestUser, amount: string) {
+  await pressButton(page, 'Send');
+  await page.getByLabel('Name, @handle or phone').fill(profile.handle);
+  await pressButton(page, /^Find @/);
+  for (const digit of amount) await pressButton(page, digit);
+}
+
+async function confirmPayment(page: Page) {
+  await pressButton(page, 'Review');
+  await typePin(page);
+}
+
+test('acceptance check 2: a transfer of 30.00 leaves 70.00 and 30.00 with matching transactions', async ({
+  page,
+  openApp,
+  recipient,
+}) => {
+  await fillTransfer(page, recipient, '30');
+  await confirmPayment(page);
+  await pressButton(page, 'Done');
+  const recipientPage = await openApp({ user: recipient, path: '/wallet' });
+
+  await expect(getButton(page, 'Euro EUR €70.00')).toBeVisible();
+  await expect(getButton(page, /^Leo Novak.*−€30\.00$/)).toBeVisible();
+  await expect(getButton(recipientPage, 'Euro EUR €30.00')).toBeVisible();
+  await expect(getButton(recipientPage, /^Maya Santos.*\+€30\.00$/)).toBeVisible();
+});
+
+test('acceptance check 3: sending more than the balance disables the button', async ({
+  openApp,
+  server,
+  recipient,
+}) => {
+  const page = await openApp({
+    user: await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 1000 }] }),
+  });
+
+  await fillTransfer(page, recipient, '20');
+
+  await expect(getButton(page, 'Insufficient funds')).toBeDisabled();
+});
+
+test('EUR arrives as JPY, with one reference on both receipts', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const recipient = await server.createUser({ displayName: 'Aiko Kimura', homeCountry: 'JP' });
+
+  await fillTransfer(page, recipient, '10');
+  await confirmPayment(page);
+  const reference = await getText(page, /^TW-/).innerText();
+  const recipientPage = await openApp({ user: recipient, path: '/wallet' });
+  await pressButton(recipientPage, /^Maya Santos.*\+¥1,600$/);
+
+  await expect(getText(page, '€10.04')).toBeVisible();
+  await expect(getText(recipientPage, reference)).toBeVisible();
+});
+
+test('typing the amount received prices the amount sent', async ({ page, server }) => {
+  await fillTransfer(
+    page,
+    await server.createUser({ displayName: 'Aiko Kimura', homeCountry: 'JP' }),
+    '',
+  );
+
+  await page.getByLabel('Aiko gets').fill('3200');
+
+  await expect(page.getByLabel('You send')).toHaveValue('€20.00');
+});
+
+test('a moved rate shows the preview again', async ({ page, server }) => {
+  await fillTransfer(page, await server.createUser({ homeCountry: 'JP' }), '10');
+  await pressButton(page, 'Review');
+
+  await server.callControl('/rates', { currency: 'JPY', unitsPerEur: '150' });
+  await typePin(page);
+
+  await expect(getText(page, /^The rate has moved/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('¥1,500');
+});
+
+test('a payment succeeds after a wrong PIN', async ({ page, recipient }) => {
+  await fillTransfer(page, recipient, '30');
+  await pressButton(page, 'Review');
+  await typePin(page, '135790');
+  await expect(getText(page, 'Wrong PIN. Attempts left: 4.')).toBeVisible();
+
+  await typePin(page);
+
+  await expect(getText(page, 'Sent to Leo')).toBeVisible();
+});
+
+test('a lost response is resolved to one transfer after a restart', async ({ page, recipient }) => {
+  await page.route('**/transfers', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.route('**/resolve', (route) => route.abort());
+  await fillTransfer(page, recipient, '30');
+  await confirmPayment(page);
+  await expect(getText(page, 'Checking your payment')).toBeVisible();
+
+  await page.goto('/');
+  await page.unrouteAll();
+  await unlockApp(page);
+  await pressButton(page, 'Done');
+  await openTab(page, 'Wallet');
+
+  await expect(getButton(page, 'Euro EUR €70.00')).toBeVisible();
+});
+
+test('a lost request is reported as not paid and keeps the form', async ({ page, recipient }) => {
+  await page.route('**/transfers', (route) => route.abort());
+  await fillTransfer(page, recipient, '30');
+
+  await confirmPayment(page);
+  await expect(getText(page, 'No money left your wallet.')).toBeVisible();
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByLabel('You send')).toHaveValue('30');
+});
+
+test('an exchange credits the other balance', async ({ page }) => {
+  await pressButton(page, 'Exchange');
+  await page.getByLabel('You exchange').fill('50');
+  await pressButton(page, /^Receive in/);
+  await pressButton(page, /^Japanese yen/);
+
+  await confirmPayment(page);
+  await pressButton(page, 'Done');
+
+  await expect(getButton(page, 'Euro EUR €49.80')).toBeVisible();
+  await expect(getButton(page, /^Japanese yen JPY ¥8,000/)).toBeVisible();
+});
+
+test('a scanned personal code selects the recipient', async ({ page, recipient }) => {
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Scan a QR code');
+
+  await page.getByLabel('Fake camera').fill(`tidewire://send?handle=${recipient.profile.handle}`);
+  await page.keyboard.press('Enter');
+
+  await expect(getText(page, 'Leo gets')).toBeVisible();
+});
+
+test('a phone-book contact selects the recipient', async ({ page, recipient }) => {
+  await restartApp(page, { contactPhoneNumbers: [recipient.profile.phone ?? ''] });
+  await unlockApp(page);
+
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Choose from contacts');
+
+  await expect(getText(page, 'Leo gets')).toBeVisible();
+});
+
+test('a receipt is shared as text', async ({ page, recipient }) => {
+  await fillTransfer(page, recipient, '30');
+  await confirmPayment(page);
+
+  await pressButton(page, 'Share receipt');
+
+  expect((await readFakeDevice(page)).sharedTexts[0]).toContain('Sent to Leo: €30.00');
+});

@@ -1,0 +1,34 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@gorhom',
+  '@noble',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // expo-router's test helper installs this mock, which lacks `isWorkletFunction`.
+      '^react-native-reanimated/mock$': '<rootDir>/test/support/reanimated.js',
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };

@@ -1,0 +1,103 @@
+import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles, radius, size, spacing, useTheme } from '@/theme';
+import { PIN_LENGTH } from '@/utils/pin';
+
+import { FieldError } from './FieldError';
+import { Keypad, KeypadKey } from './Keypad';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+
+type Props = {
+  /** Receives the six digits. The pad then clears itself. */
+  onComplete: (pin: string) => void;
+  title?: string;
+  errorMessage?: string;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  onUseBiometrics?: () => void;
+};
+
+export function PinPad({
+  onComplete,
+  title,
+  errorMessage,
+  isLoading = false,
+  isDisabled = false,
+  onUseBiometrics,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [digits, setDigits] = useState('');
+  const isInactive = isLoading || isDisabled;
+
+  function appendDigit(digit: string) {
+    const pin = digits + digit;
+    setDigits(pin.length < PIN_LENGTH ? pin : '');
+    if (pin.length === PIN_LENGTH) onComplete(pin);
+  }
+
+  return (
+    <View role="group" aria-label={t('common.enterPin')} style={styles.pad}>
+      {title ? (
+        <Text variant="rowTitle" align="center">
+          {title}
+        </Text>
+      ) : null}
+      <View
+        accessible
+        aria-live="polite"
+        aria-label={t('common.pinProgress', { digitCount: digits.length })}
+        style={styles.dots}
+      >
+        {isLoading ? (
+          <Spinner />
+        ) : (
+          Array.from({ length: PIN_LENGTH }, (_, index) => (
+            <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />
+          ))
+        )}
+      </View>
+      <FieldError message={errorMessage} align="center" />
+      <Keypad
+        isDisabled={isInactive}
+        onDigit={appendDigit}
+        onDelete={() => setDigits(digits.slice(0, -1))}
+        extraKey={
+          onUseBiometrics && (
+            <KeypadKey
+              label={t('common.useFingerprint')}
+              isDisabled={isInactive}
+              onPress={onUseBiometrics}
+            >
+              <FingerprintPatternIcon size={size.iconLarge} color={colors.primary} />
+            </KeypadKey>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pad: { gap: spacing.xs },
+  dots: {
+    height: spacing.xxxl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  dot: {
+    width: spacing.lg,
+    height: spacing.lg,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
+  filledDot: { backgroundColor: colors.primary },
+}));

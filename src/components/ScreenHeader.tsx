@@ -1,0 +1,80 @@
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { size, spacing } from '@/theme';
+import { navigateBack } from '@/utils/navigation';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type Props = {
+  title?: string;
+  onBack?: () => void;
+  hasBackButton?: boolean;
+  actions?: ReactNode;
+  /** Controls that stay below the title while the content scrolls. */
+  children?: ReactNode;
+};
+
+export function ScreenHeader({
+  title,
+  onBack = navigateBack,
+  hasBackButton = true,
+  actions,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          {hasBackButton && (
+            <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onBack} />
+          )}
+        </View>
+        <View style={styles.title}>
+          {title ? (
+            <Text role="heading" variant="headerTitle" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.side}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The header of a tab: a large title and no back button. */
+export function TabHeader({
+  title,
+  actions,
+  children,
+}: Pick<Props, 'title' | 'actions' | 'children'>) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: size.screenInset, paddingVertical: spacing.sm },
+  row: {
+    minHeight: size.minTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  side: { minWidth: size.minTouchTarget, flexDirection: 'row' },
+  title: { flex: 1 },
+});

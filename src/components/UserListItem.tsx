@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import type { UserSummary } from '@/services/api';
+
+import { UserAvatar } from './Avatar';
+import { ListItem } from './ListItem';
+
+type Props = { user: UserSummary; trailing?: ReactNode; onPress?: () => void };
+
+export function UserListItem({ user, ...itemProps }: Props) {
+  const { formatCountry } = useFormatter();
+  return (
+    <ListItem
+      title={user.displayName}
+      subtitle={`@${user.handle} · ${formatCountry(user.homeCountry)}`}
+      leading={<UserAvatar user={user} />}
+      {...itemProps}
+    />
+  );
+}

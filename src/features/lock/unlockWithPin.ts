@@ -1,0 +1,37 @@
+import { getCredentials, signOut, updateCredentials } from '@/services/session';
+import { unlockSession } from '@/store/sessionStore';
+import { derivePinHash } from '@/utils/pin';
+
+const ATTEMPTS_PER_LOCKOUT = 5;
+const LOCKOUT_DURATION_MS = 15 * 60_000;
+
+// The device clock can be moved past a lockout, so the total number of attempts is bounded too.
+const MAX_FAILED_ATTEMPT_COUNT = 10;
+
+export function getRemainingAttemptCount(failedPinCount: number): number {
+  return ATTEMPTS_PER_LOCKOUT - (failedPinCount % ATTEMPTS_PER_LOCKOUT);
+}
+
+/** Checks `pin` against the keychain's hash, so it also works offline. */
+export async function unlockWithPin(pin: string, nowMs: number): Promise<boolean> {
+  const credentials = getCredentials();
+  if (nowMs < credentials.pinLockedUntilMs) return false;
+
+  if (derivePinHash(pin, credentials.pinSalt) === credentials.pinHash) {
+    await updateCredentials({ failedPinCount: 0, pinLockedUntilMs: 0 });
+    unlockSession();
+    return true;
+  }
+
+  const failedPinCount = credentials.failedPinCount + 1;
+  if (failedPinCount >= MAX_FAILED_ATTEMPT_COUNT) {
+    await signOut();
+    return false;
+  }
+  const isLockedOut = failedPinCount % ATTEMPTS_PER_LOCKOUT === 0;
+  await updateCredentials({
+    failedPinCount,
+    pinLockedUntilMs: isLockedOut ? nowMs + LOCKOUT_DURATION_MS : 0,
+  });
+  return false;
+}

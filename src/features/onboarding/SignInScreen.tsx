@@ -1,0 +1,127 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import MailIcon from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Logo } from '@/components/Logo';
+import { PhoneField } from '@/components/PhoneField';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { DEFAULT_COUNTRY_CODE } from '@/config/device';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
+import type { Schemas } from '@/services/api';
+import { size, spacing } from '@/theme';
+import { normalizeEmailAddress } from '@/utils/email';
+import { normalizePhoneNumber } from '@/utils/phone';
+
+import { requestSignInCode } from './signIn';
+
+const CHANNELS = ['phone', 'email'] as const;
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  const isCompact = useIsCompactScreen();
+  const [channel, setChannel] = useState<Schemas['ContactChannel']>('phone');
+  const [countryCode, setCountryCode] = useState(DEFAULT_COUNTRY_CODE);
+  const [texts, setTexts] = useState({ phone: '', email: '' });
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const isAvailable = useIsFeatureAvailable(channel === 'phone' ? 'sms' : 'email');
+
+  const codeRequest = useMutation({
+    mutationFn: (destination: string) => requestSignInCode(channel, destination),
+    onSuccess: () => router.push('/enter-code'),
+    onError: (error) => setErrorMessage(formatError(error)),
+  });
+
+  function submitDestination() {
+    const destination =
+      channel === 'phone'
+        ? normalizePhoneNumber(texts.phone, countryCode)
+        : normalizeEmailAddress(texts.email);
+    setErrorMessage(destination ? undefined : t(`onboarding.welcome.invalid.${channel}`));
+    if (destination) codeRequest.mutate(destination);
+  }
+
+  const fieldProps = {
+    isLabelHidden: true,
+    value: texts[channel],
+    errorMessage,
+    onChangeText: (text: string) => {
+      setTexts({ ...texts, [channel]: text });
+      setErrorMessage(undefined);
+    },
+    onSubmitEditing: submitDestination,
+  };
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('onboarding.welcome.submit')}
+            isDisabled={!isAvailable}
+            isLoading={codeRequest.isPending}
+            onPress={submitDestination}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            {t(`onboarding.welcome.${isAvailable ? 'hint' : 'unavailable'}.${channel}`)}
+          </Text>
+        </>
+      }
+    >
+      <View style={styles.brand}>
+        <Logo width={isCompact ? size.button : undefined} />
+        <Text role="heading" variant="amountInput">
+          Tidewire
+        </Text>
+        <Text variant="input" color="textMuted" align="center">
+          {t('onboarding.welcome.tagline')}
+        </Text>
+      </View>
+      <SegmentedControl
+        value={channel}
+        onChange={(value) => {
+          setChannel(value);
+          setErrorMessage(undefined);
+        }}
+        options={CHANNELS.map((value) => ({
+          value,
+          label: t(`onboarding.welcome.channel.${value}`),
+        }))}
+      />
+      {channel === 'phone' ? (
+        <PhoneField {...fieldProps} countryCode={countryCode} onChangeCountry={setCountryCode} />
+      ) : (
+        <TextField
+          {...fieldProps}
+          label={t('onboarding.welcome.emailLabel')}
+          icon={MailIcon}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={254}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxxl,
+    paddingVertical: spacing.xxl,
+  },
+});

@@ -1,0 +1,3 @@
+import { ScanToPayScreen } from './ScanToPayScreen';
+
+export { ScanToPayScreen } from './ScanToPayScreen';

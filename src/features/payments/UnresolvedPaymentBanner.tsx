@@ -1,0 +1,25 @@
+import ClockIcon from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+
+import { showUnresolvedPayment, useUnresolvedPaymentStore } from './pendingPayment';
+
+/** Leads to a payment whose result is unknown. Renders nothing otherwise. */
+export function UnresolvedPaymentBanner({ onOpen }: { onOpen?: () => void }) {
+  const { t } = useTranslation();
+  const payment = useUnresolvedPaymentStore((state) => state.payment);
+  if (!payment) return null;
+
+  const openStatus = () => {
+    onOpen?.();
+    showUnresolvedPayment(payment);
+  };
+  return (
+    <Banner
+      icon={ClockIcon}
+      message={t('payments.unresolved')}
+      action={{ label: t('payments.viewStatus'), onPress: openStatus }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+
+import type { Money } from '@/services/api';
+import { createUserStore } from '@/store/userStores';
+
+const STORAGE_KEY = 'tidewire.pendingPayment';
+
+/** A payment whose result has not arrived. */
+export type PendingPayment = { idempotencyKey: string; title: string; total: Money };
+
+/** Holds a pending payment once its request is over. No other payment starts until it resolves. */
+export const useUnresolvedPaymentStore = createUserStore<{ payment?: PendingPayment }>({});
+
+export function savePendingPayment(payment: PendingPayment): Promise<void> {
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(payment));
+}
+
+export async function clearPendingPayment(): Promise<void> {
+  useUnresolvedPaymentStore.setState({ payment: undefined });
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+export function showUnresolvedPayment(payment: PendingPayment): void {
+  useUnresolvedPaymentStore.setState({ payment });
+  router.navigate('/payment-status');
+}
+
+/** Shows the payment that was pending when the app last stopped, if there is one. */
+export async function resumePendingPayment(): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  if (json) showUnresolvedPayment(JSON.parse(json) as PendingPayment);
+}

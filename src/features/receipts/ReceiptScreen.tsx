@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import ShareIcon from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { createTransactionQuery, formatReceiptText, ReceiptView } from '@/features/transactions';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getAdapters } from '@/services/adapters';
+import type { Transaction } from '@/services/api';
+import { navigateBack } from '@/utils/navigation';
+
+/** The receipt route. It sits above the payment features, so that it can show their details. */
+export function ReceiptScreen() {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { transactionId, isNew } = useLocalSearchParams<{
+    transactionId: string;
+    isNew?: string;
+  }>();
+  const query = useQuery(createTransactionQuery(transactionId));
+
+  function shareReceipt(transaction: Transaction) {
+    void getAdapters().systemUi.shareText(formatReceiptText(transaction, t, formatter));
+  }
+
+  return (
+    <Screen
+      isRefreshable
+      header={
+        <ScreenHeader
+          hasBackButton={!isNew}
+          actions={
+            query.data && (
+              <IconButton
+                icon={ShareIcon}
+                label={t('transactions.receipt.share')}
+                onPress={() => shareReceipt(query.data)}
+              />
+            )
+          }
+        />
+      }
+      footer={isNew && <Button label={t('common.done')} onPress={navigateBack} />}
+    >
+      <QueryView query={query} errorTitle={t('transactions.receipt.loadFailed')}>
+        {(transaction) => <ReceiptView transaction={transaction} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { ReceiptScreen } from './ReceiptScreen';
+
+export { ReceiptScreen } from './ReceiptScreen';

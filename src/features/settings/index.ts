@@ -1,0 +1,3 @@
+import { AccountSettingsScreen } from './AccountSettingsScreen';
+
+export { AccountSettingsScreen } from './AccountSettingsScreen';

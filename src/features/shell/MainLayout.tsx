@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+
+import { LockGate, startAutoLock } from '@/features/lock';
+import { resumePendingPayment } from '@/features/payments';
+import { ProfileContext, profileQuery } from '@/hooks/useProfile';
+import { useSessionStore } from '@/store/sessionStore';
+
+export function MainLayout() {
+  const storedProfile = useSessionStore((state) => state.credentials?.profile);
+  const { data: currentProfile } = useQuery({
+    ...profileQuery,
+    enabled: storedProfile !== undefined,
+  });
+  useEffect(() => startAutoLock(), []);
+  if (!storedProfile) return null;
+
+  return (
+    <ProfileContext value={currentProfile ?? storedProfile}>
+      <LockGate>
+        <MainStack />
+      </LockGate>
+    </ProfileContext>
+  );
+}
+
+/** Mounts at the first unlock, and stays mounted until sign-out. */
+function MainStack() {
+  useEffect(() => void resumePendingPayment(), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+
+import { useSessionStore } from '@/store/sessionStore';
+
+function subscribeToAppFocus(onChange: () => void): () => void {
+  return focusManager.subscribe(onChange);
+}
+
+/** Reports whether the user can see this screen: it is on top, unlocked and in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const isInForeground = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  return isFocused && isInForeground && !isLocked;
+}

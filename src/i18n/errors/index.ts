@@ -1,0 +1,3 @@
+export { auth } from './auth';
+export { common } from './common';
+export { payments } from './payments';

@@ -1,0 +1,15 @@
+export { amount } from './amount';
+export { common } from './common';
+export { currencies } from './currencies';
+export { home } from './home';
+export { lock } from './lock';
+export { onboarding } from './onboarding';
+export { pay } from './pay';
+export { payments } from './payments';
+export { recipients } from './recipients';
+export { scanner } from './scanner';
+export { settings } from './settings';
+export { shell } from './shell';
+export { transactions } from './transactions';
+export { transfers } from './transfers';
+export { wallet } from './wallet';

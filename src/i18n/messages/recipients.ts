@@ -1,0 +1,30 @@
+import { defineMessages } from '../defineMessages';
+
+export const recipients = defineMessages({
+  en: {
+    search: 'Name, @handle or phone',
+    recent: 'Recent',
+    find: 'Find {{query}}',
+    findHint: 'Look for this person on Tidewire',
+    searchHint: 'Enter a full handle or phone number to find someone new.',
+    contacts: 'Choose from contacts',
+    contactsDenied: 'Tidewire can’t open your contacts without permission.',
+    contactWithoutNumber: 'That contact has no valid phone number.',
+    chooseNumber: 'Which number?',
+    scan: 'Scan a QR code',
+    self: 'That’s you. Choose someone else.',
+  },
+  de: {
+    search: 'Name, @Nutzername, Telefon',
+    recent: 'Zuletzt',
+    find: '{{query}} suchen',
+    findHint: 'Diese Person bei Tidewire suchen',
+    searchHint: 'Gib einen vollständigen Nutzernamen oder eine Telefonnummer ein.',
+    contacts: 'Aus Kontakten wählen',
+    contactsDenied: 'Ohne Berechtigung kann Tidewire deine Kontakte nicht öffnen.',
+    contactWithoutNumber: 'Dieser Kontakt hat keine gültige Telefonnummer.',
+    chooseNumber: 'Welche Nummer?',
+    scan: 'QR-Code scannen',
+    self: 'Das bist du. Wähle jemand anderen.',
+  },
+});

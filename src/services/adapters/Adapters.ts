@@ -1,0 +1,18 @@
+import type {
+  Biometrics,
+  Camera,
+  Connectivity,
+  ContactPicker,
+  CredentialStorage,
+  SystemUi,
+} from './core';
+
+/** The native capabilities that an entry point hands to the app. */
+export type Adapters = {
+  biometrics: Biometrics;
+  camera: Camera;
+  connectivity: Connectivity;
+  contactPicker: ContactPicker;
+  credentialStorage: CredentialStorage;
+  systemUi: SystemUi;
+};

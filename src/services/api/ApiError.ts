@@ -1,0 +1,33 @@
+import type { Schemas } from './types';
+
+/** The server's codes, and two for a request that got no response. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network_unreachable' | 'request_timeout';
+
+type ApiErrorDetails = { detail: string; status?: number; parameters?: Record<string, unknown> };
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  /** Undefined when no response from the server arrived. */
+  readonly status: number | undefined;
+  readonly parameters: Record<string, unknown>;
+
+  constructor(code: ApiErrorCode, { detail, status, parameters = {} }: ApiErrorDetails) {
+    super(`${code}: ${detail}`);
+    this.code = code;
+    this.status = status;
+    this.parameters = parameters;
+  }
+
+  static fromProblem(problem: Schemas['Problem']): ApiError {
+    return new ApiError(problem.code as ApiErrorCode, problem);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Reports whether the server answered with a 4xx status, so the request had no effect. */
+export function isRejection(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}

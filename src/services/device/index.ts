@@ -1,0 +1,19 @@
+import type { Adapters } from '@/services/adapters';
+
+import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { connectivity } from './connectivity';
+import { contactPicker } from './contactPicker';
+import { credentialStorage } from './credentialStorage';
+import { systemUi } from './systemUi';
+
+export function createDeviceAdapters(): Adapters {
+  return {
+    biometrics,
+    camera,
+    connectivity,
+    contactPicker,
+    credentialStorage,
+    systemUi,
+  };
+}

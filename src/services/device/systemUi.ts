@@ -1,0 +1,20 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Linking, Platform, Share } from 'react-native';
+
+import type { SystemUi } from '@/services/adapters/core';
+
+const MAX_BLUR_INTENSITY = 1;
+
+export const systemUi: SystemUi = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  openAppSettings: () => Linking.openSettings(),
+
+  // Android blanks the preview through FLAG_SECURE, which also blocks screenshots.
+  hideAppSwitcherPreview: () =>
+    Platform.OS === 'ios'
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : ScreenCapture.preventScreenCaptureAsync(),
+};

@@ -1,0 +1,36 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { getRandomValues } from 'expo-crypto';
+
+import { getAdapters } from '@/services/adapters';
+import { callApi } from '@/services/api';
+
+import { updateCredentials } from './credentials';
+
+const SECRET_KEY_BYTE_COUNT = 32;
+const MAX_SCAN_ATTEMPT_COUNT = 3;
+
+/** Creates a device key behind biometrics and enrolls it. Resolves to false if the user cancels. */
+export async function enableBiometrics(pin: string, prompt: string): Promise<boolean> {
+  const secretKey = getRandomValues(new Uint8Array(SECRET_KEY_BYTE_COUNT));
+  const isStored = await getAdapters().biometrics.storeDeviceKey(bytesToHex(secretKey), prompt);
+  if (!isStored) return false;
+
+  const publicKey = bytesToHex(ed25519.getPublicKey(secretKey));
+  await callApi((api) => api.PUT('/auth/device-key', { body: { pin, publicKey } }));
+  await updateCredentials({ biometricStatus: 'enabled' });
+  return true;
+}
+
+/** Prompts for a fingerprint. Resolves to undefined when the PIN must be used instead. */
+export async function unlockDeviceKey(prompt: string): Promise<string | undefined> {
+  for (let attemptCount = 0; attemptCount < MAX_SCAN_ATTEMPT_COUNT; attemptCount++) {
+    const result = await getAdapters().biometrics.readDeviceKey(prompt);
+    if (result.status === 'success') return result.secretKey;
+    if (result.status === 'invalidated') {
+      await updateCredentials({ biometricStatus: 'invalidated' });
+    }
+    if (result.status !== 'failed') break;
+  }
+  return undefined;
+}

@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { createUserStore } from './userStores';
+
+export const useToastStore = createUserStore<{ toast?: { message: string } }>({});
+
+/** Shows a short confirmation that disappears by itself. */
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}

@@ -1,0 +1,5 @@
+export { createThemedStyles } from './createThemedStyles';
+export { type ColorName, fixedColors } from './palettes';
+export { fontFamily, radius, size, spacing, type TextVariant, textVariants } from './tokens';
+export { type Tone, tones } from './tones';
+export { ThemeContext, themes, useTheme } from './useTheme';

@@ -1,0 +1,2 @@
+/* global jest */
+module.exports = jest.requireActual('react-native-reanimated');
