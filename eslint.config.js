@@ -27,7 +27,14 @@ const hermesMessage = 'Hermes does not implement this.';
 
 module.exports = defineConfig([
   {
-    ignores: ['.cache', '**/.expo', 'dist', 'server', 'test-results', 'src/services/api/schema.ts'],
+    ignores: [
+      '.cache',
+      '**/.expo',
+      '**/dist',
+      'server',
+      'test-results',
+      'src/services/api/schema.ts',
+    ],
   },
   expoConfig,
   prettierConfig,

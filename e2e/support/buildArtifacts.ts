@@ -20,8 +20,8 @@ export default async function buildArtifacts(): Promise<void> {
     runCommand('go', ['-C', 'server', 'build', '-o', SERVER_BINARY_PATH, './dev']),
     runCommand(
       'npx',
-      ['expo', 'export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', WEB_DIRECTORY],
-      { env },
+      ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', WEB_DIRECTORY],
+      { env, cwd: 'dev' },
     ),
   ]);
 }

@@ -16,6 +16,10 @@ components:
       type: http
       scheme: bearer
       description: The token of an active session, or of one that still needs registration or the PIN.
+    staff:
+      type: http
+      scheme: bearer
+      description: A named staff token.
     paymentPin:
       type: apiKey
       in: header

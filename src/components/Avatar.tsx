@@ -11,7 +11,10 @@ type Props = { name: string; diameter?: number };
 
 function selectGradient(name: string) {
   const { avatarGradients } = fixedColors;
-  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = Array.from(name).reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
   return avatarGradients[checksum % avatarGradients.length] ?? avatarGradients[0];
 }
 

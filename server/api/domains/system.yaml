@@ -38,7 +38,11 @@ components:
         features: { $ref: '#/components/schemas/FeatureAvailability' }
     FeatureAvailability:
       type: object
-      required: [email, sms]
+      required: [email, sms, push, paymentProvider, appCalls, phoneCalls]
       properties:
         email: { type: boolean }
         sms: { type: boolean }
+        push: { type: boolean }
+        paymentProvider: { type: boolean }
+        appCalls: { type: boolean }
+        phoneCalls: { type: boolean }

@@ -1,3 +1,1 @@
-import { HomeScreen } from './HomeScreen';
-
 export { HomeScreen } from './HomeScreen';

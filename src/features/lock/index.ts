@@ -1,5 +1,2 @@
-import { LockGate } from './LockGate';
-import { startAutoLock } from './startAutoLock';
-
 export { LockGate } from './LockGate';
 export { startAutoLock } from './startAutoLock';

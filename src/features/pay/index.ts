@@ -1,3 +1,1 @@
-import { ScanToPayScreen } from './ScanToPayScreen';
-
 export { ScanToPayScreen } from './ScanToPayScreen';

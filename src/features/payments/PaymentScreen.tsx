@@ -20,7 +20,7 @@ export function PaymentScreen(props: ComponentProps<typeof Screen>) {
     <Screen header={props.header}>
       <EmptyView
         icon={WifiOffIcon}
-        tone="warning"
+
         title={t('payments.blockedTitle')}
         message={t('payments.blockedMessage')}
       />

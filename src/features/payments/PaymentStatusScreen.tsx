@@ -82,7 +82,7 @@ function PaymentStatus({ payment }: { payment: PendingPayment }) {
     <Screen header={<ScreenHeader />}>
       <EmptyView
         icon={ClockIcon}
-        tone="warning"
+
         title={t('payments.checkingTitle')}
         message={t('payments.checkingMessage')}
       >

@@ -1,14 +1,3 @@
-import { AmountDueSheet } from './AmountDueSheet';
-import { AuthorizationPad } from './AuthorizationPad';
-import { PaymentScreen } from './PaymentScreen';
-import { PaymentSheet } from './PaymentSheet';
-import { PaymentStatusScreen } from './PaymentStatusScreen';
-import { SourceCurrencyChip } from './SourceCurrencyChip';
-import { UnresolvedPaymentBanner } from './UnresolvedPaymentBanner';
-import { sendAuthorizedRequest } from './authorization';
-import { resumePendingPayment } from './pendingPayment';
-import { usePrice } from './usePrice';
-
 export { AmountDueSheet } from './AmountDueSheet';
 export { type PaymentProof, sendAuthorizedRequest } from './authorization';
 export { AuthorizationPad } from './AuthorizationPad';

@@ -1,3 +1,1 @@
-import { ReceiptScreen } from './ReceiptScreen';
-
 export { ReceiptScreen } from './ReceiptScreen';

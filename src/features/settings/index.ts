@@ -1,3 +1,1 @@
-import { AccountSettingsScreen } from './AccountSettingsScreen';
-
 export { AccountSettingsScreen } from './AccountSettingsScreen';
