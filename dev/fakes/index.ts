@@ -2,6 +2,7 @@ import type { Adapters } from '@/services/adapters';
 
 import { fakeBiometrics } from './biometrics';
 import { fakeCamera } from './camera';
+import { fakeDatePicker } from './datePicker';
 import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
 
 /** Adapters that run in a browser and in Jest. */
@@ -12,6 +13,7 @@ export function createFakeAdapters(): Adapters {
     connectivity: fakeConnectivity,
     contactPicker: fakeContactPicker,
     credentialStorage: fakeCredentialStorage,
+    datePicker: fakeDatePicker,
     systemUi: fakeSystemUi,
   };
 }

@@ -6,6 +6,7 @@ import type {
   CredentialStorage,
   SystemUi,
 } from './core';
+import type { DatePicker } from './datePicker';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
@@ -14,5 +15,6 @@ export type Adapters = {
   connectivity: Connectivity;
   contactPicker: ContactPicker;
   credentialStorage: CredentialStorage;
+  datePicker: DatePicker;
   systemUi: SystemUi;
 };

@@ -5,6 +5,7 @@ import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { contactPicker } from './contactPicker';
 import { credentialStorage } from './credentialStorage';
+import { datePicker } from './datePicker';
 import { systemUi } from './systemUi';
 
 export function createDeviceAdapters(): Adapters {
@@ -14,6 +15,7 @@ export function createDeviceAdapters(): Adapters {
     connectivity,
     contactPicker,
     credentialStorage,
+    datePicker,
     systemUi,
   };
 }
