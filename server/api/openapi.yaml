@@ -93,10 +93,30 @@ components:
       $ref: ./domains/fx.yaml#/components/schemas/QuoteRequest
     Quote:
       $ref: ./domains/fx.yaml#/components/schemas/Quote
+    NotificationsServerEvents:
+      $ref: ./domains/notifications.yaml#/components/schemas/NotificationsServerEvents
+    NotificationKind:
+      $ref: ./domains/notifications.yaml#/components/schemas/NotificationKind
+    OptionalNotificationKind:
+      $ref: ./domains/notifications.yaml#/components/schemas/OptionalNotificationKind
+    NotificationPreferences:
+      $ref: ./domains/notifications.yaml#/components/schemas/NotificationPreferences
+    NotificationPreferenceUpdate:
+      $ref: ./domains/notifications.yaml#/components/schemas/NotificationPreferenceUpdate
+    PushToken:
+      $ref: ./domains/notifications.yaml#/components/schemas/PushToken
+    UserNotification:
+      $ref: ./domains/notifications.yaml#/components/schemas/UserNotification
     PaymentsErrorCode:
       $ref: ./domains/payments.yaml#/components/schemas/PaymentsErrorCode
     PaymentResolution:
       $ref: ./domains/payments.yaml#/components/schemas/PaymentResolution
+    RealtimeServerEvents:
+      $ref: ./domains/realtime.yaml#/components/schemas/RealtimeServerEvents
+    QueryInvalidation:
+      $ref: ./domains/realtime.yaml#/components/schemas/QueryInvalidation
+    EventAcknowledgement:
+      $ref: ./domains/realtime.yaml#/components/schemas/EventAcknowledgement
     PublicConfig:
       $ref: ./domains/system.yaml#/components/schemas/PublicConfig
     FeatureAvailability:
@@ -165,8 +185,16 @@ paths:
     $ref: ./domains/fx.yaml#/paths/~1rates~1{sourceCurrency}~1{targetCurrency}
   /quotes:
     $ref: ./domains/fx.yaml#/paths/~1quotes
+  /notifications/preferences:
+    $ref: ./domains/notifications.yaml#/paths/~1notifications~1preferences
+  /notifications/preferences/{kind}:
+    $ref: ./domains/notifications.yaml#/paths/~1notifications~1preferences~1{kind}
+  /notifications/push-token:
+    $ref: ./domains/notifications.yaml#/paths/~1notifications~1push-token
   /payments/{idempotencyKey}/resolve:
     $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
+  /socket.io:
+    $ref: ./domains/realtime.yaml#/paths/~1socket.io
   /health/live:
     $ref: ./domains/system.yaml#/paths/~1health~1live
   /health/ready:
