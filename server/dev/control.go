@@ -16,8 +16,9 @@ import (
 
 func (s *devServer) registerControlRoutes() {
 	routes := s.app.HTTP.Group("/dev")
-	// The inbox is open to every client, because the dev app on a phone reads it.
+	// The GET routes are open to every client, because the dev app on a phone reads them.
 	routes.Get("/inbox", func(c fiber.Ctx) error { return c.JSON(s.inbox.ListMessages()) })
+	routes.Get("/push/:token", func(c fiber.Ctx) error { return c.JSON(s.push.ListMessages(c.Params("token"))) })
 	routes.Post("/users", newControlHandler(s.createUser))
 	routes.Post("/sessions", newControlHandler(s.createSession))
 	routes.Post("/deposits", newControlHandler(s.createDeposit))

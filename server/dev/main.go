@@ -47,6 +47,7 @@ type devServer struct {
 	app     *app.App
 	clock   *fakes.Clock
 	inbox   *fakes.Inbox
+	push    fakes.PushRelay
 }
 
 func main() {
@@ -112,6 +113,7 @@ func newDevServer(ctx context.Context, options options, config app.Config, db *d
 	gateways := app.Gateways{
 		Email: server.inbox,
 		SMS:   server.inbox,
+		Push:  &server.push,
 	}
 	logger := logging.NewLogger(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
 	if server.app, err = app.New(config, gateways, db, server.clock, logger, cors.New()); err != nil {

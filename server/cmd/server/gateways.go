@@ -7,12 +7,14 @@ import (
 
 	"tidewire/server/internal/app"
 	"tidewire/server/internal/gateways/email"
+	"tidewire/server/internal/gateways/push"
 	"tidewire/server/internal/gateways/sms"
 )
 
 type gatewayConfig struct {
 	Email email.Config
 	SMS   sms.Config
+	Push  push.Config
 }
 
 // createGateways leaves a gateway nil if it is not configured, and fails if it is misconfigured.
@@ -28,6 +30,11 @@ func createGateways(environment map[string]string) (gateways app.Gateways, err e
 	}
 	if config.SMS.URL != "" {
 		if gateways.SMS, err = sms.NewKannelSender(config.SMS); err != nil {
+			return gateways, err
+		}
+	}
+	if config.Push.URL != "" {
+		if gateways.Push, err = push.NewRelaySender(config.Push); err != nil {
 			return gateways, err
 		}
 	}

@@ -11,12 +11,15 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/ratelimit"
+	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/system"
 	"tidewire/server/internal/transfers"
 	"tidewire/server/internal/users"
@@ -39,6 +42,10 @@ type App struct {
 	Payments  *payments.Service
 	Wallet    *wallet.Service
 	Transfers *transfers.Service
+
+	EventBus      *eventbus.Bus
+	Realtime      *realtime.Hub
+	Notifications *notifications.Service
 
 	gateways      Gateways
 	clock         clock.Clock
@@ -77,6 +84,7 @@ func New(
 	for _, wireArea := range []func() error{
 		a.wireIdentity,
 		a.wireMoney,
+		a.wireRealtime,
 	} {
 		if err := wireArea(); err != nil {
 			return nil, err

@@ -9,7 +9,9 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/users"
 )
 
@@ -18,6 +20,8 @@ type Config struct {
 	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	HTTP     httpapi.Config
 	Database database.Config
+	EventBus eventbus.Config
+	Realtime realtime.Config
 	Users    users.Config
 	Auth     auth.Config
 	FX       fx.Config

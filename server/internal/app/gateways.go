@@ -1,9 +1,13 @@
 package app
 
-import "tidewire/server/internal/auth"
+import (
+	"tidewire/server/internal/auth"
+	"tidewire/server/internal/notifications"
+)
 
 // Gateways connect to external systems. A nil gateway turns its feature off.
 type Gateways struct {
 	Email auth.EmailSender
 	SMS   auth.SMSSender
+	Push  notifications.PushSender
 }

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { LockGate, startAutoLock } from '@/features/lock';
 import { resumePendingPayment } from '@/features/payments';
 import { ProfileContext, profileQuery } from '@/hooks/useProfile';
+import { startRealtime } from '@/services/realtime';
 import { useSessionStore } from '@/store/sessionStore';
 
 export function MainLayout() {
@@ -13,7 +14,9 @@ export function MainLayout() {
     ...profileQuery,
     enabled: storedProfile !== undefined,
   });
+  const accessToken = useSessionStore((state) => state.credentials?.token);
   useEffect(() => startAutoLock(), []);
+  useEffect(() => (accessToken ? startRealtime(accessToken) : undefined), [accessToken]);
   if (!storedProfile) return null;
 
   return (

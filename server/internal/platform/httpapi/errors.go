@@ -15,7 +15,7 @@ import (
 
 func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 	return func(c fiber.Ctx, err error) error {
-		response := convertToProblem(err)
+		response := ConvertToProblem(err)
 		if response.Status >= http.StatusInternalServerError {
 			logger.ErrorContext(c.Context(), "request failed", "route", c.Route().Path, "error", err)
 		}
@@ -26,7 +26,8 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 	}
 }
 
-func convertToProblem(err error) *problem.Error {
+// ConvertToProblem returns what a client may learn of err.
+func ConvertToProblem(err error) *problem.Error {
 	if domainErr, ok := errors.AsType[*problem.Error](err); ok {
 		return domainErr
 	}
