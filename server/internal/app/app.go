@@ -9,6 +9,7 @@ import (
 	"tidewire/server/api"
 	"tidewire/server/internal/api/systemapi"
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/notifications"
@@ -46,6 +47,7 @@ type App struct {
 	EventBus      *eventbus.Bus
 	Realtime      *realtime.Hub
 	Notifications *notifications.Service
+	CallBilling   *callbilling.Service
 
 	gateways      Gateways
 	clock         clock.Clock
@@ -85,6 +87,7 @@ func New(
 		a.wireIdentity,
 		a.wireMoney,
 		a.wireRealtime,
+		a.wireCalls,
 	} {
 		if err := wireArea(); err != nil {
 			return nil, err
