@@ -40,6 +40,17 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Quote' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
+  /staff/rates:
+    get:
+      operationId: listStoredRates
+      security: [{ staff: [] }]
+      responses:
+        '200':
+          description: The stored rates in currency order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoredRateList' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   schemas:
     FxErrorCode:
@@ -83,3 +94,16 @@ components:
         feeMinor: { type: integer, format: int64, description: In the source currency. }
         totalMinor: { type: integer, format: int64, description: The source amount plus the fee. }
         expiresAt: { type: string, format: date-time }
+    StoredRate:
+      type: object
+      required: [currency, unitsPerEur, updatedAt, isOutdated]
+      properties:
+        currency: { $ref: './common.yaml#/components/schemas/CurrencyCode' }
+        unitsPerEur: { $ref: './common.yaml#/components/schemas/Decimal' }
+        updatedAt: { type: string, format: date-time }
+        isOutdated: { type: boolean }
+    StoredRateList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StoredRate' } }

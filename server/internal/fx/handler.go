@@ -36,3 +36,20 @@ func (h handler) CreateQuote(ctx context.Context, request fxapi.CreateQuoteReque
 	}
 	return fxapi.CreateQuote201JSONResponse(quote.ToAPI()), nil
 }
+
+func (h handler) ListStoredRates(ctx context.Context, _ fxapi.ListStoredRatesRequestObject) (fxapi.ListStoredRatesResponseObject, error) {
+	rates, err := h.service.ListRates(ctx)
+	if err != nil {
+		return nil, err
+	}
+	items := make([]fxapi.StoredRate, len(rates))
+	for index, rate := range rates {
+		items[index] = fxapi.StoredRate{
+			Currency:    rate.Currency,
+			UnitsPerEur: rate.UnitsPerEUR.String(),
+			UpdatedAt:   rate.UpdatedAt,
+			IsOutdated:  h.service.isOutdated(rate.UpdatedAt),
+		}
+	}
+	return fxapi.ListStoredRates200JSONResponse{Items: items}, nil
+}

@@ -94,10 +94,14 @@ func (s *Service) GetCurrentRate(ctx context.Context, source, target money.Curre
 	if err != nil {
 		return CrossRate{}, err
 	}
-	if age := s.clock.Now().Sub(rate.UpdatedAt); age > s.config.MaxRateAge {
-		return CrossRate{}, ErrRateUnavailable.WithDetail("rate age=%s exceeds max_age=%s", age, s.config.MaxRateAge)
+	if s.isOutdated(rate.UpdatedAt) {
+		return CrossRate{}, ErrRateUnavailable.WithDetail("rate updated_at=%s is older than max_age=%s", rate.UpdatedAt, s.config.MaxRateAge)
 	}
 	return rate, nil
+}
+
+func (s *Service) isOutdated(updatedAt time.Time) bool {
+	return s.clock.Now().Sub(updatedAt) > s.config.MaxRateAge
 }
 
 // CreateQuote prices a conversion for userID at the current rate.

@@ -1,0 +1,47 @@
+package staff
+
+import (
+	"context"
+
+	"github.com/gofiber/fiber/v3"
+
+	"tidewire/server/internal/api/staffapi"
+	"tidewire/server/internal/platform/httpapi"
+)
+
+type requestKey struct{}
+
+type staffRequest struct {
+	token Token
+	// auditEntry is nil for a read.
+	auditEntry *staffapi.AuditEntry
+}
+
+// Authenticate implements the `staff` security scheme, and starts the audit entry of a write.
+func (s *Service) Authenticate(c fiber.Ctx) (context.Context, error) {
+	token, err := s.store.getActiveToken(c.Context(), hashSecret(httpapi.GetBearerToken(c)))
+	if err != nil {
+		return nil, err
+	}
+	current := &staffRequest{token: token}
+	if !fiber.IsMethodSafe(c.Method()) {
+		if current.auditEntry, err = s.startAuditEntry(c, token); err != nil {
+			return nil, err
+		}
+	}
+	return context.WithValue(c.Context(), requestKey{}, current), nil
+}
+
+// GetToken returns the caller's token. It panics on a route without the `staff` scheme.
+func GetToken(ctx context.Context) Token {
+	current := findRequest(ctx)
+	if current == nil {
+		panic("ctx has no staff token: the operation must require the staff security scheme")
+	}
+	return current.token
+}
+
+func findRequest(ctx context.Context) *staffRequest {
+	current, _ := ctx.Value(requestKey{}).(*staffRequest)
+	return current
+}

@@ -1,0 +1,126 @@
+package staff_test
+
+import (
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/stretchr/testify/require"
+
+	"tidewire/server/api"
+	"tidewire/server/internal/api/staffapi"
+	"tidewire/server/internal/apptest"
+	"tidewire/server/internal/staff"
+)
+
+func createToken(client apptest.Staff, name string) *apptest.Response {
+	return client.Post("/staff/tokens", staffapi.StaffTokenRequest{Name: name})
+}
+
+func listAuditEntries(client apptest.Staff, query string) staffapi.AuditEntryPage {
+	return apptest.DecodeBody[staffapi.AuditEntryPage](client.Get("/staff/audit-entries" + query))
+}
+
+func TestCreateToken_GrantsAccessAndRecordsCreator(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+
+	token := apptest.DecodeBody[staffapi.IssuedStaffToken](createToken(server.CreateStaff(), "nina"))
+
+	actual := apptest.DecodeBody[staffapi.StaffTokenList](server.WithToken(token.Secret).Get("/staff/tokens"))
+	require.Equal(t, staffapi.StaffToken{Name: "nina", CreatedAt: apptest.StartTime, CreatedBy: new("dev")}, actual.Items[1])
+}
+
+func TestRevokeToken_EndsAccess(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	token := apptest.DecodeBody[staffapi.IssuedStaffToken](createToken(server.CreateStaff(), "nina"))
+
+	server.CreateStaff().Delete("/staff/tokens/nina").RequireStatus(http.StatusOK)
+
+	server.WithToken(token.Secret).Get("/staff/tokens").RequireProblem("unauthenticated")
+}
+
+func TestCreateToken_RejectsNameOfRevokedToken(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+	createToken(client, "nina").RequireStatus(http.StatusCreated)
+	client.Delete("/staff/tokens/nina").RequireStatus(http.StatusOK)
+
+	createToken(client, "nina").RequireProblem("token_name_taken")
+}
+
+func TestStaffAndSessionTokens_AreNotInterchangeable(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+
+	server.CreateUser("Maya").Get("/staff/tokens").RequireProblem("unauthenticated")
+	server.CreateStaff().Get("/wallet").RequireProblem("unauthenticated")
+}
+
+func TestAuditLog_RecordsWritesWithOutcomeButNotReads(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+	createToken(client, "nina")
+	createToken(client, "nina")
+	client.Get("/staff/tokens")
+
+	entries := listAuditEntries(client, "").Items
+
+	require.Len(t, entries, 2)
+	require.Equal(t, []int{409, 201}, []int{*entries[0].Status, *entries[1].Status})
+	require.Equal(t, []string{"dev", "POST", "/staff/tokens", `{"name":"nina"}`},
+		[]string{entries[1].TokenName, entries[1].Method, entries[1].URL, entries[1].Details})
+}
+
+func TestAuditLog_SummarizesImportedFile(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+
+	client.Import("rates", "currency,units_per_eur\nUSD,1.1\n").RequireStatus(http.StatusOK)
+
+	require.Regexp(t, `^row_count=1 size_bytes=31 sha256=[0-9a-f]{64}$`, listAuditEntries(client, "").Items[0].Details)
+}
+
+func TestAuditLog_FailureBlocksWrite(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	client := server.CreateStaff()
+	require.NoError(t, server.App.DB.Conn(t.Context()).Exec("ALTER TABLE audit_entries ADD CHECK (false)").Error)
+
+	createToken(client, "nina").RequireProblem("internal_error")
+
+	require.Len(t, apptest.DecodeBody[staffapi.StaffTokenList](client.Get("/staff/tokens")).Items, 1)
+}
+
+func TestListAuditEntries_FiltersByTokenAndPages(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	client := server.CreateStaff()
+	nina := server.WithToken(apptest.DecodeBody[staffapi.IssuedStaffToken](createToken(client, "nina")).Secret)
+	nina.Delete("/staff/tokens/first")
+	nina.Delete("/staff/tokens/second")
+
+	firstPage := listAuditEntries(client, "?token=nina&limit=1")
+	secondPage := listAuditEntries(client, "?token=nina&limit=1&cursor="+*firstPage.NextCursor)
+
+	require.Equal(t, "/staff/tokens/second", firstPage.Items[0].URL)
+	require.Equal(t, "/staff/tokens/first", secondPage.Items[0].URL)
+	require.Nil(t, secondPage.NextCursor)
+}
+
+func TestContract_UsesStaffSchemeExactlyUnderStaffPrefix(t *testing.T) {
+	t.Parallel()
+	contract, err := api.LoadContract()
+	require.NoError(t, err)
+	namesStaffScheme := func(requirement openapi3.SecurityRequirement) bool { _, ok := requirement["staff"]; return ok }
+
+	for path, item := range contract.Paths.Map() {
+		for _, operation := range item.Operations() {
+			requiresStaff := operation.Security != nil && slices.ContainsFunc(*operation.Security, namesStaffScheme)
+			require.Equal(t, strings.HasPrefix(path, staff.RoutePrefix+"/"), requiresStaff, "operation %s", operation.OperationID)
+		}
+	}
+}
