@@ -122,6 +122,9 @@ func newDevServer(ctx context.Context, options options, config app.Config, db *d
 	server.registerControlRoutes()
 	server.app.Jobs.AddJobs(jobs.Job{Name: "refresh_sample_rates", Schedule: "@every 10m", Run: server.refreshRates})
 
+	if err := fixtures.CreateStaffToken(ctx, server.app); err != nil {
+		return nil, err
+	}
 	if options.shouldSeed {
 		if err := server.seedDatabase(ctx); err != nil {
 			return nil, err

@@ -11,6 +11,7 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/fx"
+	"tidewire/server/internal/imports"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
@@ -21,6 +22,7 @@ import (
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/realtime"
+	"tidewire/server/internal/staff"
 	"tidewire/server/internal/system"
 	"tidewire/server/internal/transfers"
 	"tidewire/server/internal/users"
@@ -34,6 +36,9 @@ type App struct {
 	HTTP    *fiber.App
 	Jobs    *jobs.Scheduler
 	Limiter *ratelimit.Limiter
+
+	Staff   *staff.Service
+	Imports *imports.Service
 
 	Users *users.Service
 	Auth  *auth.Service
@@ -84,6 +89,7 @@ func New(
 
 	// Each area is wired in wire_<area>.go and may use the areas above it.
 	for _, wireArea := range []func() error{
+		a.wireStaff,
 		a.wireIdentity,
 		a.wireMoney,
 		a.wireRealtime,

@@ -2,6 +2,7 @@ package app
 
 import (
 	"tidewire/server/internal/fx"
+	"tidewire/server/internal/imports"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/transfers"
@@ -21,6 +22,7 @@ func (a *App) wireMoney() (err error) {
 	payments.RegisterRoutes(a.router, a.Payments)
 	wallet.RegisterRoutes(a.router, a.Wallet)
 	transfers.RegisterRoutes(a.router, a.Transfers)
+	imports.Register(a.Imports, fx.NewRateImport(a.FX))
 	a.Jobs.AddJobs(a.FX.ListJobs()...)
 	return nil
 }
