@@ -55,6 +55,26 @@ components:
       $ref: ./domains/auth.yaml#/components/schemas/PinVerification
     DeviceKeyEnrollment:
       $ref: ./domains/auth.yaml#/components/schemas/DeviceKeyEnrollment
+    CallBillingErrorCode:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallBillingErrorCode
+    InternationalNumber:
+      $ref: ./domains/callbilling.yaml#/components/schemas/InternationalNumber
+    CallAccount:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallAccount
+    CallCreditPurchase:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallCreditPurchase
+    PhoneLinkRequest:
+      $ref: ./domains/callbilling.yaml#/components/schemas/PhoneLinkRequest
+    PhoneLinkVerification:
+      $ref: ./domains/callbilling.yaml#/components/schemas/PhoneLinkVerification
+    PhoneLink:
+      $ref: ./domains/callbilling.yaml#/components/schemas/PhoneLink
+    CallRateLookup:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallRateLookup
+    CallRate:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallRate
+    CallRatePage:
+      $ref: ./domains/callbilling.yaml#/components/schemas/CallRatePage
     CommonErrorCode:
       $ref: ./domains/common.yaml#/components/schemas/CommonErrorCode
     Problem:
@@ -93,6 +113,24 @@ components:
       $ref: ./domains/fx.yaml#/components/schemas/QuoteRequest
     Quote:
       $ref: ./domains/fx.yaml#/components/schemas/Quote
+    StoredRate:
+      $ref: ./domains/fx.yaml#/components/schemas/StoredRate
+    StoredRateList:
+      $ref: ./domains/fx.yaml#/components/schemas/StoredRateList
+    ImportStaffCode:
+      $ref: ./domains/imports.yaml#/components/schemas/ImportStaffCode
+    DecimalSeparator:
+      $ref: ./domains/imports.yaml#/components/schemas/DecimalSeparator
+    ImportColumn:
+      $ref: ./domains/imports.yaml#/components/schemas/ImportColumn
+    ImportFormat:
+      $ref: ./domains/imports.yaml#/components/schemas/ImportFormat
+    ImportCellError:
+      $ref: ./domains/imports.yaml#/components/schemas/ImportCellError
+    ParsedImportRow:
+      $ref: ./domains/imports.yaml#/components/schemas/ParsedImportRow
+    ImportResult:
+      $ref: ./domains/imports.yaml#/components/schemas/ImportResult
     NotificationsServerEvents:
       $ref: ./domains/notifications.yaml#/components/schemas/NotificationsServerEvents
     NotificationKind:
@@ -117,6 +155,22 @@ components:
       $ref: ./domains/realtime.yaml#/components/schemas/QueryInvalidation
     EventAcknowledgement:
       $ref: ./domains/realtime.yaml#/components/schemas/EventAcknowledgement
+    TokenStaffCode:
+      $ref: ./domains/staff.yaml#/components/schemas/TokenStaffCode
+    StaffTokenName:
+      $ref: ./domains/staff.yaml#/components/schemas/StaffTokenName
+    StaffTokenRequest:
+      $ref: ./domains/staff.yaml#/components/schemas/StaffTokenRequest
+    StaffToken:
+      $ref: ./domains/staff.yaml#/components/schemas/StaffToken
+    StaffTokenList:
+      $ref: ./domains/staff.yaml#/components/schemas/StaffTokenList
+    IssuedStaffToken:
+      $ref: ./domains/staff.yaml#/components/schemas/IssuedStaffToken
+    AuditEntry:
+      $ref: ./domains/staff.yaml#/components/schemas/AuditEntry
+    AuditEntryPage:
+      $ref: ./domains/staff.yaml#/components/schemas/AuditEntryPage
     PublicConfig:
       $ref: ./domains/system.yaml#/components/schemas/PublicConfig
     FeatureAvailability:
@@ -160,6 +214,7 @@ components:
     ErrorCode:
       oneOf:
         - $ref: "#/components/schemas/AuthErrorCode"
+        - $ref: "#/components/schemas/CallBillingErrorCode"
         - $ref: "#/components/schemas/CommonErrorCode"
         - $ref: "#/components/schemas/FxErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
@@ -181,10 +236,26 @@ paths:
     $ref: ./domains/auth.yaml#/paths/~1auth~1device-key
   /auth/session:
     $ref: ./domains/auth.yaml#/paths/~1auth~1session
+  /call-account:
+    $ref: ./domains/callbilling.yaml#/paths/~1call-account
+  /call-credit/purchases:
+    $ref: ./domains/callbilling.yaml#/paths/~1call-credit~1purchases
+  /phone/link:
+    $ref: ./domains/callbilling.yaml#/paths/~1phone~1link
+  /phone/verify:
+    $ref: ./domains/callbilling.yaml#/paths/~1phone~1verify
+  /call-rates:
+    $ref: ./domains/callbilling.yaml#/paths/~1call-rates
+  /call-rates/lookup:
+    $ref: ./domains/callbilling.yaml#/paths/~1call-rates~1lookup
   /rates/{sourceCurrency}/{targetCurrency}:
     $ref: ./domains/fx.yaml#/paths/~1rates~1{sourceCurrency}~1{targetCurrency}
   /quotes:
     $ref: ./domains/fx.yaml#/paths/~1quotes
+  /staff/rates:
+    $ref: ./domains/fx.yaml#/paths/~1staff~1rates
+  /staff/imports/{importName}:
+    $ref: ./domains/imports.yaml#/paths/~1staff~1imports~1{importName}
   /notifications/preferences:
     $ref: ./domains/notifications.yaml#/paths/~1notifications~1preferences
   /notifications/preferences/{kind}:
@@ -195,6 +266,12 @@ paths:
     $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
   /socket.io:
     $ref: ./domains/realtime.yaml#/paths/~1socket.io
+  /staff/tokens:
+    $ref: ./domains/staff.yaml#/paths/~1staff~1tokens
+  /staff/tokens/{tokenName}:
+    $ref: ./domains/staff.yaml#/paths/~1staff~1tokens~1{tokenName}
+  /staff/audit-entries:
+    $ref: ./domains/staff.yaml#/paths/~1staff~1audit-entries
   /health/live:
     $ref: ./domains/system.yaml#/paths/~1health~1live
   /health/ready:
