@@ -5,9 +5,10 @@ import type { UserSummary } from '@/services/api';
 import { fixedColors, radius, size } from '@/theme';
 import { getInitials } from '@/utils/text';
 
+import { AuthenticatedImage } from './AuthenticatedImage';
 import { Text } from './Text';
 
-type Props = { name: string; diameter?: number };
+type Props = { name: string; fileId?: string; diameter?: number };
 
 function selectGradient(name: string) {
   const { avatarGradients } = fixedColors;
@@ -18,7 +19,8 @@ function selectGradient(name: string) {
   return avatarGradients[checksum % avatarGradients.length] ?? avatarGradients[0];
 }
 
-export function Avatar({ name, diameter = size.tile }: Props) {
+/** Shows the initials of `name`, which the photo `fileId` covers once it has loaded. */
+export function Avatar({ name, fileId, diameter = size.tile }: Props) {
   return (
     <LinearGradient
       aria-hidden
@@ -34,12 +36,13 @@ export function Avatar({ name, diameter = size.tile }: Props) {
       >
         {getInitials(name)}
       </Text>
+      {fileId ? <AuthenticatedImage fileId={fileId} style={StyleSheet.absoluteFill} /> : null}
     </LinearGradient>
   );
 }
 
 export function UserAvatar({ user, diameter }: { user: UserSummary; diameter?: number }) {
-  return <Avatar name={user.displayName} diameter={diameter} />;
+  return <Avatar name={user.displayName} fileId={user.avatarFileId} diameter={diameter} />;
 }
 
 const styles = StyleSheet.create({
