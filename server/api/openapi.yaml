@@ -103,6 +103,14 @@ components:
       $ref: ./domains/common.yaml#/components/schemas/Note
     UserSummary:
       $ref: ./domains/common.yaml#/components/schemas/UserSummary
+    FilesErrorCode:
+      $ref: ./domains/files.yaml#/components/schemas/FilesErrorCode
+    FileVariant:
+      $ref: ./domains/files.yaml#/components/schemas/FileVariant
+    ImageSize:
+      $ref: ./domains/files.yaml#/components/schemas/ImageSize
+    StoredFile:
+      $ref: ./domains/files.yaml#/components/schemas/StoredFile
     FxErrorCode:
       $ref: ./domains/fx.yaml#/components/schemas/FxErrorCode
     ExchangeRate:
@@ -216,6 +224,7 @@ components:
         - $ref: "#/components/schemas/AuthErrorCode"
         - $ref: "#/components/schemas/CallBillingErrorCode"
         - $ref: "#/components/schemas/CommonErrorCode"
+        - $ref: "#/components/schemas/FilesErrorCode"
         - $ref: "#/components/schemas/FxErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
         - $ref: "#/components/schemas/TransfersErrorCode"
@@ -248,6 +257,12 @@ paths:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates
   /call-rates/lookup:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates~1lookup
+  /files:
+    $ref: ./domains/files.yaml#/paths/~1files
+  /files/{fileId}:
+    $ref: ./domains/files.yaml#/paths/~1files~1{fileId}
+  /files/{fileId}/{variant}:
+    $ref: ./domains/files.yaml#/paths/~1files~1{fileId}~1{variant}
   /rates/{sourceCurrency}/{targetCurrency}:
     $ref: ./domains/fx.yaml#/paths/~1rates~1{sourceCurrency}~1{targetCurrency}
   /quotes:

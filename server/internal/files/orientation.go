@@ -36,7 +36,7 @@ var orientationsByTagValue = map[uint16]orientation{
 // readOrientation returns the identity if content has no valid EXIF orientation.
 func readOrientation(content io.Reader) orientation {
 	prefix, err := io.ReadAll(io.LimitReader(content, exifSearchBytes))
-	_, tiff, _ := bytes.Cut(prefix, []byte(exifSignature))
+	tiff := findEXIFData(prefix)
 	if err != nil || len(tiff) < tiffHeaderBytes {
 		return orientation{}
 	}
@@ -56,6 +56,17 @@ func readOrientation(content io.Reader) orientation {
 		}
 	}
 	return orientation{}
+}
+
+// findEXIFData returns the rest of the segment that starts with exifSignature, or nil.
+func findEXIFData(prefix []byte) []byte {
+	before, after, isFound := bytes.Cut(prefix, []byte(exifSignature))
+	if !isFound || len(before) < 2 {
+		return nil
+	}
+	// The segment's length precedes the signature, and counts the signature and its own 2 bytes.
+	length := int(binary.BigEndian.Uint16(before[len(before)-2:])) - len(exifSignature) - 2
+	return after[:min(max(length, 0), len(after))]
 }
 
 func (o orientation) transformSize(size image.Point) image.Point {
