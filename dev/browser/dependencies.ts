@@ -6,6 +6,7 @@ import { fakeDevice } from '../fakes/fakeDevice';
 import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './connectivity';
 import type { BrowserControls } from './controls';
+import { browserFiles } from './files';
 
 export function createBrowserDependencies(): AppDependencies {
   const controls: BrowserControls = {
@@ -20,6 +21,7 @@ export function createBrowserDependencies(): AppDependencies {
     adapters: {
       ...createFakeAdapters(),
       connectivity: browserConnectivity,
+      files: browserFiles,
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Adapters } from '@/services/adapters';
 import { fakeBiometrics } from './biometrics';
 import { fakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
+import { createFakeFiles } from './files';
 import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
 
 /** Adapters that run in a browser and in Jest. */
@@ -14,6 +15,7 @@ export function createFakeAdapters(): Adapters {
     contactPicker: fakeContactPicker,
     credentialStorage: fakeCredentialStorage,
     datePicker: fakeDatePicker,
+    files: createFakeFiles(),
     systemUi: fakeSystemUi,
   };
 }

@@ -43,7 +43,12 @@ export class DevServer {
     databaseUrl.pathname = `/tidewire_e2e_${randomUUID().replaceAll('-', '')}`;
     const child = spawn(SERVER_BINARY_PATH, [`-seed=${isSeeded}`, '-drop-database'], {
       cwd: 'server',
-      env: { ...process.env, HTTP_ADDRESS: address, DATABASE_URL: databaseUrl.href },
+      env: {
+        ...process.env,
+        HTTP_ADDRESS: address,
+        DATABASE_URL: databaseUrl.href,
+        FILES_DIRECTORY: '../test-results/files',
+      },
     });
     const server = new DevServer(`http://${address}`, child);
     await expect

@@ -27,6 +27,7 @@ import (
 var defaultEnvironment = map[string]string{
 	"DATABASE_URL":                   "postgres:///tidewire_dev",
 	"DATABASE_MAX_CONNECTIONS":       "10",
+	"FILES_DIRECTORY":                "../.cache/files",
 	"LOG_LEVEL":                      "warn",
 	"AUTH_SECRET":                    "auth-secret-of-the-dev-server-only",
 	"PIN_PEPPER":                     "pin-pepper-of-the-dev-server-only",

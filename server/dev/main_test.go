@@ -18,6 +18,7 @@ func startDevServer(t *testing.T, shouldSeed bool) *devServer {
 	config, err := app.LoadConfig(defaultEnvironment)
 	require.NoError(t, err)
 	config.Auth.PINHashMemoryKiB = 8
+	config.Files.Directory = t.TempDir()
 	server, err := newDevServer(t.Context(),
 		options{shouldSeed: shouldSeed, usersPath: "../../dev/test-users.json"}, config, databasetest.Open(t))
 	require.NoError(t, err)

@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/api/systemapi"
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/callbilling"
+	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/imports"
 	"tidewire/server/internal/ledger"
@@ -42,6 +43,7 @@ type App struct {
 
 	Users *users.Service
 	Auth  *auth.Service
+	Files *files.Service
 
 	Ledger    *ledger.Service
 	FX        *fx.Service
@@ -91,6 +93,7 @@ func New(
 	for _, wireArea := range []func() error{
 		a.wireStaff,
 		a.wireIdentity,
+		a.wireFiles,
 		a.wireMoney,
 		a.wireRealtime,
 		a.wireCalls,

@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/eventbus"
@@ -24,6 +25,7 @@ type Config struct {
 	Realtime realtime.Config
 	Users    users.Config
 	Auth     auth.Config
+	Files    files.Config
 	FX       fx.Config
 }
 

@@ -63,6 +63,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	settings := Settings{
 		Environment: map[string]string{
 			"DATABASE_URL":         "unused: the pool comes from databasetest",
+			"FILES_DIRECTORY":      t.TempDir(),
 			"AUTH_SECRET":          "auth-secret-of-the-test-server-only",
 			"PIN_PEPPER":           "pin-pepper-of-the-test-server-only",
 			"PIN_HASH_MEMORY_KIB":  "8",

@@ -1,4 +1,5 @@
 export { auth } from './auth';
 export { calls } from './calls';
 export { common } from './common';
+export { files } from './files';
 export { payments } from './payments';

@@ -1,6 +1,7 @@
 export { amount } from './amount';
 export { common } from './common';
 export { currencies } from './currencies';
+export { files } from './files';
 export { home } from './home';
 export { lock } from './lock';
 export { onboarding } from './onboarding';

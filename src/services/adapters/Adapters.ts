@@ -7,6 +7,7 @@ import type {
   SystemUi,
 } from './core';
 import type { DatePicker } from './datePicker';
+import type { FileAdapters } from './files';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
@@ -16,5 +17,6 @@ export type Adapters = {
   contactPicker: ContactPicker;
   credentialStorage: CredentialStorage;
   datePicker: DatePicker;
+  files: FileAdapters;
   systemUi: SystemUi;
 };

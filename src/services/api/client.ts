@@ -74,18 +74,28 @@ export async function callApi<Data>(
   sendRequest: (api: ApiClient) => Promise<ApiResult<Data>>,
   options: CallOptions = {},
 ): Promise<Data> {
-  const { getAccessToken, onUnauthenticated } = getApiConfig();
-  const accessToken = options.accessToken ?? getAccessToken();
+  const accessToken = options.accessToken ?? getApiConfig().getAccessToken();
   const { data, error, response } = await sendWithTimeout(sendRequest, { ...options, accessToken });
-  if (response.ok) return data as Data;
+  return unwrapResponse({ status: response.status, data, error }, accessToken);
+}
+
+export type ResponseSummary<Data> = { status: number; data?: Data; error?: unknown };
+
+/** Returns the data of a response to a request with `accessToken`, or throws its `ApiError`. */
+export function unwrapResponse<Data>(
+  { status, data, error }: ResponseSummary<Data>,
+  accessToken: string | undefined,
+): Data {
+  const { getAccessToken, onUnauthenticated } = getApiConfig();
+  if (status >= 200 && status < 300) return data as Data;
 
   if (!isProblem(error)) {
     throw new ApiError('service_unavailable', {
-      detail: `status=${response.status} without a problem body`,
+      detail: `status=${status} without a problem body`,
     });
   }
   // A late response to an earlier session must not end the current one.
   const isCurrentSession = accessToken !== undefined && accessToken === getAccessToken();
-  if (response.status === 401 && isCurrentSession) onUnauthenticated();
+  if (status === 401 && isCurrentSession) onUnauthenticated();
   throw ApiError.fromProblem(error);
 }

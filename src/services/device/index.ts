@@ -6,6 +6,7 @@ import { connectivity } from './connectivity';
 import { contactPicker } from './contactPicker';
 import { credentialStorage } from './credentialStorage';
 import { datePicker } from './datePicker';
+import { files } from './files';
 import { systemUi } from './systemUi';
 
 export function createDeviceAdapters(): Adapters {
@@ -16,6 +17,7 @@ export function createDeviceAdapters(): Adapters {
     contactPicker,
     credentialStorage,
     datePicker,
+    files,
     systemUi,
   };
 }

@@ -21,12 +21,13 @@ export async function startSession(token: string, profile: Profile, pin: string)
 
 /** Erases all of the user's data from this device. */
 export async function eraseLocalData(): Promise<void> {
-  const { biometrics, credentialStorage } = getAdapters();
+  const { biometrics, credentialStorage, files } = getAdapters();
   resetUserStores();
   queryClient.clear();
   await Promise.all([
     credentialStorage.deleteCredentials(),
     biometrics.deleteDeviceKey(),
+    files.storage.eraseFiles(),
     AsyncStorage.clear(),
   ]);
 }
