@@ -85,6 +85,9 @@ func (s *Service) dispatchNotification(ctx context.Context, notification *Notifi
 	})
 	for _, userID := range userIDs {
 		for _, device := range loaded.devices[userID] {
+			if device.SessionID == notification.ExcludedSessionID {
+				continue
+			}
 			s.enqueuePush(ctx, &PushMessage{
 				Token: device.Token, Platform: device.Platform, Alert: pushAlerts[device.Language][data.Kind], Data: data,
 			})
@@ -100,7 +103,7 @@ func (s *Service) dispatchNotification(ctx context.Context, notification *Notifi
 	if notification.SenderID != nil {
 		event.Sender = new(loaded.senders[*notification.SenderID])
 	}
-	s.hub.PublishToUsers(ctx, userIDs, "notification:new", event)
+	s.hub.PublishToOtherSessions(ctx, userIDs, notification.ExcludedSessionID, "notification:new", event)
 }
 
 func (s *Service) enqueuePush(ctx context.Context, message *PushMessage) {

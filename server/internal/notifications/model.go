@@ -34,6 +34,8 @@ type Notification struct {
 	Route string
 	// IsPushOnly omits the banner, for an event that the open app already shows.
 	IsPushOnly bool
+	// ExcludedSessionID, if set, names a device that receives neither the banner nor the push.
+	ExcludedSessionID uuid.UUID
 
 	// The remaining fields are optional. They appear in the app's banner, and never in a push.
 	SenderID *uuid.UUID

@@ -16,9 +16,10 @@ type store struct {
 }
 
 type pushDevice struct {
-	Token    string
-	Platform notificationsapi.PushTokenPlatform
-	Language commonapi.Language
+	SessionID uuid.UUID
+	Token     string
+	Platform  notificationsapi.PushTokenPlatform
+	Language  commonapi.Language
 }
 
 func (s store) listDisabledKinds(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]Kind, error) {
@@ -53,7 +54,7 @@ func (s store) deleteDisabledKind(ctx context.Context, userID uuid.UUID, kind Ki
 
 func (s store) listPushDevices(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]pushDevice, error) {
 	rows, err := s.db.SQL(ctx).QueryContext(ctx, `
-		SELECT user_id, token, platform, language FROM push_tokens JOIN users ON users.id = user_id
+		SELECT user_id, session_id, token, platform, language FROM push_tokens JOIN users ON users.id = user_id
 		WHERE user_id = ANY($1)`, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("select push devices user_count=%d: %w", len(userIDs), err)
@@ -63,7 +64,7 @@ func (s store) listPushDevices(ctx context.Context, userIDs []uuid.UUID) (map[uu
 	for rows.Next() {
 		var userID uuid.UUID
 		var device pushDevice
-		if err := rows.Scan(&userID, &device.Token, &device.Platform, &device.Language); err != nil {
+		if err := rows.Scan(&userID, &device.SessionID, &device.Token, &device.Platform, &device.Language); err != nil {
 			return nil, fmt.Errorf("scan push device: %w", err)
 		}
 		devicesByUserID[userID] = append(devicesByUserID[userID], device)

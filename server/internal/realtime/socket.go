@@ -47,9 +47,13 @@ func (h *Hub) serveConnection(connection *websocket.Conn) {
 	}
 	// Returning releases the HTTP request's buffers and the stack that the queries have grown.
 	go func() {
-		s.readEvents()
-		s.closeAfterFlush()
+		lastPacket := s.readEvents()
 		h.disconnectSocket(s)
+		if lastPacket.prefix == prefixDisconnect {
+			// The protocol leaves it to the client to close the transport.
+			_, _ = s.readPacketWithTimeout()
+		}
+		s.closeAfterFlush()
 		h.registry.removeSocket(s)
 	}()
 }
@@ -63,9 +67,7 @@ func (s *socket) authenticateClient() (token string, err error) {
 		"pingTimeout":  s.config.PingTimeout.Milliseconds(),
 		"maxPayload":   maxFrameBytes,
 	})
-	connectTimer := time.AfterFunc(s.config.ConnectTimeout, s.abort)
-	received, err := s.readPacket()
-	connectTimer.Stop()
+	received, err := s.readPacketWithTimeout()
 	if err != nil || received.prefix != prefixConnect {
 		return "", errConnectRejected
 	}
@@ -94,14 +96,21 @@ func (s *socket) verifyToken(token string) (identity Client, err error) {
 }
 
 // readEvents handles events one at a time, which preserves their order and bounds a client's load.
-func (s *socket) readEvents() {
+// It returns the first packet that is not an event.
+func (s *socket) readEvents() packet {
 	for {
 		received, err := s.readPacket()
 		if err != nil || received.prefix != prefixEvent || !s.isOpen() {
-			return
+			return received
 		}
 		s.handleEvent(received)
 	}
+}
+
+func (s *socket) readPacketWithTimeout() (packet, error) {
+	timer := time.AfterFunc(s.config.ConnectTimeout, s.abort)
+	defer timer.Stop()
+	return s.readPacket()
 }
 
 // readPacket returns the next packet of the main namespace that is not a heartbeat.
