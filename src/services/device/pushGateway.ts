@@ -42,8 +42,9 @@ export const pushGateway: PushGateway = {
     await createAndroidChannel();
     // An Android build without Firebase has no device token.
     const deviceToken = await Notifications.getDevicePushTokenAsync().catch(() => undefined);
-    if (deviceToken?.type !== 'ios' && deviceToken?.type !== 'android') return;
-    const body = { platform: deviceToken.type, token: deviceToken.data };
+    if (!deviceToken) return;
+    const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+    const body = { platform, token: String(deviceToken.data) } as const;
     await callApi((api) => api.PUT('/notifications/push-token', { body }), { accessToken });
   },
 
