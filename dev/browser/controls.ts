@@ -1,9 +1,11 @@
+import type { PushEvent } from '@/services/adapters/push';
 import type { Language } from '@/services/api';
 
 import type { FakeDevice } from '../fakes/fakeDevice';
 
 export type BrowserControls = {
   fakeDevice: FakeDevice;
+  firePushEvent: (event: PushEvent) => void;
   setLanguage: (language: Language | 'system') => void;
 };
 

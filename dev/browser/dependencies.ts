@@ -3,6 +3,7 @@ import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { createFakeAdapters } from '../fakes';
 import { fakeDevice } from '../fakes/fakeDevice';
+import { firePushEvent } from '../fakes/pushGateway';
 import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './connectivity';
 import type { BrowserControls } from './controls';
@@ -11,6 +12,7 @@ import { browserFiles } from './files';
 export function createBrowserDependencies(): AppDependencies {
   const controls: BrowserControls = {
     fakeDevice,
+    firePushEvent,
     setLanguage: (language) => usePreferencesStore.setState({ language }),
   };
   window.tidewireControls = controls;

@@ -1,4 +1,5 @@
 import type { DeviceKeyResult } from '@/services/adapters/core';
+import type { PushPermission } from '@/services/adapters/push';
 
 /** What the fake adapters answer and what they have recorded. Tests set and read its fields. */
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -11,6 +12,8 @@ export function createFakeDevice() {
     isCameraAllowed: true,
     areContactsAllowed: true,
     contactPhoneNumbers: ['+49 171 3920012'],
+    pushPermission: 'undetermined' as PushPermission,
+    pushToken: '',
     sharedTexts: [] as string[],
     settingsOpenCount: 0,
   };

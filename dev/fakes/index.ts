@@ -4,6 +4,7 @@ import { fakeBiometrics } from './biometrics';
 import { fakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
+import { fakePushGateway } from './pushGateway';
 import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
 
 /** Adapters that run in a browser and in Jest. */
@@ -16,6 +17,7 @@ export function createFakeAdapters(): Adapters {
     credentialStorage: fakeCredentialStorage,
     datePicker: fakeDatePicker,
     files: createFakeFiles(),
+    pushGateway: fakePushGateway,
     systemUi: fakeSystemUi,
   };
 }

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { LockGate, startAutoLock } from '@/features/lock';
+import { NotificationHost } from '@/features/notifications';
 import { resumePendingPayment } from '@/features/payments';
 import { ProfileContext, profileQuery } from '@/hooks/useProfile';
 import { startRealtime } from '@/services/realtime';
@@ -31,5 +32,10 @@ export function MainLayout() {
 /** Mounts at the first unlock, and stays mounted until sign-out. */
 function MainStack() {
   useEffect(() => void resumePendingPayment(), []);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <NotificationHost />
+    </>
+  );
 }

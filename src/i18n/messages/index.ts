@@ -4,6 +4,7 @@ export { currencies } from './currencies';
 export { files } from './files';
 export { home } from './home';
 export { lock } from './lock';
+export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { pay } from './pay';
 export { payments } from './payments';

@@ -8,6 +8,7 @@ import type {
 } from './core';
 import type { DatePicker } from './datePicker';
 import type { FileAdapters } from './files';
+import type { PushGateway } from './push';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
@@ -18,5 +19,6 @@ export type Adapters = {
   credentialStorage: CredentialStorage;
   datePicker: DatePicker;
   files: FileAdapters;
+  pushGateway: PushGateway;
   systemUi: SystemUi;
 };

@@ -7,6 +7,7 @@ import { contactPicker } from './contactPicker';
 import { credentialStorage } from './credentialStorage';
 import { datePicker } from './datePicker';
 import { files } from './files';
+import { pushGateway } from './pushGateway';
 import { systemUi } from './systemUi';
 
 export function createDeviceAdapters(): Adapters {
@@ -18,6 +19,7 @@ export function createDeviceAdapters(): Adapters {
     credentialStorage,
     datePicker,
     files,
+    pushGateway,
     systemUi,
   };
 }
