@@ -75,6 +75,74 @@ components:
       $ref: ./domains/callbilling.yaml#/components/schemas/CallRate
     CallRatePage:
       $ref: ./domains/callbilling.yaml#/components/schemas/CallRatePage
+    ChatErrorCode:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatErrorCode
+    ChatKind:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatKind
+    ChatRole:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatRole
+    Chat:
+      $ref: ./domains/chat.yaml#/components/schemas/Chat
+    ChatRevision:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatRevision
+    ChatPage:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatPage
+    DirectChatRequest:
+      $ref: ./domains/chat.yaml#/components/schemas/DirectChatRequest
+    GroupTitle:
+      $ref: ./domains/chat.yaml#/components/schemas/GroupTitle
+    ChatUserIds:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatUserIds
+    GroupChatRequest:
+      $ref: ./domains/chat.yaml#/components/schemas/GroupChatRequest
+    GroupChatUpdate:
+      $ref: ./domains/chat.yaml#/components/schemas/GroupChatUpdate
+    ChatMembershipUpdate:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMembershipUpdate
+    ReadSequenceUpdate:
+      $ref: ./domains/chat.yaml#/components/schemas/ReadSequenceUpdate
+    ChatMembersRequest:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMembersRequest
+    ChatMember:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMember
+    ChatMemberList:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMemberList
+    MessageKind:
+      $ref: ./domains/chat.yaml#/components/schemas/MessageKind
+    ChatMessage:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMessage
+    GroupEventType:
+      $ref: ./domains/chat.yaml#/components/schemas/GroupEventType
+    GroupEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/GroupEvent
+    ChatMessageList:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMessageList
+    ChatSync:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatSync
+    ChatMessageEdit:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatMessageEdit
+    MessageSearchResult:
+      $ref: ./domains/chat.yaml#/components/schemas/MessageSearchResult
+    MessageSearchResultList:
+      $ref: ./domains/chat.yaml#/components/schemas/MessageSearchResultList
+    BlockedUserList:
+      $ref: ./domains/chat.yaml#/components/schemas/BlockedUserList
+    ChatClientEvents:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatClientEvents
+    ChatEventResults:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatEventResults
+    ChatServerEvents:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatServerEvents
+    MessageSendEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/MessageSendEvent
+    MessageStatusEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/MessageStatusEvent
+    ChatEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatEvent
+    TypingEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/TypingEvent
+    PresenceEvent:
+      $ref: ./domains/chat.yaml#/components/schemas/PresenceEvent
     CommonErrorCode:
       $ref: ./domains/common.yaml#/components/schemas/CommonErrorCode
     Problem:
@@ -223,6 +291,7 @@ components:
       oneOf:
         - $ref: "#/components/schemas/AuthErrorCode"
         - $ref: "#/components/schemas/CallBillingErrorCode"
+        - $ref: "#/components/schemas/ChatErrorCode"
         - $ref: "#/components/schemas/CommonErrorCode"
         - $ref: "#/components/schemas/FilesErrorCode"
         - $ref: "#/components/schemas/FxErrorCode"
@@ -257,6 +326,34 @@ paths:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates
   /call-rates/lookup:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates~1lookup
+  /chats:
+    $ref: ./domains/chat.yaml#/paths/~1chats
+  /direct-chats:
+    $ref: ./domains/chat.yaml#/paths/~1direct-chats
+  /group-chats:
+    $ref: ./domains/chat.yaml#/paths/~1group-chats
+  /chats/{chatId}:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}
+  /chats/{chatId}/membership:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1membership
+  /chats/{chatId}/read-sequence:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1read-sequence
+  /chats/{chatId}/members:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1members
+  /chats/{chatId}/members/{userId}:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1members~1{userId}
+  /chats/{chatId}/sync:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1sync
+  /chats/{chatId}/messages:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1messages
+  /chats/{chatId}/messages/{messageId}:
+    $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1messages~1{messageId}
+  /chat-messages:
+    $ref: ./domains/chat.yaml#/paths/~1chat-messages
+  /blocked-users:
+    $ref: ./domains/chat.yaml#/paths/~1blocked-users
+  /blocked-users/{userId}:
+    $ref: ./domains/chat.yaml#/paths/~1blocked-users~1{userId}
   /files:
     $ref: ./domains/files.yaml#/paths/~1files
   /files/{fileId}:

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+import { type ComponentType, createContext, use } from 'react';
+
+import type { Formatter } from '@/i18n/formatter';
+
+import type { Chat, ChatMessage } from './types';
+
+type PreviewInput = {
+  message: ChatMessage;
+  isOwn: boolean;
+  userId: string;
+  t: TFunction;
+  formatter: Formatter;
+};
+
+export type MessagePreview = { text: string; isHighlighted?: boolean };
+export type MessageCardProps = { message: ChatMessage; chat: Chat; isOwn: boolean };
+
+type CardDefinition = {
+  Card: ComponentType<MessageCardProps>;
+  /** Describes the message in one line, for the chat list, search results and replies. */
+  getPreview: (input: PreviewInput) => MessagePreview;
+};
+
+/** What another feature adds to the chat screens, which import no such feature. */
+export type ChatExtension = {
+  cards?: Partial<Record<ChatMessage['kind'], CardDefinition>>;
+  HeaderButton?: ComponentType<{ chat: Chat }>;
+  ComposerButton?: ComponentType<{ chat: Chat }>;
+  /** A row above the chats of the list. */
+  PinnedRow?: ComponentType;
+};
+
+export const ChatExtensionsContext = createContext<ChatExtension[]>([]);
+
+export function useChatExtensions(): ChatExtension[] {
+  return use(ChatExtensionsContext);
+}
+
+export function useCardDefinition(kind: ChatMessage['kind']): CardDefinition | undefined {
+  return useChatExtensions().find(({ cards }) => cards?.[kind])?.cards?.[kind];
+}

@@ -1,0 +1,4 @@
+import type { ChatExtension } from '@/features/chat';
+
+/** The cards, buttons and pinned rows that other features add to the chat screens. */
+export const chatExtensions: ChatExtension[] = [];
