@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/api/systemapi"
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/callbilling"
+	"tidewire/server/internal/chat"
 	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/imports"
@@ -54,6 +55,7 @@ type App struct {
 	EventBus      *eventbus.Bus
 	Realtime      *realtime.Hub
 	Notifications *notifications.Service
+	Chat          *chat.Service
 	CallBilling   *callbilling.Service
 
 	gateways      Gateways
@@ -96,6 +98,7 @@ func New(
 		a.wireFiles,
 		a.wireMoney,
 		a.wireRealtime,
+		a.wireChat,
 		a.wireCalls,
 	} {
 		if err := wireArea(); err != nil {

@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/chat"
 	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/platform/database"
@@ -26,6 +27,7 @@ type Config struct {
 	Users    users.Config
 	Auth     auth.Config
 	Files    files.Config
+	Chat     chat.Config
 	FX       fx.Config
 }
 

@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { calls } from './calls';
+export { chat } from './chat';
 export { common } from './common';
 export { files } from './files';
 export { payments } from './payments';

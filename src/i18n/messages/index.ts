@@ -1,4 +1,5 @@
 export { amount } from './amount';
+export { chat } from './chat';
 export { common } from './common';
 export { currencies } from './currencies';
 export { files } from './files';
