@@ -1,0 +1,35 @@
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+
+import { contactPicker } from '@/services/device/contactPicker';
+
+jest.mock('expo-contacts', () => ({
+  Contact: { presentPicker: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
+
+beforeEach(() => {
+  (requestPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+});
+
+test('reports a denied permission', async () => {
+  (requestPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
+
+  expect(await contactPicker.pickContact()).toEqual({ status: 'denied' });
+});
+
+test('reports a closed picker', async () => {
+  (Contact.presentPicker as jest.Mock).mockResolvedValue(null);
+
+  expect(await contactPicker.pickContact()).toEqual({ status: 'cancelled' });
+});
+
+test('skips phone entries without a number', async () => {
+  (Contact.presentPicker as jest.Mock).mockResolvedValue({
+    getPhones: async () => [{ number: '020 7946 0123' }, {}],
+  });
+
+  expect(await contactPicker.pickContact()).toEqual({
+    status: 'picked',
+    phoneNumbers: ['020 7946 0123'],
+  });
+});
