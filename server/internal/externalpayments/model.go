@@ -1,0 +1,85 @@
+// Package externalpayments settles top-ups, cash-outs and bills with the payment provider. A payment
+// commits as pending first, and ends only when the provider reports its outcome.
+package externalpayments
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/externalpaymentsapi"
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/gateways/provider"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/problem"
+)
+
+// ErrNotCancellable rejects the cancellation of a payment that has ended or needs no user action.
+var ErrNotCancellable = problem.New(http.StatusConflict,
+	externalpaymentsapi.ExternalPaymentsErrorCodePaymentNotCancellable, "payment cannot be cancelled")
+
+var (
+	clearingAccount   = ledger.Account{Kind: ledger.KindProviderClearing}
+	settlementAccount = ledger.Account{Kind: ledger.KindSettlement}
+	feeAccount        = ledger.Account{Kind: ledger.KindFees}
+)
+
+// Payment links a user's transaction to its request at the provider. ID is the transaction's
+// SubjectID and the provider's idempotency key.
+type Payment struct {
+	ID            uuid.UUID
+	UserID        uuid.UUID
+	TransactionID uuid.UUID
+	Type          walletapi.TransactionType
+	Status        provider.Status
+	Country       string
+	Request       provider.PaymentRequest `gorm:"serializer:json"`
+	FeeMinor      int64
+	// LimitUsageMinor is what counts against the daily limit, in the currency of Country.
+	LimitUsageMinor int64
+	BillerID        *uuid.UUID
+	Instructions    *provider.Instructions `gorm:"serializer:json"`
+	// SettlementPostingID is the posting that moved a payout from clearing to settlement.
+	SettlementPostingID *uuid.UUID
+	NextLookupAt        time.Time
+	CreatedAt           time.Time
+}
+
+// TableName implements GORM's Tabler.
+func (Payment) TableName() string {
+	return "external_payments"
+}
+
+func (p Payment) isCollection() bool {
+	return p.Request.Direction == provider.DirectionCollection
+}
+
+// getNetAmount returns what arrives. The provider collects the fee together with a top-up.
+func (p Payment) getNetAmount() money.Money {
+	if p.isCollection() {
+		return money.New(p.Request.Amount.Currency, p.Request.Amount.AmountMinor-p.FeeMinor)
+	}
+	return p.Request.Amount
+}
+
+func (p Payment) getFee() money.Money {
+	return money.New(p.Request.Amount.Currency, p.FeeMinor)
+}
+
+// ToAPI returns the response body, which omits the method's token.
+func (p Payment) ToAPI() externalpaymentsapi.ExternalPayment {
+	return externalpaymentsapi.ExternalPayment{
+		ID:              p.ID,
+		Channel:         externalpaymentsapi.ExternalPaymentChannel(p.Request.Channel),
+		Country:         p.Country,
+		Amount:          p.getNetAmount(),
+		FeeMinor:        p.FeeMinor,
+		BeneficiaryName: p.Request.BeneficiaryName,
+		AccountNumber:   p.Request.AccountNumber,
+		BillerID:        p.BillerID,
+		FieldValues:     p.Request.BillerFields,
+		Instructions:    p.Instructions,
+	}
+}

@@ -1,0 +1,76 @@
+package externalpayments
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/problem"
+)
+
+type store struct {
+	db *database.DB
+}
+
+func (s store) insertPayment(ctx context.Context, payment Payment) error {
+	return database.WrapError(s.db.Conn(ctx).Create(&payment).Error, "insert external payment id=%s", payment.ID)
+}
+
+func (s store) getPayment(ctx context.Context, userID, paymentID uuid.UUID) (Payment, error) {
+	return takePayment(s.db.Conn(ctx).Where("user_id = ?", userID), paymentID)
+}
+
+func (s store) lockPayment(ctx context.Context, paymentID uuid.UUID) (Payment, error) {
+	return takePayment(s.db.Conn(ctx).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), paymentID)
+}
+
+func takePayment(query *gorm.DB, paymentID uuid.UUID) (Payment, error) {
+	var payment Payment
+	err := query.Where("id = ?", paymentID).Take(&payment).Error
+	if database.IsNotFound(err) {
+		return Payment{}, problem.ErrNotFound.WithDetail("external payment id=%s does not exist", paymentID)
+	}
+	return payment, database.WrapError(err, "select external payment id=%s", paymentID)
+}
+
+func (s store) updatePayment(ctx context.Context, payment Payment) error {
+	err := s.db.Conn(ctx).Select("status", "instructions", "settlement_posting_id").Updates(&payment).Error
+	return database.WrapError(err, "update external payment id=%s", payment.ID)
+}
+
+func (s store) sumLimitUsage(
+	ctx context.Context, userID uuid.UUID, paymentType walletapi.TransactionType, country string, startTime time.Time,
+) (usageMinor int64, err error) {
+	err = s.db.SQL(ctx).QueryRowContext(ctx, `
+		SELECT coalesce(sum(limit_usage_minor), 0)::bigint FROM external_payments
+		WHERE user_id = $1 AND type = $2 AND country = $3 AND created_at >= $4
+			AND status IN ('pending', 'succeeded', 'charged_back')`,
+		userID, paymentType, country, startTime).Scan(&usageMinor)
+	return usageMinor, database.WrapError(err, "sum limit usage user_id=%s", userID)
+}
+
+func (s store) listDuePayments(ctx context.Context, now time.Time, limit int) ([]Payment, error) {
+	var duePayments []Payment
+	err := s.db.Conn(ctx).Where("status = 'pending' AND next_lookup_at <= ?", now).
+		Order("next_lookup_at").Limit(limit).Find(&duePayments).Error
+	return duePayments, database.WrapError(err, "select due external payments")
+}
+
+func (s store) setNextLookupTime(ctx context.Context, paymentID uuid.UUID, lookupTime time.Time) error {
+	err := s.db.Conn(ctx).Exec(
+		"UPDATE external_payments SET next_lookup_at = ? WHERE id = ? AND status = 'pending'", lookupTime, paymentID).Error
+	return database.WrapError(err, "update next lookup payment_id=%s", paymentID)
+}
+
+func (s store) erasePersonalData(ctx context.Context, userID uuid.UUID) error {
+	err := s.db.Conn(ctx).Exec(`
+		UPDATE external_payments
+		SET request = request - '{methodToken,beneficiaryName,accountNumber,bankCode,billerFields}'::text[]
+		WHERE user_id = ? AND status <> 'pending'`, userID).Error
+	return database.WrapError(err, "erase external payments user_id=%s", userID)
+}

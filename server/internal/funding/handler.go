@@ -1,0 +1,53 @@
+package funding
+
+import (
+	"context"
+
+	"tidewire/server/internal/api/fundingapi"
+	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/requestctx"
+)
+
+type handler struct {
+	service *Service
+}
+
+// RegisterRoutes adds the operations of funding.yaml.
+func RegisterRoutes(router *httpapi.Router, service *Service) {
+	fundingapi.RegisterHandlers(router, fundingapi.NewStrictHandler(handler{service}, nil))
+}
+
+func (h handler) ListCountryRules(ctx context.Context, _ fundingapi.ListCountryRulesRequestObject) (fundingapi.ListCountryRulesResponseObject, error) {
+	items, err := h.listRuleItems(ctx)
+	return fundingapi.ListCountryRules200JSONResponse{Items: items}, err
+}
+
+func (h handler) ListCountryRulesForStaff(ctx context.Context, _ fundingapi.ListCountryRulesForStaffRequestObject) (fundingapi.ListCountryRulesForStaffResponseObject, error) {
+	items, err := h.listRuleItems(ctx)
+	return fundingapi.ListCountryRulesForStaff200JSONResponse{Items: items}, err
+}
+
+func (h handler) listRuleItems(ctx context.Context) ([]fundingapi.CountryRule, error) {
+	rules, err := h.service.ListCountryRules(ctx)
+	items := make([]fundingapi.CountryRule, len(rules))
+	for index, rule := range rules {
+		items[index] = rule.ToAPI()
+	}
+	return items, err
+}
+
+func (h handler) GetFundingAllowance(ctx context.Context, request fundingapi.GetFundingAllowanceRequestObject) (fundingapi.GetFundingAllowanceResponseObject, error) {
+	query := request.Params
+	remaining, err := h.service.GetRemainingAllowance(ctx, requestctx.GetUserID(ctx), query.Direction, query.Country, query.Currency)
+	return fundingapi.GetFundingAllowance200JSONResponse{Remaining: remaining}, err
+}
+
+func (h handler) CreateTopUp(ctx context.Context, request fundingapi.CreateTopUpRequestObject) (fundingapi.CreateTopUpResponseObject, error) {
+	transaction, err := h.service.CreatePayment(ctx, requestctx.GetUserID(ctx), fundingapi.FundingDirectionTopup, *request.Body)
+	return fundingapi.CreateTopUp201JSONResponse(transaction.ToAPI()), err
+}
+
+func (h handler) CreateCashOut(ctx context.Context, request fundingapi.CreateCashOutRequestObject) (fundingapi.CreateCashOutResponseObject, error) {
+	transaction, err := h.service.CreatePayment(ctx, requestctx.GetUserID(ctx), fundingapi.FundingDirectionCashout, *request.Body)
+	return fundingapi.CreateCashOut201JSONResponse(transaction.ToAPI()), err
+}

@@ -1,0 +1,53 @@
+package linkedmethods
+
+import (
+	"context"
+
+	"tidewire/server/internal/api/linkedmethodsapi"
+	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/requestctx"
+)
+
+type handler struct {
+	service *Service
+}
+
+// RegisterRoutes adds the operations of linkedmethods.yaml.
+func RegisterRoutes(router *httpapi.Router, service *Service) {
+	linkedmethodsapi.RegisterHandlers(router, linkedmethodsapi.NewStrictHandler(handler{service}, nil))
+}
+
+func (h handler) ListLinkedMethods(ctx context.Context, _ linkedmethodsapi.ListLinkedMethodsRequestObject) (linkedmethodsapi.ListLinkedMethodsResponseObject, error) {
+	methods, err := h.service.ListMethods(ctx, requestctx.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	items := make([]linkedmethodsapi.LinkedMethod, len(methods))
+	for index, method := range methods {
+		items[index] = method.ToAPI()
+	}
+	return linkedmethodsapi.ListLinkedMethods200JSONResponse{Items: items}, nil
+}
+
+func (h handler) CreateCardSetup(ctx context.Context, _ linkedmethodsapi.CreateCardSetupRequestObject) (linkedmethodsapi.CreateCardSetupResponseObject, error) {
+	setup, err := h.service.CreateCardSetup(ctx, requestctx.GetUserID(ctx))
+	return linkedmethodsapi.CreateCardSetup201JSONResponse(setup), err
+}
+
+func (h handler) LinkExternalWallet(ctx context.Context, request linkedmethodsapi.LinkExternalWalletRequestObject) (linkedmethodsapi.LinkExternalWalletResponseObject, error) {
+	method, err := h.service.LinkWallet(ctx, requestctx.GetUserID(ctx), request.Body.WalletID)
+	return linkedmethodsapi.LinkExternalWallet201JSONResponse(method.ToAPI()), err
+}
+
+func (h handler) RefreshLinkedMethod(ctx context.Context, request linkedmethodsapi.RefreshLinkedMethodRequestObject) (linkedmethodsapi.RefreshLinkedMethodResponseObject, error) {
+	method, err := h.service.RefreshMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
+	return linkedmethodsapi.RefreshLinkedMethod200JSONResponse(method.ToAPI()), err
+}
+
+func (h handler) SetDefaultLinkedMethod(ctx context.Context, request linkedmethodsapi.SetDefaultLinkedMethodRequestObject) (linkedmethodsapi.SetDefaultLinkedMethodResponseObject, error) {
+	return linkedmethodsapi.SetDefaultLinkedMethod204Response{}, h.service.SetDefaultMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
+}
+
+func (h handler) RemoveLinkedMethod(ctx context.Context, request linkedmethodsapi.RemoveLinkedMethodRequestObject) (linkedmethodsapi.RemoveLinkedMethodResponseObject, error) {
+	return linkedmethodsapi.RemoveLinkedMethod204Response{}, h.service.RemoveMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
+}

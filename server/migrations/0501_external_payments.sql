@@ -1,0 +1,20 @@
+CREATE TABLE external_payments (
+    id                    uuid PRIMARY KEY,
+    user_id               uuid        NOT NULL REFERENCES users,
+    transaction_id        uuid        NOT NULL,
+    type                  text        NOT NULL,
+    status                text        NOT NULL,
+    country               text        NOT NULL,
+    -- The body that is sent to the provider, kept for resubmission.
+    request               jsonb       NOT NULL,
+    fee_minor             bigint      NOT NULL,
+    -- What the payment counts against the daily limit, in the country's currency.
+    limit_usage_minor     bigint      NOT NULL,
+    biller_id             uuid,
+    instructions          jsonb,
+    settlement_posting_id uuid,
+    next_lookup_at        timestamptz NOT NULL,
+    created_at            timestamptz NOT NULL
+);
+CREATE INDEX external_payments_user_idx ON external_payments (user_id, type, country, created_at);
+CREATE INDEX external_payments_pending_idx ON external_payments (next_lookup_at) WHERE status = 'pending';
