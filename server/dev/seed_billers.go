@@ -3,11 +3,9 @@ package main
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"tidewire/server/internal/api/billsapi"
 	"tidewire/server/internal/bills"
-	"tidewire/server/internal/money"
 )
 
 const sampleBillersPerCountry = 50

@@ -23,14 +23,14 @@ type samplePayment struct {
 	note            string
 }
 
-// samplePayments leave Maya with 2,840.15 EUR, 1,204.00 USD and 54,300 JPY.
+// samplePayments and seedFunding leave Maya with 2,840.15 EUR, 1,204.00 USD and 54,300 JPY.
 var samplePayments = []samplePayment{
 	{92, "", "leo", money.New(money.EUR, 1650_00), money.EUR, ""},
 	{91, "", "aiko", money.New(money.JPY, 240_000), money.JPY, ""},
 	{90, "", "omar", money.New(money.AED, 9500_00), money.AED, ""},
 	{89, "", "rosa", money.New(money.PHP, 6000_00), money.PHP, ""},
 	{88, "", "maya", money.New(money.EUR, 1400_00), money.EUR, ""},
-	{83, "maya", "leo", money.New(money.EUR, 42_50), money.EUR, "Groceries"},
+	{83, "maya", "leo", money.New(money.EUR, 45_77), money.EUR, "Groceries"},
 	{78, "omar", "omar", money.New(money.AED, 3000_00), money.USD, ""},
 	{74, "omar", "maya", money.New(money.USD, 450_00), money.USD, "Logo design"},
 	{69, "leo", "aiko", money.New(money.EUR, 55_00), money.JPY, "Tea set"},

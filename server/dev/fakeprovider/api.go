@@ -2,7 +2,6 @@ package fakeprovider
 
 import (
 	"encoding/json"
-	"io"
 	"net/http"
 	"net/http/httptest"
 	"time"

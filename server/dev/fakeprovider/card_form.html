@@ -45,7 +45,7 @@
   </head>
   <body>
     {{if .ReturnURL}}
-    <button id="return" data-url-text="{{.ReturnURL}}">Return to Tidewire</button>
+    <button id="return" value="{{.ReturnURL}}">Return to Tidewire</button>
     <script>
       const returnButton = document.getElementById('return');
       // A browser cannot open the app's URL scheme, so there the dev app shows this page in a frame.

@@ -36,7 +36,7 @@ func (a *App) wireFunding() error {
 		Methods:          a.Methods,
 		ExternalPayments: a.ExternalPayments,
 	})
-	a.Bills = bills.NewService(a.DB, a.clock, a.Ledger, a.ExternalPayments)
+	a.Bills = bills.NewService(a.DB, a.Ledger, a.ExternalPayments)
 	a.ExternalPayments.AddCompletionHook(a.Bills.RecordCompletedPayment)
 
 	externalpayments.RegisterRoutes(a.router, a.ExternalPayments, a.Methods.ApplySetup)

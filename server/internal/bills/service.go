@@ -13,7 +13,6 @@ import (
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/payments"
-	"tidewire/server/internal/platform/clock"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/usertext"
@@ -23,14 +22,13 @@ import (
 type Service struct {
 	db               *database.DB
 	store            store
-	clock            clock.Clock
 	ledger           *ledger.Service
 	externalPayments *externalpayments.Service
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, clock clock.Clock, ledger *ledger.Service, externalPayments *externalpayments.Service) *Service {
-	return &Service{db: db, store: store{db}, clock: clock, ledger: ledger, externalPayments: externalPayments}
+func NewService(db *database.DB, ledger *ledger.Service, externalPayments *externalpayments.Service) *Service {
+	return &Service{db: db, store: store{db}, ledger: ledger, externalPayments: externalPayments}
 }
 
 // SearchCatalogue returns the active billers that match filter, and all countries that have one.

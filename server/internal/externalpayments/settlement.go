@@ -6,14 +6,11 @@ import (
 	"fmt"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"tidewire/server/internal/api/externalpaymentsapi"
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
-	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/platform/problem"
 )
 
@@ -25,20 +22,6 @@ var failureCodes = map[provider.Status]externalpaymentsapi.ExternalPaymentsError
 
 func isFailure(status provider.Status) bool {
 	return failureCodes[status] != ""
-}
-
-// applyDeferredState applies a state from a webhook or a status lookup. The user is not waiting for
-// a response, so a new status is also sent as a notification.
-func (s *Service) applyDeferredState(ctx context.Context, state provider.Payment) error {
-	payment, hasNewStatus, err := s.applyState(ctx, state)
-	if err == nil && hasNewStatus {
-		s.dependencies.Notifications.Notify(ctx, notifications.Notification{
-			UserIDs: []uuid.UUID{payment.UserID},
-			Kind:    notifications.KindPayments,
-			Route:   "/transactions/" + payment.TransactionID.String(),
-		})
-	}
-	return err
 }
 
 // applyState advances a payment to the provider's state. A repeated or outdated state has no effect.

@@ -1,0 +1,51 @@
+package externalpayments
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/gateways/provider"
+	"tidewire/server/internal/notifications"
+)
+
+const immediateOutcomeWindow = 3 * time.Second
+
+// translations maps a language code to a text.
+type translations map[string]string
+
+var typeTitles = map[walletapi.TransactionType]translations{
+	walletapi.TransactionTypeTopup:   {"en": "Top-up", "de": "Aufladung"},
+	walletapi.TransactionTypeCashout: {"en": "Cash-out", "de": "Auszahlung"},
+	walletapi.TransactionTypeBill:    {"en": "Bill payment", "de": "Rechnung"},
+}
+
+var statusTexts = map[provider.Status]translations{
+	provider.StatusSucceeded:   {"en": "Completed", "de": "Abgeschlossen"},
+	provider.StatusDeclined:    {"en": "Declined", "de": "Abgelehnt"},
+	provider.StatusExpired:     {"en": "The code expired", "de": "Der Code ist abgelaufen"},
+	provider.StatusCancelled:   {"en": "Cancelled", "de": "Storniert"},
+	provider.StatusChargedBack: {"en": "Your bank took it back. Payments are paused.", "de": "Von deiner Bank zurückgebucht. Zahlungen sind pausiert."},
+}
+
+// applyDeferredState applies a state from a webhook or a status lookup, and notifies the user of a
+// new status.
+func (s *Service) applyDeferredState(ctx context.Context, state provider.Payment) error {
+	payment, hasNewStatus, err := s.applyState(ctx, state)
+	// A webhook can overtake the provider's response, whose receipt then shows the outcome.
+	isImmediate := s.dependencies.Clock.Now().Sub(payment.CreatedAt) < immediateOutcomeWindow
+	if err != nil || !hasNewStatus || isImmediate {
+		return err
+	}
+	s.dependencies.Notifications.Notify(ctx, notifications.Notification{
+		UserIDs: []uuid.UUID{payment.UserID},
+		Kind:    notifications.KindPayments,
+		Route:   "/transactions/" + payment.TransactionID.String(),
+		Title:   typeTitles[payment.Type][payment.Request.Language],
+		Text:    statusTexts[payment.Status][payment.Request.Language],
+		Amount:  new(payment.getNetAmount()),
+	})
+	return nil
+}
