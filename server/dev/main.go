@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/gofiber/fiber/v3/middleware/cors"
 
+	"tidewire/server/dev/fakeprovider"
 	"tidewire/server/dev/fakes"
 	"tidewire/server/dev/fixtures"
 	"tidewire/server/internal/app"
@@ -49,6 +50,8 @@ type devServer struct {
 	clock   *fakes.Clock
 	inbox   *fakes.Inbox
 	push    fakes.PushRelay
+
+	provider *fakeprovider.Provider
 }
 
 func main() {
@@ -116,11 +119,15 @@ func newDevServer(ctx context.Context, options options, config app.Config, db *d
 		SMS:   server.inbox,
 		Push:  &server.push,
 	}
+	if gateways.Provider, err = server.startProvider(); err != nil {
+		return nil, err
+	}
 	logger := logging.NewLogger(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
 	if server.app, err = app.New(config, gateways, db, server.clock, logger, cors.New()); err != nil {
 		return nil, err
 	}
 	server.registerControlRoutes()
+	server.connectProvider()
 	server.app.Jobs.AddJobs(jobs.Job{Name: "refresh_sample_rates", Schedule: "@every 10m", Run: server.refreshRates})
 
 	if err := fixtures.CreateStaffToken(ctx, server.app); err != nil {

@@ -7,6 +7,7 @@ import (
 
 	"tidewire/server/internal/app"
 	"tidewire/server/internal/gateways/email"
+	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/gateways/push"
 	"tidewire/server/internal/gateways/sms"
 )
@@ -15,6 +16,8 @@ type gatewayConfig struct {
 	Email email.Config
 	SMS   sms.Config
 	Push  push.Config
+
+	Provider provider.Config
 }
 
 // createGateways leaves a gateway nil if it is not configured, and fails if it is misconfigured.
@@ -30,6 +33,11 @@ func createGateways(environment map[string]string) (gateways app.Gateways, err e
 	}
 	if config.SMS.URL != "" {
 		if gateways.SMS, err = sms.NewKannelSender(config.SMS); err != nil {
+			return gateways, err
+		}
+	}
+	if config.Provider.URL != "" {
+		if gateways.Provider, err = provider.NewClient(config.Provider); err != nil {
 			return gateways, err
 		}
 	}

@@ -9,12 +9,16 @@ import (
 	"tidewire/server/api"
 	"tidewire/server/internal/api/systemapi"
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/bills"
 	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/chat"
+	"tidewire/server/internal/externalpayments"
 	"tidewire/server/internal/files"
+	"tidewire/server/internal/funding"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/imports"
 	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/linkedmethods"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
@@ -51,6 +55,11 @@ type App struct {
 	Payments  *payments.Service
 	Wallet    *wallet.Service
 	Transfers *transfers.Service
+
+	ExternalPayments *externalpayments.Service
+	Methods          *linkedmethods.Service
+	Funding          *funding.Service
+	Bills            *bills.Service
 
 	EventBus      *eventbus.Bus
 	Realtime      *realtime.Hub
@@ -99,6 +108,7 @@ func New(
 		a.wireMoney,
 		a.wireRealtime,
 		a.wireChat,
+		a.wireFunding,
 		a.wireCalls,
 	} {
 		if err := wireArea(); err != nil {

@@ -2,6 +2,7 @@ package app
 
 import (
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/notifications"
 )
 
@@ -10,4 +11,6 @@ type Gateways struct {
 	Email auth.EmailSender
 	SMS   auth.SMSSender
 	Push  notifications.PushSender
+
+	Provider *provider.Client
 }
