@@ -6,11 +6,18 @@ import (
 	"strings"
 
 	"github.com/shopspring/decimal"
+	"github.com/spf13/cobra"
 
 	"tidewire/server/internal/money"
 )
 
 var amountPattern = regexp.MustCompile(`^\d{1,14}(\.\d{1,3})?$`)
+
+func addRequiredFlag(command *cobra.Command, name, usage string) *string {
+	value := command.Flags().String(name, "", usage+" (required)")
+	cobra.CheckErr(command.MarkFlagRequired(name))
+	return value
+}
 
 // parseMoney reads major units with a decimal point and no digit groups, such as 1250.50.
 func parseMoney(amountText, currencyText string) (money.Money, error) {

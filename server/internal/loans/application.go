@@ -1,0 +1,186 @@
+package loans
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/loansapi"
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/payments"
+	"tidewire/server/internal/platform/database"
+)
+
+const maxOpenLoanCount = 10
+
+// PreviewLoan applies every rule of CreateLoan, and returns the schedule of a disbursal today.
+func (s *Service) PreviewLoan(ctx context.Context, userID uuid.UUID, terms loansapi.LoanTerms) (loansapi.LoanPreview, error) {
+	loan, isApproved, err := s.buildApplication(ctx, userID, terms)
+	if err != nil {
+		return loansapi.LoanPreview{}, err
+	}
+	if err := s.scheduleLoan(ctx, &loan); err != nil {
+		return loansapi.LoanPreview{}, err
+	}
+	return loansapi.LoanPreview{
+		Instalments:             loan.Schedule.toAPI(*loan.DisbursalDate),
+		InterestMinor:           loan.Schedule.sumInterestMinor(),
+		IsApprovedAutomatically: isApproved,
+	}, nil
+}
+
+// CreateLoan stores an application, and pays it out if it needs no staff decision. A repeat with
+// the same idempotencyKey returns the same loan.
+func (s *Service) CreateLoan(ctx context.Context, userID, idempotencyKey uuid.UUID, terms loansapi.LoanTerms) (loan Loan, err error) {
+	err = s.DB.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.Ledger.LockOwner(ctx, userID); err != nil {
+			return err
+		}
+		existingLoans, err := s.store.listLoansByKey(ctx, userID, idempotencyKey)
+		if err != nil {
+			return err
+		}
+		if len(existingLoans) > 0 {
+			loan = existingLoans[0]
+			if loan.Currency != terms.Currency || loan.PrincipalMinor != terms.PrincipalMinor || loan.TermMonths != terms.TermMonths {
+				return payments.ErrIdempotencyKeyReused
+			}
+			return nil
+		}
+
+		var isApproved bool
+		if loan, isApproved, err = s.buildApplication(ctx, userID, terms); err != nil {
+			return err
+		}
+		loan.IdempotencyKey = idempotencyKey
+		if isApproved {
+			if err := s.disburseLoan(ctx, &loan); err != nil {
+				return err
+			}
+		}
+		return s.saveLoan(ctx, loan)
+	})
+	return loan, err
+}
+
+// buildApplication checks terms against the offer and the user's other loans.
+func (s *Service) buildApplication(ctx context.Context, userID uuid.UUID, terms loansapi.LoanTerms) (loan Loan, isApproved bool, err error) {
+	offers, err := s.store.listOffers(ctx)
+	if err != nil {
+		return Loan{}, false, err
+	}
+	offerIndex := slices.IndexFunc(offers, func(offer Offer) bool { return offer.matchesTerms(terms) })
+	if offerIndex < 0 {
+		return Loan{}, false, ErrOfferChanged
+	}
+	offer := offers[offerIndex]
+	if err := s.checkPrincipal(ctx, userID, offer, terms.PrincipalMinor); err != nil {
+		return Loan{}, false, err
+	}
+	loan = Loan{
+		ID:             database.NewID(),
+		UserID:         userID,
+		Status:         loansapi.LoanStatusApplied,
+		Currency:       offer.Currency,
+		PrincipalMinor: terms.PrincipalMinor,
+		APRPercent:     offer.APRPercent,
+		TermMonths:     terms.TermMonths,
+		CreatedAt:      s.Clock.Now(),
+		location:       time.UTC,
+	}
+	// The amounts do not depend on the date, so a schedule that is valid now is valid at approval.
+	_, err = buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, loan.CreatedAt)
+	return loan, loan.PrincipalMinor < offer.AutoApprovalMinor, err
+}
+
+func (s *Service) checkPrincipal(ctx context.Context, userID uuid.UUID, offer Offer, principalMinor int64) error {
+	openLoans, err := s.store.listOpenLoans(ctx, userID)
+	if err != nil {
+		return err
+	}
+	if err := s.checkEligibility(ctx, userID, openLoans); err != nil {
+		return err
+	}
+	rates, err := s.FX.GetRateTable(ctx)
+	if err != nil {
+		return err
+	}
+	switch availableMinor := offer.getAvailableMinor(openLoans, rates, s.Clock.Now()); {
+	case len(openLoans) >= maxOpenLoanCount:
+		return ErrCountExceeded.WithParameter("maxCount", maxOpenLoanCount)
+	case principalMinor < offer.MinMinor:
+		return ErrBelowMinimum.WithParameter("minimum", money.New(offer.Currency, offer.MinMinor))
+	case principalMinor > availableMinor:
+		return ErrLimitExceeded.WithParameter("available", money.New(offer.Currency, availableMinor))
+	default:
+		return nil
+	}
+}
+
+// checkEligibility holds the rules that apply both to an application and to its approval.
+func (s *Service) checkEligibility(ctx context.Context, userID uuid.UUID, openLoans []Loan) error {
+	for _, loan := range openLoans {
+		if loan.getStatus(s.Clock.Now()) == loansapi.LoanStatusOverdue {
+			return ErrOverdue.WithDetail("user has the overdue loan id=%s", loan.ID)
+		}
+	}
+	freezeSources, err := s.Ledger.ListFreezeSources(ctx, userID)
+	if len(freezeSources) > 0 {
+		return ledger.ErrAccountFrozen.WithDetail("account is frozen by %v", freezeSources)
+	}
+	return err
+}
+
+// scheduleLoan fixes the loan's time zone and builds its schedule from today.
+func (s *Service) scheduleLoan(ctx context.Context, loan *Loan) error {
+	user, err := s.Users.GetUser(ctx, loan.UserID)
+	if err != nil {
+		return err
+	}
+	if loan.location, err = time.LoadLocation(user.TimeZone); err != nil {
+		return fmt.Errorf("load time zone of user_id=%s: %w", user.ID, err)
+	}
+	loan.TimeZone = user.TimeZone
+	loan.DisbursalDate = new(getLocalDate(s.Clock.Now(), loan.location))
+	schedule, err := buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, *loan.DisbursalDate)
+	if err != nil {
+		return err
+	}
+	for index := range schedule {
+		schedule[index].ID, schedule[index].LoanID = database.NewID(), loan.ID
+	}
+	loan.setSchedule(schedule)
+	return nil
+}
+
+func (s *Service) disburseLoan(ctx context.Context, loan *Loan) error {
+	if err := s.scheduleLoan(ctx, loan); err != nil {
+		return err
+	}
+	result, err := s.Ledger.Post(ctx, ledger.Posting{
+		Movements: []ledger.Movement{{
+			From:   loan.getAccount(),
+			To:     ledger.NewWalletAccount(loan.UserID),
+			Amount: money.New(loan.Currency, loan.PrincipalMinor),
+		}},
+		Transactions: []ledger.Transaction{{
+			UserID:      loan.UserID,
+			Type:        walletapi.TransactionTypeLoanDisbursal,
+			Status:      ledger.StatusCompleted,
+			Direction:   ledger.DirectionCredit,
+			Currency:    loan.Currency,
+			AmountMinor: loan.PrincipalMinor,
+			SubjectID:   &loan.ID,
+		}},
+	})
+	if err != nil {
+		return err
+	}
+	loan.DisbursalTransactionID = &result.Transactions[0].ID
+	return nil
+}

@@ -1,0 +1,108 @@
+package loans
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"tidewire/server/internal/api/loansapi"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+)
+
+// Loan is an application and, once it is paid out, the debt.
+type Loan struct {
+	ID     uuid.UUID
+	UserID uuid.UUID
+	// Status is never overdue: getStatus derives that from OverdueAt.
+	Status          loansapi.LoanStatus
+	Currency        money.Currency
+	PrincipalMinor  int64
+	APRPercent      decimal.Decimal
+	TermMonths      int
+	RejectionReason *string
+	IdempotencyKey  uuid.UUID
+	CreatedAt       time.Time
+
+	// The remaining fields are set from the disbursal.
+	TimeZone               string
+	DisbursalDate          *time.Time
+	DisbursalTransactionID *uuid.UUID
+	// OverdueAt is when the oldest unpaid instalment becomes late.
+	OverdueAt *time.Time
+	Schedule  Schedule `gorm:"-"`
+	location  *time.Location
+}
+
+func getLocalDate(now time.Time, location *time.Location) time.Time {
+	year, month, dayOfMonth := now.In(location).Date()
+	return time.Date(year, month, dayOfMonth, 0, 0, 0, 0, time.UTC)
+}
+
+// getEndOfDate returns the first instant after date in location.
+func getEndOfDate(date time.Time, location *time.Location) time.Time {
+	midnight := time.Date(date.Year(), date.Month(), date.Day()+1, 0, 0, 0, 0, location)
+	// Where daylight saving time skips midnight, time.Date may return the hour before the transition.
+	if getLocalDate(midnight, location).Equal(date) {
+		_, midnight = midnight.ZoneBounds()
+	}
+	return midnight
+}
+
+// getAccount returns the account whose balance is the repayments less the principal.
+func (l *Loan) getAccount() ledger.Account {
+	return ledger.Account{Kind: ledger.KindLoanBook, OwnerID: l.ID}
+}
+
+func (l *Loan) getStatus(now time.Time) loansapi.LoanStatus {
+	if l.OverdueAt != nil && !now.Before(*l.OverdueAt) {
+		return loansapi.LoanStatusOverdue
+	}
+	return l.Status
+}
+
+// getPayoffSchedule returns the schedule of a repayment in full at now.
+func (l *Loan) getPayoffSchedule(now time.Time) Schedule {
+	if l.Status != loansapi.LoanStatusActive {
+		return nil
+	}
+	return l.Schedule.waiveFutureInterest(*l.DisbursalDate, getLocalDate(now, l.location))
+}
+
+// getOutstandingMinor returns the unpaid principal. Interest paid before it has accrued reduces it.
+func (l *Loan) getOutstandingMinor(now time.Time) int64 {
+	return min(l.Schedule.sumUnpaidPrincipalMinor(), l.getPayoffSchedule(now).sumRemainingMinor())
+}
+
+// setSchedule also derives Status and OverdueAt.
+func (l *Loan) setSchedule(schedule Schedule) {
+	l.Schedule, l.Status, l.OverdueAt = schedule, loansapi.LoanStatusRepaid, nil
+	if unpaid := schedule.listUnpaid(); len(unpaid) > 0 {
+		l.Status, l.OverdueAt = loansapi.LoanStatusActive, new(getEndOfDate(unpaid[0].DueDate, l.location))
+	}
+}
+
+// ToAPI returns the loan as it stands at now.
+func (l *Loan) ToAPI(now time.Time) loansapi.Loan {
+	today := getLocalDate(now, l.location)
+	result := loansapi.Loan{
+		ID:                     l.ID,
+		Status:                 l.getStatus(now),
+		Currency:               l.Currency,
+		PrincipalMinor:         l.PrincipalMinor,
+		AprPercent:             l.APRPercent.String(),
+		TermMonths:             l.TermMonths,
+		InterestMinor:          l.Schedule.sumInterestMinor(),
+		OutstandingMinor:       l.getOutstandingMinor(now),
+		PayoffMinor:            l.getPayoffSchedule(now).sumRemainingMinor(),
+		Instalments:            l.Schedule.toAPI(today),
+		RejectionReason:        l.RejectionReason,
+		DisbursalTransactionID: l.DisbursalTransactionID,
+		CreatedAt:              l.CreatedAt,
+	}
+	if unpaid := l.Schedule.listUnpaid(); len(unpaid) > 0 {
+		result.NextInstalment = new(unpaid[0].toAPI(today))
+	}
+	return result
+}

@@ -1,0 +1,71 @@
+package loans
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/loansapi"
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/payments"
+)
+
+// RepayLoan pays the oldest instalments first. Today's payoff amount closes the loan and waives the
+// interest that has not accrued.
+func (s *Service) RepayLoan(ctx context.Context, userID, loanID uuid.UUID, repayment loansapi.LoanRepayment) (ledger.Transaction, error) {
+	return s.Payments.Execute(ctx, userID, func(ctx context.Context) (ledger.Transaction, error) {
+		loan, err := s.lockLoan(ctx, userID, loanID)
+		if err != nil {
+			return ledger.Transaction{}, err
+		}
+		if err := s.applyRepayment(&loan, repayment); err != nil {
+			return ledger.Transaction{}, err
+		}
+		transaction, err := s.Payments.PayOrder(ctx, payments.Order{
+			PayerID:   userID,
+			Type:      walletapi.TransactionTypeLoanRepayment,
+			Payee:     loan.getAccount(),
+			Amount:    money.New(loan.Currency, repayment.AmountMinor),
+			QuoteID:   repayment.QuoteID,
+			SubjectID: &loan.ID,
+		})
+		if err != nil {
+			return ledger.Transaction{}, err
+		}
+		if err := s.postEarnedInterest(ctx, loan); err != nil {
+			return ledger.Transaction{}, err
+		}
+		return transaction, s.saveLoan(ctx, loan)
+	})
+}
+
+func (s *Service) applyRepayment(loan *Loan, repayment loansapi.LoanRepayment) error {
+	if loan.Status != loansapi.LoanStatusActive {
+		return ErrNotRepayable.WithDetail("loan has status=%s, expected active", loan.Status)
+	}
+	payoffSchedule := loan.getPayoffSchedule(s.Clock.Now())
+	payoffMinor := payoffSchedule.sumRemainingMinor()
+	schedule := loan.Schedule
+	if repayment.AmountMinor == payoffMinor {
+		schedule = payoffSchedule
+	} else if repayment.AmountMinor > payoffMinor || (repayment.IsPayoff != nil && *repayment.IsPayoff) {
+		return ErrPayoffMismatch.WithParameter("payoff", money.New(loan.Currency, payoffMinor))
+	}
+	schedule.applyPayment(repayment.AmountMinor)
+	loan.setSchedule(schedule)
+	return nil
+}
+
+// postEarnedInterest moves a repaid loan's interest to the fee account, which leaves its account at zero.
+func (s *Service) postEarnedInterest(ctx context.Context, loan Loan) error {
+	interest := money.New(loan.Currency, loan.Schedule.sumInterestMinor())
+	if loan.Status != loansapi.LoanStatusRepaid || interest.AmountMinor == 0 {
+		return nil
+	}
+	_, err := s.Ledger.Post(ctx, ledger.Posting{
+		Movements: []ledger.Movement{{From: loan.getAccount(), To: ledger.Account{Kind: ledger.KindFees}, Amount: interest}},
+	})
+	return err
+}
