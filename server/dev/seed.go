@@ -20,6 +20,8 @@ func (s *devServer) listSeeds() []seed {
 		{"users", s.seedUsers},
 		{"money", s.seedMoney},
 		{"funding", s.seedFunding},
+		{"loans", s.seedLoans},
+		{"merchants", s.seedMerchants},
 	}
 }
 

@@ -19,6 +19,8 @@ import (
 	"tidewire/server/internal/imports"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/linkedmethods"
+	"tidewire/server/internal/loans"
+	"tidewire/server/internal/merchants"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
@@ -28,6 +30,7 @@ import (
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/realtime"
+	"tidewire/server/internal/reversals"
 	"tidewire/server/internal/staff"
 	"tidewire/server/internal/system"
 	"tidewire/server/internal/transfers"
@@ -55,6 +58,9 @@ type App struct {
 	Payments  *payments.Service
 	Wallet    *wallet.Service
 	Transfers *transfers.Service
+	Reversals *reversals.Service
+	Merchants *merchants.Service
+	Loans     *loans.Service
 
 	ExternalPayments *externalpayments.Service
 	Methods          *linkedmethods.Service
@@ -106,9 +112,12 @@ func New(
 		a.wireIdentity,
 		a.wireFiles,
 		a.wireMoney,
+		a.wireReversals,
+		a.wireMerchants,
 		a.wireRealtime,
 		a.wireChat,
 		a.wireFunding,
+		a.wireLoans,
 		a.wireCalls,
 	} {
 		if err := wireArea(); err != nil {

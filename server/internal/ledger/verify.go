@@ -33,11 +33,20 @@ FROM transactions
 WHERE status = 'reversed' AND NOT EXISTS (SELECT FROM postings WHERE reversed_posting_id = posting_id)
 LIMIT 100`
 
-// Verify checks the invariants of the whole ledger. Its error lists up to 100 violations.
-func (s *Service) Verify(ctx context.Context) error {
+// ListViolations checks the invariants of the whole ledger and describes up to 100 violations.
+func (s *Service) ListViolations(ctx context.Context) ([]string, error) {
 	var violations []string
 	if err := s.db.Conn(ctx).Raw(violationsSQL, userAccountKinds).Scan(&violations).Error; err != nil {
-		return fmt.Errorf("select ledger violations: %w", err)
+		return nil, fmt.Errorf("select ledger violations: %w", err)
+	}
+	return violations, nil
+}
+
+// Verify returns the violations as an error.
+func (s *Service) Verify(ctx context.Context) error {
+	violations, err := s.ListViolations(ctx)
+	if err != nil {
+		return err
 	}
 	if len(violations) > 0 {
 		return fmt.Errorf("ledger is inconsistent:\n%s", strings.Join(violations, "\n"))

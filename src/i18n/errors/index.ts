@@ -4,4 +4,6 @@ export { chat } from './chat';
 export { common } from './common';
 export { files } from './files';
 export { funding } from './funding';
+export { loans } from './loans';
+export { merchants } from './merchants';
 export { payments } from './payments';
