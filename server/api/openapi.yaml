@@ -55,6 +55,32 @@ components:
       $ref: ./domains/auth.yaml#/components/schemas/PinVerification
     DeviceKeyEnrollment:
       $ref: ./domains/auth.yaml#/components/schemas/DeviceKeyEnrollment
+    BillsErrorCode:
+      $ref: ./domains/bills.yaml#/components/schemas/BillsErrorCode
+    BillerCategory:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerCategory
+    BillerField:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerField
+    BillerSummary:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerSummary
+    Biller:
+      $ref: ./domains/bills.yaml#/components/schemas/Biller
+    BillerCatalogue:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerCatalogue
+    BillFieldValues:
+      $ref: ./domains/bills.yaml#/components/schemas/BillFieldValues
+    BillerNickname:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerNickname
+    BillPaymentRequest:
+      $ref: ./domains/bills.yaml#/components/schemas/BillPaymentRequest
+    SavedBiller:
+      $ref: ./domains/bills.yaml#/components/schemas/SavedBiller
+    SavedBillerList:
+      $ref: ./domains/bills.yaml#/components/schemas/SavedBillerList
+    SavedBillerUpdate:
+      $ref: ./domains/bills.yaml#/components/schemas/SavedBillerUpdate
+    BillerPage:
+      $ref: ./domains/bills.yaml#/components/schemas/BillerPage
     CallBillingErrorCode:
       $ref: ./domains/callbilling.yaml#/components/schemas/CallBillingErrorCode
     InternationalNumber:
@@ -171,6 +197,16 @@ components:
       $ref: ./domains/common.yaml#/components/schemas/Note
     UserSummary:
       $ref: ./domains/common.yaml#/components/schemas/UserSummary
+    ExternalPaymentsErrorCode:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/ExternalPaymentsErrorCode
+    ExternalPayment:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/ExternalPayment
+    PaymentInstructions:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/PaymentInstructions
+    StalePayment:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/StalePayment
+    StalePaymentPage:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/StalePaymentPage
     FilesErrorCode:
       $ref: ./domains/files.yaml#/components/schemas/FilesErrorCode
     FileVariant:
@@ -179,6 +215,26 @@ components:
       $ref: ./domains/files.yaml#/components/schemas/ImageSize
     StoredFile:
       $ref: ./domains/files.yaml#/components/schemas/StoredFile
+    FundingErrorCode:
+      $ref: ./domains/funding.yaml#/components/schemas/FundingErrorCode
+    FundingDirection:
+      $ref: ./domains/funding.yaml#/components/schemas/FundingDirection
+    FundingChannel:
+      $ref: ./domains/funding.yaml#/components/schemas/FundingChannel
+    BankFieldFormat:
+      $ref: ./domains/funding.yaml#/components/schemas/BankFieldFormat
+    BankAccountFormat:
+      $ref: ./domains/funding.yaml#/components/schemas/BankAccountFormat
+    CountryRule:
+      $ref: ./domains/funding.yaml#/components/schemas/CountryRule
+    CountryRuleList:
+      $ref: ./domains/funding.yaml#/components/schemas/CountryRuleList
+    FundingAllowance:
+      $ref: ./domains/funding.yaml#/components/schemas/FundingAllowance
+    FundingRequest:
+      $ref: ./domains/funding.yaml#/components/schemas/FundingRequest
+    Beneficiary:
+      $ref: ./domains/funding.yaml#/components/schemas/Beneficiary
     FxErrorCode:
       $ref: ./domains/fx.yaml#/components/schemas/FxErrorCode
     ExchangeRate:
@@ -207,6 +263,38 @@ components:
       $ref: ./domains/imports.yaml#/components/schemas/ParsedImportRow
     ImportResult:
       $ref: ./domains/imports.yaml#/components/schemas/ImportResult
+    LinkedMethodsErrorCode:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/LinkedMethodsErrorCode
+    LinkedMethodKind:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/LinkedMethodKind
+    LinkedMethodStatus:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/LinkedMethodStatus
+    LinkedMethod:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/LinkedMethod
+    LinkedMethodList:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/LinkedMethodList
+    CardSetup:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/CardSetup
+    ExternalWalletRequest:
+      $ref: ./domains/linkedmethods.yaml#/components/schemas/ExternalWalletRequest
+    MoneyRequestsErrorCode:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestsErrorCode
+    MoneyRequestsServerEvents:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestsServerEvents
+    MoneyRequestDraft:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestDraft
+    MoneyRequestShareDraft:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestShareDraft
+    MoneyRequestPayment:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestPayment
+    MoneyRequestStatus:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestStatus
+    MoneyRequest:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequest
+    MoneyRequestShare:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestShare
+    MoneyRequestPage:
+      $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestPage
     NotificationsServerEvents:
       $ref: ./domains/notifications.yaml#/components/schemas/NotificationsServerEvents
     NotificationKind:
@@ -261,6 +349,8 @@ components:
       $ref: ./domains/transfers.yaml#/components/schemas/RecentRecipientList
     RecentRecipient:
       $ref: ./domains/transfers.yaml#/components/schemas/RecentRecipient
+    TransferCard:
+      $ref: ./domains/transfers.yaml#/components/schemas/TransferCard
     UsersErrorCode:
       $ref: ./domains/users.yaml#/components/schemas/UsersErrorCode
     Profile:
@@ -290,11 +380,16 @@ components:
     ErrorCode:
       oneOf:
         - $ref: "#/components/schemas/AuthErrorCode"
+        - $ref: "#/components/schemas/BillsErrorCode"
         - $ref: "#/components/schemas/CallBillingErrorCode"
         - $ref: "#/components/schemas/ChatErrorCode"
         - $ref: "#/components/schemas/CommonErrorCode"
+        - $ref: "#/components/schemas/ExternalPaymentsErrorCode"
         - $ref: "#/components/schemas/FilesErrorCode"
+        - $ref: "#/components/schemas/FundingErrorCode"
         - $ref: "#/components/schemas/FxErrorCode"
+        - $ref: "#/components/schemas/LinkedMethodsErrorCode"
+        - $ref: "#/components/schemas/MoneyRequestsErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
         - $ref: "#/components/schemas/TransfersErrorCode"
         - $ref: "#/components/schemas/UsersErrorCode"
@@ -314,6 +409,18 @@ paths:
     $ref: ./domains/auth.yaml#/paths/~1auth~1device-key
   /auth/session:
     $ref: ./domains/auth.yaml#/paths/~1auth~1session
+  /billers:
+    $ref: ./domains/bills.yaml#/paths/~1billers
+  /billers/{billerId}:
+    $ref: ./domains/bills.yaml#/paths/~1billers~1{billerId}
+  /bill-payments:
+    $ref: ./domains/bills.yaml#/paths/~1bill-payments
+  /saved-billers:
+    $ref: ./domains/bills.yaml#/paths/~1saved-billers
+  /saved-billers/{savedBillerId}:
+    $ref: ./domains/bills.yaml#/paths/~1saved-billers~1{savedBillerId}
+  /staff/billers:
+    $ref: ./domains/bills.yaml#/paths/~1staff~1billers
   /call-account:
     $ref: ./domains/callbilling.yaml#/paths/~1call-account
   /call-credit/purchases:
@@ -354,12 +461,30 @@ paths:
     $ref: ./domains/chat.yaml#/paths/~1blocked-users
   /blocked-users/{userId}:
     $ref: ./domains/chat.yaml#/paths/~1blocked-users~1{userId}
+  /external-payments/{paymentId}:
+    $ref: ./domains/externalpayments.yaml#/paths/~1external-payments~1{paymentId}
+  /external-payments/{paymentId}/cancel:
+    $ref: ./domains/externalpayments.yaml#/paths/~1external-payments~1{paymentId}~1cancel
+  /provider/webhooks:
+    $ref: ./domains/externalpayments.yaml#/paths/~1provider~1webhooks
+  /staff/stale-payments:
+    $ref: ./domains/externalpayments.yaml#/paths/~1staff~1stale-payments
   /files:
     $ref: ./domains/files.yaml#/paths/~1files
   /files/{fileId}:
     $ref: ./domains/files.yaml#/paths/~1files~1{fileId}
   /files/{fileId}/{variant}:
     $ref: ./domains/files.yaml#/paths/~1files~1{fileId}~1{variant}
+  /country-rules:
+    $ref: ./domains/funding.yaml#/paths/~1country-rules
+  /funding-allowance:
+    $ref: ./domains/funding.yaml#/paths/~1funding-allowance
+  /top-ups:
+    $ref: ./domains/funding.yaml#/paths/~1top-ups
+  /cash-outs:
+    $ref: ./domains/funding.yaml#/paths/~1cash-outs
+  /staff/country-rules:
+    $ref: ./domains/funding.yaml#/paths/~1staff~1country-rules
   /rates/{sourceCurrency}/{targetCurrency}:
     $ref: ./domains/fx.yaml#/paths/~1rates~1{sourceCurrency}~1{targetCurrency}
   /quotes:
@@ -368,6 +493,28 @@ paths:
     $ref: ./domains/fx.yaml#/paths/~1staff~1rates
   /staff/imports/{importName}:
     $ref: ./domains/imports.yaml#/paths/~1staff~1imports~1{importName}
+  /linked-methods:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods
+  /linked-methods/cards:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1cards
+  /linked-methods/wallets:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1wallets
+  /linked-methods/{methodId}:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1{methodId}
+  /linked-methods/{methodId}/refresh:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1{methodId}~1refresh
+  /linked-methods/{methodId}/default:
+    $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1{methodId}~1default
+  /money-requests:
+    $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests
+  /money-requests/{requestId}:
+    $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests~1{requestId}
+  /money-requests/{requestId}/pay:
+    $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests~1{requestId}~1pay
+  /money-requests/{requestId}/decline:
+    $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests~1{requestId}~1decline
+  /money-requests/{requestId}/cancel:
+    $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests~1{requestId}~1cancel
   /notifications/preferences:
     $ref: ./domains/notifications.yaml#/paths/~1notifications~1preferences
   /notifications/preferences/{kind}:

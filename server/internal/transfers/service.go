@@ -29,12 +29,16 @@ type Transfer struct {
 	SubjectID *uuid.UUID
 }
 
+// Hook runs in the database transaction of CreateTransfer, after the posting. Its error rolls both back.
+type Hook func(ctx context.Context, transfer Transfer, debit ledger.Transaction) error
+
 // Service creates transfers and exchanges.
 type Service struct {
 	users    *users.Service
 	ledger   *ledger.Service
 	fx       *fx.Service
 	payments *payments.Service
+	hooks    []Hook
 }
 
 // NewService returns a Service.
@@ -42,10 +46,24 @@ func NewService(users *users.Service, ledger *ledger.Service, fx *fx.Service, pa
 	return &Service{users: users, ledger: ledger, fx: fx, payments: payments}
 }
 
+// AddHook registers hook. Call it during wiring only.
+func (s *Service) AddHook(hook Hook) {
+	s.hooks = append(s.hooks, hook)
+}
+
 // CreateTransfer executes transfer once per idempotency key and returns the sender's transaction.
 func (s *Service) CreateTransfer(ctx context.Context, transfer Transfer) (ledger.Transaction, error) {
 	return s.payments.Execute(ctx, transfer.SenderID, func(ctx context.Context) (ledger.Transaction, error) {
-		return s.PostTransfer(ctx, transfer)
+		debit, err := s.PostTransfer(ctx, transfer)
+		if err != nil {
+			return ledger.Transaction{}, err
+		}
+		for _, runHook := range s.hooks {
+			if err := runHook(ctx, transfer, debit); err != nil {
+				return ledger.Transaction{}, err
+			}
+		}
+		return debit, nil
 	})
 }
 

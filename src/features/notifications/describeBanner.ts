@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '@/i18n/formatter';
-import { getFirstName } from '@/utils/text';
 
 import type { BannerContent } from './notificationStore';
 
@@ -20,10 +19,9 @@ export function describeBanner(banner: BannerContent, t: TFunction, { formatMone
     parts.push(formatMoney(amount));
   }
   if (text) parts.push(text);
-  const message = parts.join(' · ') || t(`notifications.kinds.${kind}.fallback`);
 
   return {
     title: title ?? sender?.displayName ?? t(`notifications.kinds.${kind}.title`),
-    message: title && sender ? `${getFirstName(sender.displayName)}: ${message}` : message,
+    message: parts.join(' · ') || t(`notifications.kinds.${kind}.fallback`),
   };
 }

@@ -1,0 +1,56 @@
+package transfers
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/chatapi"
+	"tidewire/server/internal/api/transfersapi"
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/chat"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/notifications"
+)
+
+// Announcer shows transfers in the messenger.
+type Announcer struct {
+	Chat          *chat.Service
+	Notifications *notifications.Service
+}
+
+// PostCard is the Hook that adds a transfer to the direct chat. A block stops the card, not the money.
+func (a Announcer) PostCard(ctx context.Context, transfer Transfer, debit ledger.Transaction) error {
+	chatID, err := a.Chat.GetOrCreateDirectChat(ctx, transfer.SenderID, transfer.RecipientID)
+	if err != nil {
+		return err
+	}
+	err = a.Chat.PostCard(ctx, chat.Card{
+		ChatID:     chatID,
+		SenderID:   transfer.SenderID,
+		Kind:       chatapi.MessageKindTransfer,
+		SubjectID:  debit.ID,
+		Payload:    transfersapi.TransferCard{Amount: transfer.Amount, Note: debit.Note, Reference: debit.Reference},
+		SearchText: debit.Note,
+	})
+	if chat.IsBlockError(err) {
+		return nil
+	}
+	return err
+}
+
+// NotifyRecipients is the ledger.Subscriber that tells users of money from another user.
+func (a Announcer) NotifyRecipients(ctx context.Context, transactions []ledger.Transaction) {
+	for _, transaction := range transactions {
+		if transaction.Type == walletapi.TransactionTypeTransferIn && transaction.Status == ledger.StatusCompleted {
+			a.Notifications.Notify(ctx, notifications.Notification{
+				UserIDs:  []uuid.UUID{transaction.UserID},
+				Kind:     notifications.KindPayments,
+				Route:    "/transactions/" + transaction.ID.String(),
+				SenderID: transaction.CounterpartyID,
+				Amount:   new(money.New(transaction.Currency, transaction.AmountMinor)),
+			})
+		}
+	}
+}
