@@ -86,3 +86,11 @@ components:
       properties:
         user: { $ref: './common.yaml#/components/schemas/UserSummary' }
         currency: { $ref: './common.yaml#/components/schemas/CurrencyCode' }
+    TransferCard:
+      description: The payload of a `transfer` message. Both users' transactions have the `reference`.
+      type: object
+      required: [amount, note, reference]
+      properties:
+        amount: { $ref: './common.yaml#/components/schemas/Money' }
+        note: { type: string }
+        reference: { type: string }

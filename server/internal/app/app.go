@@ -21,6 +21,7 @@ import (
 	"tidewire/server/internal/linkedmethods"
 	"tidewire/server/internal/loans"
 	"tidewire/server/internal/merchants"
+	"tidewire/server/internal/moneyrequests"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
@@ -70,6 +71,7 @@ type App struct {
 	EventBus      *eventbus.Bus
 	Realtime      *realtime.Hub
 	Notifications *notifications.Service
+	MoneyRequests *moneyrequests.Service
 	Chat          *chat.Service
 	CallBilling   *callbilling.Service
 
@@ -116,6 +118,7 @@ func New(
 		a.wireMerchants,
 		a.wireRealtime,
 		a.wireChat,
+		a.wireMoneyRequests,
 		a.wireFunding,
 		a.wireLoans,
 		a.wireCalls,

@@ -6,4 +6,5 @@ export { files } from './files';
 export { funding } from './funding';
 export { loans } from './loans';
 export { merchants } from './merchants';
+export { moneyRequests } from './moneyRequests';
 export { payments } from './payments';
