@@ -11,12 +11,34 @@ import (
 	"tidewire/server/internal/api/authapi"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/users"
 )
 
 // Contact is a phone number in E.164 or a lower-case e-mail address.
 type Contact struct {
 	Channel     authapi.ContactChannel
 	Destination string
+}
+
+// AssignToUser replaces the user's contact of the same channel.
+func (c Contact) AssignToUser(user *users.User) {
+	if c.Channel == authapi.ContactChannelPhone {
+		user.Phone = &c.Destination
+	} else {
+		user.Email = &c.Destination
+	}
+}
+
+// ListContacts returns the phone number and the e-mail address that user has.
+func ListContacts(user users.User) []Contact {
+	var contacts []Contact
+	if user.Phone != nil {
+		contacts = append(contacts, Contact{Channel: authapi.ContactChannelPhone, Destination: *user.Phone})
+	}
+	if user.Email != nil {
+		contacts = append(contacts, Contact{Channel: authapi.ContactChannelEmail, Destination: *user.Email})
+	}
+	return contacts
 }
 
 // Message is a text for a contact. An SMS omits Subject.

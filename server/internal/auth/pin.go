@@ -62,6 +62,11 @@ func (s *Service) SetPINHash(ctx context.Context, userID uuid.UUID, hash PINHash
 	return s.store.upsertPINHash(ctx, userID, hash)
 }
 
+// ClearPINLockouts deletes the failure counters of the active and pending sessions of userID.
+func (s *Service) ClearPINLockouts(ctx context.Context, userID uuid.UUID) error {
+	return s.store.deleteUserPINCounters(ctx, userID)
+}
+
 // VerifyPIN returns ErrPINIncorrect or ErrPINLocked unless pin belongs to the session's user. ctx
 // must have no transaction, because a rollback would undo the count of a wrong attempt.
 func (s *Service) VerifyPIN(ctx context.Context, session Session, pin string) error {

@@ -68,6 +68,7 @@ type Service struct {
 	pinHasher *pinHasher
 
 	revocationSubscribers []RevocationSubscriber
+	signInSubscribers     []SignInSubscriber
 }
 
 // NewService validates config and returns a Service.

@@ -44,14 +44,6 @@ type Session struct {
 	ExpiresAt       time.Time
 }
 
-// RevocationSubscriber is called after the revocation of sessionID has committed.
-type RevocationSubscriber func(ctx context.Context, sessionID uuid.UUID)
-
-// AddRevocationSubscriber registers subscriber. Call it during wiring only.
-func (s *Service) AddRevocationSubscriber(subscriber RevocationSubscriber) {
-	s.revocationSubscribers = append(s.revocationSubscribers, subscriber)
-}
-
 // CreatePendingSession starts a session for a contact that the caller has verified.
 func (s *Service) CreatePendingSession(ctx context.Context, contact Contact, deviceName string) (session Session, token string, err error) {
 	now := s.clock.Now()
@@ -108,15 +100,11 @@ func (s *Service) VerifyToken(ctx context.Context, token string) (Session, error
 	return session, err
 }
 
-// RevokeSession ends the session's access at once.
-func (s *Service) RevokeSession(ctx context.Context, sessionID uuid.UUID) error {
-	if err := s.store.deleteSession(ctx, sessionID); err != nil {
-		return err
-	}
-	for _, subscriber := range s.revocationSubscribers {
-		database.AfterCommit(ctx, func(ctx context.Context) { subscriber(ctx, sessionID) })
-	}
-	return nil
+// RequireSession returns problem.ErrUnauthenticated if sessionID was revoked or has expired. Call it
+// after waiting for a lock whose holder may revoke sessions.
+func (s *Service) RequireSession(ctx context.Context, sessionID uuid.UUID) error {
+	_, err := s.store.getSession(ctx, sessionID, s.clock.Now())
+	return err
 }
 
 func (s *Service) getSessionByToken(ctx context.Context, token string) (Session, error) {

@@ -8,6 +8,14 @@ import (
 	"tidewire/server/internal/users"
 )
 
+// SignInSubscriber is called in the transaction that activates a new device of an existing account.
+type SignInSubscriber func(ctx context.Context, user users.User, session Session) error
+
+// AddSignInSubscriber registers subscriber. Call it during wiring only.
+func (s *Service) AddSignInSubscriber(subscriber SignInSubscriber) {
+	s.signInSubscribers = append(s.signInSubscribers, subscriber)
+}
+
 // VerifySignInCode exchanges a code for a pending session.
 func (s *Service) VerifySignInCode(ctx context.Context, verification authapi.CodeVerification) (authapi.PendingSession, error) {
 	deviceName, err := usertext.CleanName("deviceName", verification.DeviceName)
@@ -44,11 +52,7 @@ func (s *Service) RegisterAccount(ctx context.Context, session Session, registra
 		TimeZone:    registration.TimeZone,
 		Language:    registration.Language,
 	}
-	if session.Contact.Channel == authapi.ContactChannelPhone {
-		user.Phone = &session.Contact.Destination
-	} else {
-		user.Email = &session.Contact.Destination
-	}
+	session.Contact.AssignToUser(&user)
 	err = s.db.RunTransaction(ctx, func(ctx context.Context) (err error) {
 		if user, err = s.users.CreateUser(ctx, user); err != nil {
 			return err
@@ -66,8 +70,19 @@ func (s *Service) CompleteSignIn(ctx context.Context, session Session, pin strin
 	if err := s.VerifyPIN(ctx, session, pin); err != nil {
 		return users.User{}, err
 	}
-	if err := s.ActivateSession(ctx, session.ID, *session.UserID); err != nil {
-		return users.User{}, err
+	user, err := s.users.GetUser(ctx, *session.UserID)
+	if err != nil || session.Status == SessionActive {
+		return user, err
 	}
-	return s.users.GetUser(ctx, *session.UserID)
+	return user, s.db.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.ActivateSession(ctx, session.ID, user.ID); err != nil {
+			return err
+		}
+		for _, subscriber := range s.signInSubscribers {
+			if err := subscriber(ctx, user, session); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
 }

@@ -67,6 +67,34 @@ func (s store) deleteSession(ctx context.Context, sessionID uuid.UUID) error {
 	return database.WrapError(err, "delete session id=%s", sessionID)
 }
 
+func (s store) listActiveSessions(ctx context.Context, current Session, now time.Time) ([]Session, error) {
+	var sessions []Session
+	err := s.db.Conn(ctx).Raw(`
+		SELECT * FROM sessions WHERE user_id = ? AND status = 'active' AND expires_at > ?
+		ORDER BY id = ? DESC, last_active_at DESC, id DESC LIMIT ?`,
+		current.UserID, now, current.ID, maxListedSessionCount).Find(&sessions).Error
+	return sessions, database.WrapError(err, "select sessions user_id=%s", current.UserID)
+}
+
+func (s store) deleteUserSession(ctx context.Context, userID, sessionID uuid.UUID) ([]uuid.UUID, error) {
+	return s.deleteSessions(ctx, userID, "id = ?", sessionID)
+}
+
+func (s store) deleteOtherSessions(ctx context.Context, userID, retainedSessionID uuid.UUID) ([]uuid.UUID, error) {
+	return s.deleteSessions(ctx, userID, "id <> ?", retainedSessionID)
+}
+
+func (s store) deletePendingSessions(ctx context.Context, userID uuid.UUID) ([]uuid.UUID, error) {
+	return s.deleteSessions(ctx, userID, "status = ?", SessionPending)
+}
+
+func (s store) deleteSessions(ctx context.Context, userID uuid.UUID, condition string, value any) ([]uuid.UUID, error) {
+	var sessionIDs []uuid.UUID
+	err := s.db.Conn(ctx).Raw("DELETE FROM sessions WHERE user_id = ? AND "+condition+" RETURNING id", userID, value).
+		Scan(&sessionIDs).Error
+	return sessionIDs, database.WrapError(err, "delete sessions user_id=%s", userID)
+}
+
 func (s store) upsertPINHash(ctx context.Context, userID uuid.UUID, hash PINHash) error {
 	err := s.db.Conn(ctx).Exec(`
 		INSERT INTO pin_credentials (user_id, pin_hash) VALUES (?, ?)
@@ -101,6 +129,12 @@ func (s store) upsertPINCounter(ctx context.Context, counter pinCounter) error {
 func (s store) deletePINCounter(ctx context.Context, counterID uuid.UUID) error {
 	err := s.db.Conn(ctx).Exec("DELETE FROM pin_counters WHERE id = ?", counterID).Error
 	return database.WrapError(err, "delete PIN counter id=%s", counterID)
+}
+
+func (s store) deleteUserPINCounters(ctx context.Context, userID uuid.UUID) error {
+	_, err := s.db.SQL(ctx).ExecContext(ctx,
+		"DELETE FROM pin_counters WHERE id IN (SELECT id FROM sessions WHERE user_id = $1 UNION ALL SELECT $1)", userID)
+	return database.WrapError(err, "delete PIN counters user_id=%s", userID)
 }
 
 func (s store) deleteExpiredRows(ctx context.Context, now time.Time) error {

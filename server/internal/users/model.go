@@ -51,6 +51,20 @@ func (u User) ToAPI() usersapi.Profile {
 	}
 }
 
+// ToSummary returns what other users and staff may see.
+func (u User) ToSummary() Summary {
+	return Summary{ID: u.ID, DisplayName: u.DisplayName, Handle: u.Handle, HomeCountry: u.HomeCountry, AvatarFileID: u.AvatarFileID}
+}
+
+// GetLocation returns the user's time zone, or UTC if the time zone database no longer has it.
+func (u User) GetLocation() *time.Location {
+	location, err := time.LoadLocation(u.TimeZone)
+	if err != nil {
+		return time.UTC
+	}
+	return location
+}
+
 // normalizeProfile applies the rules that the contract cannot express and derives SearchText.
 func (u *User) normalizeProfile() error {
 	displayName, err := usertext.CleanName("displayName", u.DisplayName)

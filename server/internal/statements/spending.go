@@ -1,0 +1,49 @@
+package statements
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/statementsapi"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/problem"
+)
+
+const (
+	spendingMonthCount = 6
+	monthLayout        = "2006-01"
+)
+
+// GetSpending sums the debits in currency by type, for the months that end with lastMonth (YYYY-MM).
+func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency money.Currency, lastMonth string) (statementsapi.Spending, error) {
+	lastMonthDate, err := time.Parse(monthLayout, lastMonth)
+	if err != nil {
+		return statementsapi.Spending{}, problem.ErrInvalidRequest.WithDetail("lastMonth=%q is not YYYY-MM", lastMonth)
+	}
+	user, err := s.users.GetUser(ctx, userID)
+	if err != nil {
+		return statementsapi.Spending{}, err
+	}
+	location := user.GetLocation()
+	monthStarts := make([]time.Time, spendingMonthCount+1)
+	for index := range monthStarts {
+		monthStarts[index] = getStartOfDay(lastMonthDate.AddDate(0, index+1-spendingMonthCount, 0), location)
+	}
+	totals, err := s.store.listSpendingTotals(ctx, userID, currency, monthStarts)
+	if err != nil {
+		return statementsapi.Spending{}, err
+	}
+
+	months := make([]statementsapi.MonthlySpending, spendingMonthCount)
+	for index := range months {
+		months[index] = statementsapi.MonthlySpending{Month: monthStarts[index].Format(monthLayout), Types: []statementsapi.TypeSpending{}}
+	}
+	for _, total := range totals {
+		month := &months[total.MonthIndex]
+		month.TotalMinor += total.TotalMinor
+		month.Types = append(month.Types, total.TypeSpending)
+	}
+	return statementsapi.Spending{Months: months}, nil
+}
