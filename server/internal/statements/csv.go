@@ -87,6 +87,6 @@ func (w *csvWriter) writeRecord(cells ...string) {
 }
 
 func (w *csvWriter) formatAmount(amountMinor int64) string {
-	exponent := int32(w.period.currency.GetExponent())
+	exponent := w.period.currency.GetExponent()
 	return strings.Replace(decimal.New(amountMinor, -exponent).StringFixed(exponent), ".", w.locale.decimalSeparator, 1)
 }

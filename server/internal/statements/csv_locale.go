@@ -52,7 +52,7 @@ var csvLocales = map[commonapi.Language]csvLocale{
 		reversal:         "Storno",
 		adjustment:       "Korrektur",
 		typeLabels: map[walletapi.TransactionType]string{
-			walletapi.TransactionTypePurchase:      "Im Laden bezahlt",
+			walletapi.TransactionTypePurchase:      "Im Geschäft bezahlt",
 			walletapi.TransactionTypeTransferOut:   "Gesendet",
 			walletapi.TransactionTypeTransferIn:    "Erhalten",
 			walletapi.TransactionTypeExchange:      "Umtausch",
@@ -61,7 +61,7 @@ var csvLocales = map[commonapi.Language]csvLocale{
 			walletapi.TransactionTypeCashout:       "Auszahlung",
 			walletapi.TransactionTypeLoanDisbursal: "Kreditauszahlung",
 			walletapi.TransactionTypeLoanRepayment: "Kreditrückzahlung",
-			walletapi.TransactionTypeCallCredit:    "Telefonguthaben",
+			walletapi.TransactionTypeCallCredit:    "Gesprächsguthaben",
 			walletapi.TransactionTypeForwardingFee: "Weiterleitungsgebühr",
 			walletapi.TransactionTypeRefund:        "Erstattung",
 			walletapi.TransactionTypeChargeback:    "Rückbuchung",

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -10,6 +11,7 @@ import { PinPrompt } from '@/components/PinPrompt';
 import { Screen } from '@/components/Screen';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { TextButton } from '@/components/TextButton';
+import { ForgotPinFlow } from '@/features/security';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
@@ -28,6 +30,7 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
   const retryAfterSeconds = useCountdown(pinLockedUntilMs);
   const [isScanning, setIsScanning] = useState(biometricStatus === 'enabled');
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const [isResettingPin, setIsResettingPin] = useState(false);
 
   const { mutate: scanFingerprint } = useMutation({
     mutationFn: () => unlockDeviceKey(t('lock.prompt')),
@@ -55,6 +58,9 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
     });
   }
 
+  if (isResettingPin) {
+    return <ForgotPinFlow onComplete={unlockSession} onExit={() => setIsResettingPin(false)} />;
+  }
   const title = t('lock.title', { name: getFirstName(displayName) });
   if (isScanning) {
     return (
@@ -73,7 +79,12 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
   }
   return (
     <Screen
-      footer={<TextButton label={t('settings.signOut')} onPress={() => setIsSignOutOpen(true)} />}
+      footer={
+        <View style={styles.actions}>
+          <TextButton label={t('pinReset.forgot')} onPress={() => setIsResettingPin(true)} />
+          <TextButton label={t('settings.signOut')} onPress={() => setIsSignOutOpen(true)} />
+        </View>
+      }
     >
       <PinPrompt
         title={title}
@@ -91,3 +102,7 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});

@@ -1,4 +1,4 @@
-import { getCredentials, signOut, updateCredentials } from '@/services/session';
+import { getCredentials, reconcilePinChange, signOut, updateCredentials } from '@/services/session';
 import { unlockSession } from '@/store/sessionStore';
 import { derivePinHash } from '@/utils/pin';
 
@@ -14,9 +14,10 @@ export function getRemainingAttemptCount(failedPinCount: number): number {
 
 /** Checks `pin` against the keychain's hash, so it also works offline. */
 export async function unlockWithPin(pin: string, nowMs: number): Promise<boolean> {
-  const credentials = getCredentials();
-  if (nowMs < credentials.pinLockedUntilMs) return false;
+  if (nowMs < getCredentials().pinLockedUntilMs) return false;
+  await reconcilePinChange(pin);
 
+  const credentials = getCredentials();
   if (derivePinHash(pin, credentials.pinSalt) === credentials.pinHash) {
     await updateCredentials({ failedPinCount: 0, pinLockedUntilMs: 0 });
     unlockSession();

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NewPinPad } from '@/components/NewPinPad';
@@ -7,6 +7,7 @@ import { PinPad } from '@/components/PinPad';
 import { PinPrompt } from '@/components/PinPrompt';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { TextButton } from '@/components/TextButton';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -33,9 +34,17 @@ function PinEntry({ session }: { session: Schemas['PendingSession'] }) {
     isLoading: isPending,
   };
 
+  const isNewAccount = session.nextStep === 'register';
   return (
-    <Screen header={<ScreenHeader />}>
-      {session.nextStep === 'register' ? (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        !isNewAccount && (
+          <TextButton label={t('pinReset.forgot')} onPress={() => router.push('/reset-pin')} />
+        )
+      }
+    >
+      {isNewAccount ? (
         <NewPinPad {...padProps} />
       ) : (
         <>

@@ -22,7 +22,7 @@ import { normalizeHandle } from '@/utils/handle';
 import { useOnboardingStore } from './onboardingStore';
 import { checkHandleAvailability } from './signIn';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
@@ -79,7 +79,7 @@ export function ProfileSetupScreen() {
             value={field.value}
             onChangeText={field.onChange}
             errorMessage={fieldState.error?.message}
-            maxLength={MAX_NAME_LENGTH}
+            maxLength={MAX_DISPLAY_NAME_LENGTH}
             autoFocus
             autoComplete="name"
             autoCapitalize="words"

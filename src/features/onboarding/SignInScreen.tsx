@@ -1,26 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import MailIcon from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
-import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { DEFAULT_COUNTRY_CODE } from '@/config/device';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import type { Schemas } from '@/services/api';
 import { size, spacing } from '@/theme';
-import { normalizeEmailAddress } from '@/utils/email';
-import { normalizePhoneNumber } from '@/utils/phone';
 
+import { ContactField, normalizeContact } from './ContactField';
 import { requestSignInCode } from './signIn';
 
 const CHANNELS = ['phone', 'email'] as const;
@@ -42,10 +38,7 @@ export function SignInScreen() {
   });
 
   function submitDestination() {
-    const destination =
-      channel === 'phone'
-        ? normalizePhoneNumber(texts.phone, countryCode)
-        : normalizeEmailAddress(texts.email);
+    const destination = normalizeContact(channel, texts[channel], countryCode);
     setErrorMessage(destination ? undefined : t(`onboarding.welcome.invalid.${channel}`));
     if (destination) codeRequest.mutate(destination);
   }
@@ -97,20 +90,12 @@ export function SignInScreen() {
           label: t(`onboarding.welcome.channel.${value}`),
         }))}
       />
-      {channel === 'phone' ? (
-        <PhoneField {...fieldProps} countryCode={countryCode} onChangeCountry={setCountryCode} />
-      ) : (
-        <TextField
-          {...fieldProps}
-          label={t('onboarding.welcome.emailLabel')}
-          icon={MailIcon}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={254}
-        />
-      )}
+      <ContactField
+        {...fieldProps}
+        channel={channel}
+        countryCode={countryCode}
+        onChangeCountry={setCountryCode}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import type { Profile, Schemas } from '@/services/api';
 import { createUserStore } from '@/store/userStores';
 
+export type Activation = { token: string; profile: Profile; pin: string };
+
 type OnboardingState = {
   challenge?: { id: string; request: Schemas['SignInCodeRequest']; resendAtMs: number };
   session?: Schemas['PendingSession'];
   profileForm?: Pick<Schemas['Registration'], 'displayName' | 'handle' | 'homeCountry'>;
-  /** Held in memory between the PIN and the fingerprint offer, whose enrollment needs the PIN. */
-  activation?: { token: string; profile: Profile; pin: string };
+  /** Held in memory for the recovery code and fingerprint offers, which need the PIN. */
+  activation?: Activation;
 };
 
 export const useOnboardingStore = createUserStore<OnboardingState>({});

@@ -3,12 +3,21 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { getDeviceTimeZone } from '@/config/device';
-import { getLanguage } from '@/i18n';
+import { getLanguage, i18n } from '@/i18n';
 import { getAdapters } from '@/services/adapters';
-import { callApi, type Profile, type Schemas } from '@/services/api';
+import {
+  type ApiClient,
+  type ApiResult,
+  callApi,
+  hasErrorCode,
+  type Profile,
+  type Schemas,
+} from '@/services/api';
 import { startSession } from '@/services/session';
+import { usePreferencesStore } from '@/store/preferencesStore';
+import { showToast } from '@/store/toastStore';
 
-import { useOnboardingStore } from './onboardingStore';
+import { type Activation, useOnboardingStore } from './onboardingStore';
 
 export async function requestSignInCode(
   channel: Schemas['ContactChannel'],
@@ -30,13 +39,30 @@ export async function verifySignInCode(challengeId: string, code: string): Promi
   router.replace(session.nextStep === 'register' ? '/create-profile' : '/enter-pin');
 }
 
+export function restartExpiredSignIn(): void {
+  router.dismissTo('/welcome');
+  showToast(i18n.t('onboarding.welcome.expired'));
+}
+
+/** Calls the API with the token of a pending session, and returns to Welcome if it has expired. */
+async function callPendingApi<Data>(
+  accessToken: string,
+  sendRequest: (api: ApiClient) => Promise<ApiResult<Data>>,
+): Promise<Data> {
+  try {
+    return await callApi(sendRequest, { accessToken });
+  } catch (error) {
+    if (hasErrorCode(error, 'unauthenticated')) restartExpiredSignIn();
+    throw error;
+  }
+}
+
 export async function checkHandleAvailability(
   handle: string,
   accessToken: string,
 ): Promise<boolean> {
-  const { isAvailable } = await callApi(
-    (api) => api.GET('/auth/handles/{handle}', { params: { path: { handle } } }),
-    { accessToken },
+  const { isAvailable } = await callPendingApi(accessToken, (api) =>
+    api.GET('/auth/handles/{handle}', { params: { path: { handle } } }),
   );
   return isAvailable;
 }
@@ -48,22 +74,37 @@ function activateSession(
   const { profileForm } = useOnboardingStore.getState();
   if (nextStep === 'register' && profileForm) {
     const body = { ...profileForm, pin, timeZone: getDeviceTimeZone(), language: getLanguage() };
-    return callApi((api) => api.POST('/auth/register', { body }), { accessToken: token });
+    return callPendingApi(token, (api) => api.POST('/auth/register', { body }));
   }
-  return callApi((api) => api.POST('/auth/pin/verify', { body: { pin } }), { accessToken: token });
+  return callPendingApi(token, (api) => api.POST('/auth/pin/verify', { body: { pin } }));
 }
 
-/** Registers or verifies the PIN, then offers the fingerprint if the phone has one. */
+/** The session is active by now, so the earlier steps leave the history. */
+function openOffer(route: '/recovery-offer' | '/fingerprint-offer', activation: Activation): void {
+  useOnboardingStore.setState({ activation });
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(route);
+}
+
+export function offerRecoveryCode(activation: Activation): void {
+  openOffer('/recovery-offer', activation);
+}
+
+/** Adopts the account's language, then offers the fingerprint if the phone has one. */
+export async function completeSignIn(activation: Activation): Promise<void> {
+  const { token, profile, pin } = activation;
+  if (profile.language !== getLanguage())
+    usePreferencesStore.setState({ language: profile.language });
+  if (await getAdapters().biometrics.isAvailable()) openOffer('/fingerprint-offer', activation);
+  else await startSession(token, profile, pin);
+}
+
+/** Registers with the PIN or verifies it. A new account is offered a recovery code. */
 export async function submitSignInPin(
   session: Schemas['PendingSession'],
   pin: string,
 ): Promise<void> {
-  const profile = await activateSession(session, pin);
-  if (await getAdapters().biometrics.isAvailable()) {
-    useOnboardingStore.setState({ activation: { token: session.token, profile, pin } });
-    router.dismissAll();
-    router.replace('/fingerprint-offer');
-  } else {
-    await startSession(session.token, profile, pin);
-  }
+  const activation = { token: session.token, profile: await activateSession(session, pin), pin };
+  if (session.nextStep === 'register') offerRecoveryCode(activation);
+  else await completeSignIn(activation);
 }

@@ -10,6 +10,7 @@ export const onboarding = defineMessages({
       },
       emailLabel: 'E-mail address',
       submit: 'Send me a code',
+      expired: 'Your sign-in timed out. Ask for a new code.',
       hint: {
         phone: 'We’ll text you a 6-digit code.',
         email: 'We’ll e-mail you a 6-digit code.',
@@ -64,6 +65,7 @@ export const onboarding = defineMessages({
       },
       emailLabel: 'E-Mail-Adresse',
       submit: 'Code senden',
+      expired: 'Deine Anmeldung ist abgelaufen. Fordere einen neuen Code an.',
       hint: {
         phone: 'Wir senden dir einen 6-stelligen Code per SMS.',
         email: 'Wir senden dir einen 6-stelligen Code per E-Mail.',

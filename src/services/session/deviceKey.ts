@@ -5,7 +5,7 @@ import { getRandomValues } from 'expo-crypto';
 import { getAdapters } from '@/services/adapters';
 import { callApi } from '@/services/api';
 
-import { updateCredentials } from './credentials';
+import { getCredentials, updateCredentials } from './credentials';
 
 const SECRET_KEY_BYTE_COUNT = 32;
 const MAX_SCAN_ATTEMPT_COUNT = 3;
@@ -20,6 +20,20 @@ export async function enableBiometrics(pin: string, prompt: string): Promise<boo
   await callApi((api) => api.PUT('/auth/device-key', { body: { pin, publicKey } }));
   await updateCredentials({ biometricStatus: 'enabled' });
   return true;
+}
+
+/** Destroys the device key. It also works offline, because the public key alone authorizes nothing. */
+export async function disableBiometrics(): Promise<void> {
+  await getAdapters().biometrics.deleteDeviceKey();
+  await updateCredentials({ biometricStatus: 'disabled' });
+  await callApi((api) => api.DELETE('/auth/device-key')).catch(() => undefined);
+}
+
+/** Enrolls a new device key after the server has revoked the previous one. */
+export async function replaceDeviceKey(pin: string, prompt: string): Promise<void> {
+  if (getCredentials().biometricStatus === 'disabled') return;
+  await disableBiometrics();
+  await enableBiometrics(pin, prompt);
 }
 
 /** Prompts for a fingerprint. Resolves to undefined when the PIN must be used instead. */

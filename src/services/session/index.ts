@@ -1,3 +1,9 @@
 export { getCredentials, restoreCredentials, updateCredentials } from './credentials';
-export { enableBiometrics, unlockDeviceKey } from './deviceKey';
+export {
+  disableBiometrics,
+  enableBiometrics,
+  replaceDeviceKey,
+  unlockDeviceKey,
+} from './deviceKey';
 export { eraseLocalData, signOut, startSession } from './lifecycle';
+export { reconcilePinChange, runPinChange } from './pinChange';

@@ -1,0 +1,1 @@
+export { FreezeScreen as default } from '@/features/security';

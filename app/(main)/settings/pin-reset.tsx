@@ -1,0 +1,1 @@
+export { PendingPinResetScreen as default } from '@/features/security';

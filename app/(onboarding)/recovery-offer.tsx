@@ -1,0 +1,1 @@
+export { RecoveryOfferScreen as default } from '@/features/onboarding';

@@ -1,0 +1,1 @@
+export { SignInPinResetScreen as default } from '@/features/onboarding';

@@ -1,0 +1,79 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import HeadsetIcon from 'lucide-react-native/icons/headset';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { IconBadge } from '@/components/IconBadge';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
+import { Text } from '@/components/Text';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Schemas } from '@/services/api';
+
+import { CodeCard } from './CodeCard';
+import { ResetStepScreen } from './ResetStepScreen';
+
+type Receipt = Schemas['PinResetReceipt'];
+type Props = {
+  request: UseMutationResult<Receipt, unknown, void>;
+  onBack: () => void;
+  onDone: () => void;
+};
+
+export function StaffResetStep({ request, onBack, onDone }: Props) {
+  const { t } = useTranslation();
+  if (request.data) return <ResetReceipt receipt={request.data} onDone={onDone} />;
+  return (
+    <ResetStepScreen
+      onBack={onBack}
+      footer={
+        <Button
+          label={t('pinReset.staff.submit')}
+          isLoading={request.isPending}
+          onPress={request.mutate}
+        />
+      }
+    >
+      <EmptyView
+        icon={HeadsetIcon}
+        title={t('pinReset.staff.title')}
+        message={t('pinReset.staff.message')}
+      />
+      <ErrorBanner error={request.error} />
+    </ResetStepScreen>
+  );
+}
+
+function ResetReceipt({ receipt, onDone }: { receipt: Receipt; onDone: () => void }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const copyText = useCopyText();
+  const { reference, delaySeconds, supportContact } = receipt;
+  return (
+    <ResetStepScreen onBack={onDone} footer={<Button label={t('common.done')} onPress={onDone} />}>
+      <Text role="heading" variant="screenTitle">
+        {t('pinReset.staff.sentTitle')}
+      </Text>
+      <Text color="textMuted">{t('pinReset.staff.sentMessage')}</Text>
+      <CodeCard label={t('pinReset.staff.reference')} code={reference} />
+      {supportContact ? (
+        <ListGroup>
+          <ListItem
+            title={supportContact}
+            subtitle={t('pinReset.staff.support')}
+            leading={<IconBadge icon={HeadsetIcon} />}
+            onPress={() => copyText(supportContact)}
+          />
+        </ListGroup>
+      ) : null}
+      <Banner
+        icon={ClockIcon}
+        message={t('pinReset.staff.delay', { duration: formatDuration(delaySeconds) })}
+      />
+    </ResetStepScreen>
+  );
+}

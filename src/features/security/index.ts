@@ -1,0 +1,12 @@
+export { ChangePinScreen } from './ChangePinScreen';
+export { DeviceListScreen } from './DeviceListScreen';
+export { ForgotPinFlow } from './ForgotPinFlow';
+export { FreezeScreen } from './FreezeScreen';
+export { PendingPinResetScreen } from './PendingPinResetScreen';
+export { PinConfirmationSheet } from './PinConfirmationSheet';
+export { type PinResetResult, PinResetFlow } from './PinResetFlow';
+export { useDeviceSessionsQuery, useSecurityStatusQuery } from './queries';
+export { RecoveryCodeOffer } from './RecoveryCodeOffer';
+export { RecoveryCodeScreen } from './RecoveryCodeScreen';
+export { createPinOptions } from './requests';
+export { SecurityBanners } from './SecurityBanners';

@@ -1,0 +1,2 @@
+export { SpendingScreen } from './SpendingScreen';
+export { StatementScreen } from './StatementScreen';

@@ -1,0 +1,126 @@
+import { defineMessages } from '../defineMessages';
+
+export const security = defineMessages({
+  en: {
+    loadFailed: 'We couldn’t load your security settings',
+    confirmWithPin: 'Confirm with your PIN.',
+    copy: 'Copy',
+    changePin: {
+      title: 'Change PIN',
+      currentTitle: 'Enter your current PIN',
+      currentMessage: 'A new PIN signs out your other devices.',
+      done: 'Your new PIN is set',
+    },
+    devices: {
+      title: 'Devices',
+      loadFailed: 'We couldn’t load your devices',
+      current: 'This device',
+      others: 'Other devices',
+      activeNow: 'Active now',
+      lastActive: 'Last active: {{day}}, {{time}}',
+      hint: 'Don’t recognise a device? Sign it out and change your PIN.',
+      emptyTitle: 'No other devices',
+      emptyMessage: 'We’ll tell you as soon as another one signs in.',
+      signOutOne: 'Sign out {{name}}',
+      signOutOthers: 'Sign out all other devices',
+      confirmOne: 'Sign out {{name}}?',
+      confirmOthers: 'Sign out all other devices?',
+      confirmMessage: 'Access ends at once. Signing in again takes a code and your PIN.',
+      done: 'Signed out',
+    },
+    recovery: {
+      title: 'Recovery code',
+      missingTitle: 'Never get locked out',
+      missingMessage:
+        'With a recovery code you can reset a forgotten PIN at once, even on a new phone.',
+      activeTitle: 'You have a recovery code',
+      activeMessage:
+        'We can’t show it again. If you’ve lost it, get a new one, and the old one stops working.',
+      create: 'Get my recovery code',
+      replace: 'Get a new code',
+      skip: 'Maybe later',
+      displayTitle: 'Write this down',
+      displayMessage:
+        'Keep it somewhere safe, away from this phone. It works once, and we can’t show it again.',
+      warning: 'Never share it. Tidewire staff will never ask for it.',
+      saved: 'I’ve saved it',
+    },
+    freeze: {
+      title: 'Freeze account',
+      noneTitle: 'Stop all outgoing payments',
+      noneMessage:
+        'It works at once, on every device. Money can still come in, and you can unfreeze with your PIN.',
+      userTitle: 'Your account is frozen',
+      userMessage: 'No money can leave it. If your phone is missing, sign it out too.',
+      staffTitle: 'Tidewire has frozen your account',
+      staffMessage: 'Your money stays in your account. Contact Tidewire support to unfreeze it.',
+      submit: 'Freeze now',
+      unfreeze: 'Unfreeze',
+      details: 'Details',
+      checkDevices: 'Check my devices',
+      banner: 'Your account is frozen.',
+    },
+  },
+  de: {
+    loadFailed: 'Deine Sicherheitseinstellungen konnten nicht geladen werden',
+    confirmWithPin: 'Bestätige mit deiner PIN.',
+    copy: 'Kopieren',
+    changePin: {
+      title: 'PIN ändern',
+      currentTitle: 'Gib deine aktuelle PIN ein',
+      currentMessage: 'Andere Geräte werden abgemeldet.',
+      done: 'Deine neue PIN ist aktiv',
+    },
+    devices: {
+      title: 'Geräte',
+      loadFailed: 'Deine Geräte konnten nicht geladen werden',
+      current: 'Dieses Gerät',
+      others: 'Andere Geräte',
+      activeNow: 'Jetzt aktiv',
+      lastActive: 'Zuletzt aktiv: {{day}}, {{time}}',
+      hint: 'Du erkennst ein Gerät nicht? Melde es ab und ändere deine PIN.',
+      emptyTitle: 'Keine anderen Geräte',
+      emptyMessage: 'Wir sagen dir Bescheid, sobald sich ein weiteres anmeldet.',
+      signOutOne: '{{name}} abmelden',
+      signOutOthers: 'Alle anderen abmelden',
+      confirmOne: '{{name}} abmelden?',
+      confirmOthers: 'Alle anderen Geräte abmelden?',
+      confirmMessage:
+        'Der Zugriff endet sofort. Eine neue Anmeldung braucht einen Code und deine PIN.',
+      done: 'Abgemeldet',
+    },
+    recovery: {
+      title: 'Notfallcode',
+      missingTitle: 'Nie wieder ausgesperrt',
+      missingMessage:
+        'Mit einem Notfallcode setzt du eine vergessene PIN sofort zurück, auch auf einem neuen Handy.',
+      activeTitle: 'Du hast einen Notfallcode',
+      activeMessage:
+        'Wir können ihn nicht noch einmal zeigen. Wenn du ihn verloren hast, erstelle einen neuen. Der alte gilt dann nicht mehr.',
+      create: 'Notfallcode erstellen',
+      replace: 'Neuen Code erstellen',
+      skip: 'Vielleicht später',
+      displayTitle: 'Schreib ihn dir auf',
+      displayMessage:
+        'Bewahre ihn sicher und getrennt vom Handy auf. Er gilt einmal, und wir können ihn nicht erneut zeigen.',
+      warning: 'Gib ihn nie weiter. Das Tidewire-Team fragt nie danach.',
+      saved: 'Ich habe ihn notiert',
+    },
+    freeze: {
+      title: 'Konto sperren',
+      noneTitle: 'Alle Zahlungen stoppen',
+      noneMessage:
+        'Das gilt sofort, auf jedem Gerät. Du kannst weiter Geld erhalten und die Sperre mit deiner PIN aufheben.',
+      userTitle: 'Dein Konto ist gesperrt',
+      userMessage: 'Kein Geld kann es verlassen. Wenn dein Handy weg ist, melde es außerdem ab.',
+      staffTitle: 'Tidewire hat dein Konto gesperrt',
+      staffMessage:
+        'Dein Geld bleibt auf deinem Konto. Wende dich an den Tidewire-Support, um es zu entsperren.',
+      submit: 'Jetzt sperren',
+      unfreeze: 'Entsperren',
+      details: 'Details',
+      checkDevices: 'Meine Geräte prüfen',
+      banner: 'Dein Konto ist gesperrt.',
+    },
+  },
+});
