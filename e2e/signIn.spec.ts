@@ -29,6 +29,8 @@ test('a new user signs up by phone', async ({ openApp, server }) => {
   await submitProfile(page, '@Nina');
   await typePin(page);
   await typePin(page);
+  await pressButton(page, 'Get my recovery code');
+  await pressButton(page, 'I’ve saved it');
   await pressButton(page, 'Not now');
 
   await expect(getText(page, '£0.00')).toBeVisible();
@@ -63,6 +65,17 @@ test('a new device with the code but not the PIN stays signed out', async ({ ope
   await typePin(page, '135790');
 
   await expect(getText(page, 'Wrong PIN. Attempts left: 4.')).toBeVisible();
+});
+
+test('an expired pending sign-in leads back to Welcome', async ({ openApp, server }) => {
+  const page = await openApp();
+  await verifyPhone(page, server);
+  await expect(getText(page, 'Tell us who you are')).toBeVisible();
+
+  await server.advanceClock(3600);
+  await submitProfile(page, 'nina');
+
+  await expect(getText(page, 'Send me a code')).toBeVisible();
 });
 
 test('acceptance check 11: the PIN pad appears after three failed scans', async ({

@@ -1,6 +1,7 @@
 package app
 
 import (
+	"tidewire/server/internal/avatars"
 	"tidewire/server/internal/security"
 	"tidewire/server/internal/statements"
 )
@@ -23,6 +24,7 @@ func (a *App) wireAccount() error {
 	a.Auth.AddSignInSubscriber(securityService.SendSignInAlert)
 
 	security.RegisterRoutes(a.router, securityService)
+	avatars.RegisterRoutes(a.router, avatars.NewService(a.DB, a.Users, a.Files))
 	statements.RegisterRoutes(a.router, statements.NewService(a.DB, a.Limiter, a.Users))
 	a.Jobs.AddJobs(securityService.ListJobs()...)
 	return nil
