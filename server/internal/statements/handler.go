@@ -31,7 +31,7 @@ func (h handler) ExportStatement(ctx context.Context, request statementsapi.Expo
 	if err != nil {
 		return nil, err
 	}
-	return statementsapi.ExportStatement200TextcsvResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
+	return statementsapi.ExportStatement200TextCsvResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
 }
 
 func (h handler) GetSpending(ctx context.Context, request statementsapi.GetSpendingRequestObject) (statementsapi.GetSpendingResponseObject, error) {

@@ -20,7 +20,10 @@ import { createPinOptions } from './requests';
 
 const STATE_TONES = { none: 'primary', user: 'warning', staff: 'error' } as const;
 
-function getFreezeState({ isFrozenByStaff, isFrozenByUser }: Schemas['SecurityStatus']) {
+function getFreezeState({
+  isFrozenByStaff,
+  isFrozenByUser,
+}: Schemas['SecurityStatus']): keyof typeof STATE_TONES {
   if (isFrozenByStaff) return 'staff';
   return isFrozenByUser ? 'user' : 'none';
 }

@@ -1,0 +1,131 @@
+import {
+  getText,
+  pressButton,
+  restartApp,
+  typeOneTimeCode,
+  typePin,
+  verifyPhone,
+} from '../support/actions';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseNewPin,
+  enableFingerprint,
+  RECOVERY_CODE_PATTERN,
+  requestStaffReset,
+} from '../support/security';
+import { createStaffClient } from '../support/staff';
+
+test.use({ isSeeded: true });
+
+test('settings and profile', async ({ openApp, server }) => {
+  await server.createSession('maya');
+  const page = await openApp({ user: await server.createSession('maya'), path: '/settings' });
+  await enableFingerprint(page);
+  await captureScreen(page, 'settings');
+  await pressButton(page, /^Appearance/);
+  await captureScreen(page, 'settings-appearance');
+  await pressButton(page, 'System');
+  await getText(page, /^Tidewire \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-account');
+  await pressButton(page, /^Maya Santos/);
+  await captureScreen(page, 'edit-profile');
+  await pressButton(page, /Full name$/);
+  await captureScreen(page, 'edit-name');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Phone number$/);
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'change-contact-invalid');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('0151 23456789');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'change-contact-pin');
+  await typePin(page);
+  await captureScreen(page, 'change-contact-code');
+});
+
+test('security settings', async ({ openApp, server }) => {
+  await server.createSession('maya');
+  const page = await openApp({ user: await server.createSession('maya'), path: '/settings' });
+  await pressButton(page, 'Change PIN');
+  await captureScreen(page, 'change-pin');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Devices/);
+  await captureScreen(page, 'devices');
+  await pressButton(page, 'Sign out all other devices');
+  await captureScreen(page, 'devices-confirm');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await captureScreen(page, 'devices-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Recovery code/);
+  await captureScreen(page, 'recovery-code-missing');
+  await pressButton(page, 'Get my recovery code');
+  await typePin(page);
+  await expect(getText(page, RECOVERY_CODE_PATTERN)).toBeVisible();
+  await captureScreen(page, 'recovery-code');
+  await pressButton(page, 'I’ve saved it');
+  await pressButton(page, 'Freeze account');
+  await captureScreen(page, 'freeze');
+  await pressButton(page, 'Freeze now');
+  await captureScreen(page, 'freeze-by-user');
+  await createStaffClient(server).PUT('/staff/accounts/{handle}/freeze', {
+    params: { path: { handle: 'maya' } },
+  });
+  await captureScreen(page, 'freeze-by-staff');
+});
+
+test('PIN reset on the lock screen', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createSession('maya'), path: '/settings' });
+  await enableFingerprint(page);
+  await restartApp(page, { scanResults: ['cancelled'] });
+  await pressButton(page, 'Forgot PIN?');
+  await captureScreen(page, 'pin-reset-contacts');
+  await pressButton(page, /^Text me a code/);
+  await captureScreen(page, 'pin-reset-code');
+  await typeOneTimeCode(page, server);
+  await captureScreen(page, 'pin-reset-new-pin');
+  await chooseNewPin(page);
+  await captureScreen(page, 'pin-reset-methods');
+  await pressButton(page, /^Use recovery code/);
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill('7K2M-94QD-X3TB-0HWE');
+  await pressButton(page, 'Reset PIN');
+  await captureScreen(page, 'pin-reset-recovery-code');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Ask support/);
+  await captureScreen(page, 'pin-reset-staff');
+  await pressButton(page, 'Request a reset');
+  await captureScreen(page, 'pin-reset-requested');
+});
+
+test('pending PIN reset', async ({ openApp, server }) => {
+  const user = await server.createSession('maya');
+  const newPhone = await openApp();
+  await verifyPhone(newPhone, server, user.profile.phone);
+  await captureScreen(newPhone, 'sign-in-pin');
+  await pressButton(newPhone, 'Forgot PIN?');
+  await chooseNewPin(newPhone);
+  const reference = await requestStaffReset(newPhone);
+  await createStaffClient(server).PUT('/staff/pin-resets/{reference}/approval', {
+    params: { path: { reference } },
+  });
+  await server.createApiClient(user).PUT('/me/freeze');
+
+  const page = await openApp({ user });
+  await captureScreen(page, 'home-security-banners');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'pin-reset-pending');
+  await pressButton(page, 'Cancel the reset');
+  await captureScreen(page, 'pin-reset-none');
+});
+
+test('statement and spending', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createSession('maya'), path: '/statement' });
+  await captureScreen(page, 'statement');
+  await pressButton(page, 'Spending');
+  await captureScreen(page, 'spending');
+  for (let monthCount = 0; monthCount < 11; monthCount++) await pressButton(page, 'Previous month');
+  await captureScreen(page, 'spending-empty');
+  await page.route('**/spending?*', (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, 'Previous month');
+  await expect(getText(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'spending-error');
+});

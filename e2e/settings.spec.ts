@@ -1,0 +1,53 @@
+import { readFile } from 'node:fs/promises';
+
+import { getText, pressButton } from './support/actions';
+import { attachFile, SAMPLE_PHOTO_PATH } from './support/files';
+import { expect, test } from './support/fixtures';
+
+const DARK_THEME_TEXT_COLOR = 'rgb(242, 248, 250)';
+
+test('profile edits and preferences take effect and reach the server', async ({
+  openApp,
+  server,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp({ user, path: '/settings' });
+
+  await pressButton(page, /^Maya Santos/);
+  await pressButton(page, 'Add photo');
+  await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
+  await expect(getText(page, 'Change photo')).toBeVisible();
+  await pressButton(page, /Full name$/);
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Maya Berg');
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Maya Berg')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Display currency/);
+  await pressButton(page, /^US dollar/);
+  await pressButton(page, /^Appearance/);
+  await pressButton(page, 'Dark');
+  await pressButton(page, /^Language/);
+  await pressButton(page, 'Deutsch');
+
+  await expect(getText(page, 'Einstellungen')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
+  await expect
+    .poll(async () => (await server.createApiClient(user).GET('/me')).data)
+    .toMatchObject({ displayName: 'Maya Berg', displayCurrency: 'USD', language: 'de' });
+});
+
+test('a statement is shared as CSV from the Transactions screen', async ({ openApp, server }) => {
+  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
+  const page = await openApp({ user, path: '/transactions' });
+  const download = page.waitForEvent('download');
+
+  await pressButton(page, 'Statement');
+  await pressButton(page, 'Share CSV');
+
+  const content = await readFile(await (await download).path(), 'utf8');
+  expect(content.trimEnd().split('\r\n')).toEqual([
+    expect.stringMatching(/^\uFEFFDate,/),
+    expect.stringMatching(/,Opening balance,.*,0\.00$/),
+    expect.stringMatching(/,Top-up,.*,EUR,100\.00,0\.00,100\.00$/),
+    expect.stringMatching(/,Closing balance,.*,100\.00$/),
+  ]);
+});
