@@ -44,4 +44,5 @@ export const fakeSystemUi: SystemUi = {
     return Promise.resolve();
   },
   hideAppSwitcherPreview: () => Promise.resolve(),
+  setAppearance: () => undefined,
 };

@@ -29,6 +29,8 @@ test('sign-up', async ({ openApp, server }) => {
   await captureScreen(page, 'pin-setup');
   await typePin(page);
   await typePin(page);
+  await captureScreen(page, 'recovery-offer');
+  await pressButton(page, 'Maybe later');
   await expect(getText(page, 'Not now')).toBeVisible();
   await captureScreen(page, 'fingerprint-offer');
 });

@@ -6,6 +6,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  month: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },

@@ -122,6 +122,7 @@ func New(
 		a.wireFunding,
 		a.wireLoans,
 		a.wireCalls,
+		a.wireAccount,
 	} {
 		if err := wireArea(); err != nil {
 			return nil, err

@@ -14,6 +14,7 @@ import (
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/realtime"
+	"tidewire/server/internal/security"
 	"tidewire/server/internal/users"
 )
 
@@ -26,6 +27,7 @@ type Config struct {
 	Realtime realtime.Config
 	Users    users.Config
 	Auth     auth.Config
+	Security security.Config
 	Files    files.Config
 	Chat     chat.Config
 	FX       fx.Config

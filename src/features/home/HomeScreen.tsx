@@ -1,4 +1,5 @@
 import { Screen } from '@/components/Screen';
+import { SecurityBanners } from '@/features/security';
 import { RecentTransactions } from '@/features/transactions';
 import { MainActionBar, TotalBalance } from '@/features/wallet';
 
@@ -7,6 +8,7 @@ import { HomeHeader } from './HomeHeader';
 export function HomeScreen() {
   return (
     <Screen isTab isRefreshable header={<HomeHeader />}>
+      <SecurityBanners />
       <TotalBalance />
       <MainActionBar />
       <RecentTransactions />

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { LockGate, startAutoLock } from '@/features/lock';
 import { NotificationHost } from '@/features/notifications';
 import { resumePendingPayment } from '@/features/payments';
+import { startPreferenceSync } from '@/features/settings';
 import { ProfileContext, profileQuery } from '@/hooks/useProfile';
 import { startRealtime } from '@/services/realtime';
 import { useSessionStore } from '@/store/sessionStore';
@@ -17,6 +18,7 @@ export function MainLayout() {
   });
   const accessToken = useSessionStore((state) => state.credentials?.token);
   useEffect(() => startAutoLock(), []);
+  useEffect(() => startPreferenceSync(), []);
   useEffect(() => (accessToken ? startRealtime(accessToken) : undefined), [accessToken]);
   if (!storedProfile) return null;
 

@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import DownloadIcon from 'lucide-react-native/icons/download';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { GroupedList } from '@/components/GroupedList';
+import { IconButton } from '@/components/IconButton';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -62,7 +64,18 @@ export function TransactionListScreen() {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader title={t('transactions.title')}>
+        <ScreenHeader
+          title={t('transactions.title')}
+          actions={
+            <IconButton
+              icon={DownloadIcon}
+              label={t('statements.title')}
+              onPress={() =>
+                router.push({ pathname: '/statement', params: { currency: filter.currency } })
+              }
+            />
+          }
+        >
           <SearchField
             label={t('transactions.search')}
             value={searchText}

@@ -8,3 +8,5 @@ export { loans } from './loans';
 export { merchants } from './merchants';
 export { moneyRequests } from './moneyRequests';
 export { payments } from './payments';
+export { security } from './security';
+export { statements } from './statements';

@@ -52,4 +52,6 @@ export interface SystemUi {
   shareText(text: string): Promise<void>;
   openAppSettings(): Promise<void>;
   hideAppSwitcherPreview(): Promise<void>;
+  /** Sets the colour scheme of keyboards, pickers and system sheets. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
 }

@@ -1,5 +1,5 @@
 import * as ScreenCapture from 'expo-screen-capture';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 
 import type { SystemUi } from '@/services/adapters/core';
 
@@ -11,6 +11,9 @@ export const systemUi: SystemUi = {
   },
 
   openAppSettings: () => Linking.openSettings(),
+
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 
   // Android blanks the preview through FLAG_SECURE, which also blocks screenshots.
   hideAppSwitcherPreview: () =>
