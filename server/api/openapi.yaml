@@ -55,6 +55,8 @@ components:
       $ref: ./domains/auth.yaml#/components/schemas/PinVerification
     DeviceKeyEnrollment:
       $ref: ./domains/auth.yaml#/components/schemas/DeviceKeyEnrollment
+    AvatarSelection:
+      $ref: ./domains/avatars.yaml#/components/schemas/AvatarSelection
     BillsErrorCode:
       $ref: ./domains/bills.yaml#/components/schemas/BillsErrorCode
     BillerCategory:
@@ -277,6 +279,68 @@ components:
       $ref: ./domains/linkedmethods.yaml#/components/schemas/CardSetup
     ExternalWalletRequest:
       $ref: ./domains/linkedmethods.yaml#/components/schemas/ExternalWalletRequest
+    LoansErrorCode:
+      $ref: ./domains/loans.yaml#/components/schemas/LoansErrorCode
+    LoanStatus:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanStatus
+    InstalmentStatus:
+      $ref: ./domains/loans.yaml#/components/schemas/InstalmentStatus
+    LoanOffer:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanOffer
+    LoanTerms:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanTerms
+    Instalment:
+      $ref: ./domains/loans.yaml#/components/schemas/Instalment
+    LoanPreview:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanPreview
+    Loan:
+      $ref: ./domains/loans.yaml#/components/schemas/Loan
+    LoanOverview:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanOverview
+    LoanRepayment:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanRepayment
+    LoanRejection:
+      $ref: ./domains/loans.yaml#/components/schemas/LoanRejection
+    ConfiguredLoanOffer:
+      $ref: ./domains/loans.yaml#/components/schemas/ConfiguredLoanOffer
+    ConfiguredLoanOfferList:
+      $ref: ./domains/loans.yaml#/components/schemas/ConfiguredLoanOfferList
+    StaffLoan:
+      $ref: ./domains/loans.yaml#/components/schemas/StaffLoan
+    StaffLoanPage:
+      $ref: ./domains/loans.yaml#/components/schemas/StaffLoanPage
+    MerchantsErrorCode:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantsErrorCode
+    MerchantsStaffCode:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantsStaffCode
+    MerchantCode:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantCode
+    Merchant:
+      $ref: ./domains/merchants.yaml#/components/schemas/Merchant
+    MerchantLookup:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantLookup
+    Checkout:
+      $ref: ./domains/merchants.yaml#/components/schemas/Checkout
+    PurchaseRequest:
+      $ref: ./domains/merchants.yaml#/components/schemas/PurchaseRequest
+    MerchantRegistration:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantRegistration
+    MerchantUpdate:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantUpdate
+    MerchantAccount:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantAccount
+    MerchantAccountPage:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantAccountPage
+    MerchantQRCodeRequest:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantQRCodeRequest
+    SingleUseOptions:
+      $ref: ./domains/merchants.yaml#/components/schemas/SingleUseOptions
+    MerchantQRCode:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantQRCode
+    MerchantSettlementRequest:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantSettlementRequest
+    MerchantSettlement:
+      $ref: ./domains/merchants.yaml#/components/schemas/MerchantSettlement
     MoneyRequestsErrorCode:
       $ref: ./domains/moneyrequests.yaml#/components/schemas/MoneyRequestsErrorCode
     MoneyRequestsServerEvents:
@@ -319,6 +383,44 @@ components:
       $ref: ./domains/realtime.yaml#/components/schemas/QueryInvalidation
     EventAcknowledgement:
       $ref: ./domains/realtime.yaml#/components/schemas/EventAcknowledgement
+    ReversalStaffCode:
+      $ref: ./domains/reversals.yaml#/components/schemas/ReversalStaffCode
+    ReversalRequest:
+      $ref: ./domains/reversals.yaml#/components/schemas/ReversalRequest
+    StaffTransaction:
+      $ref: ./domains/reversals.yaml#/components/schemas/StaffTransaction
+    StaffTransactionPage:
+      $ref: ./domains/reversals.yaml#/components/schemas/StaffTransactionPage
+    LedgerViolationList:
+      $ref: ./domains/reversals.yaml#/components/schemas/LedgerViolationList
+    SecurityErrorCode:
+      $ref: ./domains/security.yaml#/components/schemas/SecurityErrorCode
+    SecurityStatus:
+      $ref: ./domains/security.yaml#/components/schemas/SecurityStatus
+    PendingPinReset:
+      $ref: ./domains/security.yaml#/components/schemas/PendingPinReset
+    DeviceSession:
+      $ref: ./domains/security.yaml#/components/schemas/DeviceSession
+    DeviceSessionList:
+      $ref: ./domains/security.yaml#/components/schemas/DeviceSessionList
+    NewPin:
+      $ref: ./domains/security.yaml#/components/schemas/NewPin
+    RecoveryCode:
+      $ref: ./domains/security.yaml#/components/schemas/RecoveryCode
+    RecoveryCodeReset:
+      $ref: ./domains/security.yaml#/components/schemas/RecoveryCodeReset
+    ContactChange:
+      $ref: ./domains/security.yaml#/components/schemas/ContactChange
+    CodeConfirmation:
+      $ref: ./domains/security.yaml#/components/schemas/CodeConfirmation
+    PinResetCodeRequest:
+      $ref: ./domains/security.yaml#/components/schemas/PinResetCodeRequest
+    PinResetReceipt:
+      $ref: ./domains/security.yaml#/components/schemas/PinResetReceipt
+    StaffPinReset:
+      $ref: ./domains/security.yaml#/components/schemas/StaffPinReset
+    StaffPinResetPage:
+      $ref: ./domains/security.yaml#/components/schemas/StaffPinResetPage
     TokenStaffCode:
       $ref: ./domains/staff.yaml#/components/schemas/TokenStaffCode
     StaffTokenName:
@@ -335,6 +437,18 @@ components:
       $ref: ./domains/staff.yaml#/components/schemas/AuditEntry
     AuditEntryPage:
       $ref: ./domains/staff.yaml#/components/schemas/AuditEntryPage
+    StatementsErrorCode:
+      $ref: ./domains/statements.yaml#/components/schemas/StatementsErrorCode
+    StatementSummary:
+      $ref: ./domains/statements.yaml#/components/schemas/StatementSummary
+    CalendarMonth:
+      $ref: ./domains/statements.yaml#/components/schemas/CalendarMonth
+    Spending:
+      $ref: ./domains/statements.yaml#/components/schemas/Spending
+    MonthlySpending:
+      $ref: ./domains/statements.yaml#/components/schemas/MonthlySpending
+    TypeSpending:
+      $ref: ./domains/statements.yaml#/components/schemas/TypeSpending
     PublicConfig:
       $ref: ./domains/system.yaml#/components/schemas/PublicConfig
     FeatureAvailability:
@@ -389,8 +503,12 @@ components:
         - $ref: "#/components/schemas/FundingErrorCode"
         - $ref: "#/components/schemas/FxErrorCode"
         - $ref: "#/components/schemas/LinkedMethodsErrorCode"
+        - $ref: "#/components/schemas/LoansErrorCode"
+        - $ref: "#/components/schemas/MerchantsErrorCode"
         - $ref: "#/components/schemas/MoneyRequestsErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
+        - $ref: "#/components/schemas/SecurityErrorCode"
+        - $ref: "#/components/schemas/StatementsErrorCode"
         - $ref: "#/components/schemas/TransfersErrorCode"
         - $ref: "#/components/schemas/UsersErrorCode"
         - $ref: "#/components/schemas/WalletErrorCode"
@@ -409,6 +527,8 @@ paths:
     $ref: ./domains/auth.yaml#/paths/~1auth~1device-key
   /auth/session:
     $ref: ./domains/auth.yaml#/paths/~1auth~1session
+  /me/avatar:
+    $ref: ./domains/avatars.yaml#/paths/~1me~1avatar
   /billers:
     $ref: ./domains/bills.yaml#/paths/~1billers
   /billers/{billerId}:
@@ -505,6 +625,36 @@ paths:
     $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1{methodId}~1refresh
   /linked-methods/{methodId}/default:
     $ref: ./domains/linkedmethods.yaml#/paths/~1linked-methods~1{methodId}~1default
+  /loans:
+    $ref: ./domains/loans.yaml#/paths/~1loans
+  /loan-previews:
+    $ref: ./domains/loans.yaml#/paths/~1loan-previews
+  /loans/{loanId}:
+    $ref: ./domains/loans.yaml#/paths/~1loans~1{loanId}
+  /loans/{loanId}/withdrawal:
+    $ref: ./domains/loans.yaml#/paths/~1loans~1{loanId}~1withdrawal
+  /loans/{loanId}/repayments:
+    $ref: ./domains/loans.yaml#/paths/~1loans~1{loanId}~1repayments
+  /staff/loan-offers:
+    $ref: ./domains/loans.yaml#/paths/~1staff~1loan-offers
+  /staff/loans:
+    $ref: ./domains/loans.yaml#/paths/~1staff~1loans
+  /staff/loans/{loanId}/approval:
+    $ref: ./domains/loans.yaml#/paths/~1staff~1loans~1{loanId}~1approval
+  /staff/loans/{loanId}/rejection:
+    $ref: ./domains/loans.yaml#/paths/~1staff~1loans~1{loanId}~1rejection
+  /merchants/lookup:
+    $ref: ./domains/merchants.yaml#/paths/~1merchants~1lookup
+  /purchases:
+    $ref: ./domains/merchants.yaml#/paths/~1purchases
+  /staff/merchants:
+    $ref: ./domains/merchants.yaml#/paths/~1staff~1merchants
+  /staff/merchants/{merchantCode}:
+    $ref: ./domains/merchants.yaml#/paths/~1staff~1merchants~1{merchantCode}
+  /staff/merchants/{merchantCode}/qr-codes:
+    $ref: ./domains/merchants.yaml#/paths/~1staff~1merchants~1{merchantCode}~1qr-codes
+  /staff/merchants/{merchantCode}/settlements:
+    $ref: ./domains/merchants.yaml#/paths/~1staff~1merchants~1{merchantCode}~1settlements
   /money-requests:
     $ref: ./domains/moneyrequests.yaml#/paths/~1money-requests
   /money-requests/{requestId}:
@@ -525,12 +675,60 @@ paths:
     $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
   /socket.io:
     $ref: ./domains/realtime.yaml#/paths/~1socket.io
+  /staff/transactions:
+    $ref: ./domains/reversals.yaml#/paths/~1staff~1transactions
+  /staff/transactions/{transactionId}/reversal:
+    $ref: ./domains/reversals.yaml#/paths/~1staff~1transactions~1{transactionId}~1reversal
+  /staff/ledger/violations:
+    $ref: ./domains/reversals.yaml#/paths/~1staff~1ledger~1violations
+  /me/security:
+    $ref: ./domains/security.yaml#/paths/~1me~1security
+  /me/sessions:
+    $ref: ./domains/security.yaml#/paths/~1me~1sessions
+  /me/sessions/{sessionId}:
+    $ref: ./domains/security.yaml#/paths/~1me~1sessions~1{sessionId}
+  /me/pin:
+    $ref: ./domains/security.yaml#/paths/~1me~1pin
+  /me/recovery-code:
+    $ref: ./domains/security.yaml#/paths/~1me~1recovery-code
+  /me/contact/code:
+    $ref: ./domains/security.yaml#/paths/~1me~1contact~1code
+  /me/contact:
+    $ref: ./domains/security.yaml#/paths/~1me~1contact
+  /me/freeze:
+    $ref: ./domains/security.yaml#/paths/~1me~1freeze
+  /pin-reset/code:
+    $ref: ./domains/security.yaml#/paths/~1pin-reset~1code
+  /pin-reset/verification:
+    $ref: ./domains/security.yaml#/paths/~1pin-reset~1verification
+  /pin-reset/device-key:
+    $ref: ./domains/security.yaml#/paths/~1pin-reset~1device-key
+  /pin-reset/recovery-code:
+    $ref: ./domains/security.yaml#/paths/~1pin-reset~1recovery-code
+  /pin-reset/requests:
+    $ref: ./domains/security.yaml#/paths/~1pin-reset~1requests
+  /staff/pin-resets:
+    $ref: ./domains/security.yaml#/paths/~1staff~1pin-resets
+  /staff/pin-resets/{reference}:
+    $ref: ./domains/security.yaml#/paths/~1staff~1pin-resets~1{reference}
+  /staff/pin-resets/{reference}/approval:
+    $ref: ./domains/security.yaml#/paths/~1staff~1pin-resets~1{reference}~1approval
+  /staff/accounts/{handle}/freeze:
+    $ref: ./domains/security.yaml#/paths/~1staff~1accounts~1{handle}~1freeze
+  /staff/accounts/{handle}/sessions:
+    $ref: ./domains/security.yaml#/paths/~1staff~1accounts~1{handle}~1sessions
   /staff/tokens:
     $ref: ./domains/staff.yaml#/paths/~1staff~1tokens
   /staff/tokens/{tokenName}:
     $ref: ./domains/staff.yaml#/paths/~1staff~1tokens~1{tokenName}
   /staff/audit-entries:
     $ref: ./domains/staff.yaml#/paths/~1staff~1audit-entries
+  /statement:
+    $ref: ./domains/statements.yaml#/paths/~1statement
+  /statement/csv:
+    $ref: ./domains/statements.yaml#/paths/~1statement~1csv
+  /spending:
+    $ref: ./domains/statements.yaml#/paths/~1spending
   /health/live:
     $ref: ./domains/system.yaml#/paths/~1health~1live
   /health/ready:
