@@ -2,6 +2,7 @@ CREATE TABLE chats (
     id              uuid PRIMARY KEY,
     kind            text        NOT NULL,
     title           text        NOT NULL,
+    search_text     text        NOT NULL DEFAULT '',
     photo_file_id   uuid,
     -- The two user IDs of a direct chat, in ascending order.
     direct_key      text UNIQUE,

@@ -19,6 +19,7 @@ type Props = {
   sendLabel?: string;
   isSendDisabled?: boolean;
   maxLength?: number;
+  autoFocus?: boolean;
   /** Buttons before the field. */
   leading?: ReactNode;
   /** Content above the field, such as the message being answered. */

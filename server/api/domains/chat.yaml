@@ -213,9 +213,9 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ChatMessage' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
-  /chat-messages:
+  /chat-search:
     get:
-      operationId: searchChatMessages
+      operationId: searchChats
       parameters:
         - name: search
           in: query
@@ -223,10 +223,10 @@ paths:
           schema: { type: string, minLength: 1, maxLength: 100 }
       responses:
         '200':
-          description: The latest 50 matches in all chats, newest first. Case and accents are ignored.
+          description: Up to 50 chats and 50 messages, newest first. Case and accents are ignored.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/MessageSearchResultList' }
+              schema: { $ref: '#/components/schemas/ChatSearchResults' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
   /blocked-users:
     get:
@@ -465,11 +465,12 @@ components:
         chatKind: { $ref: '#/components/schemas/ChatKind' }
         chatTitle: { type: string }
         chatPhotoFileId: { type: string, format: uuid }
-    MessageSearchResultList:
+    ChatSearchResults:
       type: object
-      required: [items]
+      required: [chats, messages]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/MessageSearchResult' } }
+        chats: { type: array, items: { $ref: '#/components/schemas/Chat' } }
+        messages: { type: array, items: { $ref: '#/components/schemas/MessageSearchResult' } }
     BlockedUserList:
       type: object
       required: [items]

@@ -7,18 +7,19 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/usertext"
 )
 
 // insertGroup creates a group without members. It reports false if chatID exists.
 func (s store) insertGroup(ctx context.Context, chatID, creatorID uuid.UUID, title string, now time.Time) (bool, error) {
 	result := s.db.Conn(ctx).Exec(`
-INSERT INTO chats (id, kind, title, member_ids, created_by, created_at) VALUES (?, 'group', ?, '{}', ?, ?)
-ON CONFLICT (id) DO NOTHING`, chatID, title, creatorID, now)
+INSERT INTO chats (id, kind, title, search_text, member_ids, created_by, created_at) VALUES (?, 'group', ?, ?, '{}', ?, ?)
+ON CONFLICT (id) DO NOTHING`, chatID, title, usertext.FoldText(title), creatorID, now)
 	return result.RowsAffected > 0, database.WrapError(result.Error, "insert group id=%s", chatID)
 }
 
 func (s store) updateTitle(ctx context.Context, chatID uuid.UUID, title string) error {
-	err := s.db.Conn(ctx).Exec("UPDATE chats SET title = ? WHERE id = ?", title, chatID).Error
+	err := s.db.Conn(ctx).Exec("UPDATE chats SET title = ?, search_text = ? WHERE id = ?", title, usertext.FoldText(title), chatID).Error
 	return database.WrapError(err, "update title chat_id=%s", chatID)
 }
 

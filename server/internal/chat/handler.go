@@ -157,12 +157,12 @@ func (h handler) DeleteChatMessage(ctx context.Context, request chatapi.DeleteCh
 	return chatapi.DeleteChatMessage200JSONResponse(deleted), nil
 }
 
-func (h handler) SearchChatMessages(ctx context.Context, request chatapi.SearchChatMessagesRequestObject) (chatapi.SearchChatMessagesResponseObject, error) {
-	results, err := h.service.SearchMessages(ctx, requestctx.GetUserID(ctx), request.Params.Search)
+func (h handler) SearchChats(ctx context.Context, request chatapi.SearchChatsRequestObject) (chatapi.SearchChatsResponseObject, error) {
+	results, err := h.service.SearchChats(ctx, requestctx.GetUserID(ctx), request.Params.Search)
 	if err != nil {
 		return nil, err
 	}
-	return chatapi.SearchChatMessages200JSONResponse{Items: results}, nil
+	return chatapi.SearchChats200JSONResponse(results), nil
 }
 
 func (h handler) ListBlockedUsers(ctx context.Context, _ chatapi.ListBlockedUsersRequestObject) (chatapi.ListBlockedUsersResponseObject, error) {

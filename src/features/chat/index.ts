@@ -1,4 +1,13 @@
-export { type ChatExtension, ChatExtensionsContext, type MessageCardProps } from './extensions';
+export { BlockedUsersScreen } from './blocks/BlockedUsersScreen';
+export { ChatDetailsScreen } from './ChatDetailsScreen';
+export { ChatProvider } from './ChatProvider';
+export { ChatScreen } from './conversation/ChatScreen';
+export type { ChatExtension, MessageCardProps } from './extensions';
+export { AddMembersScreen } from './groups/AddMembersScreen';
+export { NewGroupScreen } from './groups/NewGroupScreen';
 export { CHAT_AVATAR_DIAMETER, ChatListRow } from './list/ChatListRow';
+export { ChatsScreen } from './list/ChatsScreen';
+export { NewChatScreen } from './list/NewChatScreen';
+export { useChatsTabBadge } from './list/useChatsTabBadge';
 export { useChatMembersQuery, useChatQuery } from './queries';
 export type { Chat, ChatMessage } from './types';

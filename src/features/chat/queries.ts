@@ -1,6 +1,6 @@
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { callApi } from '@/services/api';
+import { callApi, type UserSummary } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
 const CHAT_PAGE_SIZE = 100;
@@ -67,11 +67,22 @@ export function useChatMembersQuery(chatId: string) {
   });
 }
 
-export function useMessageSearchQuery(search: string) {
+export function useChatSearchQuery(search: string) {
   return useQuery({
     queryKey: ['chats', 'search', search],
-    queryFn: () => callApi((api) => api.GET('/chat-messages', { params: { query: { search } } })),
-    select: (list) => list.items,
+    queryFn: () => callApi((api) => api.GET('/chat-search', { params: { query: { search } } })),
     gcTime: 0,
   });
+}
+
+/** Returns the peers of the recent direct chats, except unknown and blocked ones. */
+export function useChatPartners(): UserSummary[] {
+  const { data } = useQuery({
+    ...recentChatsQuery,
+    select: ({ items }) =>
+      items.flatMap((chat) =>
+        chat.peer && !chat.isPeerUnknown && !chat.isPeerBlocked ? chat.peer : [],
+      ),
+  });
+  return data ?? [];
 }

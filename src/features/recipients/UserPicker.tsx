@@ -27,10 +27,19 @@ type Props = {
   /** A handle from a link or a QR code, looked up at once. */
   initialHandle?: string;
   onScan?: () => void;
+  /** Listed before the recipients of recent transfers. */
+  suggestedUsers?: UserSummary[];
+  hiddenUserIds?: string[];
 };
 
 /** Finds another user by recent transfer, handle, phone number or phone-book contact. */
-export function UserPicker({ onSelect, initialHandle, onScan }: Props) {
+export function UserPicker({
+  onSelect,
+  initialHandle,
+  onScan,
+  suggestedUsers = [],
+  hiddenUserIds = [],
+}: Props) {
   const { t } = useTranslation();
   const profile = useProfile();
   const [searchText, setSearchText] = useState(initialHandle ?? '');
@@ -51,8 +60,9 @@ export function UserPicker({ onSelect, initialHandle, onScan }: Props) {
   const findInitialUser = useEffectEvent(() => findUser(typedLookup));
   useEffect(() => findInitialUser(), []);
 
-  const recentUsers = (recentQuery.data ?? [])
-    .map(({ user }) => user)
+  const knownUsers = [...suggestedUsers, ...(recentQuery.data ?? []).map(({ user }) => user)];
+  const recentUsers = [...new Map(knownUsers.map((user) => [user.id, user])).values()]
+    .filter(({ id }) => !hiddenUserIds.includes(id))
     .filter((user) =>
       foldText(`${user.displayName} @${user.handle}`).includes(foldText(searchText)),
     );

@@ -1,0 +1,81 @@
+package chat
+
+import (
+	"context"
+	"math"
+	"regexp"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/chatapi"
+	"tidewire/server/internal/platform/usertext"
+)
+
+const (
+	maxSearchResultCount = 50
+	// unindexedSearchWindowSize bounds, per chat, a search that cannot use the trigram index.
+	unindexedSearchWindowSize = 2000
+)
+
+var trigramPattern = regexp.MustCompile(`[\pL\pN]{3}`)
+
+// SearchChats returns the chats whose name contains term, and the readable messages that do.
+func (s *Service) SearchChats(ctx context.Context, userID uuid.UUID, term string) (chatapi.ChatSearchResults, error) {
+	results := chatapi.ChatSearchResults{Chats: []chatapi.Chat{}, Messages: []chatapi.MessageSearchResult{}}
+	if usertext.FoldText(term) == "" {
+		return results, nil
+	}
+	chats, err := s.store.searchOverviews(ctx, userID, usertext.BuildSearchPattern(term), maxSearchResultCount)
+	if err != nil {
+		return results, err
+	}
+	if results.Chats, err = s.presentChats(ctx, chats); err != nil {
+		return results, err
+	}
+	results.Messages, err = s.searchMessages(ctx, userID, term)
+	return results, err
+}
+
+func (s *Service) searchMessages(ctx context.Context, userID uuid.UUID, term string) ([]chatapi.MessageSearchResult, error) {
+	windowSize := int64(unindexedSearchWindowSize)
+	if trigramPattern.MatchString(usertext.FoldText(term)) {
+		windowSize = math.MaxInt64
+	}
+	messages, err := s.store.searchMessages(ctx, userID, usertext.BuildSearchPattern(term), windowSize, maxSearchResultCount)
+	if err != nil {
+		return nil, err
+	}
+	return s.presentSearchResults(ctx, userID, messages)
+}
+
+func (s *Service) presentSearchResults(ctx context.Context, userID uuid.UUID, messages []message) ([]chatapi.MessageSearchResult, error) {
+	items, err := s.presentMessages(ctx, messages)
+	if err != nil {
+		return nil, err
+	}
+	chatIDs := make([]uuid.UUID, len(items))
+	for index, item := range items {
+		chatIDs[index] = item.ChatID
+	}
+	chats, err := s.store.listChatsByID(ctx, userID, removeDuplicateIDs(chatIDs))
+	if err != nil {
+		return nil, err
+	}
+	peers, err := s.getPeers(ctx, chats)
+	if err != nil {
+		return nil, err
+	}
+	results := make([]chatapi.MessageSearchResult, 0, len(items))
+	for _, item := range items {
+		index := slices.IndexFunc(chats, func(chat memberChat) bool { return chat.ID == item.ChatID })
+		if index < 0 {
+			continue // The user was removed from the chat during the search.
+		}
+		chat := chats[index].toAPI(peers)
+		results = append(results, chatapi.MessageSearchResult{
+			Message: item, ChatKind: chat.Kind, ChatTitle: chat.Title, ChatPhotoFileID: chat.PhotoFileID,
+		})
+	}
+	return results, nil
+}

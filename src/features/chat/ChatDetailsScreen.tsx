@@ -1,0 +1,76 @@
+import BanIcon from 'lucide-react-native/icons/ban';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { UserAvatar } from '@/components/Avatar';
+import { ErrorBanner } from '@/components/Banner';
+import { IconBadge } from '@/components/IconBadge';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { UserSummary } from '@/services/api';
+import { spacing } from '@/theme';
+
+import { BlockUserSheet } from './blocks/BlockUserSheet';
+import { useUnblockUserMutation } from './blocks/queries';
+import { ChatGate } from './ChatGate';
+import { GroupSettings } from './groups/GroupSettings';
+import { MuteSwitch } from './MuteSwitch';
+import type { Chat } from './types';
+
+const AVATAR_DIAMETER = 88;
+
+export function ChatDetailsScreen() {
+  return (
+    <ChatGate>
+      {(chat) =>
+        chat.peer ? <PeerDetails chat={chat} peer={chat.peer} /> : <GroupSettings chat={chat} />
+      }
+    </ChatGate>
+  );
+}
+
+function PeerDetails({ chat, peer }: { chat: Chat; peer: UserSummary }) {
+  const { t } = useTranslation();
+  const { formatCountry } = useFormatter();
+  const [isBlocking, setIsBlocking] = useState(false);
+  const unblocking = useUnblockUserMutation();
+  const tone = chat.isPeerBlocked ? 'primary' : 'error';
+
+  return (
+    <Screen header={<ScreenHeader title={t('chat.details')} />}>
+      <View style={styles.identity}>
+        <UserAvatar user={peer} diameter={AVATAR_DIAMETER} />
+        <View>
+          <Text role="heading" variant="heading" align="center">
+            {peer.displayName}
+          </Text>
+          <Text color="textMuted" align="center">
+            {`@${peer.handle} · ${formatCountry(peer.homeCountry)}`}
+          </Text>
+        </View>
+      </View>
+      <ErrorBanner error={unblocking.error} />
+      <ListGroup>
+        <MuteSwitch chat={chat} />
+        <ListItem
+          title={t(chat.isPeerBlocked ? 'blocks.unblock' : 'blocks.block')}
+          titleColor={tone}
+          leading={<IconBadge icon={BanIcon} tone={tone} />}
+          trailing={unblocking.isPending && <Spinner />}
+          onPress={() => (chat.isPeerBlocked ? unblocking.mutate(peer.id) : setIsBlocking(true))}
+        />
+      </ListGroup>
+      <BlockUserSheet user={peer} isOpen={isBlocking} onClose={() => setIsBlocking(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,79 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Spinner } from '@/components/Spinner';
+import { Touchable } from '@/components/Touchable';
+import { FilePickerSheet } from '@/features/files';
+import { useFormatter } from '@/hooks/useFormatter';
+import { showToast } from '@/store/toastStore';
+import { createThemedStyles, radius, size, spacing, useTheme } from '@/theme';
+
+import { useUploadPhotoMutation } from './mutations';
+
+const PHOTO_DIAMETER = 72;
+
+type Props = {
+  title: string;
+  fileId: string | undefined;
+  onChange: (fileId: string | undefined) => void;
+};
+
+/** Picks and uploads a group's photo. */
+export function GroupPhotoField({ title, fileId, onChange }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatError } = useFormatter();
+  const styles = useStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  const uploading = useUploadPhotoMutation();
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('groups.changePhoto')}
+        disabled={uploading.isPending}
+        onPress={() => setIsPicking(true)}
+      >
+        <Avatar name={title} fileId={fileId} diameter={PHOTO_DIAMETER} />
+        <View style={styles.badge}>
+          {uploading.isPending ? (
+            <Spinner />
+          ) : (
+            <CameraIcon size={size.iconSmall} color={colors.primary} />
+          )}
+        </View>
+      </Touchable>
+      <FilePickerSheet
+        purpose="avatar"
+        isOpen={isPicking}
+        onClose={() => setIsPicking(false)}
+        onPick={(photo) =>
+          uploading.mutate(photo, {
+            onSuccess: ({ id }) => onChange(id),
+            onError: (error) => showToast(formatError(error)),
+          })
+        }
+        onRemove={fileId ? () => onChange(undefined) : undefined}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    width: spacing.xxxl,
+    height: spacing.xxxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

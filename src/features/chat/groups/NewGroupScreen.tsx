@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useProfile } from '@/hooks/useProfile';
+import type { UserSummary } from '@/services/api';
+
+import { GroupIdentityFields } from './GroupIdentityFields';
+import { MemberPicker } from './MemberPicker';
+import { useCreateGroupMutation } from './mutations';
+
+type GroupForm = { title: string; photoFileId?: string; members: UserSummary[] };
+
+export function NewGroupScreen() {
+  const { t } = useTranslation();
+  const userId = useProfile().id;
+  const [id] = useState(randomUUID);
+  const creating = useCreateGroupMutation();
+  const { control, handleSubmit } = useForm<GroupForm>({
+    defaultValues: { title: '', members: [] },
+  });
+  const { field: photo } = useController({ control, name: 'photoFileId' });
+  const { field: members } = useController({ control, name: 'members' });
+  const {
+    field: { ref: titleRef, value: title, onChange: setTitle },
+    fieldState: { error: titleError },
+  } = useController({ control, name: 'title', rules: { validate: (text) => text.trim() !== '' } });
+  const memberCount = members.value.length;
+
+  const createGroup = handleSubmit(({ members: users, ...form }) =>
+    creating.mutate(
+      { ...form, id, userIds: users.map((user) => user.id) },
+      { onSuccess: () => router.replace(`/chats/${id}`) },
+    ),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('groups.newGroup')} />}
+      footer={
+        <>
+          <ErrorBanner error={creating.error} />
+          <Button
+            label={t(memberCount > 0 ? 'groups.create' : 'groups.chooseMembers')}
+            isDisabled={memberCount === 0}
+            isLoading={creating.isPending}
+            onPress={() => void createGroup()}
+          />
+        </>
+      }
+    >
+      <GroupIdentityFields
+        ref={titleRef}
+        value={title}
+        onChangeText={setTitle}
+        errorMessage={titleError && t('groups.nameRequired')}
+        photoFileId={photo.value}
+        onChangePhoto={photo.onChange}
+      />
+      <MemberPicker
+        memberIds={[userId]}
+        selectedUsers={members.value}
+        onChange={members.onChange}
+      />
+    </Screen>
+  );
+}
