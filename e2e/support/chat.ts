@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator, Page } from '@playwright/test';
+import { io } from 'socket.io-client';
+
+import { ApiError, type ApiResult, type Schemas } from '@/services/api';
+
+import { pressButton } from './actions';
+import type { DevServer, TestUser } from './DevServer';
+
+const LONG_PRESS_DURATION_MS = 700;
+
+export function getResponseData<Data>({ data, error }: ApiResult<Data>): Data {
+  if (data === undefined) throw ApiError.fromProblem(error as Schemas['Problem']);
+  return data;
+}
+
+export async function createDirectChat(
+  server: DevServer,
+  user: TestUser,
+  peer: TestUser,
+): Promise<string> {
+  const body = { userId: peer.profile.id };
+  return getResponseData(await server.createApiClient(user).POST('/direct-chats', { body })).id;
+}
+
+export async function createGroupChat(
+  server: DevServer,
+  owner: TestUser,
+  members: TestUser[],
+): Promise<string> {
+  const body = {
+    id: randomUUID(),
+    title: 'Flat 3B',
+    userIds: members.map(({ profile }) => profile.id),
+  };
+  return getResponseData(await server.createApiClient(owner).POST('/group-chats', { body })).id;
+}
+
+/** Sends texts without the app. One call stays within a socket's burst of 200 events. */
+export async function sendTexts(
+  server: DevServer,
+  { token }: TestUser,
+  chatId: string,
+  bodies: string[],
+): Promise<void> {
+  const socket = io(server.url, { transports: ['websocket'], auth: { token }, forceNew: true });
+  try {
+    for (const body of bodies) {
+      const { problem } = (await socket.emitWithAck('message:send', {
+        id: randomUUID(),
+        chatId,
+        body,
+      })) as Schemas['EventAcknowledgement'];
+      if (problem) throw ApiError.fromProblem(problem);
+    }
+  } finally {
+    socket.disconnect();
+  }
+}
+
+export function getComposer(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Message', exact: true });
+}
+
+export function getMessage(page: Page, text: string | RegExp): Locator {
+  return page.getByRole('article').filter({ hasText: text });
+}
+
+export function getStatus(
+  message: Locator,
+  name: 'Sending' | 'Sent' | 'Read' | 'Not sent',
+): Locator {
+  return message.getByRole('img', { name, exact: true });
+}
+
+export async function submitText(page: Page, text: string): Promise<void> {
+  await getComposer(page).fill(text);
+  await pressButton(page, 'Send');
+}
+
+export function openMessageActions(message: Locator): Promise<void> {
+  return message.click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+export async function chooseMessageAction(message: Locator, name: string): Promise<void> {
+  await openMessageActions(message);
+  await pressButton(message.page().getByRole('dialog'), name);
+}
