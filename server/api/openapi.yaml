@@ -151,8 +151,8 @@ components:
       $ref: ./domains/chat.yaml#/components/schemas/ChatMessageEdit
     MessageSearchResult:
       $ref: ./domains/chat.yaml#/components/schemas/MessageSearchResult
-    MessageSearchResultList:
-      $ref: ./domains/chat.yaml#/components/schemas/MessageSearchResultList
+    ChatSearchResults:
+      $ref: ./domains/chat.yaml#/components/schemas/ChatSearchResults
     BlockedUserList:
       $ref: ./domains/chat.yaml#/components/schemas/BlockedUserList
     ChatClientEvents:
@@ -575,8 +575,8 @@ paths:
     $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1messages
   /chats/{chatId}/messages/{messageId}:
     $ref: ./domains/chat.yaml#/paths/~1chats~1{chatId}~1messages~1{messageId}
-  /chat-messages:
-    $ref: ./domains/chat.yaml#/paths/~1chat-messages
+  /chat-search:
+    $ref: ./domains/chat.yaml#/paths/~1chat-search
   /blocked-users:
     $ref: ./domains/chat.yaml#/paths/~1blocked-users
   /blocked-users/{userId}:
