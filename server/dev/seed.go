@@ -19,6 +19,7 @@ func (s *devServer) listSeeds() []seed {
 	return []seed{
 		{"users", s.seedUsers},
 		{"money", s.seedMoney},
+		{"chat", s.seedChat},
 		{"funding", s.seedFunding},
 		{"loans", s.seedLoans},
 		{"merchants", s.seedMerchants},

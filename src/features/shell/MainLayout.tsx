@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { ChatProvider } from '@/features/chat';
 import { LockGate, startAutoLock } from '@/features/lock';
 import { NotificationHost } from '@/features/notifications';
 import { resumePendingPayment } from '@/features/payments';
@@ -9,6 +10,8 @@ import { startPreferenceSync } from '@/features/settings';
 import { ProfileContext, profileQuery } from '@/hooks/useProfile';
 import { startRealtime } from '@/services/realtime';
 import { useSessionStore } from '@/store/sessionStore';
+
+import { chatExtensions } from './chatExtensions';
 
 export function MainLayout() {
   const storedProfile = useSessionStore((state) => state.credentials?.profile);
@@ -24,9 +27,11 @@ export function MainLayout() {
 
   return (
     <ProfileContext value={currentProfile ?? storedProfile}>
-      <LockGate>
-        <MainStack />
-      </LockGate>
+      <ChatProvider extensions={chatExtensions}>
+        <LockGate>
+          <MainStack />
+        </LockGate>
+      </ChatProvider>
     </ProfileContext>
   );
 }

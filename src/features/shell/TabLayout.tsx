@@ -1,10 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import HouseIcon from 'lucide-react-native/icons/house';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useChatsTabBadge } from '@/features/chat';
 import { size, spacing, textVariants, useTheme } from '@/theme';
 
 const BAR_HEIGHT = 60;
@@ -13,6 +15,7 @@ export function TabLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const chatsBadge = useChatsTabBadge();
 
   function createTabOptions(title: string, Icon: LucideIcon) {
     return {
@@ -41,6 +44,10 @@ export function TabLayout() {
     >
       <Tabs.Screen name="index" options={createTabOptions(t('shell.tabs.home'), HouseIcon)} />
       <Tabs.Screen name="wallet" options={createTabOptions(t('shell.tabs.wallet'), WalletIcon)} />
+      <Tabs.Screen
+        name="chats"
+        options={{ ...createTabOptions(t('shell.tabs.chats'), MessageCircleIcon), ...chatsBadge }}
+      />
     </Tabs>
   );
 }

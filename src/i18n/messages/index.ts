@@ -1,9 +1,12 @@
 export { amount } from './amount';
+export { blocks } from './blocks';
 export { chat } from './chat';
 export { closure } from './closure';
+export { chats } from './chats';
 export { common } from './common';
 export { currencies } from './currencies';
 export { files } from './files';
+export { groups } from './groups';
 export { home } from './home';
 export { lock } from './lock';
 export { notifications } from './notifications';
