@@ -14,3 +14,11 @@ export async function importCsv(server: DevServer, name: string, text: string): 
   });
   if (!response.ok) throw new Error(`import name=${name} failed: ${await response.text()}`);
 }
+
+export async function requireData<Data>(
+  request: Promise<{ data?: Data; error?: unknown }>,
+): Promise<Data> {
+  const { data, error } = await request;
+  if (data === undefined) throw new Error(`request failed: ${JSON.stringify(error)}`);
+  return data;
+}

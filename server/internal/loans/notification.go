@@ -24,7 +24,7 @@ var bannerTexts = map[commonapi.Language]map[loansapi.LoanStatus]bannerText{
 		loansapi.LoanStatusOverdue:  {"An instalment is late", "Tap to pay it now."},
 	},
 	commonapi.LanguageDe: {
-		loansapi.LoanStatusActive:   {"Kredit bewilligt", "Das Geld ist in deiner Wallet."},
+		loansapi.LoanStatusActive:   {"Kredit bewilligt", "Das Geld ist in deinem Wallet."},
 		loansapi.LoanStatusRejected: {"Kredit nicht bewilligt", "Tippe, um den Grund zu sehen."},
 		loansapi.LoanStatusOverdue:  {"Eine Rate ist überfällig", "Tippe, um sie jetzt zu zahlen."},
 	},

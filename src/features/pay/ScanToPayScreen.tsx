@@ -1,34 +1,65 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { QrCodeScanner } from '@/components/QrCodeScanner';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { PaymentScreen } from '@/features/payments';
+import { useFormatter } from '@/hooks/useFormatter';
+import { isRejection } from '@/services/api';
 import { parsePersonalLink } from '@/utils/handle';
+
+import { useMerchantLookup } from './checkout';
 
 export function ScanToPayScreen() {
   const { t } = useTranslation();
-  const [isCodeUnknown, setIsCodeUnknown] = useState(false);
+  const { formatError } = useFormatter();
+  const { lookUpMerchant, latestLookup, error, isPending } = useMerchantLookup();
 
   function handleScan(text: string) {
     const handle = parsePersonalLink(text);
-    setIsCodeUnknown(!handle);
     if (handle) router.dismissTo(`/send?handle=${handle}`);
+    else lookUpMerchant({ payload: text });
+  }
+
+  function renderStatus() {
+    if (isPending) return <Spinner />;
+    if (error && latestLookup) {
+      // The scanner reports a code once, so a lookup that got no answer needs its own retry.
+      const retry = { label: t('common.tryAgain'), onPress: () => lookUpMerchant(latestLookup) };
+      return (
+        <Banner
+          tone="error"
+          message={formatError(error)}
+          action={isRejection(error) ? undefined : retry}
+        />
+      );
+    }
+    return (
+      <Text color="textMuted" align="center">
+        {t('pay.hint')}
+      </Text>
+    );
   }
 
   return (
-    <PaymentScreen header={<ScreenHeader title={t('pay.title')} />}>
+    <PaymentScreen
+      header={<ScreenHeader title={t('pay.title')} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon={KeyboardIcon}
+          label={t('pay.enterCode')}
+          onPress={() => router.push('/pay/code')}
+        />
+      }
+    >
       <QrCodeScanner onScan={handleScan} />
-      {isCodeUnknown ? (
-        <Banner tone="error" message={t('pay.unknownCode')} />
-      ) : (
-        <Text color="textMuted" align="center">
-          {t('pay.hint')}
-        </Text>
-      )}
+      {renderStatus()}
     </PaymentScreen>
   );
 }

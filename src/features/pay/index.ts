@@ -1,1 +1,3 @@
+export { CheckoutScreen } from './CheckoutScreen';
+export { MerchantCodeScreen } from './MerchantCodeScreen';
 export { ScanToPayScreen } from './ScanToPayScreen';

@@ -1,0 +1,1 @@
+export { LoanApplicationScreen as default } from '@/features/loans';

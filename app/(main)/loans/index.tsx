@@ -1,0 +1,1 @@
+export { LoanOverviewScreen as default } from '@/features/loans';

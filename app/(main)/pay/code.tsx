@@ -1,0 +1,1 @@
+export { MerchantCodeScreen as default } from '@/features/pay';

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { DetailList } from '@/components/DetailList';
+import { ProgressSteps } from '@/components/ProgressSteps';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+
+import { LabelledAmount } from './LabelledAmount';
+import { LoanStatusBadge } from './LoanStatusBadge';
+import { ScheduleSection } from './ScheduleSection';
+import type { Loan } from './queries';
+import { useLoanFormatter } from './useLoanFormatter';
+
+const MAX_STEP_COUNT = 24;
+
+/** A loan that has been paid out. */
+export function LoanProgressView({ loan }: { loan: Loan }) {
+  const { t } = useTranslation();
+  const { currency, termMonths, instalments } = loan;
+  const { formatMinor, formatPercent } = useLoanFormatter(currency);
+  const paidCount = instalments.filter(({ status }) => status === 'paid').length;
+  const progressText = t('loans.progress', { paidCount, count: termMonths });
+  const stepCount = Math.min(termMonths, MAX_STEP_COUNT);
+  return (
+    <>
+      <LabelledAmount
+        label={t('loans.outstanding')}
+        currency={currency}
+        amountMinor={loan.outstandingMinor}
+      />
+      <Card>
+        <View style={styles.heading}>
+          <Text variant="rowTitle" style={styles.progressText}>
+            {progressText}
+          </Text>
+          <LoanStatusBadge status={loan.status} />
+        </View>
+        <ProgressSteps
+          label={progressText}
+          stepCount={stepCount}
+          completedCount={Math.floor((paidCount * stepCount) / termMonths)}
+        />
+        <DetailList
+          details={[
+            { label: t('loans.borrowed'), value: formatMinor(loan.principalMinor) },
+            { label: t('loans.rate'), value: formatPercent(loan.aprPercent) },
+            loan.status === 'repaid'
+              ? { label: t('loans.interestPaid'), value: formatMinor(loan.interestMinor) }
+              : { label: t('loans.payoffToday'), value: formatMinor(loan.payoffMinor) },
+          ]}
+        />
+      </Card>
+      <ScheduleSection currency={currency} instalments={instalments} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progressText: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+export { LoanApplicationScreen } from './LoanApplicationScreen';
+export { LoanOverviewScreen } from './LoanOverviewScreen';
+export { LoanReceiptDetails } from './LoanReceiptDetails';
+export { LoanScreen } from './LoanScreen';
+export { useLoansQuery } from './queries';
+export { RepaymentScreen } from './RepaymentScreen';

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import type { CurrencyCode } from '@/services/api';
+import { getDayOffset } from '@/utils/dates';
+
+/** A date within this many days is unambiguous without its year. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+export function useLoanFormatter(currency: CurrencyCode) {
+  const { t } = useTranslation();
+  const { formatMoney, formatDecimal, formatDate } = useFormatter();
+  return {
+    formatMinor: (amountMinor: number) => formatMoney({ currency, amountMinor }),
+    formatPercent: (percent: string) => t('loans.percent', { value: formatDecimal(percent) }),
+    formatLoanDate: (date: string) =>
+      formatDate(date, Math.abs(getDayOffset(date)) > MAX_DAYS_WITHOUT_YEAR ? 'date' : 'dayMonth'),
+  };
+}
