@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/bojanz/currency"
 	"github.com/shopspring/decimal"
 
 	"tidewire/server/internal/money"
@@ -41,7 +42,7 @@ func (r *Row) GetPercent(column string) decimal.Decimal {
 // GetAmountMinor converts an amount in major units, zero or more, to minor units of currency.
 func (r *Row) GetAmountMinor(column string, currency money.Currency) int64 {
 	return getValue(r, column, func(source cell) (money.Money, error) {
-		source.text = strings.TrimSpace(strings.TrimSuffix(strings.TrimPrefix(source.text, string(currency)), string(currency)))
+		source.text = trimCurrencyLabel(source.text, currency)
 		value, err := r.parser.parseCell(source)
 		// An empty currency comes from a cell that has its own error.
 		if err != nil || currency == "" {
@@ -49,6 +50,15 @@ func (r *Row) GetAmountMinor(column string, currency money.Currency) int64 {
 		}
 		return money.ConvertDecimal(currency, value)
 	}).AmountMinor
+}
+
+// trimCurrencyLabel removes the code or symbol that a spreadsheet's currency format adds.
+func trimCurrencyLabel(text string, code money.Currency) string {
+	symbol, _ := currency.GetSymbol(string(code), currency.NewLocale("en"))
+	for _, label := range []string{string(code), symbol} {
+		text = strings.TrimSuffix(strings.TrimPrefix(text, label), label)
+	}
+	return strings.TrimSpace(text)
 }
 
 func isInRange(value decimal.Decimal, minimum, maximum int) bool {
