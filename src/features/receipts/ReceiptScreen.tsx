@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { LoanReceiptDetails } from '@/features/loans';
 import { createTransactionQuery, formatReceiptText, ReceiptView } from '@/features/transactions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getAdapters } from '@/services/adapters';
@@ -48,7 +49,12 @@ export function ReceiptScreen() {
       footer={isNew && <Button label={t('common.done')} onPress={navigateBack} />}
     >
       <QueryView query={query} errorTitle={t('transactions.receipt.loadFailed')}>
-        {(transaction) => <ReceiptView transaction={transaction} />}
+        {(transaction) => (
+          <>
+            <ReceiptView transaction={transaction} />
+            <LoanReceiptDetails transaction={transaction} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

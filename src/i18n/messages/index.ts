@@ -8,6 +8,7 @@ export { currencies } from './currencies';
 export { files } from './files';
 export { groups } from './groups';
 export { home } from './home';
+export { loans } from './loans';
 export { lock } from './lock';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
