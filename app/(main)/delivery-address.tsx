@@ -1,0 +1,1 @@
+export { HomeAddressScreen as default } from '@/features/parcels';

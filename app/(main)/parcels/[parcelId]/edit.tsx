@@ -1,0 +1,1 @@
+export { EditParcelScreen as default } from '@/features/parcels';

@@ -1,0 +1,1 @@
+export { ParcelDetailScreen as default } from '@/features/parcels';

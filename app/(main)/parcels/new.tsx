@@ -1,0 +1,1 @@
+export { AddParcelScreen as default } from '@/features/parcels';

@@ -1,0 +1,1 @@
+export { UsAddressScreen as default } from '@/features/parcels';

@@ -1,0 +1,126 @@
+import { useQuery } from '@tanstack/react-query';
+import * as Clipboard from 'expo-clipboard';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { hasErrorCode } from '@/services/api';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+import { FormTextField } from './FormTextField';
+import { formatTrackingNumber } from './presentation';
+import { createParcelQuery, useSaveParcelMutation } from './queries';
+import type { Parcel } from './types';
+
+const MAX_TRACKING_TEXT_LENGTH = 500;
+
+function isTrackingNumberError(error: unknown): boolean {
+  return hasErrorCode(error, 'tracking_number_invalid', 'parcel_already_added');
+}
+
+export function AddParcelScreen() {
+  return <ParcelForm />;
+}
+
+export function EditParcelScreen() {
+  const { parcelId } = useLocalSearchParams<{ parcelId: string }>();
+  const { data: parcel } = useQuery(createParcelQuery(parcelId));
+  return parcel ? <ParcelForm parcel={parcel} /> : <Redirect href={`/parcels/${parcelId}`} />;
+}
+
+function ParcelForm({ parcel }: { parcel?: Parcel }) {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  const saving = useSaveParcelMutation(parcel?.id);
+  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
+    defaultValues: {
+      trackingNumber: parcel ? formatTrackingNumber(parcel.trackingNumber) : '',
+      store: parcel?.store ?? '',
+      description: parcel?.description ?? '',
+    },
+  });
+
+  const savedParcelId = saving.data?.id;
+  useEffect(() => {
+    // This returns to the detail screen after an edit, and replaces the form after an addition.
+    if (savedParcelId) router.dismissTo(`/parcels/${savedParcelId}`);
+  }, [savedParcelId]);
+
+  function showTrackingNumberError(error: unknown) {
+    if (!isTrackingNumberError(error)) return;
+    setError('trackingNumber', { message: formatError(error) }, { shouldFocus: true });
+  }
+
+  const submitParcel = handleSubmit((details) => {
+    if (saving.isPending) return;
+    saving.mutate(details, { onSuccess: playSuccessHaptic, onError: showTrackingNumberError });
+  });
+
+  async function pasteTrackingNumber() {
+    const text = (await Clipboard.getStringAsync()).trim().slice(0, MAX_TRACKING_TEXT_LENGTH);
+    if (text) setValue('trackingNumber', text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(parcel ? 'parcels.edit' : 'parcels.add')} />}
+      footer={
+        <>
+          <ErrorBanner error={!isTrackingNumberError(saving.error) && saving.error} />
+          <Button
+            label={t(parcel ? 'common.save' : 'parcels.form.submit')}
+            isLoading={saving.isPending}
+            onPress={() => void submitParcel()}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="trackingNumber"
+        label={t('parcels.form.trackingNumber')}
+        hint={t('parcels.form.trackingHint')}
+        blankMessage={t('parcels.form.trackingRequired')}
+        maxLength={MAX_TRACKING_TEXT_LENGTH}
+        autoFocus={!parcel}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={() => setFocus('store')}
+        trailing={
+          <IconButton
+            isPlain
+            color="primary"
+            icon={ClipboardPasteIcon}
+            label={t('parcels.form.paste')}
+            onPress={() => void pasteTrackingNumber()}
+          />
+        }
+      />
+      <FormTextField
+        control={control}
+        name="store"
+        label={t('parcels.form.store')}
+        blankMessage={t('parcels.form.storeRequired')}
+        autoCapitalize="words"
+        onSubmitEditing={() => setFocus('description')}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('parcels.form.description')}
+        returnKeyType="done"
+        onSubmitEditing={() => void submitParcel()}
+      />
+      <UnsavedChangesSheet hasChanges={formState.isDirty && !savedParcelId} />
+    </Screen>
+  );
+}

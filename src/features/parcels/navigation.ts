@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+import { FEE_CURRENCY } from './fees';
+import { cacheParcel } from './queries';
+import type { Parcel } from './types';
+
+/** Opens a parcel from data at hand, so that it shows at once and offline. */
+export function openParcel(parcel: Parcel): void {
+  cacheParcel(parcel);
+  router.push(`/parcels/${parcel.id}`);
+}
+
+export function openTopUp(amountMinor: number): void {
+  router.push(`/top-up?currency=${FEE_CURRENCY}&amountMinor=${amountMinor}`);
+}
+
+export function openHomeAddressForm(): void {
+  router.push('/delivery-address');
+}
