@@ -14,7 +14,7 @@ test('parcels and addresses', async ({ openApp, server }) => {
   await pressButton(page, /^Your US address/);
   await captureScreen(page, 'us-address');
   await page.getByLabel('Weight (kg)').fill('1,4');
-  await getText(page, 'US$24.50').scrollIntoViewIfNeeded();
+  await getText(page, '$24.50').scrollIntoViewIfNeeded();
   await captureScreen(page, 'parcel-fee-calculator');
   await pressButton(page, /Musterstraße/);
   await captureScreen(page, 'delivery-address');

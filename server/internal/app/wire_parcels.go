@@ -1,6 +1,7 @@
 package app
 
 import (
+	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/imports"
 	"tidewire/server/internal/parcels"
 )
@@ -16,6 +17,7 @@ func (a *App) wireParcels() error {
 	})
 	parcels.RegisterRoutes(a.router, a.Parcels)
 	imports.Register(a.Imports, parcels.NewTariffImport(a.Parcels))
+	a.Reversals.AllowType(walletapi.TransactionTypeForwardingFee, a.Parcels.MarkFeeRefunded)
 	a.Jobs.AddJobs(a.Parcels.ListJobs()...)
 	return nil
 }

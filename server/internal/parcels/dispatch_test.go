@@ -185,3 +185,15 @@ func TestDispatch_KeepsDestinationAfterAddressChange(t *testing.T) {
 
 	require.Equal(t, &berlinAddress, f.reloadParcel(parcel).Destination)
 }
+
+func TestReverseTransaction_RefundsFeeAndKeepsParcelInTransit(t *testing.T) {
+	t.Parallel()
+	f := newAuthorizedFixture(t, 100_00)
+	parcel := f.dispatchParcel(upsNumber)
+
+	f.staff.Post("/staff/transactions/"+parcel.FeeTransactionID.String()+"/reversal", map[string]string{"reason": "Delayed"})
+
+	require.True(t, f.reloadParcel(parcel).IsFeeRefunded)
+	f.requireInTransit(parcel)
+	f.requireBalance(100_00)
+}
