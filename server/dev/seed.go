@@ -20,6 +20,7 @@ func (s *devServer) listSeeds() []seed {
 		{"users", s.seedUsers},
 		{"money", s.seedMoney},
 		{"chat", s.seedChat},
+		{"parcels", s.seedParcels},
 		{"funding", s.seedFunding},
 		{"loans", s.seedLoans},
 		{"merchants", s.seedMerchants},

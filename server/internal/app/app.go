@@ -23,6 +23,7 @@ import (
 	"tidewire/server/internal/merchants"
 	"tidewire/server/internal/moneyrequests"
 	"tidewire/server/internal/notifications"
+	"tidewire/server/internal/parcels"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
 	"tidewire/server/internal/platform/database"
@@ -72,6 +73,7 @@ type App struct {
 	Realtime      *realtime.Hub
 	Notifications *notifications.Service
 	MoneyRequests *moneyrequests.Service
+	Parcels       *parcels.Service
 	Chat          *chat.Service
 	CallBilling   *callbilling.Service
 
@@ -117,6 +119,7 @@ func New(
 		a.wireReversals,
 		a.wireMerchants,
 		a.wireRealtime,
+		a.wireParcels,
 		a.wireChat,
 		a.wireMoneyRequests,
 		a.wireFunding,

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
+import PackageIcon from 'lucide-react-native/icons/package';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +48,10 @@ export function TabLayout() {
       <Tabs.Screen
         name="chats"
         options={{ ...createTabOptions(t('shell.tabs.chats'), MessageCircleIcon), ...chatsBadge }}
+      />
+      <Tabs.Screen
+        name="parcels"
+        options={createTabOptions(t('shell.tabs.parcels'), PackageIcon)}
       />
     </Tabs>
   );

@@ -9,6 +9,7 @@ import { PaymentScreen } from '@/features/payments';
 import { useDefaultSourceCurrency, useWalletQuery } from '@/features/wallet';
 import { useProfile } from '@/hooks/useProfile';
 import type { CurrencyCode } from '@/services/api';
+import { parseAmountMinorParam } from '@/utils/routeParams';
 
 import { ConversionCard } from './ConversionCard';
 import { ConversionFooter } from './ConversionFooter';
@@ -17,7 +18,11 @@ import { useConversionForm } from './useConversionForm';
 
 export function ExchangeScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ source?: string; target?: string }>();
+  const params = useLocalSearchParams<{
+    source?: string;
+    target?: string;
+    targetAmountMinor?: string;
+  }>();
   const defaultSource = useDefaultSourceCurrency(useProfile().displayCurrency);
   const heldCurrencies = useWalletQuery().data?.balances.map(({ currency }) => currency) ?? [];
   const findOtherCurrency = (excludedCurrency: CurrencyCode | undefined) =>
@@ -31,7 +36,12 @@ export function ExchangeScreen() {
     requestedTarget && requestedTarget !== initialSource
       ? requestedTarget
       : findOtherCurrency(initialSource);
-  const form = useConversionForm({ source: initialSource, target: initialTarget });
+  const targetAmountMinor = parseAmountMinorParam(params.targetAmountMinor);
+  const form = useConversionForm(
+    { source: initialSource, target: initialTarget },
+    targetAmountMinor,
+    targetAmountMinor ? 'target' : 'source',
+  );
   const { source, target } = form.currencies;
   const quoteId = form.price?.quote?.id;
   const swapCurrencies = () => form.setCurrencies({ source: target, target: source });

@@ -11,10 +11,14 @@ type Currencies = Record<Schemas['FixedSide'], CurrencyCode>;
 export type ConversionForm = ReturnType<typeof useConversionForm>;
 
 /** Two currencies and one typed amount, on either side; the other amount comes from the price. */
-export function useConversionForm(defaultCurrencies: Currencies, initialAmountMinor?: number) {
+export function useConversionForm(
+  defaultCurrencies: Currencies,
+  initialAmountMinor?: number,
+  initialSide: Schemas['FixedSide'] = 'source',
+) {
   const { locale } = useFormatter();
   const [selectedCurrencies, setCurrencies] = useState<Currencies>();
-  const [fixedSide, setFixedSide] = useState<Schemas['FixedSide']>('source');
+  const [fixedSide, setFixedSide] = useState(initialSide);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
   const currencies = selectedCurrencies ?? defaultCurrencies;
 

@@ -7,6 +7,7 @@ export { funding } from './funding';
 export { loans } from './loans';
 export { merchants } from './merchants';
 export { moneyRequests } from './moneyRequests';
+export { parcels } from './parcels';
 export { payments } from './payments';
 export { security } from './security';
 export { statements } from './statements';
