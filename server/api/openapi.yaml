@@ -373,6 +373,42 @@ components:
       $ref: ./domains/notifications.yaml#/components/schemas/PushToken
     UserNotification:
       $ref: ./domains/notifications.yaml#/components/schemas/UserNotification
+    ParcelsErrorCode:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelsErrorCode
+    ParcelsStaffCode:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelsStaffCode
+    Warehouse:
+      $ref: ./domains/parcels.yaml#/components/schemas/Warehouse
+    HomeAddress:
+      $ref: ./domains/parcels.yaml#/components/schemas/HomeAddress
+    ParcelTariff:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelTariff
+    ParcelTariffList:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelTariffList
+    ForwardingAuthorization:
+      $ref: ./domains/parcels.yaml#/components/schemas/ForwardingAuthorization
+    ShippingAddress:
+      $ref: ./domains/parcels.yaml#/components/schemas/ShippingAddress
+    TrackingText:
+      $ref: ./domains/parcels.yaml#/components/schemas/TrackingText
+    ParcelDetails:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelDetails
+    ParcelStatus:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelStatus
+    ParcelHoldReason:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelHoldReason
+    ParcelHold:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelHold
+    ParcelEvent:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelEvent
+    Parcel:
+      $ref: ./domains/parcels.yaml#/components/schemas/Parcel
+    ParcelPage:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelPage
+    ParcelIntake:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelIntake
+    ParcelStatusUpdate:
+      $ref: ./domains/parcels.yaml#/components/schemas/ParcelStatusUpdate
     PaymentsErrorCode:
       $ref: ./domains/payments.yaml#/components/schemas/PaymentsErrorCode
     PaymentResolution:
@@ -506,6 +542,7 @@ components:
         - $ref: "#/components/schemas/LoansErrorCode"
         - $ref: "#/components/schemas/MerchantsErrorCode"
         - $ref: "#/components/schemas/MoneyRequestsErrorCode"
+        - $ref: "#/components/schemas/ParcelsErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
         - $ref: "#/components/schemas/SecurityErrorCode"
         - $ref: "#/components/schemas/StatementsErrorCode"
@@ -671,6 +708,26 @@ paths:
     $ref: ./domains/notifications.yaml#/paths/~1notifications~1preferences~1{kind}
   /notifications/push-token:
     $ref: ./domains/notifications.yaml#/paths/~1notifications~1push-token
+  /shipping-address:
+    $ref: ./domains/parcels.yaml#/paths/~1shipping-address
+  /parcel-tariffs:
+    $ref: ./domains/parcels.yaml#/paths/~1parcel-tariffs
+  /parcels:
+    $ref: ./domains/parcels.yaml#/paths/~1parcels
+  /parcels/{parcelId}:
+    $ref: ./domains/parcels.yaml#/paths/~1parcels~1{parcelId}
+  /parcels/{parcelId}/accept:
+    $ref: ./domains/parcels.yaml#/paths/~1parcels~1{parcelId}~1accept
+  /parcels/{parcelId}/decline:
+    $ref: ./domains/parcels.yaml#/paths/~1parcels~1{parcelId}~1decline
+  /staff/warehouse:
+    $ref: ./domains/parcels.yaml#/paths/~1staff~1warehouse
+  /staff/parcel-tariffs:
+    $ref: ./domains/parcels.yaml#/paths/~1staff~1parcel-tariffs
+  /staff/parcels:
+    $ref: ./domains/parcels.yaml#/paths/~1staff~1parcels
+  /staff/parcels/{parcelId}:
+    $ref: ./domains/parcels.yaml#/paths/~1staff~1parcels~1{parcelId}
   /payments/{idempotencyKey}/resolve:
     $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
   /socket.io:
