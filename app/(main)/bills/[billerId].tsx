@@ -1,0 +1,1 @@
+export { BillPaymentScreen as default } from '@/features/bills';

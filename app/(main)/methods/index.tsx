@@ -1,0 +1,1 @@
+export { LinkedMethodsScreen as default } from '@/features/methods';

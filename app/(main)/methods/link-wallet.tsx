@@ -1,0 +1,1 @@
+export { ExternalWalletScreen as default } from '@/features/methods';

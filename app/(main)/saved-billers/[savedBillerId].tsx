@@ -1,0 +1,1 @@
+export { SavedBillerScreen as default } from '@/features/bills';

@@ -1,0 +1,1 @@
+export { redirectCardFormReturn as redirectSystemPath } from '@/features/methods';

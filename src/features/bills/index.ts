@@ -1,0 +1,4 @@
+export { BillerAccountCard } from './BillerAccountCard';
+export { BillPaymentScreen } from './BillPaymentScreen';
+export { BillsScreen } from './BillsScreen';
+export { useSavedBillersQuery } from './queries';

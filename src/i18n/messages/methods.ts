@@ -1,0 +1,71 @@
+import { defineMessages } from '../defineMessages';
+
+export const methods = defineMessages({
+  en: {
+    title: 'Linked methods',
+    loadFailed: 'We couldn’t load your cards and wallets',
+    emptyTitle: 'No cards or wallets yet',
+    emptyMessage: 'Link one to top up and cash out in seconds.',
+    unavailableTitle: 'Not available right now',
+    unavailableMessage:
+      'Cards, top-ups, cash-outs and bills are switched off. You can still send money and pay in stores.',
+    securityNote: 'Your card number goes straight to our payment provider. Tidewire never sees it.',
+    sections: { card: 'Cards', ewallet: 'Wallets' },
+    kinds: { card: 'Card', ewallet: 'Outside wallet' },
+    statuses: { pending: 'Waiting', declined: 'Declined', expired: 'Expired', removed: 'Removed' },
+    default: 'Default',
+    validUntil: 'Valid until {{expiry}}',
+    pendingHint: 'Confirm it in that wallet’s app',
+    addCard: 'Add a card',
+    cardAdded: '{{name}} added',
+    linkWallet: 'Link a wallet',
+    linkWalletMessage:
+      'We’ll ask your wallet to confirm that it’s yours. You can use it as soon as you approve.',
+    walletId: 'Wallet ID',
+    walletIdHint: 'Usually the e-mail or phone number of that wallet.',
+    walletIdInvalid: 'Enter the ID exactly as your wallet shows it.',
+    walletRequested: 'Request sent to your wallet',
+    makeDefault: 'Make default',
+    remove: 'Remove',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'You won’t be able to top up or cash out with it until you link it again.',
+    confirmRemoval: { card: 'Remove card', ewallet: 'Remove wallet' },
+  },
+  de: {
+    title: 'Zahlungsmittel',
+    loadFailed: 'Deine Karten und Wallets konnten nicht geladen werden',
+    emptyTitle: 'Noch keine Karten oder Wallets',
+    emptyMessage: 'Verknüpfe eine, um in Sekunden aufzuladen und auszuzahlen.',
+    unavailableTitle: 'Derzeit nicht verfügbar',
+    unavailableMessage:
+      'Karten, Aufladen, Auszahlen und Rechnungen sind abgeschaltet. Du kannst weiter Geld senden und im Geschäft bezahlen.',
+    securityNote:
+      'Deine Kartennummer geht direkt an unseren Zahlungsdienstleister. Tidewire sieht sie nie.',
+    sections: { card: 'Karten', ewallet: 'Wallets' },
+    kinds: { card: 'Karte', ewallet: 'Externe Wallet' },
+    statuses: {
+      pending: 'Wartet',
+      declined: 'Abgelehnt',
+      expired: 'Abgelaufen',
+      removed: 'Entfernt',
+    },
+    default: 'Standard',
+    validUntil: 'Gültig bis {{expiry}}',
+    pendingHint: 'In der Wallet-App bestätigen',
+    addCard: 'Karte hinzufügen',
+    cardAdded: '{{name}} hinzugefügt',
+    linkWallet: 'Wallet verknüpfen',
+    linkWalletMessage:
+      'Wir bitten deine Wallet zu bestätigen, dass sie dir gehört. Sobald du zustimmst, kannst du sie nutzen.',
+    walletId: 'Wallet-ID',
+    walletIdHint: 'Meist die E-Mail-Adresse oder Telefonnummer der Wallet.',
+    walletIdInvalid: 'Gib die ID genau so ein, wie deine Wallet sie anzeigt.',
+    walletRequested: 'Anfrage an deine Wallet gesendet',
+    makeDefault: 'Als Standard festlegen',
+    remove: 'Entfernen',
+    removeTitle: '{{name}} entfernen?',
+    removeMessage:
+      'Du kannst damit erst wieder aufladen oder auszahlen, wenn du sie neu verknüpfst.',
+    confirmRemoval: { card: 'Karte entfernen', ewallet: 'Wallet entfernen' },
+  },
+});
