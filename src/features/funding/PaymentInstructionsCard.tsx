@@ -101,6 +101,7 @@ export function PaymentInstructionsCard({ payment, instructions }: Props) {
         title={t('funding.cancelTitle')}
         message={t(`funding.instructions.${kind}.cancelMessage`)}
         confirmLabel={t('funding.confirmCancel')}
+        cancelLabel={t('funding.keepPayment')}
         isLoading={cancellation.isPending}
         error={cancellation.error}
         onConfirm={() => cancellation.mutate(undefined, { onSuccess: closeConfirmation })}

@@ -50,6 +50,7 @@ export const bills = defineMessages({
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'Your past payments stay in your history.',
     confirmRemoval: 'Remove',
+    removedTitle: 'This bill is no longer saved',
   },
   de: {
     title: 'Rechnungen',
@@ -100,5 +101,6 @@ export const bills = defineMessages({
     removeTitle: '{{name}} entfernen?',
     removeMessage: 'Deine bisherigen Zahlungen bleiben in deinen Umsätzen.',
     confirmRemoval: 'Entfernen',
+    removedTitle: 'Diese Rechnung ist nicht mehr gespeichert',
   },
 });

@@ -23,6 +23,8 @@ export const funding = defineMessages({
     cancelTitle: 'Cancel this payment?',
     confirmCancel: 'Yes, cancel it',
     keepPayment: 'Keep it',
+    pendingMessage: 'It’s on its way. We’ll tell you as soon as it’s confirmed.',
+    detailsLoadFailed: 'We couldn’t load the details.',
     topup: {
       name: 'Top up',
       submit: 'Top up {{amount}}',
@@ -120,6 +122,8 @@ export const funding = defineMessages({
     cancelTitle: 'Diese Zahlung stornieren?',
     confirmCancel: 'Ja, stornieren',
     keepPayment: 'Behalten',
+    pendingMessage: 'Die Zahlung ist unterwegs. Wir melden uns, sobald sie bestätigt ist.',
+    detailsLoadFailed: 'Die Details konnten nicht geladen werden.',
     topup: {
       name: 'Aufladen',
       submit: '{{amount}} aufladen',

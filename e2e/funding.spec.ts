@@ -1,0 +1,212 @@
+import { getButton, getText, pressButton, readFakeDevice, typePin } from './support/actions';
+import { expect, test } from './support/fixtures';
+import {
+  CARD_WITHOUT_FUNDS,
+  DECLINED_CARD,
+  fillField,
+  importCatalogue,
+  linkCard,
+  pickOption,
+  setLatestPaymentStatus,
+  submitCardForm,
+  VISA_CARD,
+} from './support/funding';
+
+const FUNDED_USER = { balances: [{ currency: 'EUR' as const, amountMinor: 500_00 }] };
+
+test.beforeEach(({ server }) => importCatalogue(server));
+
+test('acceptance check 6: a country outside the 14 is not listed for Cash out', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ homeCountry: 'BR' });
+  const page = await openApp({ user, path: '/wallet' });
+
+  await pressButton(page, 'Cash out');
+  await pressButton(page, 'Choose a country');
+
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+    'France',
+    'Germany',
+    'India',
+    'Japan',
+    'Kuwait',
+    'Mexico',
+    'Philippines',
+    'Poland',
+    'Spain',
+    'Switzerland',
+    /^T[uü]rk/,
+    'United Arab Emirates',
+    'United Kingdom',
+    /^United States/,
+  ]);
+});
+
+test('a new user adds a card and tops up', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/wallet' });
+
+  await pressButton(page, 'Top up');
+  await submitCardForm(page, VISA_CARD);
+  await pressButton(page, '€200');
+  await pressButton(page, 'Top up €200.00');
+  await expect(getText(page, '€201.00')).toBeVisible();
+  await typePin(page);
+
+  await expect(getText(page, 'Completed')).toBeVisible();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Euro.*€200\.00/)).toBeVisible();
+});
+
+test('a declined top-up shows the provider’s reason and leaves the limit unused', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  await linkCard(server, user, CARD_WITHOUT_FUNDS);
+  const page = await openApp({ user, path: '/top-up?currency=EUR&amountMinor=5000' });
+
+  await pressButton(page, 'Top up €50.00');
+  await typePin(page);
+  await expect(getText(page, 'Your card has insufficient funds.')).toBeVisible();
+  await pressButton(page, 'Try again');
+  await fillField(page, 'Amount', '2000.01');
+
+  await expect(getText(page, 'That’s over today’s limit. You have €2,000.00 left.')).toBeVisible();
+  await expect(getButton(page, 'Over today’s limit')).toBeDisabled();
+});
+
+test('a declined card shows its reason, and a wallet takes over as the default', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  await linkCard(server, user, VISA_CARD);
+  const page = await openApp({ user, path: '/methods' });
+  await submitCardForm(page, DECLINED_CARD);
+  await expect(getText(page, /Your bank declined this card\./)).toBeVisible();
+
+  await pressButton(page, 'Link a wallet');
+  await fillField(page, 'Wallet ID', 'maya@wallet.example');
+  await pressButton(page, 'Continue');
+  await expect(getText(page, 'Waiting')).toBeVisible();
+  await server.advanceClock(10);
+  await pressButton(page, /^maya@wallet\.example.*Outside wallet/);
+  await pressButton(page, 'Make default');
+  await pressButton(page, /^Visa/);
+  await pressButton(page, 'Remove');
+  await pressButton(page, 'Remove card');
+
+  await expect(getButton(page, /^Visa/)).toBeHidden();
+  await expect(getButton(page, /^maya@wallet\.example.*Default/)).toBeVisible();
+});
+
+test('a cash pickup gives a shareable code and completes live', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createUser(FUNDED_USER), path: '/cash-out' });
+
+  await pickOption(page, /^Germany/, /^Philippines/);
+  await pressButton(page, '₱5,000');
+  await pressButton(page, 'Cash out ₱5,000.00');
+  await fillField(page, 'Full name', 'Rosa Santos');
+  await pressButton(page, 'Review');
+  await expect(getText(page, '€79.95')).toBeVisible();
+  await typePin(page);
+  await pressButton(page, 'Share code');
+  await setLatestPaymentStatus(server, 'succeeded');
+
+  const { sharedTexts } = await readFakeDevice(page);
+  expect(sharedTexts[0]).toMatch(/^Pickup code: \d{4}-\d{4}\nRosa Santos can collect ₱5,000\.00/);
+  await expect(getText(page, 'Completed')).toBeVisible();
+  await expect(getButton(page, 'Share code')).toBeHidden();
+});
+
+test('a cash-out to a bank refuses a mistyped IBAN and accepts the right one', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ user: await server.createUser(FUNDED_USER), path: '/cash-out' });
+  await pressButton(page, '€500');
+  await expect(getButton(page, 'Insufficient funds')).toBeDisabled();
+  await pressButton(page, '€100');
+  await pressButton(page, 'Cash out €100.00');
+
+  await fillField(page, 'IBAN', 'DE89 3704 0044 0532 0130 01');
+  await pressButton(page, 'Review');
+  await expect(getText(page, /^Check the IBAN/)).toBeVisible();
+  await fillField(page, 'IBAN', 'de89 3704 0044 0532 0130 00');
+  await pressButton(page, 'Review');
+  await typePin(page);
+
+  await expect(getText(page, 'Pending')).toBeVisible();
+  await expect(getText(page, 'DE89370400440532013000').first()).toBeVisible();
+});
+
+test('a top-up by bank transfer shows its instructions and can be cancelled', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ user: await server.createUser(), path: '/top-up' });
+  await pickOption(page, /^Choose a method/, /^Bank transfer/);
+  await pressButton(page, '€100');
+  await pressButton(page, 'Top up €100.00');
+  await typePin(page);
+  await expect(getText(page, /^Transfer exactly €100\.50 /)).toBeVisible();
+
+  await pressButton(page, 'Cancel top-up');
+  await pressButton(page, 'Yes, cancel it');
+
+  await expect(getText(page, /^This was cancelled/)).toBeVisible();
+});
+
+test('a bill is found without accents, paid from euros, saved and paid again', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ user: await server.createUser(FUNDED_USER), path: '/wallet' });
+  await pressButton(page, 'Bills');
+  await fillField(page, 'Search providers', 'NINO gas');
+  await pressButton(page, 'Search everywhere');
+  await pressButton(page, /^Niño Gas/);
+
+  await fillField(page, 'Account number', '3002');
+  await fillField(page, 'Amount', '49.99');
+  await pressButton(page, 'Review');
+  await expect(getText(page, 'Enter 8 to 12 digits, as on your bill.')).toBeVisible();
+  await expect(getText(page, 'Enter an amount from ₱50.00 to ₱50,000.00.')).toBeVisible();
+  await fillField(page, 'Account number', '3002 184 471');
+  await fillField(page, 'Amount', '2450');
+  await fillField(page, 'Nickname (optional)', 'Mum’s gas');
+  await pressButton(page, 'Review');
+  await expect(getText(page, '€38.80')).toBeVisible();
+  await typePin(page);
+
+  await pressButton(page, 'Pay again');
+  await expect(getText(page, 'Mum’s gas')).toBeVisible();
+  await pressButton(page, 'Review');
+  await typePin(page);
+  await expect(getText(page, 'Completed')).toBeVisible();
+  await expect(getText(page, '3002184471').first()).toBeVisible();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Euro.*€422\.40/)).toBeVisible();
+});
+
+test.describe('with sample data', () => {
+  test.use({ isSeeded: true });
+
+  test('a saved bill is renamed and removed', async ({ server, openApp }) => {
+    const page = await openApp({ user: await server.createSession('maya'), path: '/bills' });
+    await pressButton(page, /^Rosa’s phone/);
+    await pressButton(page, 'Edit saved bill');
+    await fillField(page, 'Nickname', 'Old phone');
+    await pressButton(page, 'Save');
+    await expect(getText(page, 'Old phone')).toBeVisible();
+
+    await pressButton(page, 'Edit saved bill');
+    await pressButton(page, 'Remove from saved');
+    await pressButton(page, 'Remove');
+
+    await expect(getButton(page, /^Mum’s electricity/)).toBeVisible();
+    await expect(getButton(page, /^Old phone/)).toBeHidden();
+  });
+});

@@ -1,0 +1,111 @@
+import { getButton, getText, pressButton, typePin } from '../support/actions';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+import { fillField, pickOption } from '../support/funding';
+
+test.use({ isSeeded: true });
+
+test('top up', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createSession('maya'), path: '/wallet' });
+  await pressButton(page, 'Top up');
+  await fillField(page, 'Amount', '1234567890');
+  await captureScreen(page, 'top-up-over-limit');
+  await pressButton(page, '€200');
+  await captureScreen(page, 'top-up');
+  await pressButton(page, 'Top up €200.00');
+  await captureScreen(page, 'top-up-review');
+  await server.callControl('/provider/behavior', {
+    status: 'declined',
+    reason: 'Your card has insufficient funds.',
+  });
+  await typePin(page);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'top-up-declined');
+
+  await server.callControl('/provider/behavior', {});
+  await pressButton(page, 'Try again');
+  await pressButton(page, /^Visa/);
+  await captureScreen(page, 'top-up-methods');
+  await pressButton(page, /^Bank transfer/);
+  await pressButton(page, 'Top up €200.00');
+  await typePin(page);
+  await getText(page, 'Transfer reference').waitFor();
+  await captureScreen(page, 'top-up-bank-transfer');
+});
+
+test('cash out', async ({ server, openApp }) => {
+  const page = await openApp({
+    user: await server.createSession('maya'),
+    path: '/cash-out?country=GB&channel=bank&amountMinor=10000',
+  });
+  await pressButton(page, 'Cash out £100.00');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'cash-out-bank-errors');
+  await pressButton(page, 'Back');
+  await pickOption(page, /^United Kingdom/, /^Philippines/);
+  await pickOption(page, /^Bank account/, /^Cash pickup/);
+  await pressButton(page, '₱5,000');
+  await captureScreen(page, 'cash-out');
+  await pressButton(page, 'Cash out ₱5,000.00');
+  await fillField(page, 'Full name', 'Rosa Santos');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'cash-out-review');
+  await typePin(page);
+  await getText(page, 'Pickup code').waitFor();
+  await captureScreen(page, 'cash-out-pickup');
+});
+
+test('linked methods', async ({ server, openApp }) => {
+  await server.advanceClock(32 * 24 * 3600);
+  const page = await openApp({ user: await server.createSession('maya'), path: '/methods' });
+  await pressButton(page, 'Link a wallet');
+  await fillField(page, 'Wallet ID', 'maya@wallet.example');
+  await captureScreen(page, 'methods-link-wallet');
+  await pressButton(page, 'Continue');
+  await getText(page, 'Waiting').waitFor();
+  await getText(page, 'Request sent to your wallet').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'methods');
+  await pressButton(page, /^maya@wallet\.example.*Outside wallet/);
+  await captureScreen(page, 'methods-actions');
+});
+
+test('funding for a new user', async ({ server, openApp }) => {
+  const page = await openApp({
+    user: await server.createUser({ homeCountry: 'BR' }),
+    path: '/wallet',
+  });
+  await pressButton(page, 'Methods');
+  await captureScreen(page, 'methods-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Top up');
+  await captureScreen(page, 'top-up-unsupported');
+  await pickOption(page, /^Choose a country/, /^Germany/);
+  await captureScreen(page, 'top-up-no-card');
+  await pressButton(page, 'Add a card');
+  await captureScreen(page, 'methods-card-form');
+});
+
+test('bills', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createSession('maya'), path: '/bills' });
+  await captureScreen(page, 'bills');
+  await fillField(page, 'Search providers', 'zzz');
+  await captureScreen(page, 'bills-no-match');
+  await fillField(page, 'Search providers', '');
+  await pressButton(page, /^Bayside Water Water/);
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'bill-form-errors');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Mum’s electricity/);
+  await captureScreen(page, 'bill-form');
+  await pressButton(page, 'Edit saved bill');
+  await captureScreen(page, 'bill-edit');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'bill-review');
+  await typePin(page);
+  await getButton(page, 'Pay again').waitFor();
+  await captureScreen(page, 'bill-receipt');
+  await pressButton(page, 'Done');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'bills-offline');
+});
