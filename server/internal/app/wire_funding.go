@@ -1,6 +1,7 @@
 package app
 
 import (
+	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/bills"
 	"tidewire/server/internal/externalpayments"
 	"tidewire/server/internal/funding"
@@ -38,6 +39,9 @@ func (a *App) wireFunding() error {
 	})
 	a.Bills = bills.NewService(a.DB, a.Ledger, a.ExternalPayments)
 	a.ExternalPayments.AddCompletionHook(a.Bills.RecordCompletedPayment)
+	// A top-up is not reversible: the provider would keep the money that it collected from the user.
+	a.Reversals.AllowType(walletapi.TransactionTypeBill, a.ExternalPayments.ReversePayoutSettlement)
+	a.Reversals.AllowType(walletapi.TransactionTypeCashout, a.ExternalPayments.ReversePayoutSettlement)
 
 	externalpayments.RegisterRoutes(a.router, a.ExternalPayments, a.Methods.ApplySetup)
 	linkedmethods.RegisterRoutes(a.router, a.Methods)

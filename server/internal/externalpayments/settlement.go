@@ -2,7 +2,6 @@ package externalpayments
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
@@ -125,7 +124,7 @@ func (s *Service) postChargeback(ctx context.Context, payment *Payment) error {
 		return err
 	}
 	topUp, err := s.dependencies.Ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
-	if err != nil || topUp.Status == ledger.StatusReversed {
+	if err != nil {
 		return err
 	}
 	wallet, amount := ledger.NewWalletAccount(payment.UserID), payment.getNetAmount()
@@ -160,23 +159,15 @@ func (s *Service) postChargeback(ctx context.Context, payment *Payment) error {
 	return err
 }
 
-// PrepareReversal runs in the database transaction of a staff reversal, before the posting of
-// transaction is reversed. It returns a completed payout to the clearing account, and rejects a
-// top-up that a chargeback has already undone.
-func (s *Service) PrepareReversal(ctx context.Context, transaction ledger.Transaction) error {
-	if transaction.SubjectID == nil {
-		return nil
-	}
+// ReversePayoutSettlement returns a completed bill or cash-out to the clearing account. A staff
+// reversal calls it before it reverses the posting of transaction, which refunds the user.
+func (s *Service) ReversePayoutSettlement(ctx context.Context, transaction ledger.Transaction) error {
 	payment, err := s.store.lockPayment(ctx, *transaction.SubjectID)
-	switch {
-	case err != nil:
+	if err != nil {
 		return err
-	case payment.Status == provider.StatusChargedBack:
-		return ledger.ErrAlreadyReversed
-	case payment.Status != provider.StatusSucceeded:
-		return errors.New("only a completed external payment can be reversed")
-	case payment.isCollection():
-		return nil
+	}
+	if payment.SettlementPostingID == nil {
+		return fmt.Errorf("payment_id=%s is not a completed payout", payment.ID)
 	}
 	return s.dependencies.Ledger.Reverse(ctx, *payment.SettlementPostingID)
 }

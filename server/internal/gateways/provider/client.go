@@ -18,6 +18,8 @@ const (
 	maxResponseBytes       = 1 << 20
 	minWebhookSecretLength = 32
 	maxIdleConnectionCount = 64
+	// maxTimeout leaves time to answer within the deadline of the user's request.
+	maxTimeout = 10 * time.Second
 )
 
 // ErrNotFound means that the provider has no object with the requested ID.
@@ -48,8 +50,8 @@ func NewClient(config Config) (*Client, error) {
 		return nil, errors.New("PROVIDER_API_KEY is required with PROVIDER_URL")
 	case len(config.WebhookSecret) < minWebhookSecretLength:
 		return nil, fmt.Errorf("PROVIDER_WEBHOOK_SECRET must have at least %d characters", minWebhookSecretLength)
-	case config.Timeout <= 0:
-		return nil, fmt.Errorf("PROVIDER_TIMEOUT=%s must be positive", config.Timeout)
+	case config.Timeout <= 0 || config.Timeout > maxTimeout:
+		return nil, fmt.Errorf("PROVIDER_TIMEOUT=%s must be positive and at most %s", config.Timeout, maxTimeout)
 	}
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = maxIdleConnectionCount
