@@ -139,7 +139,7 @@ test('a cash-out to a bank refuses a mistyped IBAN and accepts the right one', a
   await typePin(page);
 
   await expect(getText(page, 'Pending')).toBeVisible();
-  await expect(getText(page, 'DE89370400440532013000').first()).toBeVisible();
+  await expect(getText(page, 'DE89 3704 0044 0532 0130 00').first()).toBeVisible();
 });
 
 test('a top-up by bank transfer shows its instructions and can be cancelled', async ({

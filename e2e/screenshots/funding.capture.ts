@@ -105,7 +105,16 @@ test('bills', async ({ server, openApp }) => {
   await typePin(page);
   await getButton(page, 'Pay again').waitFor();
   await captureScreen(page, 'bill-receipt');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Pay again');
   await page.context().setOffline(true);
   await captureScreen(page, 'bills-offline');
+});
+
+test('bills that fail to load', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/wallet' });
+  await page.route('**/billers?*', () => undefined);
+  await pressButton(page, 'Bills');
+  await captureScreen(page, 'bills-loading');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'bills-error');
 });

@@ -27,7 +27,7 @@ var sampleCategories = []struct {
 	{billsapi.BillerCategoryTelevision, [2]string{"TV", "Cable"}, accountNumberField},
 }
 
-var sampleNamePrefixes = map[string][7]string{
+var sampleNamePrefixes = map[string][]string{
 	"AE": {"Marjan", "Waha", "Saqr", "Nakheel Bay", "Lulwa", "Sahil", "Rimal"},
 	"CH": {"Säntisblick", "Bergsee", "Léman Est", "Gipfel", "Rütiwald", "Talgrund", "Föhn"},
 	"DE": {"Südstern", "Grünfeld", "Lindenau", "Weißdorn", "Nordwind", "Mühlbach", "Eichental"},
@@ -38,7 +38,13 @@ var sampleNamePrefixes = map[string][7]string{
 	"JP": {"Aozora", "Hōshin", "Minato Kita", "Kōyō", "Yamabuki", "Shiokaze", "Tsubame"},
 	"KW": {"Dana", "Sidra", "Nawras", "Bahri", "Shiraa", "Fanar", "Arfaj"},
 	"MX": {"Águila Real", "Nopal", "Colibrí", "Cenote", "Volcán", "Jacaranda", "Mezquite"},
-	"PH": {"Luzon", "Bayside", "Isla", "Coral", "Eastgate", "Harbour", "Niño"},
+	"PH": {
+		"Luzon", "Bayside", "Isla", "Coral", "Eastgate", "Harbour", "Niño", "Tala", "Sinag", "Talon",
+		"Maya", "Tulay", "Narra", "Sampaguita", "Mayon", "Tanaw", "Silangan", "Ulan", "Pulo", "Ugnay",
+		"Molave", "Payapa", "Ningas", "Parol", "Tanglaw", "Sapa", "Tinig", "Vinta", "Sibol", "Yakap",
+		"Ulap", "Sarimanok", "Visayan", "Perlas", "Timog", "Salinlahi", "Westgate", "Tahanan", "Ridge", "Palma",
+		"Northpoint", "Seaview", "Reef", "Monsoon", "Orchid", "Tamaraw", "Sunrise", "Mango", "Uptown", "Willow",
+	},
 	"PL": {"Łąka", "Żuraw", "Bursztyn", "Świt", "Jodła", "Północ", "Wierzba"},
 	"TR": {"Işıltı", "Güneşli", "Çınaraltı", "Yeşilova", "Martı", "Lale", "Poyraz"},
 	"US": {"Cedar Point", "Bluestem", "Redrock", "Lakemont", "Prairie Star", "Juniper", "Summit Ridge"},
@@ -65,7 +71,7 @@ func (s *devServer) createSampleBillers(ctx context.Context) error {
 			}
 			billers = append(billers, bills.Biller{
 				Code:     fmt.Sprintf("%s-%03d", rule.Country, index+1),
-				Name:     prefixes[(categoryIndex+round)%len(prefixes)] + " " + sample.nameSuffixes[round%2],
+				Name:     prefixes[index%len(prefixes)] + " " + sample.nameSuffixes[round%2],
 				Category: sample.category,
 				Country:  rule.Country,
 				Currency: rule.Currency,

@@ -9,7 +9,9 @@ import { CurrencyChip } from '@/components/CurrencyChip';
 import { DetailList } from '@/components/DetailList';
 import { FieldError } from '@/components/FieldError';
 import { CURRENCY_CODES } from '@/config/currencies';
+import { useBalanceMinor } from '@/features/wallet';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { spacing } from '@/theme';
 import { formatMoneyParts } from '@/utils/money';
 
@@ -21,6 +23,8 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
   const { formatMoney, formatDecimal, formatError, formatErrorCode, locale } = useFormatter();
   const { amount, amountInput, fee, remaining, rule } = form;
   const { currency } = amount;
+  const balanceMinor = useBalanceMinor(form.sourceCurrency);
+  const isCompact = useIsCompactScreen();
 
   function getErrorMessage() {
     if (form.isOverLimit) return formatErrorCode('daily_limit_exceeded', { remaining });
@@ -39,6 +43,39 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
     );
   }
 
+  const presetsMinor = listPresetAmountsMinor(currency);
+  const chips = (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipRow}
+      contentContainerStyle={styles.chips}
+    >
+      {form.canSelectCurrency && (
+        <CurrencyChip
+          label={t('common.currency')}
+          value={currency}
+          options={CURRENCY_CODES.map((code) => ({ currency: code }))}
+          onSelect={form.selectCurrency}
+        />
+      )}
+      {(form.canSelectCurrency ? presetsMinor.slice(0, -1) : presetsMinor).map(renderPreset)}
+    </ScrollView>
+  );
+  const details = [
+    {
+      label: t('funding.fee', { percent: formatDecimal(rule.feePercent) }),
+      value: formatMoney(fee),
+    },
+    { label: t('funding.remaining'), value: remaining ? formatMoney(remaining) : '…' },
+  ];
+  if (form.direction === 'cashout' && balanceMinor !== undefined) {
+    details.push({
+      label: t('funding.balance'),
+      value: formatMoney({ currency: form.sourceCurrency, amountMinor: balanceMinor }),
+    });
+  }
+
   return (
     <Card style={styles.card}>
       <View>
@@ -52,32 +89,9 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
         />
       </View>
       <FieldError align="center" message={getErrorMessage()} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipRow}
-        contentContainerStyle={styles.chips}
-      >
-        {form.canSelectCurrency && (
-          <CurrencyChip
-            label={t('common.currency')}
-            value={currency}
-            options={CURRENCY_CODES.map((code) => ({ currency: code }))}
-            onSelect={form.selectCurrency}
-          />
-        )}
-        {listPresetAmountsMinor(currency).map(renderPreset)}
-      </ScrollView>
-      <DetailList
-        isInset
-        details={[
-          {
-            label: t('funding.fee', { percent: formatDecimal(rule.feePercent) }),
-            value: formatMoney(fee),
-          },
-          { label: t('funding.remaining'), value: remaining ? formatMoney(remaining) : '…' },
-        ]}
-      />
+      {!isCompact && chips}
+      <DetailList isInset details={details} />
+      {isCompact && chips}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { type Detail, DetailList } from '@/components/DetailList';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Transaction } from '@/services/api';
 
+import { formatAccountNumber } from './bankAccount';
 import type { ExternalPayment } from './queries';
 
 type Props = { transaction: Transaction; payment: ExternalPayment };
@@ -22,7 +23,8 @@ export function FundingReceiptDetails({ transaction, payment }: Props) {
   ];
   if (channel === 'cash' && beneficiaryName)
     details.push({ label: t('funding.collector'), value: beneficiaryName });
-  if (accountNumber) details.push({ label: t('funding.account'), value: accountNumber });
+  if (accountNumber)
+    details.push({ label: t('funding.account'), value: formatAccountNumber(accountNumber) });
   // After a conversion, the receipt's own fee is that of the conversion.
   if (transaction.conversion) {
     details.push({

@@ -6,6 +6,7 @@ import { AmountDueSheet, PaymentSheet } from '@/features/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 
+import { formatAccountNumber } from './bankAccount';
 import { describeOption } from './fundingOptions';
 import type { FundingForm } from './useFundingForm';
 
@@ -35,7 +36,10 @@ export function FundingReviewSheet({ form, beneficiary, ...sheetState }: Props) 
     },
   ];
   if (beneficiary?.accountNumber)
-    details.unshift({ label: t('funding.account'), value: beneficiary.accountNumber });
+    details.unshift({
+      label: t('funding.account'),
+      value: formatAccountNumber(beneficiary.accountNumber),
+    });
 
   return direction === 'topup' ? (
     <PaymentSheet

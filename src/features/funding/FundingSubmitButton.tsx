@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { usePrice } from '@/features/payments';
-import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import type { FundingForm } from './useFundingForm';
@@ -13,7 +12,7 @@ export function FundingSubmitButton({ form, onPress }: { form: FundingForm; onPr
   const { direction, amount, total, isOverLimit } = form;
   const isPayable = amount.amountMinor > 0 && !isOverLimit;
   const { shortfallMessage } = usePrice({
-    sourceCurrency: useDefaultSourceCurrency(total.currency, total.amountMinor),
+    sourceCurrency: form.sourceCurrency,
     targetCurrency: total.currency,
     fixedSide: 'target',
     amountMinor: direction === 'cashout' && isPayable ? total.amountMinor : undefined,

@@ -16,6 +16,7 @@ import { getAdapters } from '@/services/adapters';
 import type { Schemas } from '@/services/api';
 import { createThemedStyles, radius, spacing, type TextVariant } from '@/theme';
 
+import { formatAccountNumber } from './bankAccount';
 import { type ExternalPayment, useCancelPaymentMutation } from './queries';
 
 type Props = { payment: ExternalPayment; instructions: Schemas['PaymentInstructions'] };
@@ -73,7 +74,7 @@ export function PaymentInstructionsCard({ payment, instructions }: Props) {
       <View style={styles.values}>
         {renderValue(codeLabel, instructions.code, 'screenTitle')}
         {renderValue(t('funding.beneficiary.bank.name'), instructions.accountHolder)}
-        {renderValue(t('funding.account'), instructions.accountNumber)}
+        {renderValue(t('funding.account'), formatAccountNumber(instructions.accountNumber ?? ''))}
         {renderValue(t('funding.bankCode'), instructions.bankCode)}
       </View>
       <Text variant="detail" color="textMuted">

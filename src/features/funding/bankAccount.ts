@@ -26,3 +26,10 @@ export function isValidBankField({ kind, pattern }: BankFieldFormat, text: strin
   const value = normalizeIdentifier(text);
   return new RegExp(pattern).test(value) && hasValidChecksum(kind, value);
 }
+
+/** Prints an IBAN in groups of four, and leaves any other account number unchanged. */
+export function formatAccountNumber(accountNumber: string): string {
+  return /^[A-Z]{2}\d{2}[A-Z\d]{11,}$/.test(accountNumber)
+    ? accountNumber.replace(/.{4}(?!$)/g, '$& ')
+    : accountNumber;
+}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { parseCurrencyCode } from '@/config/currencies';
 import type { LinkedMethod } from '@/features/methods';
+import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useAmountInput } from '@/hooks/useAmountInput';
 import { parseAmountMinorParam } from '@/utils/routeParams';
 
@@ -47,6 +48,7 @@ export function useFundingForm({ direction, rule, methods, params }: FundingForm
 
   const amountMinor = amountInput.amountMinor ?? 0;
   const feeMinor = calculateFeeMinor(amountMinor, rule.feePercent);
+  const sourceCurrency = useDefaultSourceCurrency(currency, Math.max(amountMinor + feeMinor, 1));
   const allowanceQuery = useAllowanceQuery({ direction, country: rule.country, currency });
   const remaining = allowanceQuery.data?.remaining;
 
@@ -63,6 +65,8 @@ export function useFundingForm({ direction, rule, methods, params }: FundingForm
     amount: { currency, amountMinor },
     fee: { currency, amountMinor: feeMinor },
     total: { currency, amountMinor: amountMinor + feeMinor },
+    /** The balance that pays a cash-out, unless the user picks another during review. */
+    sourceCurrency,
     remaining,
     allowanceError: allowanceQuery.error,
     isOverLimit: remaining !== undefined && amountMinor > remaining.amountMinor,

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
 import { StatusBadge } from '@/components/StatusBadge';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import type { Tone } from '@/theme';
 
 import type { LinkedMethod } from './queries';
 
@@ -13,6 +15,7 @@ type Props = { method: LinkedMethod; onPress?: () => void };
 export function MethodListItem({ method, onPress }: Props) {
   const { t } = useTranslation();
   const { kind, status, expiry } = method;
+  const isCompact = useIsCompactScreen();
 
   function getSubtitle() {
     if (status === 'pending') return t('methods.pendingHint');
@@ -20,27 +23,27 @@ export function MethodListItem({ method, onPress }: Props) {
     return expiry ? t('methods.validUntil', { expiry }) : t(`methods.kinds.${kind}`);
   }
 
+  function getBadge(): { label: string; tone: Tone } | undefined {
+    if (status === 'active')
+      return method.isDefault ? { label: t('methods.default'), tone: 'primary' } : undefined;
+    return {
+      label: t(`methods.statuses.${status}`),
+      tone: status === 'pending' ? 'warning' : 'error',
+    };
+  }
+
+  const badge = getBadge();
+  // A small phone has no room for a badge beside the name.
+  const hasTrailingBadge = badge !== undefined && !isCompact;
   return (
     <ListItem
       title={method.label}
-      subtitle={getSubtitle()}
+      subtitle={[isCompact && badge?.label, getSubtitle()].filter(Boolean).join(' · ')}
       leading={
-        <IconBadge
-          icon={kind === 'card' ? CreditCardIcon : WalletIcon}
-          tone={status === 'active' ? 'primary' : 'neutral'}
-        />
+        <IconBadge icon={kind === 'card' ? CreditCardIcon : WalletIcon} tone={badge?.tone} />
       }
-      trailing={
-        status === 'active' ? (
-          method.isDefault && <StatusBadge tone="primary" label={t('methods.default')} />
-        ) : (
-          <StatusBadge
-            tone={status === 'pending' ? 'warning' : 'error'}
-            label={t(`methods.statuses.${status}`)}
-          />
-        )
-      }
-      hasChevron={onPress !== undefined}
+      trailing={hasTrailingBadge && <StatusBadge {...badge} />}
+      hasChevron={onPress !== undefined && !hasTrailingBadge}
       onPress={onPress}
     />
   );
