@@ -8,6 +8,7 @@ import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './connectivity';
 import type { BrowserControls } from './controls';
 import { browserFiles } from './files';
+import { framedWebBrowser } from './webBrowser';
 
 export function createBrowserDependencies(): AppDependencies {
   const controls: BrowserControls = {
@@ -23,6 +24,7 @@ export function createBrowserDependencies(): AppDependencies {
     adapters: {
       ...createFakeAdapters(),
       connectivity: browserConnectivity,
+      webBrowser: framedWebBrowser,
       files: browserFiles,
     },
   };

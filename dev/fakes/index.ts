@@ -6,6 +6,7 @@ import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
 import { fakePushGateway } from './pushGateway';
 import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
+import { fakeWebBrowser } from './webBrowser';
 
 /** Adapters that run in a browser and in Jest. */
 export function createFakeAdapters(): Adapters {
@@ -19,5 +20,6 @@ export function createFakeAdapters(): Adapters {
     files: createFakeFiles(),
     pushGateway: fakePushGateway,
     systemUi: fakeSystemUi,
+    webBrowser: fakeWebBrowser,
   };
 }

@@ -11,6 +11,7 @@ type Props = SheetState & {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
   isLoading?: boolean;
   error?: unknown;
@@ -20,6 +21,7 @@ type Props = SheetState & {
 export function ConfirmationSheet({
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isLoading,
   error,
@@ -38,7 +40,7 @@ export function ConfirmationSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <TextButton label={t('common.cancel')} onPress={sheetProps.onClose} />
+      <TextButton label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, createThemedStyles, radius, size, useTheme } from '@/theme';
@@ -12,15 +13,24 @@ type Props = {
   color?: ColorName;
   /** Omits the square background, for a button inside a row or a field. */
   isPlain?: boolean;
+  /** Replaces the icon. */
+  children?: ReactNode;
 };
 
-export function IconButton({ icon: Icon, label, onPress, color = 'text', isPlain }: Props) {
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  color = 'text',
+  isPlain,
+  children,
+}: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.target}>
       <View style={!isPlain && styles.square}>
-        <Icon size={size.icon} color={colors[color]} />
+        {children ?? <Icon size={size.icon} color={colors[color]} />}
       </View>
     </Touchable>
   );

@@ -15,6 +15,12 @@ import { getAdapters } from '@/services/adapters';
 import type { Transaction } from '@/services/api';
 import { navigateBack } from '@/utils/navigation';
 
+import {
+  ExternalPaymentReceipt,
+  isExternalPayment,
+  RepeatPaymentButton,
+} from './ExternalPaymentReceipt';
+
 /** The receipt route. It sits above the payment features, so that it can show their details. */
 export function ReceiptScreen() {
   const { t } = useTranslation();
@@ -46,12 +52,23 @@ export function ReceiptScreen() {
           }
         />
       }
-      footer={isNew && <Button label={t('common.done')} onPress={navigateBack} />}
+      footer={
+        <>
+          {query.data && isExternalPayment(query.data) && (
+            <RepeatPaymentButton transaction={query.data} />
+          )}
+          {isNew && <Button label={t('common.done')} onPress={navigateBack} />}
+        </>
+      }
     >
       <QueryView query={query} errorTitle={t('transactions.receipt.loadFailed')}>
         {(transaction) => (
           <>
-            <ReceiptView transaction={transaction} />
+            {isExternalPayment(transaction) ? (
+              <ExternalPaymentReceipt transaction={transaction} />
+            ) : (
+              <ReceiptView transaction={transaction} />
+            )}
             <LoanReceiptDetails transaction={transaction} />
           </>
         )}

@@ -1,4 +1,5 @@
 import CopyIcon from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -13,13 +14,21 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Transaction } from '@/services/api';
+import type { Money, Transaction } from '@/services/api';
 import { createThemedStyles, size, spacing, useTheme } from '@/theme';
 
 import { describeReceipt } from './describeReceipt';
 import { STATUS_STYLES } from './presentation';
 
-export function ReceiptView({ transaction }: { transaction: Transaction }) {
+type Props = {
+  transaction: Transaction;
+  /** Replaces the large amount. */
+  amount?: Money;
+  /** Appears above the details. */
+  children?: ReactNode;
+};
+
+export function ReceiptView({ transaction, amount, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,9 +46,10 @@ export function ReceiptView({ transaction }: { transaction: Transaction }) {
         <Text role="heading" variant="heading" align="center">
           {receipt.headline}
         </Text>
-        <AmountDisplay money={receipt.amount} />
+        <AmountDisplay money={amount ?? receipt.amount} />
       </View>
       {receipt.failureMessage ? <Banner tone="error" message={receipt.failureMessage} /> : null}
+      {children}
       <Card>
         <DetailRow label={t('transactions.receipt.status')}>
           <StatusBadge tone={tone} label={t(`transactions.statuses.${transaction.status}`)} />

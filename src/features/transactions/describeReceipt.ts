@@ -20,6 +20,9 @@ function getHeadline(transaction: Transaction, t: TFunction): string {
   const { type, status, counterparty } = transaction;
   const name = getFirstName(counterparty?.displayName ?? '');
   if (type === 'transfer_in') return t('transactions.receipt.receivedFrom', { name });
+  if (transaction.title && ['topup', 'cashout', 'chargeback'].includes(type)) {
+    return `${t(`transactions.types.${type}`)} · ${transaction.title}`;
+  }
   if (type !== 'transfer_out') return getTransactionTitle(transaction, t);
   return t(`transactions.receipt.${status === 'failed' ? 'notSentTo' : 'sentTo'}`, { name });
 }
@@ -62,7 +65,8 @@ export function describeReceipt(
   }
 
   const summaryDetails: Detail[] = [];
-  if (transaction.status !== 'failed') {
+  const isPendingCredit = transaction.status === 'pending' && !isDebit;
+  if (transaction.status !== 'failed' && !isPendingCredit) {
     summaryDetails.push({
       label: t(`transactions.receipt.${isDebit ? 'totalPaid' : 'totalReceived'}`),
       value: formatMinor(transaction.totalMinor),
@@ -76,7 +80,10 @@ export function describeReceipt(
 
   return {
     headline: getHeadline(transaction, t),
-    amount: conversion?.target ?? { currency, amountMinor },
+    amount: conversion?.target ?? {
+      currency,
+      amountMinor: isDebit ? amountMinor : transaction.totalMinor,
+    },
     failureMessage:
       transaction.failureReason ??
       (failureCode && formatter.formatErrorCode(failureCode as ApiErrorCode)),

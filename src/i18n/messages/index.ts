@@ -1,5 +1,6 @@
 export { amount } from './amount';
 export { blocks } from './blocks';
+export { bills } from './bills';
 export { chat } from './chat';
 export { closure } from './closure';
 export { chats } from './chats';
@@ -7,9 +8,11 @@ export { common } from './common';
 export { currencies } from './currencies';
 export { files } from './files';
 export { groups } from './groups';
+export { funding } from './funding';
 export { home } from './home';
 export { loans } from './loans';
 export { lock } from './lock';
+export { methods } from './methods';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { parcels } from './parcels';

@@ -9,6 +9,7 @@ import type {
 import type { DatePicker } from './datePicker';
 import type { FileAdapters } from './files';
 import type { PushGateway } from './push';
+import type { WebBrowser } from './webBrowser';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
@@ -21,4 +22,5 @@ export type Adapters = {
   files: FileAdapters;
   pushGateway: PushGateway;
   systemUi: SystemUi;
+  webBrowser: WebBrowser;
 };

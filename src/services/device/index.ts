@@ -9,6 +9,7 @@ import { datePicker } from './datePicker';
 import { files } from './files';
 import { pushGateway } from './pushGateway';
 import { systemUi } from './systemUi';
+import { webBrowser } from './webBrowser';
 
 export function createDeviceAdapters(): Adapters {
   return {
@@ -21,5 +22,6 @@ export function createDeviceAdapters(): Adapters {
     files,
     pushGateway,
     systemUi,
+    webBrowser,
   };
 }
