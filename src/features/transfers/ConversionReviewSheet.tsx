@@ -5,14 +5,13 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import type { ConversionForm } from './useConversionForm';
 
-type Props = {
+type Props = Pick<PaymentSheetProps, 'title' | 'returnsToScreen' | 'onAccepted'> & {
   form: ConversionForm;
-  title: string;
   targetLabel: string;
   createRequest: (price: Price) => PaymentSheetProps['sendRequest'];
 };
 
-export function ConversionReviewSheet({ form, title, targetLabel, createRequest }: Props) {
+export function ConversionReviewSheet({ form, targetLabel, createRequest, ...sheetProps }: Props) {
   const { t } = useTranslation();
   const { formatMoney, formatRate } = useFormatter();
   if (!form.price) return null;
@@ -30,9 +29,9 @@ export function ConversionReviewSheet({ form, title, targetLabel, createRequest 
 
   return (
     <PaymentSheet
+      {...sheetProps}
       isOpen={form.isReviewOpen}
       onClose={form.closeReview}
-      title={title}
       total={total}
       details={[{ label: targetLabel, value: formatMoney(target) }, ...costDetails]}
       sendRequest={createRequest(form.price)}

@@ -14,6 +14,7 @@ import { useRecentRecipientsQuery, UserPicker } from '@/features/recipients';
 import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useProfile } from '@/hooks/useProfile';
 import type { CurrencyCode, UserSummary } from '@/services/api';
+import { navigateBack } from '@/utils/navigation';
 import { parseAmountMinorParam } from '@/utils/routeParams';
 import { getFirstName } from '@/utils/text';
 
@@ -22,7 +23,9 @@ import { ConversionFooter } from './ConversionFooter';
 import { ConversionReviewSheet } from './ConversionReviewSheet';
 import { useConversionForm } from './useConversionForm';
 
-type Params = { handle?: string; currency?: string; amountMinor?: string; note?: string };
+type Params = Partial<
+  Record<'handle' | 'currency' | 'amountMinor' | 'note' | 'returnsToChat', string>
+>;
 
 const MAX_NOTE_LENGTH = 140;
 
@@ -108,6 +111,8 @@ function SendMoneyForm({ params }: { params: Params }) {
         form={form}
         title={t('transfers.reviewTitle', { name: recipient.displayName })}
         targetLabel={targetLabel}
+        returnsToScreen={Boolean(params.returnsToChat)}
+        onAccepted={params.returnsToChat ? navigateBack : undefined}
         createRequest={(price) => (api, header) =>
           api.POST('/transfers', {
             params: { header },

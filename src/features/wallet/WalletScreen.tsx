@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import SearchIcon from 'lucide-react-native/icons/search';
 import WalletIcon from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
@@ -19,7 +20,7 @@ import { ServiceShortcuts } from './ServiceShortcuts';
 import { TotalBalance } from './TotalBalance';
 import { useWalletQuery } from './queries';
 
-export function WalletScreen() {
+export function WalletScreen({ openRequests }: { openRequests: ReactNode }) {
   const { t } = useTranslation();
   const query = useWalletQuery();
   const openCurrencyAction = {
@@ -56,6 +57,7 @@ export function WalletScreen() {
       <TotalBalance />
       <MainActionBar />
       <ServiceShortcuts />
+      {openRequests}
       <QueryView query={query} errorTitle={t('wallet.loadFailed')}>
         {(wallet) =>
           wallet.balances.length === 0 ? (

@@ -1,0 +1,1 @@
+export { RequestMoneyScreen as default } from '@/features/moneyRequests';

@@ -1,0 +1,1 @@
+export { OpenRequestsScreen as default } from '@/features/moneyRequests';

@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { parseCurrencyCode } from '@/config/currencies';
+import { type Chat, useChatQuery } from '@/features/chat';
+import { UserPicker } from '@/features/recipients';
+import { useAmountInput } from '@/hooks/useAmountInput';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useProfile } from '@/hooks/useProfile';
+import { navigateBack } from '@/utils/navigation';
+import { parseAmountMinorParam } from '@/utils/routeParams';
+
+import { PayerPicker } from './PayerPicker';
+import { RequestForm } from './RequestForm';
+import { RequestHeader } from './RequestHeader';
+import { type PayerSelection, selectSolePayer } from './splitBill';
+
+type Params = Partial<Record<'handle' | 'chatId' | 'currency' | 'amountMinor' | 'note', string>>;
+
+export function RequestMoneyScreen() {
+  const params = useLocalSearchParams<Params>();
+  return params.chatId ? (
+    <ChatRequestFlow chatId={params.chatId} params={params} />
+  ) : (
+    <RequestFlow params={params} />
+  );
+}
+
+function ChatRequestFlow({ chatId, params }: { chatId: string; params: Params }) {
+  const { t } = useTranslation();
+  const query = useChatQuery(chatId);
+  if (query.data) return <RequestFlow chat={query.data} params={params} />;
+  return (
+    <Screen header={<RequestHeader />}>
+      <QueryView query={query} errorTitle={t('moneyRequests.chatLoadFailed')}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Holds the input, so that it survives a change of payers. */
+function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
+  const { displayCurrency } = useProfile();
+  const [selection, setSelection] = useState(chat?.peer && selectSolePayer(chat.peer));
+  const [isChangingPayers, setIsChangingPayers] = useState(false);
+  const [currency, setCurrency] = useState(parseCurrencyCode(params.currency) ?? displayCurrency);
+  const [note, setNote] = useState(params.note ?? '');
+  const amountInput = useAmountInput(currency, parseAmountMinorParam(params.amountMinor));
+  const returnToForm = () => setIsChangingPayers(false);
+  useHardwareBack(isChangingPayers, returnToForm);
+
+  function applySelection(nextSelection: PayerSelection) {
+    setSelection(nextSelection);
+    returnToForm();
+  }
+
+  if (!selection || isChangingPayers) {
+    const header = <RequestHeader onBack={selection && returnToForm} />;
+    return chat ? (
+      <PayerPicker
+        header={header}
+        chatId={chat.id}
+        initialSelection={selection}
+        onSelect={applySelection}
+      />
+    ) : (
+      <Screen header={header}>
+        <UserPicker
+          initialHandle={selection ? undefined : params.handle}
+          onSelect={(user) => applySelection(selectSolePayer(user))}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <RequestForm
+      chatId={chat?.id}
+      selection={selection}
+      amountInput={amountInput}
+      note={note}
+      onChangeNote={setNote}
+      onChangeCurrency={setCurrency}
+      onChangePayers={chat?.peer ? undefined : () => setIsChangingPayers(true)}
+      onCreated={({ chatId }) => (chat ? navigateBack() : router.replace(`/chats/${chatId}`))}
+    />
+  );
+}

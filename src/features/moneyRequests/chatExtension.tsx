@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text';
+import type { ChatExtension, MessageCardProps } from '@/features/chat';
+import { useProfile } from '@/hooks/useProfile';
+import type { Schemas } from '@/services/api';
+
+import { MoneyButton } from './MoneyButton';
+import { MoneyRequestCard } from './MoneyRequestCard';
+import { TransferCard } from './TransferCard';
+import { getSolePayer, getUserPosition } from './describeRequest';
+import type { MoneyRequest } from './queries';
+
+function RequestMessageCard({ message, chat }: MessageCardProps) {
+  const { t } = useTranslation();
+  const userId = useProfile().id;
+  const request = message.payload as MoneyRequest;
+  const payer = getSolePayer(request);
+  return (
+    <MoneyRequestCard request={request}>
+      {chat.kind === 'group' && payer && payer.id !== userId && (
+        <Text variant="detail">{t('moneyRequests.fromPayer', { name: payer.displayName })}</Text>
+      )}
+    </MoneyRequestCard>
+  );
+}
+
+export const moneyChatExtension: ChatExtension = {
+  ComposerButton: MoneyButton,
+  cards: {
+    money_request: {
+      Card: RequestMessageCard,
+      getPreview({ message, isOwn, userId, t, formatter }) {
+        const { amount, status, canPay } = getUserPosition(message.payload as MoneyRequest, userId);
+        const values = {
+          amount: formatter.formatMoney(amount),
+          status: t(`moneyRequests.statuses.${status}`),
+        };
+        if (status !== 'open') return { text: t('moneyRequests.previews.closed', values) };
+        return {
+          text: t(`moneyRequests.previews.${isOwn ? 'youRequested' : 'requests'}`, values),
+          isHighlighted: canPay,
+        };
+      },
+    },
+    transfer: {
+      Card: TransferCard,
+      getPreview({ message, isOwn, t, formatter }) {
+        const amount = formatter.formatMoney((message.payload as Schemas['TransferCard']).amount);
+        return { text: t(`moneyRequests.previews.${isOwn ? 'youSent' : 'sentYou'}`, { amount }) };
+      },
+    },
+  },
+};
