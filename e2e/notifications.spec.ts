@@ -81,9 +81,10 @@ test('money that arrives while the socket is disconnected shows after the reconn
   const maya = await createFundedUser(server, 'Maya Santos');
   const page = await openApp({ user: maya, path: '/wallet' });
   let isSocketReachable = false;
-  await page.routeWebSocket(/socket\.io/, (socket) =>
-    isSocketReachable ? socket.connectToServer() : socket.close(),
-  );
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    socket.connectToServer();
+    if (!isSocketReachable) socket.onMessage(() => void socket.close());
+  });
   await restartApp(page);
   await unlockApp(page);
   await expect(getText(page, '€100.00').first()).toBeVisible();

@@ -9,6 +9,7 @@ import type { ClientEvents, EventResult } from './events';
 import { dispatchServerEvent, subscribeToEvent, useRealtimeStore } from './subscriptions';
 
 const ACK_TIMEOUT_MS = 15_000;
+const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 /** The server closes the connection on a frame over 64 KiB. The rest is for the packet's header. */
@@ -27,6 +28,7 @@ export function startRealtime(accessToken: string): Unsubscribe {
     auth: { token: accessToken },
     forceNew: true,
     autoConnect: false,
+    timeout: CONNECT_TIMEOUT_MS,
     ackTimeout: ACK_TIMEOUT_MS,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
