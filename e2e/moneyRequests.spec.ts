@@ -37,7 +37,7 @@ test('acceptance check 5: a paid request shows Paid for both users and moves the
   }
 });
 
-test('a request appears in the open wallet, and is paid from another currency', async ({
+test('an unknown user’s request appears in the wallet, and is paid from another currency', async ({
   openApp,
   server,
 }) => {
@@ -46,6 +46,7 @@ test('a request appears in the open wallet, and is paid from another currency', 
 
   await createMoneyRequest(server, await createFundedUser(server, 'Leo Novak'), aiko);
   await pressButton(page, /Leo Novak.*To pay/);
+  await expect(getButton(page.getByRole('alert'), 'Block')).toBeVisible();
   await pressButton(page, 'Pay');
   await expect(getText(page, '¥2,410')).toBeVisible();
   await typePin(page);

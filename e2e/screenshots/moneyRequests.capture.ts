@@ -13,6 +13,7 @@ test.use({ isSeeded: true });
 test('open requests', async ({ openApp, server }) => {
   const maya = await server.createSession('maya');
   await createMoneyRequest(server, maya, await server.createSession('omar'));
+  await createMoneyRequest(server, await createFundedUser(server, 'Nina Berg'), maya);
   const page = await openApp({ user: maya, path: '/wallet' });
   await captureScreen(page, 'wallet-requests');
   await pressButton(page, /Leo Novak.*To pay/);

@@ -18,12 +18,14 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { size, spacing } from '@/theme';
 
 import { MoneyRequestCard } from './MoneyRequestCard';
+import { UnknownRequesterBanner } from './UnknownRequesterBanner';
 import { getCounterparty } from './describeRequest';
-import { type MoneyRequest, useOpenRequestsQuery } from './queries';
+import { type MoneyRequest, useOpenRequestsQuery, useRecentRequestsQuery } from './queries';
 
 export function OpenRequestsScreen() {
   const { t } = useTranslation();
   const query = useOpenRequestsQuery();
+  const { data: persistedRequests = [] } = useRecentRequestsQuery();
   const refreshControl = useRefreshControl();
   return (
     <Screen
@@ -35,7 +37,7 @@ export function OpenRequestsScreen() {
       }
     >
       <FlashList
-        data={query.data ?? []}
+        data={query.data ?? (query.isPaused ? persistedRequests : [])}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OpenRequestCard request={item} />}
         ListEmptyComponent={
@@ -84,6 +86,7 @@ function OpenRequestCard({ request }: { request: MoneyRequest }) {
             onPress={() => router.push(`/chats/${request.chatId}`)}
           />
         </View>
+        <UnknownRequesterBanner key={request.chatId} chatId={request.chatId} />
       </MoneyRequestCard>
     </View>
   );
