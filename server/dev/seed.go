@@ -19,7 +19,9 @@ func (s *devServer) listSeeds() []seed {
 	return []seed{
 		{"users", s.seedUsers},
 		{"money", s.seedMoney},
+		{"paid_request", s.seedPaidRequest},
 		{"chat", s.seedChat},
+		{"open_request", s.seedOpenRequest},
 		{"parcels", s.seedParcels},
 		{"funding", s.seedFunding},
 		{"loans", s.seedLoans},

@@ -50,7 +50,6 @@ var samplePayments = []samplePayment{
 	{8, "maya", "omar", money.New(money.USD, 146_00), money.USD, "Camera lens"},
 	{4, "maya", "leo", money.New(money.EUR, 23_75), money.EUR, "Café Müller"},
 	{1, "maya", "rosa", money.New(money.EUR, 250_00), money.PHP, "Love you, Mum"},
-	{0, "leo", "maya", money.New(money.EUR, 15_00), money.EUR, "Dinner on Friday"},
 }
 
 func (s *devServer) seedMoney(ctx context.Context) error {

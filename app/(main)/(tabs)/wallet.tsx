@@ -1,1 +1,1 @@
-export { WalletScreen as default } from '@/features/wallet';
+export { WalletTabScreen as default } from '@/features/shell';

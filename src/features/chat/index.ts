@@ -1,4 +1,5 @@
 export { BlockedUsersScreen } from './blocks/BlockedUsersScreen';
+export { BlockUserSheet } from './blocks/BlockUserSheet';
 export { ChatDetailsScreen } from './ChatDetailsScreen';
 export { ChatProvider } from './ChatProvider';
 export { ChatScreen } from './conversation/ChatScreen';

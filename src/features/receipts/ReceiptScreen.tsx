@@ -20,6 +20,7 @@ import {
   isExternalPayment,
   RepeatPaymentButton,
 } from './ExternalPaymentReceipt';
+import { MessageCounterpartyButton } from './MessageCounterpartyButton';
 
 /** The receipt route. It sits above the payment features, so that it can show their details. */
 export function ReceiptScreen() {
@@ -30,6 +31,7 @@ export function ReceiptScreen() {
     isNew?: string;
   }>();
   const query = useQuery(createTransactionQuery(transactionId));
+  const counterparty = query.data?.counterparty;
 
   function shareReceipt(transaction: Transaction) {
     void getAdapters().systemUi.shareText(formatReceiptText(transaction, t, formatter));
@@ -57,6 +59,7 @@ export function ReceiptScreen() {
           {query.data && isExternalPayment(query.data) && (
             <RepeatPaymentButton transaction={query.data} />
           )}
+          {counterparty && <MessageCounterpartyButton user={counterparty} />}
           {isNew && <Button label={t('common.done')} onPress={navigateBack} />}
         </>
       }

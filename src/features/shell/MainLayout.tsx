@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { ChatProvider } from '@/features/chat';
 import { LockGate, startAutoLock } from '@/features/lock';
+import { MoneyRequestHost } from '@/features/moneyRequests';
 import { NotificationHost } from '@/features/notifications';
 import { resumePendingPayment } from '@/features/payments';
 import { startPreferenceSync } from '@/features/settings';
@@ -42,6 +43,7 @@ function MainStack() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <MoneyRequestHost />
       <NotificationHost />
     </>
   );

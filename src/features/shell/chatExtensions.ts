@@ -1,4 +1,5 @@
 import type { ChatExtension } from '@/features/chat';
+import { moneyChatExtension } from '@/features/moneyRequests';
 
 /** The cards, buttons and pinned rows that other features add to the chat screens. */
-export const chatExtensions: ChatExtension[] = [];
+export const chatExtensions: ChatExtension[] = [moneyChatExtension];

@@ -4,3 +4,4 @@ export { NotFoundScreen } from './NotFoundScreen';
 export { RootLayout } from './RootLayout';
 export { type AppDependencies, configureApp } from './startup';
 export { TabLayout } from './TabLayout';
+export { WalletTabScreen } from './WalletTabScreen';
