@@ -1,11 +1,7 @@
 import { getButton, getText, openTab, pressButton, typePin } from './support/actions';
+import { createGroupChat } from './support/chat';
 import { expect, test } from './support/fixtures';
-import {
-  createFundedUser,
-  createGroupChat,
-  createMoneyRequest,
-  payMoneyRequest,
-} from './support/moneyRequests';
+import { createFundedUser, createMoneyRequest, payMoneyRequest } from './support/moneyRequests';
 
 test('acceptance check 5: a paid request shows Paid for both users and moves the money', async ({
   openApp,
@@ -79,11 +75,11 @@ test('cards show a declined, a cancelled and an expired request', async ({ openA
 test('a split bill adds up exactly and shows who has paid', async ({ openApp, server }) => {
   const maya = await server.createUser();
   const leo = await createFundedUser(server, 'Leo Novak');
-  const group = await createGroupChat(server, maya, [
+  const groupId = await createGroupChat(server, maya, [
     leo,
     await createFundedUser(server, 'Omar Haddad'),
   ]);
-  const page = await openApp({ user: maya, path: `/chats/${group.id}` });
+  const page = await openApp({ user: maya, path: `/chats/${groupId}` });
 
   await pressButton(page, 'Request money');
   await openTab(page, 'Split a bill');

@@ -1,12 +1,8 @@
 import { getText, openTab, pressButton, typePin } from '../support/actions';
 import { captureScreen } from '../support/capture';
+import { createGroupChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import {
-  createFundedUser,
-  createGroupChat,
-  createMoneyRequest,
-  payMoneyRequest,
-} from '../support/moneyRequests';
+import { createFundedUser, createMoneyRequest, payMoneyRequest } from '../support/moneyRequests';
 
 test.use({ isSeeded: true });
 
@@ -40,12 +36,12 @@ test('split bill', async ({ openApp, server }) => {
   const maya = await server.createSession('maya');
   const leo = await server.createSession('leo');
   const longNameUser = await createFundedUser(server, 'Maximiliane Wolfeschlegel-Steinhausen Jr');
-  const group = await createGroupChat(server, maya, [leo, longNameUser]);
+  const groupId = await createGroupChat(server, maya, [leo, longNameUser]);
   await createMoneyRequest(server, longNameUser, maya, {
-    chatId: group.id,
+    chatId: groupId,
     shares: [{ payerId: maya.profile.id, amountMinor: 1_234_567_890_00 }],
   });
-  const page = await openApp({ user: maya, path: `/chats/${group.id}` });
+  const page = await openApp({ user: maya, path: `/chats/${groupId}` });
   await pressButton(page, 'Request money');
   await captureScreen(page, 'request-payer');
   await openTab(page, 'Split a bill');
