@@ -88,7 +88,8 @@ func NewService(config Config, dependencies Dependencies) (*Service, error) {
 		gateway:        dependencies.Gateway,
 		supervisors:    newSupervisorRegistry(),
 	}
-	return service, service.bus.Subscribe(subjectCommand, service.supervisors.deliverCommand)
+	service.bus.Subscribe(subjectCommand, service.supervisors.deliverCommand)
+	return service, nil
 }
 
 // Close ends the phone calls that this instance bridges, then closes the gateway. Calls between
