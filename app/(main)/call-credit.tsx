@@ -1,0 +1,1 @@
+export { CallCreditScreen as default } from '@/features/calls';

@@ -1,0 +1,1 @@
+export { PhoneLinkScreen as default } from '@/features/calls';

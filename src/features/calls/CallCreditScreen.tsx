@@ -1,0 +1,136 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountField } from '@/components/AmountField';
+import { AmountKeypad } from '@/components/AmountKeypad';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { DetailList } from '@/components/DetailList';
+import { FieldError } from '@/components/FieldError';
+import { QueryView } from '@/components/QueryView';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { AmountDueSheet, PaymentScreen } from '@/features/payments';
+import { useAmountInput } from '@/hooks/useAmountInput';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
+import { useProfile } from '@/hooks/useProfile';
+import type { Schemas } from '@/services/api';
+import { spacing } from '@/theme';
+import { normalizePhoneNumber } from '@/utils/phone';
+
+import { PhoneCallsUnavailableView } from './PhoneCallsUnavailableView';
+import { countAffordableMinutes, useCallAccountQuery, useCallRateQuery } from './queries';
+
+const SUGGESTED_AMOUNTS_MINOR = [500, 1000, 2000];
+
+export function CallCreditScreen() {
+  const { t } = useTranslation();
+  const accountQuery = useCallAccountQuery();
+  const isAvailable = useIsFeatureAvailable('phoneCalls');
+  if (accountQuery.data && isAvailable) return <CreditPurchase account={accountQuery.data} />;
+  return (
+    <PaymentScreen header={<ScreenHeader title={t('calls.credit.title')} />}>
+      <QueryView query={accountQuery} errorTitle={t('calls.accountLoadFailed')}>
+        {() => <PhoneCallsUnavailableView />}
+      </QueryView>
+    </PaymentScreen>
+  );
+}
+
+function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas['CallAccount'] }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatErrorCode } = useFormatter();
+  const { number } = useLocalSearchParams<{ number?: string }>();
+  const { data: dialledRate } = useCallRateQuery(
+    normalizePhoneNumber(String(number ?? ''), useProfile().homeCountry) ?? undefined,
+  );
+  const input = useAmountInput(credit.currency);
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
+  const rate = dialledRate ?? recentRate;
+  const amount = { currency: credit.currency, amountMinor: input.amountMinor ?? 0 };
+  const newCredit = { ...credit, amountMinor: credit.amountMinor + amount.amountMinor };
+  const newCreditDetail = { label: t('calls.credit.afterPurchase'), value: formatMoney(newCredit) };
+  const minuteDetail = rate && {
+    label: t('calls.credit.talkTime', { destination: rate.destination }),
+    value: t('calls.minutesShort', { minutes: countAffordableMinutes(newCredit, rate) }),
+  };
+
+  return (
+    <>
+      <PaymentScreen
+        header={<ScreenHeader title={t('calls.credit.title')} />}
+        footer={
+          <>
+            <AmountKeypad input={input} />
+            <Button
+              label={t(input.amountMinor ? 'calls.credit.review' : 'calls.credit.enterAmount')}
+              isDisabled={!input.amountMinor}
+              onPress={() => setIsReviewOpen(true)}
+            />
+          </>
+        }
+      >
+        {dialledRate && countAffordableMinutes(credit, dialledRate) === 0 && (
+          <Banner message={formatErrorCode('call_credit_insufficient')} />
+        )}
+        <Card style={styles.amountCard}>
+          <Text variant="detail" color="textMuted" align="center">
+            {t('calls.credit.amount', { currency: credit.currency })}
+          </Text>
+          <AmountField
+            label={t('calls.credit.amount', { currency: credit.currency })}
+            variant="amount"
+            align="center"
+            value={input.text}
+            onChangeText={input.setText}
+          />
+          <FieldError message={input.errorMessage} align="center" />
+          <View style={styles.suggestions}>
+            {SUGGESTED_AMOUNTS_MINOR.map((amountMinor) => (
+              <Chip
+                key={amountMinor}
+                label={formatMoney({ ...amount, amountMinor })}
+                isSelected={amountMinor === input.amountMinor}
+                onPress={() => input.setAmountMinor(amountMinor)}
+              />
+            ))}
+          </View>
+        </Card>
+        <Card>
+          <DetailList
+            details={[
+              { label: t('calls.credit.current'), value: formatMoney(credit) },
+              newCreditDetail,
+              ...(minuteDetail ? [minuteDetail] : []),
+            ]}
+          />
+        </Card>
+      </PaymentScreen>
+      <AmountDueSheet
+        isOpen={isReviewOpen}
+        onClose={() => setIsReviewOpen(false)}
+        title={t('calls.credit.title')}
+        amountDue={amount}
+        details={[{ label: t('calls.credit.added'), value: formatMoney(amount) }]}
+        createRequest={(quoteId) => (api, header) =>
+          api.POST('/call-credit/purchases', { params: { header }, body: { ...amount, quoteId } })
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amountCard: { gap: spacing.xs },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});

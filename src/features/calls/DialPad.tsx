@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { createThemedStyles, fontFamily, radius, size, spacing } from '@/theme';
+import { playKeyHaptic } from '@/utils/haptics';
+
+const KEY_DIAMETER = 70;
+const KEY_ROWS = ['123', '456', '789', '*0#'];
+const CAPTIONS_BY_DIGIT = ['+', ' ', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
+
+/** Keys are circles, and flatten to the minimum touch height on a short phone. */
+export function useDialKeySize() {
+  return { width: KEY_DIAMETER, height: useIsCompactScreen() ? size.minTouchTarget : KEY_DIAMETER };
+}
+
+type Props = {
+  onKey: (character: string) => void;
+  /** Called on a long press of zero. */
+  onPlus?: () => void;
+  /** The three cells of a row below the keys. */
+  bottomRow?: [ReactNode, ReactNode, ReactNode];
+};
+
+export function DialPad({ onKey, onPlus, bottomRow }: Props) {
+  const styles = useStyles();
+  const isCompact = useIsCompactScreen();
+  const keySize = useDialKeySize();
+
+  function renderKey(character: string) {
+    const hasCaption = !isCompact || character === '0';
+    return (
+      <Touchable
+        key={character}
+        aria-label={character}
+        onPressIn={playKeyHaptic}
+        onPress={() => onKey(character)}
+        onLongPress={character === '0' ? onPlus : undefined}
+        style={[styles.cell, styles.key, isCompact && styles.compactKey, keySize]}
+      >
+        <Text variant="key" allowFontScaling={false}>
+          {character}
+        </Text>
+        {hasCaption && (
+          <Text
+            variant="overline"
+            color="textMuted"
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {CAPTIONS_BY_DIGIT[Number(character)]}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={isCompact ? styles.compactPad : styles.pad}>
+      {KEY_ROWS.map((characters) => (
+        <View key={characters} style={styles.row}>
+          {Array.from(characters, renderKey)}
+        </View>
+      ))}
+      {bottomRow && (
+        <View style={styles.row}>
+          {bottomRow.map((cell, index) => (
+            <View key={index} style={[styles.cell, keySize]}>
+              {cell}
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pad: { gap: spacing.md },
+  compactPad: { gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xxl },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  key: {
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  compactKey: { flexDirection: 'row' },
+  caption: { fontFamily: fontFamily.medium },
+}));

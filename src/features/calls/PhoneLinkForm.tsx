@@ -1,0 +1,111 @@
+import { useMutation } from '@tanstack/react-query';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CodeForm } from '@/components/CodeForm';
+import { PhoneField } from '@/components/PhoneField';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useProfile } from '@/hooks/useProfile';
+import { callApi } from '@/services/api';
+import { showToast } from '@/store/toastStore';
+import { playSuccessHaptic } from '@/utils/haptics';
+import { navigateBack } from '@/utils/navigation';
+import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phone';
+
+import { storePhoneLink } from './queries';
+
+type Challenge = { challengeId: string; phoneNumber: string; resendAtMs: number };
+
+async function requestCode(phoneNumber: string): Promise<Challenge> {
+  const { challengeId, resendAfterSeconds } = await callApi((api) =>
+    api.POST('/phone/link', { body: { phoneNumber } }),
+  );
+  return { challengeId, phoneNumber, resendAtMs: Date.now() + resendAfterSeconds * 1000 };
+}
+
+/** Asks for a number, then for its code. It suggests the sign-in number unless that is linked. */
+export function PhoneLinkForm({ linkedNumber }: { linkedNumber: string | undefined }) {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  const { phone, homeCountry } = useProfile();
+  const suggestion =
+    phone && phone !== linkedNumber ? parsePhoneNumberFromString(phone) : undefined;
+  const [countryCode, setCountryCode] = useState<string>(suggestion?.country ?? homeCountry);
+  const [text, setText] = useState(suggestion?.formatInternational().replace(/^\+\d+ /, '') ?? '');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [challenge, setChallenge] = useState<Challenge>();
+  const request = useMutation({
+    mutationFn: requestCode,
+    onSuccess: setChallenge,
+    onError: (error) => setErrorMessage(formatError(error)),
+  });
+  if (challenge) return <CodeStep challenge={challenge} onChallengeChange={setChallenge} />;
+
+  function submitNumber() {
+    const phoneNumber = normalizePhoneNumber(text, countryCode);
+    setErrorMessage(phoneNumber ? undefined : t('calls.link.invalidNumber'));
+    if (phoneNumber && !request.isPending) request.mutate(phoneNumber);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('calls.link.title')} />}
+      footer={
+        <Button
+          label={t('calls.link.sendCode')}
+          isLoading={request.isPending}
+          onPress={submitNumber}
+        />
+      }
+    >
+      <Text color="textMuted">{t('calls.link.explanation')}</Text>
+      <PhoneField
+        countryCode={countryCode}
+        onChangeCountry={setCountryCode}
+        value={text}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setErrorMessage(undefined);
+        }}
+        onSubmitEditing={submitNumber}
+        errorMessage={errorMessage}
+      />
+    </Screen>
+  );
+}
+
+type CodeStepProps = {
+  challenge: Challenge;
+  onChallengeChange: (challenge: Challenge | undefined) => void;
+};
+
+function CodeStep({ challenge, onChallengeChange }: CodeStepProps) {
+  const { t } = useTranslation();
+  const returnToNumber = () => onChallengeChange(undefined);
+  useHardwareBack(true, returnToNumber);
+
+  async function verifyCode(code: string) {
+    const body = { challengeId: challenge.challengeId, code };
+    storePhoneLink(await callApi((api) => api.POST('/phone/verify', { body })));
+    playSuccessHaptic();
+    showToast(t('calls.link.linked'));
+    navigateBack();
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('calls.link.title')} onBack={returnToNumber} />}>
+      <CodeForm
+        destination={formatPhoneNumber(challenge.phoneNumber)}
+        resendAtMs={challenge.resendAtMs}
+        verifyCode={verifyCode}
+        resendCode={() => requestCode(challenge.phoneNumber).then(onChallengeChange)}
+      />
+    </Screen>
+  );
+}

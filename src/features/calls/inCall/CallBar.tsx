@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import MicOffIcon from 'lucide-react-native/icons/mic-off';
+import PhoneIcon from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { fixedColors, size, spacing } from '@/theme';
+
+import { getTargetName } from '../presentation';
+import { type ActiveCall, updateActiveCall } from '../session/callStore';
+import { useCallStatus } from './useCallStatus';
+
+export const CALL_BAR_HEIGHT = size.minTouchTarget;
+
+/** Leads back to the running call from any other screen. */
+export function CallBar({ call }: { call: ActiveCall }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { statusText, creditWarning } = useCallStatus(call);
+  const name = getTargetName(call.target);
+  const Icon = call.isMuted ? MicOffIcon : PhoneIcon;
+  const backgroundColor = creditWarning ? fixedColors.callEnd : fixedColors.callAccept;
+
+  function returnToCall() {
+    Keyboard.dismiss();
+    updateActiveCall(call.id, { isMinimized: false });
+  }
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top, backgroundColor }]}>
+      <StatusBar style="light" />
+      <Touchable
+        aria-label={t('calls.returnToCall', { name })}
+        accessibilityHint={creditWarning}
+        onPress={returnToCall}
+        style={styles.row}
+      >
+        <Icon size={size.iconSmall} color={fixedColors.white} />
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.text, styles.name]}
+        >
+          {creditWarning ?? name}
+        </Text>
+        {!creditWarning && (
+          <Text variant="label" isTabular maxFontSizeMultiplier={1.5} style={styles.text}>
+            {statusText}
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', top: 0, left: 0, right: 0 },
+  row: {
+    height: CALL_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: size.screenInset,
+  },
+  text: { color: fixedColors.white },
+  name: { flex: 1 },
+});

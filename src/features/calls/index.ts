@@ -1,0 +1,11 @@
+export { CallCreditScreen } from './CallCreditScreen';
+export { CallsScreen } from './CallsScreen';
+export { CallHost } from './inCall/CallHost';
+export { PhoneLinkScreen } from './PhoneLinkScreen';
+export {
+  countAffordableMinutes,
+  useCallAccountQuery,
+  useCallRateQuery,
+  useCallRateSearchQuery,
+  useRecentCallsQuery,
+} from './queries';

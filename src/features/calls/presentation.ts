@@ -1,0 +1,49 @@
+import type { TFunction } from 'i18next';
+import PhoneIncomingIcon from 'lucide-react-native/icons/phone-incoming';
+import PhoneMissedIcon from 'lucide-react-native/icons/phone-missed';
+import PhoneOutgoingIcon from 'lucide-react-native/icons/phone-outgoing';
+
+import { formatPhoneNumber } from '@/utils/phone';
+
+import { type Call, type CallTarget, isFinalStatus } from './session/callStore';
+
+type CallSummary = Pick<Call, 'direction' | 'status' | 'durationSeconds'>;
+
+/** Formats as `02:14`, or as `1:02:14` from one hour on. */
+export function formatCallTimer(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+export function formatCallDuration(totalSeconds: number, t: TFunction): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  return [
+    minutes > 0 && t('calls.minutesShort', { minutes }),
+    (seconds > 0 || minutes === 0) && t('calls.secondsShort', { seconds }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function getTargetName(target: CallTarget): string {
+  return target.kind === 'app' ? target.peer.displayName : formatPhoneNumber(target.phoneNumber);
+}
+
+/** Describes a finished call by its duration, or by why it had none. */
+export function describeFinishedCall(
+  { direction, status, durationSeconds }: CallSummary,
+  t: TFunction,
+) {
+  const icon = direction === 'incoming' ? PhoneIncomingIcon : PhoneOutgoingIcon;
+  if (durationSeconds > 0 || status === 'completed' || !isFinalStatus(status)) {
+    return { icon, isMissed: false, text: formatCallDuration(durationSeconds, t) };
+  }
+  if (direction === 'incoming' && status !== 'declined') {
+    return { icon: PhoneMissedIcon, isMissed: true, text: t('calls.missedCall') };
+  }
+  return { icon, isMissed: false, text: t(`calls.outcomes.${status}`) };
+}
