@@ -24,11 +24,13 @@ import (
 type devPhoneGateway struct {
 	*telephony.Bridge
 	turnServer *turn.Server
+	// seedGateway replaces the bridge for the sample calls, which have no audio.
+	seedGateway *fakes.PhoneGateway
 }
 
 // startPhoneGateway binds to DEV_MEDIA_IP and points config at its TURN server. Calls are relay-only,
 // so a client uses no ICE candidate outside that address.
-func startPhoneGateway(config *calls.Config) (calls.PhoneGateway, error) {
+func startPhoneGateway(config *calls.Config) (*devPhoneGateway, error) {
 	mediaIP, err := netip.ParseAddr(cmp.Or(os.Getenv("DEV_MEDIA_IP"), "127.0.0.1"))
 	if err != nil {
 		return nil, fmt.Errorf("parse DEV_MEDIA_IP: %w", err)
@@ -43,10 +45,17 @@ func startPhoneGateway(config *calls.Config) (calls.PhoneGateway, error) {
 	if err != nil {
 		return nil, errors.Join(err, turnServer.Close())
 	}
-	return devPhoneGateway{bridge, turnServer}, nil
+	return &devPhoneGateway{Bridge: bridge, turnServer: turnServer}, nil
 }
 
-func (g devPhoneGateway) Close() error {
+func (g *devPhoneGateway) CreateSession() (calls.PhoneSession, error) {
+	if g.seedGateway != nil {
+		return g.seedGateway.CreateSession()
+	}
+	return g.Bridge.CreateSession()
+}
+
+func (g *devPhoneGateway) Close() error {
 	return errors.Join(g.Bridge.Close(), g.turnServer.Close())
 }
 

@@ -2,14 +2,10 @@ package calls
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/callsapi"
-	"tidewire/server/internal/api/chatapi"
-	"tidewire/server/internal/chat"
-	"tidewire/server/internal/platform/problem"
 )
 
 // The socket events of calls.yaml.
@@ -75,18 +71,7 @@ func (s *Service) announceEnd(ctx context.Context, ended call) error {
 	if ended.isPhoneCall() {
 		return s.publishCommand(ctx, command{CallID: ended.ID, IsEnded: true})
 	}
-	err := s.chat.PostCard(ctx, chat.Card{
-		ChatID:    *ended.ChatID,
-		SenderID:  ended.CallerID,
-		Kind:      chatapi.MessageKindCallLog,
-		SubjectID: ended.ID,
-		Payload:   callsapi.CallLog{Status: ended.Status, DurationSeconds: ended.getDurationSeconds(*ended.EndedAt)},
-	})
-	// A block or an account closure during the call omits the message, and the call still ends.
-	if chat.IsBlockError(err) || errors.Is(err, problem.ErrNotFound) {
-		return nil
-	}
-	return err
+	return s.postCallLog(ctx, ended)
 }
 
 // publishCall sends each of viewerIDs their own view, on all of their devices.
