@@ -4,8 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-
-	"tidewire/server/internal/api/callsapi"
 )
 
 // The socket events of calls.yaml.
