@@ -3,17 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField } from '@/components/AmountField';
+import { AmountEntryCard } from '@/components/AmountEntryCard';
 import { AmountKeypad } from '@/components/AmountKeypad';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DetailList } from '@/components/DetailList';
-import { FieldError } from '@/components/FieldError';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { AmountDueSheet, PaymentScreen } from '@/features/payments';
 import { useAmountInput } from '@/hooks/useAmountInput';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -78,18 +76,10 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
         {dialledRate && countAffordableMinutes(credit, dialledRate) === 0 && (
           <Banner message={formatErrorCode('call_credit_insufficient')} />
         )}
-        <Card style={styles.amountCard}>
-          <Text variant="detail" color="textMuted" align="center">
-            {t('calls.credit.amount', { currency: credit.currency })}
-          </Text>
-          <AmountField
-            label={t('calls.credit.amount', { currency: credit.currency })}
-            variant="amount"
-            align="center"
-            value={input.text}
-            onChangeText={input.setText}
-          />
-          <FieldError message={input.errorMessage} align="center" />
+        <AmountEntryCard
+          label={t('calls.credit.amount', { currency: credit.currency })}
+          input={input}
+        >
           <View style={styles.suggestions}>
             {SUGGESTED_AMOUNTS_MINOR.map((amountMinor) => (
               <Chip
@@ -100,7 +90,7 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
               />
             ))}
           </View>
-        </Card>
+        </AmountEntryCard>
         <Card>
           <DetailList
             details={[
@@ -126,7 +116,6 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
 }
 
 const styles = StyleSheet.create({
-  amountCard: { gap: spacing.xs },
   suggestions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
