@@ -103,6 +103,48 @@ components:
       $ref: ./domains/callbilling.yaml#/components/schemas/CallRate
     CallRatePage:
       $ref: ./domains/callbilling.yaml#/components/schemas/CallRatePage
+    CallsErrorCode:
+      $ref: ./domains/calls.yaml#/components/schemas/CallsErrorCode
+    CallsClientEvents:
+      $ref: ./domains/calls.yaml#/components/schemas/CallsClientEvents
+    CallsEventResults:
+      $ref: ./domains/calls.yaml#/components/schemas/CallsEventResults
+    CallsServerEvents:
+      $ref: ./domains/calls.yaml#/components/schemas/CallsServerEvents
+    CallKind:
+      $ref: ./domains/calls.yaml#/components/schemas/CallKind
+    CallDirection:
+      $ref: ./domains/calls.yaml#/components/schemas/CallDirection
+    CallStatus:
+      $ref: ./domains/calls.yaml#/components/schemas/CallStatus
+    Call:
+      $ref: ./domains/calls.yaml#/components/schemas/Call
+    CallPage:
+      $ref: ./domains/calls.yaml#/components/schemas/CallPage
+    CallReference:
+      $ref: ./domains/calls.yaml#/components/schemas/CallReference
+    CallInvitation:
+      $ref: ./domains/calls.yaml#/components/schemas/CallInvitation
+    CallTermination:
+      $ref: ./domains/calls.yaml#/components/schemas/CallTermination
+    CallSignal:
+      $ref: ./domains/calls.yaml#/components/schemas/CallSignal
+    CallDigit:
+      $ref: ./domains/calls.yaml#/components/schemas/CallDigit
+    CallAdmission:
+      $ref: ./domains/calls.yaml#/components/schemas/CallAdmission
+    CallSyncRequest:
+      $ref: ./domains/calls.yaml#/components/schemas/CallSyncRequest
+    CallSyncResult:
+      $ref: ./domains/calls.yaml#/components/schemas/CallSyncResult
+    IceConfiguration:
+      $ref: ./domains/calls.yaml#/components/schemas/IceConfiguration
+    IceTransportPolicy:
+      $ref: ./domains/calls.yaml#/components/schemas/IceTransportPolicy
+    IceServer:
+      $ref: ./domains/calls.yaml#/components/schemas/IceServer
+    CallLog:
+      $ref: ./domains/calls.yaml#/components/schemas/CallLog
     ChatErrorCode:
       $ref: ./domains/chat.yaml#/components/schemas/ChatErrorCode
     ChatKind:
@@ -532,6 +574,7 @@ components:
         - $ref: "#/components/schemas/AuthErrorCode"
         - $ref: "#/components/schemas/BillsErrorCode"
         - $ref: "#/components/schemas/CallBillingErrorCode"
+        - $ref: "#/components/schemas/CallsErrorCode"
         - $ref: "#/components/schemas/ChatErrorCode"
         - $ref: "#/components/schemas/CommonErrorCode"
         - $ref: "#/components/schemas/ExternalPaymentsErrorCode"
@@ -590,6 +633,8 @@ paths:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates
   /call-rates/lookup:
     $ref: ./domains/callbilling.yaml#/paths/~1call-rates~1lookup
+  /calls:
+    $ref: ./domains/calls.yaml#/paths/~1calls
   /chats:
     $ref: ./domains/chat.yaml#/paths/~1chats
   /direct-chats:
