@@ -22,8 +22,14 @@ export default defineConfig({
       args: [
         '--disable-gpu',
         '--disable-quic',
+        // Chromium's background services would otherwise send DNS queries.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
+        // WebRTC lists no interfaces; calls use the dev server's relay on loopback.
+        '--webrtc-ip-handling-policy=default_public_interface_only',
+        // Turns mDNS off. This replaces Playwright's own list, so it repeats the entries that matter.
+        '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,OptimizationHints,PaintHolding',
       ],
     },
   },

@@ -5,6 +5,7 @@ import { createFakeAdapters } from '../fakes';
 import { fakeDevice } from '../fakes/fakeDevice';
 import { firePushEvent } from '../fakes/pushGateway';
 import { getDevServerUrl } from '../serverUrl';
+import { browserCallMedia } from './callMedia';
 import { browserConnectivity } from './connectivity';
 import type { BrowserControls } from './controls';
 import { browserFiles } from './files';
@@ -23,6 +24,7 @@ export function createBrowserDependencies(): AppDependencies {
     serverUrl: window.tidewireLaunchOptions?.serverUrl ?? getDevServerUrl(),
     adapters: {
       ...createFakeAdapters(),
+      callMedia: browserCallMedia,
       connectivity: browserConnectivity,
       webBrowser: framedWebBrowser,
       files: browserFiles,

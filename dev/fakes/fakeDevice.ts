@@ -10,6 +10,15 @@ export function createFakeDevice() {
     /** The results of the next fingerprint scans. Later scans succeed. */
     scanResults: [] as DeviceKeyResult['status'][],
     isCameraAllowed: true,
+    isMicrophoneAllowed: true,
+    callAudio: {
+      isMicrophoneOpen: false,
+      isMuted: false,
+      isSpeakerOn: false,
+      isRingtonePlaying: false,
+      isRingbackPlaying: false,
+    },
+    systemDiallerNumbers: [] as string[],
     areContactsAllowed: true,
     contactPhoneNumbers: ['+49 171 3920012'],
     pushPermission: 'undetermined' as PushPermission,

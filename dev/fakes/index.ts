@@ -1,6 +1,7 @@
 import type { Adapters } from '@/services/adapters';
 
 import { fakeBiometrics } from './biometrics';
+import { fakeCallMedia } from './callMedia';
 import { fakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
@@ -12,6 +13,7 @@ import { fakeWebBrowser } from './webBrowser';
 export function createFakeAdapters(): Adapters {
   return {
     biometrics: fakeBiometrics,
+    callMedia: fakeCallMedia,
     camera: fakeCamera,
     connectivity: fakeConnectivity,
     contactPicker: fakeContactPicker,

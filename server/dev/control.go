@@ -23,6 +23,7 @@ func (s *devServer) registerControlRoutes() {
 	routes.Post("/sessions", newControlHandler(s.createSession))
 	routes.Post("/deposits", newControlHandler(s.createDeposit))
 	routes.Post("/rates", newControlHandler(s.setRate))
+	routes.Post("/call-accounts", newControlHandler(s.prepareCallAccount))
 	routes.Post("/clock/advance", newControlHandler(s.advanceClock))
 	routes.Post("/jobs/run", newControlHandler(s.runJobs))
 }

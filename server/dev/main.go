@@ -52,6 +52,8 @@ type devServer struct {
 	push    fakes.PushRelay
 
 	provider *fakeprovider.Provider
+
+	phoneGateway *devPhoneGateway
 }
 
 func main() {
@@ -114,7 +116,11 @@ func newDevServer(ctx context.Context, options options, config app.Config, db *d
 	}
 	server = &devServer{options: options, clock: fakes.NewOffsetClock()}
 	server.inbox = fakes.NewInbox(server.clock)
+	if server.phoneGateway, err = startPhoneGateway(&config.Calls); err != nil {
+		return nil, err
+	}
 	gateways := app.Gateways{
+		Phone: server.phoneGateway,
 		Email: server.inbox,
 		SMS:   server.inbox,
 		Push:  &server.push,

@@ -24,6 +24,7 @@ func (s *devServer) listSeeds() []seed {
 		{"open_request", s.seedOpenRequest},
 		{"parcels", s.seedParcels},
 		{"funding", s.seedFunding},
+		{"calls", s.seedCalls},
 		{"loans", s.seedLoans},
 		{"merchants", s.seedMerchants},
 	}

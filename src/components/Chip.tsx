@@ -12,12 +12,21 @@ type Props = {
   onPress: () => void;
   accessibilityLabel?: string;
   leading?: ReactNode;
+  trailing?: ReactNode;
   isSelected?: boolean;
   /** Shows a chevron, for a chip that opens a picker. */
   hasMenu?: boolean;
 };
 
-export function Chip({ label, onPress, accessibilityLabel, leading, isSelected, hasMenu }: Props) {
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel,
+  leading,
+  trailing,
+  isSelected,
+  hasMenu,
+}: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
@@ -33,6 +42,7 @@ export function Chip({ label, onPress, accessibilityLabel, leading, isSelected, 
         <Text variant="label" color={color}>
           {label}
         </Text>
+        {trailing}
         {hasMenu && <ChevronDownIcon size={size.iconSmall} color={colors[color]} />}
       </View>
     </Touchable>

@@ -67,6 +67,8 @@ export const darkPalette: Palette = {
 export const fixedColors = {
   white: '#FFFFFF',
   ink: '#0A1B26',
+  callAccept: '#0E7545',
+  callEnd: '#D92D20',
   logoSun: '#FFB38A',
   logoGradient: ['#0FA3B8', '#064E6B'],
   brandGradient: ['#087A91', '#064E6B'],

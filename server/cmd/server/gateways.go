@@ -2,6 +2,7 @@ package main
 
 import (
 	"fmt"
+	"log/slog"
 
 	"github.com/caarlos0/env/v11"
 
@@ -10,18 +11,20 @@ import (
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/gateways/push"
 	"tidewire/server/internal/gateways/sms"
+	"tidewire/server/internal/gateways/telephony"
 )
 
 type gatewayConfig struct {
 	Email email.Config
 	SMS   sms.Config
+	Phone telephony.Config
 	Push  push.Config
 
 	Provider provider.Config
 }
 
 // createGateways leaves a gateway nil if it is not configured, and fails if it is misconfigured.
-func createGateways(environment map[string]string) (gateways app.Gateways, err error) {
+func createGateways(environment map[string]string, logger *slog.Logger) (gateways app.Gateways, err error) {
 	config, err := env.ParseAsWithOptions[gatewayConfig](env.Options{Environment: environment})
 	if err != nil {
 		return gateways, fmt.Errorf("load gateway configuration: %w", err)
@@ -43,6 +46,11 @@ func createGateways(environment map[string]string) (gateways app.Gateways, err e
 	}
 	if config.Push.URL != "" {
 		if gateways.Push, err = push.NewRelaySender(config.Push); err != nil {
+			return gateways, err
+		}
+	}
+	if config.Phone.SIP.TrunkAddress != "" {
+		if gateways.Phone, err = telephony.NewGateway(config.Phone, logger); err != nil {
 			return gateways, err
 		}
 	}

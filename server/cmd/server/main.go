@@ -35,7 +35,8 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
-	gateways, err := createGateways(environment)
+	logger := logging.NewLogger(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
+	gateways, err := createGateways(environment, logger)
 	if err != nil {
 		return err
 	}
@@ -48,7 +49,6 @@ func runServer() error {
 		return err
 	}
 
-	logger := logging.NewLogger(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
 	application, err := app.New(config, gateways, db, clock.System{}, logger)
 	if err != nil {
 		return err

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"log/slog"
 	"os/exec"
 	"strings"
 	"testing"
@@ -22,7 +23,7 @@ func TestServer_DependsOnNoDevOrTestPackage(t *testing.T) {
 
 func TestCreateGateways_LeavesUnconfiguredGatewaysNil(t *testing.T) {
 	t.Parallel()
-	gateways, err := createGateways(map[string]string{"SMTP_HOST": ""})
+	gateways, err := createGateways(map[string]string{"SMTP_HOST": ""}, slog.Default())
 
 	require.NoError(t, err)
 	require.Zero(t, gateways)
@@ -30,7 +31,7 @@ func TestCreateGateways_LeavesUnconfiguredGatewaysNil(t *testing.T) {
 
 func TestCreateGateways_NamesMissingVariable(t *testing.T) {
 	t.Parallel()
-	_, err := createGateways(map[string]string{"SMTP_HOST": "127.0.0.1"})
+	_, err := createGateways(map[string]string{"SMTP_HOST": "127.0.0.1"}, slog.Default())
 
 	require.ErrorContains(t, err, "SMTP_FROM")
 }

@@ -11,6 +11,7 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/bills"
 	"tidewire/server/internal/callbilling"
+	"tidewire/server/internal/calls"
 	"tidewire/server/internal/chat"
 	"tidewire/server/internal/externalpayments"
 	"tidewire/server/internal/files"
@@ -76,6 +77,7 @@ type App struct {
 	Parcels       *parcels.Service
 	Chat          *chat.Service
 	CallBilling   *callbilling.Service
+	Calls         *calls.Service
 
 	gateways      Gateways
 	clock         clock.Clock

@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/calls"
 	"tidewire/server/internal/chat"
 	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
@@ -27,6 +28,7 @@ type Config struct {
 	Realtime realtime.Config
 	Users    users.Config
 	Auth     auth.Config
+	Calls    calls.Config
 	Security security.Config
 	Files    files.Config
 	Chat     chat.Config

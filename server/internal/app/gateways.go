@@ -2,6 +2,7 @@ package app
 
 import (
 	"tidewire/server/internal/auth"
+	"tidewire/server/internal/calls"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/notifications"
 )
@@ -10,6 +11,7 @@ import (
 type Gateways struct {
 	Email auth.EmailSender
 	SMS   auth.SMSSender
+	Phone calls.PhoneGateway
 	Push  notifications.PushSender
 
 	Provider *provider.Client

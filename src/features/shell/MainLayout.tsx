@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { CallHost } from '@/features/calls';
 import { ChatProvider } from '@/features/chat';
 import { LockGate, startAutoLock } from '@/features/lock';
 import { MoneyRequestHost } from '@/features/moneyRequests';
@@ -29,9 +30,11 @@ export function MainLayout() {
   return (
     <ProfileContext value={currentProfile ?? storedProfile}>
       <ChatProvider extensions={chatExtensions}>
-        <LockGate>
-          <MainStack />
-        </LockGate>
+        <CallHost>
+          <LockGate>
+            <MainStack />
+          </LockGate>
+        </CallHost>
       </ChatProvider>
     </ProfileContext>
   );

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PackageIcon from 'lucide-react-native/icons/package';
+import PhoneIcon from 'lucide-react-native/icons/phone';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +50,7 @@ export function TabLayout() {
         name="chats"
         options={{ ...createTabOptions(t('shell.tabs.chats'), MessageCircleIcon), ...chatsBadge }}
       />
+      <Tabs.Screen name="calls" options={createTabOptions(t('shell.tabs.calls'), PhoneIcon)} />
       <Tabs.Screen
         name="parcels"
         options={createTabOptions(t('shell.tabs.parcels'), PackageIcon)}

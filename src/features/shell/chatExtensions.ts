@@ -1,5 +1,6 @@
+import { callChatExtension } from '@/features/calls';
 import type { ChatExtension } from '@/features/chat';
 import { moneyChatExtension } from '@/features/moneyRequests';
 
 /** The cards, buttons and pinned rows that other features add to the chat screens. */
-export const chatExtensions: ChatExtension[] = [moneyChatExtension];
+export const chatExtensions: ChatExtension[] = [callChatExtension, moneyChatExtension];

@@ -1,6 +1,7 @@
 export { amount } from './amount';
 export { blocks } from './blocks';
 export { bills } from './bills';
+export { calls } from './calls';
 export { chat } from './chat';
 export { chats } from './chats';
 export { closure } from './closure';

@@ -1,3 +1,4 @@
+import type { CallMedia } from './calls';
 import type {
   Biometrics,
   Camera,
@@ -14,6 +15,7 @@ import type { WebBrowser } from './webBrowser';
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
   biometrics: Biometrics;
+  callMedia: CallMedia;
   camera: Camera;
   connectivity: Connectivity;
   contactPicker: ContactPicker;

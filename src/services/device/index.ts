@@ -1,6 +1,7 @@
 import type { Adapters } from '@/services/adapters';
 
 import { biometrics } from './biometrics';
+import { callMedia } from './callMedia';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { contactPicker } from './contactPicker';
@@ -14,6 +15,7 @@ import { webBrowser } from './webBrowser';
 export function createDeviceAdapters(): Adapters {
   return {
     biometrics,
+    callMedia,
     camera,
     connectivity,
     contactPicker,
