@@ -86,7 +86,7 @@ test('a loan is repaid in part, then in full without future interest', async ({
   await typePin(page);
   await pressButton(page, 'Done');
 
-  await expect(getText(page, '3 of 3 instalments paid')).toBeVisible();
+  await expect(getText(page, 'This loan is repaid')).toBeVisible();
 });
 
 test('a late instalment blocks borrowing until it is paid', async ({ openApp, server, user }) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { AmountInput } from '@/hooks/useAmountInput';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 
 import { AmountField } from './AmountField';
 import { Card } from './Card';
@@ -19,6 +20,7 @@ type Props = {
 
 /** A card with one centred amount, which the screen's `AmountKeypad` types into. */
 export function AmountEntryCard({ label, input, errorMessage, children }: Props) {
+  const isCompact = useIsCompactScreen();
   return (
     <Card>
       <View>
@@ -27,6 +29,7 @@ export function AmountEntryCard({ label, input, errorMessage, children }: Props)
         </Text>
         <AmountField
           autoFocus
+          variant={isCompact ? 'amountInput' : 'amount'}
           align="center"
           label={label}
           value={input.text}

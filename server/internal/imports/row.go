@@ -66,6 +66,11 @@ func getValue[Value any](row *Row, column string, convert func(source cell) (Val
 		}
 		return zero
 	}
+	// Some locales convert a typed 1.5 to 1 May, whose serial number would pass as an amount.
+	if source.isDate {
+		row.Reject(column, "cell is formatted as a date or time: change its format and enter the value again")
+		return zero
+	}
 	value, err := convert(source)
 	if err != nil {
 		row.Reject(column, "%.60q %v", source.text, err)

@@ -27,6 +27,8 @@ type cell struct {
 	text string
 	// isNumber marks a numeric XLSX cell, whose decimal separator is always a point.
 	isNumber bool
+	// isDate marks an XLSX date, whose text is its serial number.
+	isDate bool
 }
 
 // record is a row that is not empty. Its last cell is not empty either.

@@ -9,8 +9,6 @@ import (
 	"golang.org/x/text/encoding/unicode"
 )
 
-const percentNumberFormat = 10
-
 var testColumns = []Column{{Name: "name"}, {Name: "fee_percent"}}
 
 func parseTestRow(row *Row) string {
@@ -96,7 +94,7 @@ func TestReadTable_UsesStoredValuesOfXLSXNumbers(t *testing.T) {
 		"Notes": {{"Read me"}},
 		"Fees":  {{"Fees"}, {}, {"Name", "Fee %"}, {"A", 1.082}, {"B", 1.0820000000000003}, {"C", 0.01255}, {"D", "2,5"}},
 	})
-	percentStyle, err := workbook.NewStyle(&excelize.Style{NumFmt: percentNumberFormat})
+	percentStyle, err := workbook.NewStyle(&excelize.Style{NumFmt: percentFormatIDs[1]})
 	require.NoError(t, err)
 	require.NoError(t, workbook.SetCellStyle("Fees", "C6", "C6", percentStyle))
 
@@ -128,4 +126,18 @@ func TestReadTable_RequiresChoiceBetweenMatchingSheets(t *testing.T) {
 	require.ErrorContains(t, errWithoutChoice, "select one with --sheet")
 	require.NoError(t, err)
 	require.Equal(t, []string{"A=2"}, actual)
+}
+
+func TestReadTable_RejectsOnlyDateFormatsOfXLSXNumbers(t *testing.T) {
+	t.Parallel()
+	for formatCode, isDate := range map[string]bool{`dd/\ mmm`: true, `[$-407]d.m.yyyy`: true, `0.00\ [$USD];[Red]0.00`: false, `0" days"`: false} {
+		workbook := newWorkbook(t, map[string][][]any{"Fees": {{"name", "fee_percent"}, {"A", 50}}})
+		style, err := workbook.NewStyle(&excelize.Style{CustomNumFmt: &formatCode})
+		require.NoError(t, err)
+		require.NoError(t, workbook.SetCellStyle("Fees", "C2", "C2", style))
+
+		_, err = parseWorkbook(t, workbook, "")
+
+		require.Equal(t, isDate, err != nil, "format=%s error=%v", formatCode, err)
+	}
 }

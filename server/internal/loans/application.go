@@ -79,8 +79,14 @@ func (s *Service) buildApplication(ctx context.Context, userID uuid.UUID, terms 
 		return Loan{}, false, ErrOfferChanged
 	}
 	offer := offers[offerIndex]
-	if err := s.checkPrincipal(ctx, userID, offer, terms.PrincipalMinor); err != nil {
+	availableMinor, err := s.getBorrowableMinor(ctx, userID, offer)
+	switch {
+	case err != nil:
 		return Loan{}, false, err
+	case terms.PrincipalMinor < offer.MinMinor:
+		return Loan{}, false, ErrBelowMinimum.WithParameter("minimum", money.New(offer.Currency, offer.MinMinor))
+	case terms.PrincipalMinor > availableMinor:
+		return Loan{}, false, ErrLimitExceeded.WithParameter("available", money.New(offer.Currency, availableMinor))
 	}
 	loan = Loan{
 		ID:             database.NewID(),
@@ -95,31 +101,27 @@ func (s *Service) buildApplication(ctx context.Context, userID uuid.UUID, terms 
 	}
 	// The amounts do not depend on the date, so a schedule that is valid now is valid at approval.
 	_, err = buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, loan.CreatedAt)
-	return loan, loan.PrincipalMinor < offer.AutoApprovalMinor, err
+	totalDebtMinor := offer.LimitMinor - availableMinor + loan.PrincipalMinor
+	return loan, totalDebtMinor < offer.AutoApprovalMinor, err
 }
 
-func (s *Service) checkPrincipal(ctx context.Context, userID uuid.UUID, offer Offer, principalMinor int64) error {
+// getBorrowableMinor returns the unused part of the limit, or why userID cannot borrow at all.
+func (s *Service) getBorrowableMinor(ctx context.Context, userID uuid.UUID, offer Offer) (int64, error) {
 	openLoans, err := s.store.listOpenLoans(ctx, userID)
 	if err != nil {
-		return err
+		return 0, err
 	}
 	if err := s.checkEligibility(ctx, userID, openLoans); err != nil {
-		return err
+		return 0, err
+	}
+	if len(openLoans) >= maxOpenLoanCount {
+		return 0, ErrCountExceeded.WithParameter("maxCount", maxOpenLoanCount)
 	}
 	rates, err := s.FX.GetRateTable(ctx)
 	if err != nil {
-		return err
+		return 0, err
 	}
-	switch availableMinor := offer.getAvailableMinor(openLoans, rates, s.Clock.Now()); {
-	case len(openLoans) >= maxOpenLoanCount:
-		return ErrCountExceeded.WithParameter("maxCount", maxOpenLoanCount)
-	case principalMinor < offer.MinMinor:
-		return ErrBelowMinimum.WithParameter("minimum", money.New(offer.Currency, offer.MinMinor))
-	case principalMinor > availableMinor:
-		return ErrLimitExceeded.WithParameter("available", money.New(offer.Currency, availableMinor))
-	default:
-		return nil
-	}
+	return offer.getAvailableMinor(openLoans, rates, s.Clock.Now()), nil
 }
 
 // checkEligibility holds the rules that apply both to an application and to its approval.

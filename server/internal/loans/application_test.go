@@ -48,6 +48,15 @@ func TestCreateLoan_DisbursesOnlyBelowAutomaticApprovalAmount(t *testing.T) {
 	require.EqualValues(t, 599_99, fixture.maya.GetBalanceMinor(money.EUR))
 }
 
+func TestCreateLoan_CountsExistingDebtAgainstAutomaticApproval(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	fixture.importOffers("EUR,50,3000,12,3,24,500")
+	fixture.applyForLoan(300_00)
+
+	require.EqualValues(t, "applied", fixture.applyForLoan(300_00).Status)
+}
+
 func TestCreateLoan_RejectsTermsOutsideOffer(t *testing.T) {
 	t.Parallel()
 	fixture := newLoanFixture(t)

@@ -23,7 +23,7 @@ type Offer struct {
 	Currency   money.Currency `gorm:"primaryKey"`
 	MinMinor   int64
 	LimitMinor int64
-	// A principal below AutoApprovalMinor needs no staff decision.
+	// A loan needs no staff decision if it leaves the user's total debt below AutoApprovalMinor.
 	AutoApprovalMinor int64
 	APRPercent        decimal.Decimal
 	MinTermMonths     int
@@ -83,7 +83,7 @@ func NewOfferImport(service *Service) imports.Definition[Offer] {
 			{Name: "apr_percent", Description: "nominal yearly interest, such as 12 or 12%"},
 			{Name: "min_term_months", Description: "shortest term, 1 to 60"},
 			{Name: "max_term_months", Description: "longest term, 1 to 60"},
-			{Name: "auto_approval_amount", Description: "a smaller loan needs no staff decision; 0 if empty", IsOptional: true},
+			{Name: "auto_approval_amount", Description: "no staff decision while the user's total debt stays below it; 0 if empty", IsOptional: true},
 		},
 		ParseRow: parseOfferRow,
 		Apply: func(ctx context.Context, offers []Offer) error {

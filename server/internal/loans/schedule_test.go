@@ -1,6 +1,7 @@
 package loans
 
 import (
+	"flag"
 	"testing"
 	"time"
 
@@ -10,6 +11,14 @@ import (
 )
 
 var testDisbursalDate = time.Date(2027, time.January, 31, 0, 0, 0, 0, time.UTC)
+
+// TestMain makes the property test repeatable. The -rapid.seed flag overrides the seed.
+func TestMain(m *testing.M) {
+	if err := flag.Set("rapid.seed", "1"); err != nil {
+		panic(err)
+	}
+	m.Run()
+}
 
 func TestBuildSchedule_CalculatesAmounts(t *testing.T) {
 	t.Parallel()

@@ -15,7 +15,7 @@ import { useLoanFormatter } from './useLoanFormatter';
 
 const MAX_STEP_COUNT = 24;
 
-/** A loan that has been paid out. */
+/** A loan that is being repaid. */
 export function LoanProgressView({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { currency, termMonths, instalments } = loan;
@@ -46,9 +46,7 @@ export function LoanProgressView({ loan }: { loan: Loan }) {
           details={[
             { label: t('loans.borrowed'), value: formatMinor(loan.principalMinor) },
             { label: t('loans.rate'), value: formatPercent(loan.aprPercent) },
-            loan.status === 'repaid'
-              ? { label: t('loans.interestPaid'), value: formatMinor(loan.interestMinor) }
-              : { label: t('loans.payoffToday'), value: formatMinor(loan.payoffMinor) },
+            { label: t('loans.payoffToday'), value: formatMinor(loan.payoffMinor) },
           ]}
         />
       </Card>

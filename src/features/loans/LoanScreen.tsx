@@ -7,9 +7,9 @@ import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 
-import { ApplicationStatusView } from './ApplicationStatusView';
 import { LoanLoader } from './LoanLoader';
 import { LoanProgressView } from './LoanProgressView';
+import { LoanStatusView } from './LoanStatusView';
 import { WithdrawalSheet } from './WithdrawalSheet';
 import type { Loan } from './queries';
 import { getSuggestedRepaymentMinor, isRepayable } from './rules';
@@ -67,10 +67,10 @@ function LoadedLoanScreen({ loan, updatedAtMs }: { loan: Loan; updatedAtMs: numb
         footer={renderFooter()}
       >
         <ConnectivityBanner updatedAtMs={updatedAtMs} />
-        {status === 'applied' || status === 'rejected' || status === 'withdrawn' ? (
-          <ApplicationStatusView loan={loan} status={status} />
-        ) : (
+        {status === 'active' || status === 'overdue' ? (
           <LoanProgressView loan={loan} />
+        ) : (
+          <LoanStatusView loan={loan} status={status} />
         )}
       </Screen>
       {repaymentSheet}

@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CurrencyCode } from '@/services/api';
-import { getDayOffset } from '@/utils/dates';
+import { getDayOffset, isInCurrentYear } from '@/utils/dates';
 
-/** A date within this many days is unambiguous without its year. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
+
+function needsYear(date: string): boolean {
+  return !isInCurrentYear(date) && Math.abs(getDayOffset(date)) > MAX_DAYS_WITHOUT_YEAR;
+}
 
 export function useLoanFormatter(currency: CurrencyCode) {
   const { t } = useTranslation();
@@ -13,7 +16,6 @@ export function useLoanFormatter(currency: CurrencyCode) {
   return {
     formatMinor: (amountMinor: number) => formatMoney({ currency, amountMinor }),
     formatPercent: (percent: string) => t('loans.percent', { value: formatDecimal(percent) }),
-    formatLoanDate: (date: string) =>
-      formatDate(date, Math.abs(getDayOffset(date)) > MAX_DAYS_WITHOUT_YEAR ? 'date' : 'dayMonth'),
+    formatLoanDate: (date: string) => formatDate(date, needsYear(date) ? 'date' : 'dayMonth'),
   };
 }

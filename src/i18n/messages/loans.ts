@@ -25,7 +25,7 @@ export const loans = defineMessages({
     closedLoans: 'Earlier',
     amountLeft: '{{amount}} left',
     amountDueOn: '{{amount}} due {{date}}',
-    amountRange: '{{minimum}} to {{maximum}}',
+    amountRange: 'Amount, {{minimum}} to {{maximum}}',
     atLeast: 'Enter at least {{amount}}',
     atMost: 'Enter at most {{amount}}',
     monthly: 'Monthly instalment',
@@ -84,6 +84,7 @@ export const loans = defineMessages({
       title: 'You withdrew this application',
       message: 'Nothing was paid out, and you owe nothing.',
     },
+    repaid: { title: 'This loan is repaid', message: 'You owe nothing more on it.' },
     withdrawal: {
       open: 'Withdraw application',
       title: 'Withdraw your application?',
@@ -115,7 +116,7 @@ export const loans = defineMessages({
     closedLoans: 'Früher',
     amountLeft: 'Noch {{amount}}',
     amountDueOn: '{{amount}} fällig am {{date}}',
-    amountRange: '{{minimum}} bis {{maximum}}',
+    amountRange: 'Betrag, {{minimum}} bis {{maximum}}',
     atLeast: 'Mindestens {{amount}}',
     atMost: 'Höchstens {{amount}}',
     monthly: 'Monatsrate',
@@ -178,6 +179,7 @@ export const loans = defineMessages({
       title: 'Du hast den Antrag zurückgezogen',
       message: 'Es wurde nichts ausgezahlt, und du schuldest nichts.',
     },
+    repaid: { title: 'Dieser Kredit ist getilgt', message: 'Du schuldest dafür nichts mehr.' },
     withdrawal: {
       open: 'Antrag zurückziehen',
       title: 'Antrag zurückziehen?',

@@ -1,3 +1,4 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +10,23 @@ import { EmptyView } from '@/components/EmptyView';
 import type { Loan } from './queries';
 import { useLoanFormatter } from './useLoanFormatter';
 
-type Props = { loan: Loan; status: 'applied' | 'rejected' | 'withdrawn' };
+const STATUS_STYLES = {
+  applied: { icon: ClockIcon, tone: 'warning' },
+  rejected: { icon: XIcon, tone: 'neutral' },
+  withdrawn: { icon: XIcon, tone: 'neutral' },
+  repaid: { icon: CheckIcon, tone: 'success' },
+} as const;
 
-/** A loan that has not been paid out. */
-export function ApplicationStatusView({ loan, status }: Props) {
+type Props = { loan: Loan; status: keyof typeof STATUS_STYLES };
+
+/** A loan with nothing to repay. */
+export function LoanStatusView({ loan, status }: Props) {
   const { t } = useTranslation();
   const { formatMinor, formatPercent, formatLoanDate } = useLoanFormatter(loan.currency);
   return (
     <>
       <EmptyView
-        icon={status === 'applied' ? ClockIcon : XIcon}
-        tone={status === 'applied' ? 'warning' : 'neutral'}
+        {...STATUS_STYLES[status]}
         title={t(`loans.${status}.title`)}
         message={loan.rejectionReason ?? t(`loans.${status}.message`)}
       />
@@ -27,7 +34,9 @@ export function ApplicationStatusView({ loan, status }: Props) {
         <DetailList
           details={[
             { label: t('transactions.receipt.amount'), value: formatMinor(loan.principalMinor) },
-            { label: t('loans.term'), value: t('loans.months', { count: loan.termMonths }) },
+            status === 'repaid'
+              ? { label: t('loans.interestPaid'), value: formatMinor(loan.interestMinor) }
+              : { label: t('loans.term'), value: t('loans.months', { count: loan.termMonths }) },
             { label: t('loans.rate'), value: formatPercent(loan.aprPercent) },
             { label: t('loans.appliedOn'), value: formatLoanDate(loan.createdAt) },
           ]}
