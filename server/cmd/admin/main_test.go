@@ -142,11 +142,11 @@ func TestLoanCommands_ListAndApproveApplication(t *testing.T) {
 	t.Parallel()
 	fixture := newCommandFixture(t)
 	fixture.requireOutput("loan-offers", "import", "../../dev/samples/loan-offers.csv")
-	terms := loansapi.LoanTerms{Currency: money.EUR, PrincipalMinor: 900_00, TermMonths: 6, AprPercent: "12"}
+	terms := loansapi.LoanTerms{Currency: money.EUR, PrincipalMinor: 2000_00, TermMonths: 6, AprPercent: "12"}
 	loanID := apptest.DecodeBody[loansapi.Loan](fixture.server.CreateUser("Maya").Pay("/loans", terms)).ID.String()
 
 	require.Contains(t, fixture.requireOutput("loans", "list", "--status", "applied"), loanID)
-	require.Equal(t, "Approved and paid out 900.00 EUR.", fixture.requireOutput("loans", "approve", loanID))
+	require.Equal(t, "Approved and paid out 2000.00 EUR.", fixture.requireOutput("loans", "approve", loanID))
 }
 
 func TestTransactionCommands_FindAndReverseTransfer(t *testing.T) {
