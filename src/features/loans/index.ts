@@ -2,5 +2,4 @@ export { LoanApplicationScreen } from './LoanApplicationScreen';
 export { LoanOverviewScreen } from './LoanOverviewScreen';
 export { LoanReceiptDetails } from './LoanReceiptDetails';
 export { LoanScreen } from './LoanScreen';
-export { useLoansQuery } from './queries';
 export { RepaymentScreen } from './RepaymentScreen';
