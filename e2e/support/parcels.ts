@@ -3,16 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@/services/api';
 
 import type { DevServer, TestUser } from './DevServer';
-import { createStaffClient, importCsv } from './staff';
+import { createStaffClient, importCsv, requireData } from './staff';
 
 type Parcel = Schemas['Parcel'];
 
 export const UPS_TRACKING_NUMBER = '1Z999AA10123456784';
-
-function requireData<Data>({ data, error }: { data?: Data; error?: unknown }): Data {
-  if (error) throw new Error(`request failed: ${JSON.stringify(error)}`);
-  return data as Data;
-}
 
 export function importGermanTariff(server: DevServer, baseFee: string): Promise<void> {
   return importCsv(server, 'parcel-tariffs', `country,base_fee,fee_per_kg\nDE,${baseFee},10.00`);
@@ -21,7 +16,8 @@ export function importGermanTariff(server: DevServer, baseFee: string): Promise<
 /** Sets the warehouse, and a tariff that prices 1.4 kg to Germany at 24.50 USD. */
 export async function configureForwarding(server: DevServer): Promise<void> {
   const body = { street: '100 Sample Way', city: 'Wilmington', state: 'DE', postalCode: '19801' };
-  requireData(await createStaffClient(server).PUT('/staff/warehouse', { body }));
+  const { response } = await createStaffClient(server).PUT('/staff/warehouse', { body });
+  if (!response.ok) throw new Error(`PUT /staff/warehouse failed: status=${response.status}`);
   await importGermanTariff(server, '10.50');
 }
 
@@ -32,7 +28,7 @@ export async function authorizeForwarding(server: DevServer, user: TestUser): Pr
     tariff: { country: 'DE', baseFeeMinor: 10_50, feePerKgMinor: 10_00 },
   };
   const params = { header: { 'Idempotency-Key': randomUUID() } };
-  requireData(await server.createApiClient(user).PUT('/shipping-address', { params, body }));
+  await requireData(server.createApiClient(user).PUT('/shipping-address', { params, body }));
 }
 
 export async function addParcel(
@@ -46,7 +42,7 @@ export async function addParcel(
     description: 'Running shoes',
     ...details,
   };
-  return requireData(await server.createApiClient(user).POST('/parcels', { body }));
+  return requireData(server.createApiClient(user).POST('/parcels', { body }));
 }
 
 /** Receives 1.4 kg for the suite of `user`. */
@@ -55,14 +51,14 @@ export async function receiveParcel(
   user: TestUser,
   trackingNumber = UPS_TRACKING_NUMBER,
 ): Promise<Parcel> {
-  const { suiteCode } = requireData(await server.createApiClient(user).GET('/shipping-address'));
+  const { suiteCode } = await requireData(server.createApiClient(user).GET('/shipping-address'));
   const body = { suiteCode, trackingNumber, weightGrams: 1400, store: 'Audio Depot' };
-  return requireData(await createStaffClient(server).POST('/staff/parcels', { body }));
+  return requireData(createStaffClient(server).POST('/staff/parcels', { body }));
 }
 
 export async function dispatchParcel(server: DevServer, { id }: Parcel): Promise<void> {
-  requireData(
-    await createStaffClient(server).PATCH('/staff/parcels/{parcelId}', {
+  await requireData(
+    createStaffClient(server).PATCH('/staff/parcels/{parcelId}', {
       params: { path: { parcelId: id } },
       body: { status: 'in_transit' },
     }),

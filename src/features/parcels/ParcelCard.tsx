@@ -25,7 +25,7 @@ export function ParcelCard(props: { parcel: Parcel }) {
   const { title, statusLabel, tone } = describeParcel(parcel, t, formatter);
   const missingMinor = parcel.hold?.missingMinor;
   const subtitleParts = [
-    parcel.description ? parcel.store : formatTrackingNumber(parcel.trackingNumber),
+    parcel.description && parcel.store,
     parcel.weightGrams && formatWeight(parcel.weightGrams, formatter),
   ];
 
@@ -34,7 +34,9 @@ export function ParcelCard(props: { parcel: Parcel }) {
       <Touchable onPress={() => openParcel(parcel)}>
         <ListItem
           title={title}
-          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          subtitle={
+            subtitleParts.filter(Boolean).join(' · ') || formatTrackingNumber(parcel.trackingNumber)
+          }
           leading={<IconBadge icon={PackageIcon} />}
           trailing={<StatusBadge label={statusLabel} tone={tone} />}
         />
