@@ -14,7 +14,8 @@ test('parcels and addresses', async ({ openApp, server }) => {
   await pressButton(page, /^Your US address/);
   await captureScreen(page, 'us-address');
   await page.getByLabel('Weight (kg)').fill('1,4');
-  await getText(page, '$24.50').scrollIntoViewIfNeeded();
+  await expect(getText(page, '$24.50')).toBeVisible();
+  await getText(page, /^Import duties/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'parcel-fee-calculator');
   await pressButton(page, /Musterstraße/);
   await captureScreen(page, 'delivery-address');

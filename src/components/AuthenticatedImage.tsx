@@ -8,7 +8,7 @@ import { useSessionStore } from '@/store/sessionStore';
 
 const FADE_DURATION_MS = 120;
 
-type Props = Pick<ImageProps, 'style' | 'contentFit' | 'alt'> & {
+type Props = Pick<ImageProps, 'style' | 'contentFit' | 'accessible' | 'accessibilityLabel'> & {
   fileId: string;
   variant?: Schemas['FileVariant'];
 };

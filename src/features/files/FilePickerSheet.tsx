@@ -6,6 +6,7 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
@@ -62,13 +63,15 @@ export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: 
         />
       )}
       {picking.data?.status === 'denied' && (
-        <Banner
-          message={t('files.cameraDenied')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => void getAdapters().systemUi.openAppSettings(),
-          }}
-        />
+        <>
+          <Banner message={t('files.cameraDenied')} />
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('common.openSettings')}
+            onPress={() => void getAdapters().systemUi.openAppSettings()}
+          />
+        </>
       )}
       <ListGroup>
         {SOURCES_BY_PURPOSE[purpose].map((source) => (

@@ -42,7 +42,8 @@ export function PhotoViewerScreen() {
               <AuthenticatedImage
                 fileId={id}
                 variant="original"
-                alt={name}
+                accessible
+                accessibilityLabel={name}
                 contentFit="contain"
                 style={StyleSheet.absoluteFill}
               />

@@ -43,11 +43,14 @@ export function FeeCalculator({ tariffs, defaultCountryCode }: Props) {
         onChange={setCountryCode}
       />
       {tariff && <DetailList isInset details={describeTariff(tariff, t, formatter)} />}
-      <SegmentedControl
-        options={WEIGHT_UNITS.map((value) => ({ value, label: t(`parcels.calculator.${value}`) }))}
-        value={unit}
-        onChange={setUnit}
-      />
+      {/* The result precedes the field, so that the keyboard does not cover it. */}
+      <DetailRow label={t('parcels.fee.label')}>
+        <Text aria-live="polite" variant="heading" isTabular>
+          {tariff && weightGrams
+            ? formatFee(estimateFeeMinor(tariff, weightGrams), formatter)
+            : '–'}
+        </Text>
+      </DetailRow>
       <TextField
         label={`${t('parcels.calculator.weight')} (${unit})`}
         value={weightText}
@@ -57,13 +60,11 @@ export function FeeCalculator({ tariffs, defaultCountryCode }: Props) {
         maxLength={MAX_WEIGHT_TEXT_LENGTH}
         selectTextOnFocus
       />
-      <DetailRow label={t('parcels.fee.label')}>
-        <Text aria-live="polite" variant="heading" isTabular>
-          {tariff && weightGrams
-            ? formatFee(estimateFeeMinor(tariff, weightGrams), formatter)
-            : '–'}
-        </Text>
-      </DetailRow>
+      <SegmentedControl
+        options={WEIGHT_UNITS.map((value) => ({ value, label: t(`parcels.calculator.${value}`) }))}
+        value={unit}
+        onChange={setUnit}
+      />
       <Text variant="caption" color="textMuted">
         {t('parcels.calculator.duties')}
       </Text>

@@ -30,7 +30,9 @@ export function HoldActions({ parcel }: { parcel: Parcel }) {
     case 'destination_unsupported':
       return <Button label={t('parcels.homeAddress.change')} onPress={openHomeAddressForm} />;
     case 'account_frozen':
-      return <Button label={t('common.openSettings')} onPress={() => router.push('/settings')} />;
+      return (
+        <Button label={t('common.openSettings')} onPress={() => router.push('/settings/freeze')} />
+      );
     default:
       return null;
   }

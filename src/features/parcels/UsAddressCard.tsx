@@ -15,7 +15,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useProfile } from '@/hooks/useProfile';
 import { fixedColors, radius, size, spacing } from '@/theme';
 
-import { buildUsAddress, formatUsAddress, formatUsAddressLines, type UsAddress } from './addresses';
+import { buildUsAddress, formatUsAddress, formatUsLocality, type UsAddress } from './addresses';
 import { openHomeAddressForm } from './navigation';
 import { shippingAddressQuery } from './queries';
 
@@ -59,11 +59,19 @@ function AddressPanel({ address, homeCity }: { address: UsAddress; homeCity?: st
           </View>
           <Flag countryCode="US" diameter={size.iconLarge} />
         </View>
-        {formatUsAddressLines(address).map((line, index) => (
-          <Text key={index} variant={index === 0 ? 'button' : 'input'} style={styles.line}>
-            {line}
+        <Text variant="button" style={styles.line}>
+          {address.name}
+        </Text>
+        {/* Separate texts wrap before the suite code instead of at its hyphen. */}
+        <View style={styles.streetRow}>
+          <Text variant="input" style={styles.line}>{`${address.street},`}</Text>
+          <Text variant="input" style={styles.line}>
+            {address.suite}
           </Text>
-        ))}
+        </View>
+        <Text variant="input" style={styles.line}>
+          {formatUsLocality(address)}
+        </Text>
       </Touchable>
       <View style={styles.actions}>
         <Touchable onPress={() => copyText(formatUsAddress(address))} style={styles.target}>
@@ -74,7 +82,7 @@ function AddressPanel({ address, homeCity }: { address: UsAddress; homeCity?: st
             </Text>
           </View>
         </Touchable>
-        <Touchable onPress={homeCity ? openUsAddress : openHomeAddressForm} style={styles.target}>
+        <Touchable onPress={openHomeAddressForm} style={styles.target}>
           <View style={styles.pill}>
             <Text variant="label" numberOfLines={1} style={styles.text}>
               {homeCity
@@ -104,6 +112,7 @@ const styles = StyleSheet.create({
   chevron: { flexGrow: 1 },
   text: { flexShrink: 1, color: fixedColors.white },
   line: { lineHeight: spacing.xxl, color: fixedColors.white },
+  streetRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   target: { minHeight: size.minTouchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: {

@@ -8,16 +8,19 @@ export type UsAddress = NonNullable<ReturnType<typeof buildUsAddress>>;
 
 /** Returns the fields of a store's checkout form, or undefined while there is no warehouse. */
 export function buildUsAddress(name: string, { warehouse, suiteCode }: ShippingAddress) {
-  return warehouse && { name, suite: `Suite ${suiteCode}`, ...warehouse };
+  if (!warehouse) return undefined;
+  // US checkout forms expect the national format.
+  const phone = warehouse.phone?.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-');
+  return { ...warehouse, name, suite: `Suite ${suiteCode}`, phone };
 }
 
-export function formatUsAddressLines(address: UsAddress): string[] {
-  const { name, street, suite, city, state, postalCode } = address;
-  return [name, `${street}, ${suite}`, `${city}, ${state} ${postalCode}`];
+export function formatUsLocality({ city, state, postalCode }: UsAddress): string {
+  return `${city}, ${state} ${postalCode}`;
 }
 
 export function formatUsAddress(address: UsAddress): string {
-  return [...formatUsAddressLines(address), 'United States'].join('\n');
+  const { name, street, suite } = address;
+  return [name, `${street}, ${suite}`, formatUsLocality(address), 'United States'].join('\n');
 }
 
 /** Formats `address` on one line, without the recipient. */

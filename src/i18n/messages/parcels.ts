@@ -43,7 +43,7 @@ export const parcels = defineMessages({
     nextStep: 'Next',
     lastStep: 'To your home address',
     holds: {
-      acceptance_required: 'You didn’t add this parcel. We’ll only send it on if you accept it.',
+      acceptance_required: 'You didn’t add this parcel. Shall we send it on?',
       declined: 'You declined this parcel.',
       address_missing: 'Tell us where to deliver it.',
       destination_unsupported: 'We no longer deliver to your country.',
@@ -149,7 +149,7 @@ export const parcels = defineMessages({
     progress: 'Fortschritt der Lieferung',
     timeline: 'Verlauf',
     onHold: 'Angehalten',
-    needsReply: 'Deins?',
+    needsReply: 'Dein Paket?',
     statuses: {
       expected: 'Erwartet',
       received_us: 'Im Lager',
@@ -175,8 +175,7 @@ export const parcels = defineMessages({
     nextStep: 'Als Nächstes',
     lastStep: 'An deine Lieferadresse',
     holds: {
-      acceptance_required:
-        'Dieses Paket hast du nicht hinzugefügt. Wir leiten es nur weiter, wenn du es annimmst.',
+      acceptance_required: 'Es kam unangekündigt. Sollen wir es weiterleiten?',
       declined: 'Du hast dieses Paket abgelehnt.',
       address_missing: 'Sag uns, wohin wir liefern sollen.',
       destination_unsupported: 'Wir liefern nicht mehr in dein Land.',
@@ -228,7 +227,7 @@ export const parcels = defineMessages({
       copy: 'Adresse kopieren',
       deliversTo: 'Lieferung nach {{city}}',
       hint: 'Gib sie an der Kasse an, immer mit deiner Suite: Daran erkennen wir dein Paket.',
-      name: 'Vollständiger Name',
+      name: 'Name',
       street: 'Adresszeile 1',
       suite: 'Adresszeile 2',
       city: 'Stadt',

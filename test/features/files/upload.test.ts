@@ -1,5 +1,5 @@
-import { cancelUpload, discardLocalFile, isUploadCancelled, uploadFile } from '@/features/files';
-import { pickFile } from '@/features/files/upload';
+import { cancelTransfer, isTransferCancelled } from '@/features/files/transfer';
+import { discardLocalFile, pickFile, uploadFile } from '@/features/files/upload';
 import { getAdapters } from '@/services/adapters';
 import type { LocalFile, TransferRequest } from '@/services/adapters/files';
 import { eraseLocalData } from '@/services/session';
@@ -101,9 +101,9 @@ test('times out 30 s after the last progress, not after the start', async () => 
 test('reports a cancelled upload as cancelled', async () => {
   const { failure } = await startStalledUpload();
 
-  cancelUpload(file);
+  cancelTransfer(file);
 
-  expect(isUploadCancelled(await failure)).toBe(true);
+  expect(isTransferCancelled(await failure)).toBe(true);
 });
 
 test('signing out cancels the upload and erases the file', async () => {
@@ -111,6 +111,6 @@ test('signing out cancels the upload and erases the file', async () => {
 
   await eraseLocalData();
 
-  expect(isUploadCancelled(await failure)).toBe(true);
+  expect(isTransferCancelled(await failure)).toBe(true);
   expect(await getStorage().hasImportedFile(file.uri)).toBe(false);
 });
