@@ -37,8 +37,10 @@ test('acceptance check 9: the timeline shows both steps and the fee is deducted 
   const page = await openApp({ user, path: '/parcels' });
   await pressButton(page, 'Set delivery address');
   await page.getByLabel('Street and number').fill('Musterstraße 12');
-  await page.getByLabel('Postcode').fill('10115');
   await page.getByLabel('City').fill('Berlin');
+  await pressButton(page, 'Continue');
+  await expect(getText(page, 'Fill in this field.')).toBeVisible();
+  await page.getByLabel('Postcode').fill('10115');
   await pressButton(page, 'Continue');
   await expect(page.getByRole('dialog')).toContainText('$10.50');
   await typePin(page);

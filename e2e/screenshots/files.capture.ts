@@ -1,8 +1,8 @@
-import { pressButton } from '../support/actions';
+import { getText, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { createDirectChat } from '../support/chat';
 import { attachFile, SAMPLE_PHOTO_PATH } from '../support/files';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('attachments', async ({ openApp, server }) => {
   const user = await server.createUser();
@@ -38,4 +38,12 @@ test('attachments', async ({ openApp, server }) => {
     buffer: Buffer.alloc(12_000_000),
   });
   await captureScreen(page, 'file-uploading');
+});
+
+test('profile photo', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/settings/profile' });
+  await pressButton(page, 'Add photo');
+  await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
+  await expect(getText(page, 'Change photo')).toBeVisible();
+  await captureScreen(page, 'avatar-photo');
 });

@@ -7,7 +7,7 @@ import { createStaffClient, importCsv, requireData } from './staff';
 
 type Parcel = Schemas['Parcel'];
 
-export const UPS_TRACKING_NUMBER = '1Z999AA10123456784';
+const UPS_TRACKING_NUMBER = '1Z999AA10123456784';
 
 export function importGermanTariff(server: DevServer, baseFee: string): Promise<void> {
   return importCsv(server, 'parcel-tariffs', `country,base_fee,fee_per_kg\nDE,${baseFee},10.00`);

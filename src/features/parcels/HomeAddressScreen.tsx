@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -14,10 +15,11 @@ import { navigateBack } from '@/utils/navigation';
 
 import { isPostalCodeRequired } from './addresses';
 import { DestinationField } from './DestinationField';
-import { FormTextField } from './FormTextField';
 import { ForwardingAuthorizationSheet } from './ForwardingAuthorizationSheet';
 import { shippingAddressQuery, tariffsQuery } from './queries';
 import type { HomeAddress, ParcelTariff } from './types';
+
+const MAX_LINE_LENGTH = 80;
 
 const TEXT_FIELDS = [
   { name: 'recipientName', autoComplete: 'name' },
@@ -105,7 +107,11 @@ function HomeAddressForm({ savedAddress, tariffs }: FormProps) {
             key={field.name}
             control={control}
             label={t(`parcels.homeAddress.${field.name}`)}
-            blankMessage={isRequired(field.name) ? t('parcels.homeAddress.required') : undefined}
+            validate={(text) =>
+              isRequired(field.name) && !text.trim() ? t('parcels.homeAddress.required') : undefined
+            }
+            maxLength={MAX_LINE_LENGTH}
+            submitBehavior="submit"
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType={nextName ? 'next' : 'done'}

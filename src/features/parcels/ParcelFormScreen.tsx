@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -16,11 +17,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { hasErrorCode } from '@/services/api';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-import { FormTextField } from './FormTextField';
 import { formatTrackingNumber } from './presentation';
 import { createParcelQuery, useSaveParcelMutation } from './queries';
 import type { Parcel } from './types';
 
+const MAX_TEXT_LENGTH = 80;
 const MAX_TRACKING_TEXT_LENGTH = 500;
 
 function isTrackingNumberError(error: unknown): boolean {
@@ -89,7 +90,9 @@ function ParcelForm({ parcel }: { parcel?: Parcel }) {
         name="trackingNumber"
         label={t('parcels.form.trackingNumber')}
         hint={t('parcels.form.trackingHint')}
-        blankMessage={t('parcels.form.trackingRequired')}
+        validate={(text) => (text.trim() ? undefined : t('parcels.form.trackingRequired'))}
+        returnKeyType="next"
+        submitBehavior="submit"
         maxLength={MAX_TRACKING_TEXT_LENGTH}
         autoFocus={!parcel}
         autoCapitalize="characters"
@@ -108,14 +111,18 @@ function ParcelForm({ parcel }: { parcel?: Parcel }) {
       <FormTextField
         control={control}
         name="store"
+        maxLength={MAX_TEXT_LENGTH}
         label={t('parcels.form.store')}
-        blankMessage={t('parcels.form.storeRequired')}
+        validate={(text) => (text.trim() ? undefined : t('parcels.form.storeRequired'))}
+        returnKeyType="next"
+        submitBehavior="submit"
         autoCapitalize="words"
         onSubmitEditing={() => setFocus('description')}
       />
       <FormTextField
         control={control}
         name="description"
+        maxLength={MAX_TEXT_LENGTH}
         label={t('parcels.form.description')}
         returnKeyType="done"
         onSubmitEditing={() => void submitParcel()}
