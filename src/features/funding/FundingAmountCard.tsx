@@ -77,7 +77,7 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View>
         <AmountDisplay money={amount} />
         <AmountField
@@ -98,6 +98,7 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  compactCard: { gap: 0, paddingTop: spacing.xs },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   pasteTarget: {
     position: 'absolute',

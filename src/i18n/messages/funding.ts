@@ -115,7 +115,7 @@ export const funding = defineMessages({
     balance: 'Dein Guthaben',
     fee: 'Gebühr ({{percent}} %)',
     cashOutFee: 'Auszahlgebühr, enthalten',
-    remaining: 'Rest des Tageslimits',
+    remaining: 'Restlimit heute',
     overLimit: 'Über dem Tageslimit',
     account: 'Konto',
     bankCode: 'Bankleitzahl',
