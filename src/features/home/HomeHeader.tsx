@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/Avatar';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { AssistantButton } from '@/features/assistant';
 import { UnresolvedPaymentBanner } from '@/features/payments';
 import { useProfile } from '@/hooks/useProfile';
 import { size, spacing } from '@/theme';
@@ -37,6 +40,12 @@ export function HomeHeader() {
             </Text>
           </View>
         </Touchable>
+        <AssistantButton />
+        <IconButton
+          icon={LayoutGridIcon}
+          label={t('home.editor.title')}
+          onPress={() => router.push('/widgets')}
+        />
       </View>
       <ConnectivityBanner />
       <UnresolvedPaymentBanner />

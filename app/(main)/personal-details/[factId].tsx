@@ -1,0 +1,1 @@
+export { EditFactScreen as default } from '@/features/assistant';

@@ -1,0 +1,1 @@
+export { NewFactScreen as default } from '@/features/assistant';

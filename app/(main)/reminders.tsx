@@ -1,0 +1,1 @@
+export { ReminderListScreen as default } from '@/features/assistant';

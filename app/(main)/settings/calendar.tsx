@@ -1,0 +1,1 @@
+export { CalendarSettingsScreen as default } from '@/features/assistant';

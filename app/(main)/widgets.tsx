@@ -1,0 +1,1 @@
+export { WidgetEditorScreen as default } from '@/features/home';

@@ -1,0 +1,48 @@
+package assistant
+
+import (
+	"context"
+
+	"tidewire/server/internal/api/assistantapi"
+	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/pagination"
+	"tidewire/server/internal/platform/requestctx"
+)
+
+type handler struct {
+	service *Service
+}
+
+// RegisterRoutes adds the operations of assistant.yaml.
+func RegisterRoutes(router *httpapi.Router, service *Service) {
+	assistantapi.RegisterHandlers(router, assistantapi.NewStrictHandler(handler{service}, nil))
+}
+
+func (h handler) ListAssistantMessages(ctx context.Context, request assistantapi.ListAssistantMessagesRequestObject) (assistantapi.ListAssistantMessagesResponseObject, error) {
+	pageRequest, err := pagination.ParseRequest[int64](request.Params.Cursor, request.Params.Limit)
+	if err != nil {
+		return nil, err
+	}
+	page, err := h.service.ListMessages(ctx, requestctx.GetUserID(ctx), pageRequest)
+	return assistantapi.ListAssistantMessages200JSONResponse(page), err
+}
+
+func (h handler) SaveAssistantMessage(ctx context.Context, request assistantapi.SaveAssistantMessageRequestObject) (assistantapi.SaveAssistantMessageResponseObject, error) {
+	err := h.service.SaveMessage(ctx, requestctx.GetUserID(ctx), request.MessageID, *request.Body)
+	return assistantapi.SaveAssistantMessage204Response{}, err
+}
+
+func (h handler) MarkAssistantMessagesRead(ctx context.Context, request assistantapi.MarkAssistantMessagesReadRequestObject) (assistantapi.MarkAssistantMessagesReadResponseObject, error) {
+	err := h.service.MarkMessagesRead(ctx, requestctx.GetUserID(ctx), request.Body.Sequence)
+	return assistantapi.MarkAssistantMessagesRead204Response{}, err
+}
+
+func (h handler) ListAlerts(ctx context.Context, _ assistantapi.ListAlertsRequestObject) (assistantapi.ListAlertsResponseObject, error) {
+	alerts, err := h.service.ListAlerts(ctx, requestctx.GetUserID(ctx))
+	return assistantapi.ListAlerts200JSONResponse{Items: alerts}, err
+}
+
+func (h handler) GetSpending(ctx context.Context, request assistantapi.GetSpendingRequestObject) (assistantapi.GetSpendingResponseObject, error) {
+	spending, err := h.service.GetSpending(ctx, requestctx.GetUserID(ctx), request.Params)
+	return assistantapi.GetSpending200JSONResponse(spending), err
+}

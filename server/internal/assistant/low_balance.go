@@ -1,0 +1,84 @@
+package assistant
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/assistantapi"
+	"tidewire/server/internal/api/remindersapi"
+	"tidewire/server/internal/bills"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
+	"tidewire/server/internal/reminders"
+)
+
+const paymentWindowDayCount = 7
+
+// findLowBalances subtracts the coming payments from the balances in date order, and reports each
+// payment that is not covered, with the total that is missing by then.
+func (s *Service) findLowBalances(ctx context.Context, userID uuid.UUID, now time.Time) ([]assistantapi.Alert, error) {
+	userReminders, err := s.Reminders.RecomputeReminders(ctx, userID)
+	if err != nil || len(userReminders) == 0 {
+		return nil, err
+	}
+	savedBillers, err := s.Bills.ListSavedBillers(ctx, userID)
+	if err != nil {
+		return nil, err
+	}
+	balances, err := s.Ledger.ListBalances(ctx, ledger.NewWalletAccount(userID))
+	if err != nil {
+		return nil, err
+	}
+	availableMinor := map[money.Currency]int64{}
+	for _, balance := range balances {
+		availableMinor[balance.Currency] = balance.AmountMinor
+	}
+
+	var alerts []assistantapi.Alert
+	for _, reminder := range userReminders {
+		amount := findAmountDue(reminder, savedBillers, civil.GetDate(now))
+		if amount == nil {
+			continue
+		}
+		availableMinor[amount.Currency] -= amount.AmountMinor
+		if missingMinor := -availableMinor[amount.Currency]; missingMinor > 0 {
+			alerts = append(alerts, assistantapi.Alert{
+				Kind:      assistantapi.AlertKindLowBalance,
+				SubjectID: reminder.ID,
+				Title:     reminder.Event.Title,
+				Date:      &reminder.Event.Date,
+				Amount:    new(money.New(amount.Currency, missingMinor)),
+			})
+		}
+	}
+	return alerts, nil
+}
+
+// findAmountDue returns nil unless the event is a payment that is still to be made within the
+// window. A bill without an amount is assumed to cost what its saved biller was last paid.
+func findAmountDue(reminder reminders.Reminder, savedBillers []bills.SavedBiller, today time.Time) *money.Money {
+	event := reminder.Event
+	switch {
+	case event.Date.After(today.AddDate(0, 0, paymentWindowDayCount)):
+		return nil
+	case event.Kind == remindersapi.ReminderKindInstalment:
+		return event.Amount
+	case reminder.Status == reminders.StatusDismissed || event.Date.Before(today):
+		return nil
+	}
+	for _, saved := range savedBillers {
+		if event.SavedBillerID == nil || saved.ID != *event.SavedBillerID || saved.LastPaidAt == nil {
+			continue
+		}
+		if isPaid := saved.LastPaidAt.After(event.Date.AddDate(0, 0, -paymentWindowDayCount)); isPaid {
+			return nil
+		}
+		if event.Amount == nil {
+			return new(money.New(saved.Biller.Currency, *saved.LastAmountMinor))
+		}
+	}
+	return event.Amount
+}

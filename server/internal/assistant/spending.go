@@ -1,0 +1,68 @@
+package assistant
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/assistantapi"
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
+	"tidewire/server/internal/platform/problem"
+)
+
+// An exchange and a cash-out are not spending: the money stays the user's own.
+var spendingTypes = []walletapi.TransactionType{
+	walletapi.TransactionTypePurchase,
+	walletapi.TransactionTypeTransferOut,
+	walletapi.TransactionTypeBill,
+	walletapi.TransactionTypeLoanRepayment,
+	walletapi.TransactionTypeCallCredit,
+	walletapi.TransactionTypeForwardingFee,
+}
+
+// GetSpending sums the payments of userID over whole days in the user's time zone.
+func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, query assistantapi.GetSpendingParams) (spending assistantapi.Spending, err error) {
+	if query.To.Before(query.From.Time) {
+		return spending, problem.ErrInvalidRequest.WithDetail("to=%s precedes from=%s", query.To, query.From)
+	}
+	user, now, err := s.Users.GetUserWithLocalTime(ctx, userID)
+	if err != nil {
+		return spending, err
+	}
+	filter := ledger.TransactionFilter{UserID: userID, Currency: query.Currency, Type: query.Type}
+	if query.Search != nil {
+		filter.Search = *query.Search
+	}
+	start := civil.GetInstant(query.From.Time, 0, 0, now.Location())
+	end := civil.GetInstant(query.To.AddDate(0, 0, 1), 0, 0, now.Location())
+	sums, err := s.Ledger.SumDebits(ctx, filter, start, end)
+	if err != nil {
+		return spending, err
+	}
+	rates, err := s.FX.GetRateTable(ctx)
+	if err != nil {
+		return spending, err
+	}
+
+	total := money.New(user.DisplayCurrency, 0)
+	if query.Currency != nil {
+		total.Currency = *query.Currency
+	}
+	spending = assistantapi.Spending{Total: &total, Categories: []assistantapi.SpendingCategory{}}
+	for _, sum := range sums {
+		if !slices.Contains(spendingTypes, sum.Type) {
+			continue
+		}
+		spending.Categories = append(spending.Categories, assistantapi.SpendingCategory{Type: sum.Type, Amount: sum.Amount})
+		valueMinor, hasRate := rates.EstimateValueMinor(sum.Amount, total.Currency)
+		total.AmountMinor += valueMinor
+		if !hasRate {
+			spending.Total = nil
+		}
+	}
+	return spending, nil
+}

@@ -1,0 +1,57 @@
+package reminders
+
+import (
+	"context"
+
+	"tidewire/server/internal/api/remindersapi"
+	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/requestctx"
+)
+
+type handler struct {
+	service *Service
+}
+
+// RegisterRoutes adds the operations of reminders.yaml.
+func RegisterRoutes(router *httpapi.Router, service *Service) {
+	remindersapi.RegisterHandlers(router, remindersapi.NewStrictHandler(handler{service}, nil))
+}
+
+func (h handler) ListFacts(ctx context.Context, _ remindersapi.ListFactsRequestObject) (remindersapi.ListFactsResponseObject, error) {
+	facts, err := h.service.ListFacts(ctx, requestctx.GetUserID(ctx))
+	return remindersapi.ListFacts200JSONResponse{Items: facts}, err
+}
+
+func (h handler) SaveFact(ctx context.Context, request remindersapi.SaveFactRequestObject) (remindersapi.SaveFactResponseObject, error) {
+	fact, err := h.service.SaveFact(ctx, requestctx.GetUserID(ctx), request.FactID, *request.Body)
+	return remindersapi.SaveFact200JSONResponse(fact), err
+}
+
+func (h handler) DeleteFact(ctx context.Context, request remindersapi.DeleteFactRequestObject) (remindersapi.DeleteFactResponseObject, error) {
+	return remindersapi.DeleteFact204Response{}, h.service.DeleteFact(ctx, requestctx.GetUserID(ctx), request.FactID)
+}
+
+func (h handler) ListReminders(ctx context.Context, _ remindersapi.ListRemindersRequestObject) (remindersapi.ListRemindersResponseObject, error) {
+	reminders, err := h.service.RecomputeReminders(ctx, requestctx.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	items := make([]remindersapi.Reminder, len(reminders))
+	for index, reminder := range reminders {
+		items[index] = reminder.toAPI()
+	}
+	return remindersapi.ListReminders200JSONResponse{Items: items}, nil
+}
+
+func (h handler) ConfirmDeviceSchedule(ctx context.Context, request remindersapi.ConfirmDeviceScheduleRequestObject) (remindersapi.ConfirmDeviceScheduleResponseObject, error) {
+	return remindersapi.ConfirmDeviceSchedule204Response{}, h.service.ConfirmDeviceSchedule(ctx, requestctx.GetUserID(ctx), request.Body.Items)
+}
+
+func (h handler) SnoozeReminder(ctx context.Context, request remindersapi.SnoozeReminderRequestObject) (remindersapi.SnoozeReminderResponseObject, error) {
+	err := h.service.SnoozeReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID, request.Body.Duration)
+	return remindersapi.SnoozeReminder204Response{}, err
+}
+
+func (h handler) DismissReminder(ctx context.Context, request remindersapi.DismissReminderRequestObject) (remindersapi.DismissReminderResponseObject, error) {
+	return remindersapi.DismissReminder204Response{}, h.service.DismissReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID)
+}

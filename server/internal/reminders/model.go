@@ -1,0 +1,75 @@
+// Package reminders keeps a user's personal facts, and derives reminders from them and from loans.
+package reminders
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+
+	"tidewire/server/internal/api/remindersapi"
+	"tidewire/server/internal/money"
+)
+
+// Short names for the contract's reminder statuses.
+const (
+	StatusScheduled = remindersapi.ReminderStatusScheduled
+	StatusSent      = remindersapi.ReminderStatusSent
+	StatusDismissed = remindersapi.ReminderStatusDismissed
+)
+
+// Event is one occurrence of a fact, or one loan instalment.
+type Event = remindersapi.ReminderEvent
+
+type personalFact struct {
+	ID            uuid.UUID
+	UserID        uuid.UUID
+	Kind          remindersapi.FactKind
+	Title         string
+	Date          time.Time
+	Recurrence    remindersapi.Recurrence
+	Time          *string
+	Amount        *money.Money `gorm:"serializer:json"`
+	SavedBillerID *uuid.UUID
+}
+
+func (f personalFact) toAPI(today time.Time) remindersapi.Fact {
+	fact := remindersapi.Fact{
+		ID:            f.ID,
+		Kind:          f.Kind,
+		Title:         f.Title,
+		Date:          types.Date{Time: f.Date},
+		Recurrence:    f.Recurrence,
+		Time:          f.Time,
+		Amount:        f.Amount,
+		SavedBillerID: f.SavedBillerID,
+	}
+	if nextDate, exists := findOccurrence(f.Date, f.Recurrence, today); exists {
+		fact.NextDate = &types.Date{Time: nextDate}
+	}
+	return fact
+}
+
+// Reminder announces one event.
+type Reminder struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	SourceKey string
+	Event     Event `gorm:"serializer:json"`
+	RemindAt  time.Time
+	Status    remindersapi.ReminderStatus
+	// IsSnoozed means that the user chose RemindAt, so recomputing keeps it.
+	IsSnoozed bool
+	// IsScheduledOnDevice means that a device has a local notification for RemindAt.
+	IsScheduledOnDevice bool
+}
+
+func (r *Reminder) setRemindAt(remindAt time.Time) {
+	if !r.RemindAt.Equal(remindAt) {
+		r.RemindAt, r.IsScheduledOnDevice = remindAt.UTC(), false
+	}
+}
+
+func (r *Reminder) toAPI() remindersapi.Reminder {
+	return remindersapi.Reminder{ID: r.ID, Event: r.Event, RemindAt: r.RemindAt, Status: r.Status, IsScheduledOnDevice: r.IsScheduledOnDevice}
+}

@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import CreditCardIcon from 'lucide-react-native/icons/credit-card';
+import HandCoinsIcon from 'lucide-react-native/icons/hand-coins';
+import PackageIcon from 'lucide-react-native/icons/package';
+import WalletIcon from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { TextButton } from '@/components/TextButton';
+import { useFormatter } from '@/hooks/useFormatter';
+import { callApi, type Schemas } from '@/services/api';
+import { persistedQueryOptions } from '@/services/queryClient';
+
+const ICONS = {
+  low_balance: WalletIcon,
+  parcel_held: PackageIcon,
+  card_expiring: CreditCardIcon,
+  request_expiring: HandCoinsIcon,
+  own_request_expiring: HandCoinsIcon,
+};
+
+/** Alerts depend on many features, so they are fetched whenever the screen comes into focus. */
+export function useAlerts(): Schemas['Alert'][] {
+  const { data } = useQuery({
+    queryKey: ['assistant', 'alerts'],
+    queryFn: () => callApi((api) => api.GET('/assistant/alerts')),
+    enabled: useIsFocused(),
+    staleTime: 0,
+    ...persistedQueryOptions,
+  });
+  return data?.items ?? [];
+}
+
+function getAlertRoute({ kind, subjectId, amount }: Schemas['Alert']): string {
+  switch (kind) {
+    case 'low_balance':
+      return `/top-up?currency=${amount?.currency}&amountMinor=${amount?.amountMinor}`;
+    case 'parcel_held':
+      return `/parcels/${subjectId}`;
+    case 'card_expiring':
+      return '/methods';
+    case 'request_expiring':
+    case 'own_request_expiring':
+      return `/chats/${subjectId}`;
+  }
+}
+
+/** Shows up to `limit` alerts with their actions, and a link to the others. */
+export function AlertBanners({ limit = Infinity }: { limit?: number }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatDate } = useFormatter();
+  const alerts = useAlerts();
+  return (
+    <>
+      {alerts.slice(0, limit).map((alert, index) => (
+        <Banner
+          key={index}
+          icon={ICONS[alert.kind]}
+          message={t(`assistant.alerts.${alert.kind}.message`, {
+            title: alert.title || t('reminders.instalment'),
+            amount: alert.amount && formatMoney(alert.amount),
+            date: alert.date && formatDate(alert.date, 'dayMonth'),
+          })}
+          action={{
+            label: t(`assistant.alerts.${alert.kind}.action`),
+            onPress: () => router.push(getAlertRoute(alert)),
+          }}
+        />
+      ))}
+      {alerts.length > limit && (
+        <TextButton
+          label={t('assistant.moreAlerts', { count: alerts.length - limit })}
+          onPress={() => router.push('/reminders')}
+        />
+      )}
+    </>
+  );
+}

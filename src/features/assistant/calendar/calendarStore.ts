@@ -1,0 +1,18 @@
+import type { CalendarEvent } from '@/services/adapters/reminders';
+import { createPersistedUserStore } from '@/store/userStores';
+
+type CalendarState = {
+  /** The user's choice, which access may not allow. */
+  isEnabled: boolean;
+  /** Undefined selects the device's default calendar. */
+  calendarId?: string;
+  hasSyncFailed: boolean;
+  /** The events that this device has written, by reminder ID. */
+  events: Record<string, CalendarEvent | undefined>;
+};
+
+export const useCalendarStore = createPersistedUserStore<CalendarState>('calendar', {
+  isEnabled: false,
+  hasSyncFailed: false,
+  events: {},
+});

@@ -1,0 +1,104 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DetailList } from '@/components/DetailList';
+import { MessageBubble } from '@/components/MessageBubble';
+import { Text } from '@/components/Text';
+import type { Schemas } from '@/services/api';
+
+import { useIsInCalendar } from '../calendar/CalendarControls';
+import { connectCalendar } from '../calendar/useCalendarConnection';
+import { getEventRoute } from '../reminders/presentation';
+import {
+  factsQuery,
+  type ReminderEvent,
+  remindersQuery,
+  useDeleteFactMutation,
+} from '../reminders/queries';
+import { bubbleStyles } from './bubbleStyles';
+import { EventCard } from './EventCard';
+
+const EXAMPLES = ['reminder', 'fact', 'exchangeRate', 'sendMoney'] as const;
+
+function SavedFact({ event }: { event: ReminderEvent }) {
+  const { t } = useTranslation();
+  const { data: facts } = useQuery(factsQuery);
+  const fact = facts?.find(({ id }) => id === event.factId);
+  const reminder = useQuery(remindersQuery).data?.find(
+    (candidate) => candidate.event.factId === event.factId,
+  );
+  const isInCalendar = useIsInCalendar(reminder?.id);
+  const deletion = useDeleteFactMutation();
+  return (
+    <>
+      <EventCard
+        event={reminder?.event ?? event}
+        onPress={fact && (() => router.push(getEventRoute(event)))}
+      />
+      <ErrorBanner error={deletion.error} />
+      {fact && reminder && (
+        <View style={bubbleStyles.actions}>
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('assistant.undo')}
+            isLoading={deletion.isPending}
+            onPress={() => deletion.mutate(fact.id)}
+            style={bubbleStyles.action}
+          />
+          <Button
+            isSmall
+            label={t(isInCalendar ? 'calendar.added' : 'calendar.add')}
+            isDisabled={isInCalendar}
+            onPress={() => void connectCalendar()}
+            style={bubbleStyles.action}
+          />
+        </View>
+      )}
+      {facts && !fact && (
+        <Text variant="caption" color="textMuted">
+          {t('assistant.removed')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+type Props = { answer: Schemas['AssistantAnswer']; onSelectExample: (text: string) => void };
+
+export function AnswerBubble({
+  answer: { text, details = [], link, event, hasExamples },
+  onSelectExample,
+}: Props) {
+  const { t } = useTranslation();
+  const hasAttachment = details.length > 0 || Boolean(link ?? event ?? hasExamples);
+  const examples = hasExamples ? EXAMPLES.map((name) => t(`assistant.examples.${name}`)) : [];
+  return (
+    <MessageBubble isOwn={false} style={hasAttachment && bubbleStyles.wideBubble}>
+      <Text selectable>{text}</Text>
+      <DetailList isInset details={details} />
+      {event && <SavedFact event={event} />}
+      {link && (
+        <Button
+          isSmall
+          variant="secondary"
+          label={link.label}
+          onPress={() => router.navigate(link.route)}
+        />
+      )}
+      {examples.map((example) => (
+        <Button
+          key={example}
+          isSmall
+          variant="secondary"
+          label={example}
+          onPress={() => onSelectExample(example.replace(/ ?…$/, ' '))}
+        />
+      ))}
+    </MessageBubble>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorBanner } from '@/components/Banner';
+import { Chip, ChipRow } from '@/components/Chip';
+import { ConnectivityBanner } from '@/components/ConnectivityBanner';
+import { IconButton } from '@/components/IconButton';
+import { MessageComposer } from '@/components/MessageComposer';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Spinner } from '@/components/Spinner';
+import { size, spacing } from '@/theme';
+
+import { MAX_QUESTION_LENGTH } from '../parseIntent';
+import { AssistantMessageList } from './AssistantMessageList';
+import { useReadMarker, useRecentMessagesQuery } from './queries';
+import { UpcomingPanel } from './UpcomingPanel';
+import { useConversation } from './useConversation';
+
+const SUGGESTIONS = ['parcel', 'spending', 'instalment', 'balance', 'reminders'] as const;
+
+export function AssistantScreen() {
+  const { t } = useTranslation();
+  const query = useRecentMessagesQuery();
+  const { draft, setDraft, sendDraft, askQuestion, pendingMessage, error } = useConversation();
+  useReadMarker(query.data);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('assistant.title')}
+          actions={
+            <IconButton
+              icon={IdCardIcon}
+              label={t('facts.title')}
+              onPress={() => router.push('/personal-details')}
+            />
+          }
+        >
+          <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />
+          {(query.data ?? query.isLoading) && <UpcomingPanel />}
+        </ScreenHeader>
+      }
+    >
+      <View style={styles.messages}>
+        <QueryView query={query} errorTitle={t('assistant.loadFailed')} skeleton={<Spinner />}>
+          {(page) => (
+            <AssistantMessageList
+              recentPage={page}
+              pendingMessage={pendingMessage}
+              onSelectExample={setDraft}
+            />
+          )}
+        </QueryView>
+      </View>
+      <View style={styles.suggestions}>
+        <ErrorBanner error={error} />
+        {draft === '' && (
+          <ChipRow>
+            {SUGGESTIONS.map((name) => t(`assistant.suggestions.${name}`)).map((question) => (
+              <Chip key={question} label={question} onPress={() => askQuestion(question)} />
+            ))}
+          </ChipRow>
+        )}
+      </View>
+      <MessageComposer
+        label={t('assistant.composer')}
+        value={draft}
+        onChangeText={setDraft}
+        onSend={sendDraft}
+        isSendDisabled={pendingMessage !== undefined}
+        maxLength={MAX_QUESTION_LENGTH}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: { flex: 1 },
+  suggestions: { paddingHorizontal: size.screenInset, paddingBottom: spacing.sm },
+});

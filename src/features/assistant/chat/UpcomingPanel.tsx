@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import BellIcon from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Banner } from '@/components/Banner';
+import { IconBadge } from '@/components/IconBadge';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
+import { ListSkeleton } from '@/components/ListSkeleton';
+import { Section } from '@/components/Section';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+
+import { AlertBanners, useAlerts } from '../alerts/AlertBanners';
+import { CalendarBanner } from '../calendar/CalendarControls';
+import { useCalendarConnection } from '../calendar/useCalendarConnection';
+import { useUpcomingRemindersQuery } from '../reminders/queries';
+import { ReminderListItem } from '../reminders/ReminderListItem';
+
+/** The next reminders and one banner, above the chat. It leaves its space to the keyboard. */
+export function UpcomingPanel() {
+  const { t } = useTranslation();
+  const { data: reminders, isLoading, refetch } = useUpcomingRemindersQuery();
+  const hasCalendarProblem = useCalendarConnection().problem !== undefined;
+  const hasBanner = useAlerts().length > 0 || hasCalendarProblem;
+  const rowCount = useIsCompactScreen() ? Number(!hasBanner) : 2;
+  if (useKeyboardState((state) => state.isVisible)) return null;
+
+  function renderReminders() {
+    if (isLoading) return <ListSkeleton rowCount={rowCount} />;
+    if (!reminders) {
+      return (
+        <Banner
+          tone="error"
+          message={t('reminders.loadFailed')}
+          action={{ label: t('common.tryAgain'), onPress: () => void refetch() }}
+        />
+      );
+    }
+    const activeReminders = reminders.filter(({ status }) => status !== 'dismissed');
+    return (
+      <ListGroup>
+        {activeReminders.slice(0, rowCount).map((reminder) => (
+          <ReminderListItem key={reminder.id} reminder={reminder} />
+        ))}
+        {activeReminders.length === 0 && (
+          <ListItem
+            hasChevron
+            title={t('reminders.emptyTitle')}
+            subtitle={t('reminders.emptyMessage')}
+            leading={<IconBadge icon={BellIcon} />}
+            onPress={() => router.push('/personal-details/new')}
+          />
+        )}
+      </ListGroup>
+    );
+  }
+
+  return (
+    <>
+      <Section
+        title={t('reminders.upcoming')}
+        action={{ label: t('common.seeAll'), onPress: () => router.push('/reminders') }}
+      >
+        {rowCount > 0 && renderReminders()}
+      </Section>
+      <CalendarBanner />
+      <AlertBanners limit={hasCalendarProblem ? 0 : 1} />
+    </>
+  );
+}

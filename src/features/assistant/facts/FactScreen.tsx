@@ -1,0 +1,131 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { EmptyView } from '@/components/EmptyView';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useAmountInput } from '@/hooks/useAmountInput';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useProfile } from '@/hooks/useProfile';
+import { showToast } from '@/store/toastStore';
+import { playSuccessHaptic } from '@/utils/haptics';
+import { navigateBack } from '@/utils/navigation';
+
+import { type Fact, factsQuery, saveFact, useDeleteFactMutation } from '../reminders/queries';
+import { FactFields } from './FactFields';
+import { createFactInput, createFormValues, type FactFormValues } from './factForm';
+
+export function NewFactScreen() {
+  return <FactEditor />;
+}
+
+export function EditFactScreen() {
+  const { t } = useTranslation();
+  const { factId } = useLocalSearchParams<{ factId: string }>();
+  const query = useQuery(factsQuery);
+  // The form stays mounted after a deletion, until the screen has closed.
+  const [fact, setFact] = useState<Fact>();
+  const loadedFact = query.data?.find(({ id }) => id === factId);
+  if (loadedFact && !fact) setFact(loadedFact);
+
+  if (fact) return <FactEditor fact={fact} />;
+  return (
+    <Screen header={<ScreenHeader title={t('facts.edit')} />}>
+      <QueryView query={query} errorTitle={t('facts.loadFailed')}>
+        {() => (
+          <EmptyView
+            icon={CalendarOffIcon}
+            title={t('facts.missingTitle')}
+            message={t('facts.missingMessage')}
+            action={{ label: t('common.back'), onPress: navigateBack }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function FactEditor({ fact }: { fact?: Fact }) {
+  const { t } = useTranslation();
+  const [factId] = useState(() => fact?.id ?? randomUUID());
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const form = useForm({ defaultValues: createFormValues(fact, useProfile().displayCurrency) });
+  const amountInput = useAmountInput(
+    useWatch({ control: form.control, name: 'currency' }),
+    fact?.amount?.amountMinor,
+  );
+  const discardConfirmation = useDiscardConfirmation(
+    form.formState.isDirty || amountInput.amountMinor !== fact?.amount?.amountMinor,
+  );
+  const deletion = useDeleteFactMutation();
+  const submission = useMutation({
+    mutationFn: (values: FactFormValues) =>
+      saveFact(factId, createFactInput(values, amountInput.amountMinor)),
+  });
+
+  function submitValues(values: FactFormValues) {
+    if (values.kind === 'bill_due' && amountInput.errorMessage) return;
+    submission.mutate(values, {
+      onSuccess: () => {
+        playSuccessHaptic();
+        showToast(t('facts.saved'));
+        navigateBack();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(fact ? 'facts.edit' : 'facts.add')}
+          onBack={discardConfirmation.onBack}
+          actions={
+            fact && (
+              <IconButton
+                icon={TrashIcon}
+                color="error"
+                label={t('facts.delete')}
+                onPress={() => setIsConfirmingDeletion(true)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          <ErrorBanner error={submission.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={submission.isPending}
+            onPress={() => void form.handleSubmit(submitValues)()}
+          />
+        </>
+      }
+    >
+      <FactFields form={form} amountInput={amountInput} />
+      {discardConfirmation.sheet}
+      <ConfirmationSheet
+        isOpen={isConfirmingDeletion && !deletion.isSuccess}
+        onClose={() => setIsConfirmingDeletion(false)}
+        title={t('facts.deleteTitle')}
+        message={t('facts.deleteMessage', { title: fact?.title })}
+        confirmLabel={t('facts.delete')}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate(factId, { onSuccess: navigateBack })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+export { AssistantButton } from './AssistantButton';
+export { BillsWithDueDatesScreen } from './BillsWithDueDatesScreen';
+export { CalendarSettingsScreen } from './calendar/CalendarSettingsScreen';
+export { assistantChatExtension } from './chat/AssistantChatRow';
+export { AssistantScreen } from './chat/AssistantScreen';
+export { EditFactScreen, NewFactScreen } from './facts/FactScreen';
+export { PersonalDetailsScreen } from './facts/PersonalDetailsScreen';
+export { formatShortDay, getEventTitle } from './reminders/presentation';
+export { useUpcomingRemindersQuery } from './reminders/queries';
+export { ReminderListScreen } from './reminders/ReminderListScreen';
+export { ReminderSync } from './ReminderSync';
