@@ -31,6 +31,8 @@ type personalFact struct {
 	Time          *string
 	Amount        *money.Money `gorm:"serializer:json"`
 	SavedBillerID *uuid.UUID
+	// BillerID is read from the saved biller.
+	BillerID *uuid.UUID `gorm:"->"`
 }
 
 func (f personalFact) toAPI(today time.Time) remindersapi.Fact {

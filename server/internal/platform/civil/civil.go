@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"sync"
 	"time"
+	_ "time/tzdata" // The host may have no zoneinfo files.
 )
 
 // time.LoadLocation parses the zone's file on every call.
