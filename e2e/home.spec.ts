@@ -1,0 +1,82 @@
+import { getButton, getText, pressButton, restartApp, unlockApp } from './support/actions';
+import type { DevServer } from './support/DevServer';
+import { expect, test } from './support/fixtures';
+
+async function createUserWithWidgets(server: DevServer) {
+  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
+  const widgets = (['balances', 'events', 'transfers'] as const).map((type) => ({
+    type,
+    color: 'blue' as const,
+  }));
+  await server.createApiClient(user).PUT('/widgets', { body: { widgets } });
+  return user;
+}
+
+test('acceptance check 10: a Parcels widget tagged red is on Home after a restart', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({ user: await server.createUser() });
+  await expect(getText(page, 'Add your first widget')).toBeVisible();
+
+  await pressButton(page, 'Choose widgets');
+  await pressButton(page, /^Parcels/);
+  await page.getByRole('radio', { name: 'Red' }).click();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Red Parcels/)).toBeVisible();
+  await restartApp(page);
+  await unlockApp(page);
+
+  await expect(getButton(page, /^Red Parcels/).getByRole('img', { name: 'Red' })).toHaveCSS(
+    'background-color',
+    'rgb(229, 72, 77)',
+  );
+});
+
+test('a long press opens the editor, which reorders by dragging or by a menu, and removes', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({ user: await createUserWithWidgets(server) });
+
+  await getButton(page, /^Blue Balances/).click({ delay: 700 });
+  await page.getByRole('img', { name: 'Drag Balances' }).hover();
+  await page.mouse.down();
+  await expect(async () => {
+    await page.mouse.move(50, 400, { steps: 10 });
+    await page.mouse.move(50, 420, { steps: 10 });
+    expect((await getButton(page, 'Move Recent transfers').boundingBox())?.y).toBeLessThan(300);
+  }).toPass();
+  await page.mouse.up();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Blue /)).toContainText([
+    'Coming up',
+    'Recent transfers',
+    'Balances',
+  ]);
+
+  await pressButton(page, 'Edit widgets');
+  await pressButton(page, 'Remove Recent transfers');
+  await pressButton(page, 'Move Balances');
+  await pressButton(page, 'Position 1');
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Blue /)).toHaveText([/Balances/, /Coming up/]);
+});
+
+test('Home renders from the cache while the server does not answer', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({ user: await createUserWithWidgets(server) });
+  await page.waitForFunction(() =>
+    localStorage.getItem('tidewire.queries')?.includes('totalsMinor'),
+  );
+
+  await page.route(`${server.url}/**`, () => undefined);
+  await restartApp(page);
+  await unlockApp(page);
+
+  await expect(
+    getButton(page, 'Blue Balances €100.00 Last 30 days: from €0.00 to €100.00'),
+  ).toBeVisible();
+});
