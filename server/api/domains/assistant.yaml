@@ -51,7 +51,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
   /assistant/spending:
     get:
-      operationId: getSpending
+      operationId: getSpendingSummary
       summary: Sums the payments to others from `from` to `to` inclusive, with fees.
       parameters:
         - { name: from, in: query, required: true, schema: { type: string, format: date } }
@@ -72,7 +72,7 @@ paths:
           description: The sums.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Spending' }
+              schema: { $ref: '#/components/schemas/SpendingSummary' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   schemas:
@@ -161,7 +161,7 @@ components:
       properties:
         type: { $ref: './wallet.yaml#/components/schemas/TransactionType' }
         amount: { $ref: './common.yaml#/components/schemas/Money' }
-    Spending:
+    SpendingSummary:
       description: '`total` is in the requested or display currency. It is absent if a rate is missing.'
       type: object
       required: [categories]

@@ -42,7 +42,7 @@ func (h handler) ListAlerts(ctx context.Context, _ assistantapi.ListAlertsReques
 	return assistantapi.ListAlerts200JSONResponse{Items: alerts}, err
 }
 
-func (h handler) GetSpending(ctx context.Context, request assistantapi.GetSpendingRequestObject) (assistantapi.GetSpendingResponseObject, error) {
-	spending, err := h.service.GetSpending(ctx, requestctx.GetUserID(ctx), request.Params)
-	return assistantapi.GetSpending200JSONResponse(spending), err
+func (h handler) GetSpendingSummary(ctx context.Context, request assistantapi.GetSpendingSummaryRequestObject) (assistantapi.GetSpendingSummaryResponseObject, error) {
+	spending, err := h.service.GetSpendingSummary(ctx, requestctx.GetUserID(ctx), request.Params)
+	return assistantapi.GetSpendingSummary200JSONResponse(spending), err
 }

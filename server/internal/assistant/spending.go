@@ -14,18 +14,11 @@ import (
 	"tidewire/server/internal/platform/problem"
 )
 
-// An exchange and a cash-out are not spending: the money stays the user's own.
-var spendingTypes = []walletapi.TransactionType{
-	walletapi.TransactionTypePurchase,
-	walletapi.TransactionTypeTransferOut,
-	walletapi.TransactionTypeBill,
-	walletapi.TransactionTypeLoanRepayment,
-	walletapi.TransactionTypeCallCredit,
-	walletapi.TransactionTypeForwardingFee,
-}
+// The Spending screen excludes the same types, so that both show the same totals.
+var excludedTypes = []walletapi.TransactionType{walletapi.TransactionTypeExchange, walletapi.TransactionTypeChargeback}
 
-// GetSpending sums the payments of userID over whole days in the user's time zone.
-func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, query assistantapi.GetSpendingParams) (spending assistantapi.Spending, err error) {
+// GetSpendingSummary sums the payments of userID over whole days in the user's time zone.
+func (s *Service) GetSpendingSummary(ctx context.Context, userID uuid.UUID, query assistantapi.GetSpendingSummaryParams) (spending assistantapi.SpendingSummary, err error) {
 	if query.To.Before(query.From.Time) {
 		return spending, problem.ErrInvalidRequest.WithDetail("to=%s precedes from=%s", query.To, query.From)
 	}
@@ -52,9 +45,9 @@ func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, query assis
 	if query.Currency != nil {
 		total.Currency = *query.Currency
 	}
-	spending = assistantapi.Spending{Total: &total, Categories: []assistantapi.SpendingCategory{}}
+	spending = assistantapi.SpendingSummary{Total: &total, Categories: []assistantapi.SpendingCategory{}}
 	for _, sum := range sums {
-		if !slices.Contains(spendingTypes, sum.Type) {
+		if slices.Contains(excludedTypes, sum.Type) {
 			continue
 		}
 		spending.Categories = append(spending.Categories, assistantapi.SpendingCategory{Type: sum.Type, Amount: sum.Amount})

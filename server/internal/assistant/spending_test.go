@@ -13,10 +13,10 @@ import (
 )
 
 func getSpendingMinor(user *apptest.User, query string) int64 {
-	return apptest.DecodeBody[assistantapi.Spending](user.Get("/assistant/spending?" + query)).Total.AmountMinor
+	return apptest.DecodeBody[assistantapi.SpendingSummary](user.Get("/assistant/spending?" + query)).Total.AmountMinor
 }
 
-func TestGetSpending_AppliesFilters(t *testing.T) {
+func TestGetSpendingSummary_AppliesFilters(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	maya := server.CreateUser("Maya", money.New(money.EUR, 100_00), money.New(money.JPY, 1600))
@@ -36,7 +36,7 @@ func TestGetSpending_AppliesFilters(t *testing.T) {
 	}
 }
 
-func TestGetSpending_ExcludesExchangesAndFailedPayments(t *testing.T) {
+func TestGetSpendingSummary_ExcludesExchangesAndFailedPayments(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	maya := server.CreateUser("Maya", money.New(money.EUR, 100_00))
@@ -47,7 +47,7 @@ func TestGetSpending_ExcludesExchangesAndFailedPayments(t *testing.T) {
 	require.Zero(t, getSpendingMinor(maya, "from=2027-01-01&to=2027-01-31"))
 }
 
-func TestGetSpending_RejectsReversedPeriod(t *testing.T) {
+func TestGetSpendingSummary_RejectsReversedPeriod(t *testing.T) {
 	t.Parallel()
 
 	apptest.NewServer(t).CreateUser("Maya").Get("/assistant/spending?from=2027-01-02&to=2027-01-01").RequireProblem("invalid_request")

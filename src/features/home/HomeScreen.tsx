@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { SecurityBanners } from '@/features/security';
 import { MainActionBar, TotalBalance } from '@/features/wallet';
 import { size } from '@/theme';
 
@@ -35,6 +36,7 @@ export function HomeScreen() {
   const query = useWidgetsQuery();
   return (
     <Screen isTab isRefreshable header={<HomeHeader />}>
+      <SecurityBanners />
       <TotalBalance />
       <MainActionBar />
       <QueryView query={query} errorTitle={t('home.loadFailed')}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/Banner';
@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
 import { TextButton } from '@/components/TextButton';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { navigateBack } from '@/utils/navigation';
 
 import { useSaveWidgetsMutation, useWidgetsQuery, type Widget } from './queries';
@@ -19,10 +19,13 @@ export function WidgetEditorScreen() {
   const query = useWidgetsQuery();
   const mutation = useSaveWidgetsMutation();
   const [draft, setDraft] = useState<Widget[]>();
-  const discardConfirmation = useDiscardConfirmation(draft !== undefined);
+
+  useEffect(() => {
+    if (mutation.isSuccess) navigateBack();
+  }, [mutation.isSuccess]);
 
   function saveDraft() {
-    if (draft) mutation.mutate(draft, { onSuccess: navigateBack });
+    if (draft) mutation.mutate(draft);
     else navigateBack();
   }
 
@@ -32,7 +35,7 @@ export function WidgetEditorScreen() {
       header={
         <ScreenHeader
           title={t('home.editor.title')}
-          onBack={discardConfirmation.onBack}
+
           actions={
             mutation.isPending ? (
               <Spinner />
@@ -52,7 +55,7 @@ export function WidgetEditorScreen() {
       >
         {(widgets) => <WidgetEditor widgets={draft ?? widgets} onChange={setDraft} />}
       </QueryView>
-      {discardConfirmation.sheet}
+      <UnsavedChangesSheet hasChanges={draft !== undefined && !mutation.isSuccess} />
     </Screen>
   );
 }

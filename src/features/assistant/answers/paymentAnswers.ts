@@ -1,4 +1,4 @@
-import { callApi, hasErrorCode, type UserSummary } from '@/services/api';
+import { callApi, type CurrencyCode, hasErrorCode, type UserSummary } from '@/services/api';
 import { foldText } from '@/utils/text';
 
 import { parseAmountMinor } from '../intents/extractMoney';
@@ -39,6 +39,11 @@ async function findRecipient(name: string): Promise<UserSummary | undefined> {
   return matches.length === 1 ? matches[0] : undefined;
 }
 
+async function hasBalance(currency: CurrencyCode): Promise<boolean> {
+  const { balances } = await callApi((api) => api.GET('/wallet'));
+  return balances.some((balance) => balance.currency === currency && balance.amountMinor > 0);
+}
+
 /** Prepares a form. It never sends a payment or a request. */
 export async function answerPayment(
   intent: IntentOf<'send_money' | 'request_money'>,
@@ -51,8 +56,19 @@ export async function answerPayment(
     .join('');
   const recipient = intent.recipient ? await findRecipient(intent.recipient) : undefined;
   const isRecipientUnknown = intent.recipient !== undefined && !recipient;
+  // "Send 500 pesos" from a wallet without pesos states what the recipient gets.
+  const fixedSide =
+    type === 'send_money' && currency !== profile.displayCurrency && !(await hasBalance(currency))
+      ? 'target'
+      : undefined;
 
-  const query = Object.entries({ handle: recipient?.handle, currency, amountMinor, note })
+  const query = Object.entries({
+    handle: recipient?.handle,
+    currency,
+    amountMinor,
+    fixedSide,
+    note,
+  })
     .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
     .join('&');
   const details = [

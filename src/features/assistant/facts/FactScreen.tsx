@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,8 +15,8 @@ import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { useAmountInput } from '@/hooks/useAmountInput';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useProfile } from '@/hooks/useProfile';
 import { showToast } from '@/store/toastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
@@ -65,14 +65,18 @@ function FactEditor({ fact }: { fact?: Fact }) {
     useWatch({ control: form.control, name: 'currency' }),
     fact?.amount?.amountMinor,
   );
-  const discardConfirmation = useDiscardConfirmation(
-    form.formState.isDirty || amountInput.amountMinor !== fact?.amount?.amountMinor,
-  );
+  const hasChanges =
+    form.formState.isDirty || amountInput.amountMinor !== fact?.amount?.amountMinor;
   const deletion = useDeleteFactMutation();
   const submission = useMutation({
     mutationFn: (values: FactFormValues) =>
       saveFact(factId, createFactInput(values, amountInput.amountMinor)),
   });
+  const isFinished = submission.isSuccess || deletion.isSuccess;
+
+  useEffect(() => {
+    if (isFinished) navigateBack();
+  }, [isFinished]);
 
   function submitValues(values: FactFormValues) {
     if (values.kind === 'bill_due' && amountInput.errorMessage) return;
@@ -80,7 +84,6 @@ function FactEditor({ fact }: { fact?: Fact }) {
       onSuccess: () => {
         playSuccessHaptic();
         showToast(t('facts.saved'));
-        navigateBack();
       },
     });
   }
@@ -90,7 +93,7 @@ function FactEditor({ fact }: { fact?: Fact }) {
       header={
         <ScreenHeader
           title={t(fact ? 'facts.edit' : 'facts.add')}
-          onBack={discardConfirmation.onBack}
+
           actions={
             fact && (
               <IconButton
@@ -115,7 +118,7 @@ function FactEditor({ fact }: { fact?: Fact }) {
       }
     >
       <FactFields form={form} amountInput={amountInput} />
-      {discardConfirmation.sheet}
+      <UnsavedChangesSheet hasChanges={hasChanges && !isFinished} />
       <ConfirmationSheet
         isOpen={isConfirmingDeletion && !deletion.isSuccess}
         onClose={() => setIsConfirmingDeletion(false)}
@@ -124,7 +127,7 @@ function FactEditor({ fact }: { fact?: Fact }) {
         confirmLabel={t('facts.delete')}
         isLoading={deletion.isPending}
         error={deletion.error}
-        onConfirm={() => deletion.mutate(factId, { onSuccess: navigateBack })}
+        onConfirm={() => deletion.mutate(factId)}
       />
     </Screen>
   );
