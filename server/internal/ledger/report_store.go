@@ -13,7 +13,7 @@ import (
 func (s store) sumDebits(ctx context.Context, filter TransactionFilter, start, end time.Time) ([]DebitSum, error) {
 	query := s.db.Conn(ctx).Table("transactions").
 		Select("type, currency, sum(amount_minor + fee_minor)::bigint AS amount_minor").
-		Where("user_id = ? AND created_at >= ? AND created_at < ?", filter.UserID, start, end).
+		Where("user_id = ? AND transactions.created_at >= ? AND transactions.created_at < ?", filter.UserID, start, end).
 		Where("direction = ? AND status IN (?, ?)", DirectionDebit, StatusPending, StatusCompleted)
 	if filter.Currency != nil {
 		query = query.Where("currency = ?", *filter.Currency)
