@@ -44,12 +44,14 @@ func createPaidBiller(t *testing.T, server *apptest.ProviderServer, date string)
 	maya := server.CreateUser("Maya", money.New(money.EUR, 40_00))
 	require.NoError(t, server.App.Bills.SetBillers(t.Context(), []bills.Biller{{
 		Code: "power", Name: "Power", Category: "electricity", Country: "DE", Currency: money.EUR,
-		MinMinor: 1, MaxMinor: 100_00, Fields: []billsapi.BillerField{}, IsActive: true,
+		MinMinor: 1, MaxMinor: 100_00, Fields: []billsapi.BillerField{{Key: "account"}}, IsActive: true,
 	}}))
 	apptest.DecodeBody[walletapi.Transaction](maya.Pay("/bill-payments", billsapi.BillPaymentRequest{
 		BillerID: apptest.DecodeBody[billsapi.BillerPage](maya.Get("/billers")).Items[0].ID,
-		Currency: money.EUR, AmountMinor: 40_00, FieldValues: map[string]string{}, Nickname: new("Home"),
+		Currency: money.EUR, AmountMinor: 40_00, FieldValues: map[string]string{"account": "1234"}, Nickname: new("Home"),
 	}))
+	server.Clock.Advance(time.Minute)
+	server.Provider.ProcessDueEvents()
 	savedBillers, err := server.App.Bills.ListSavedBillers(t.Context(), maya.ID)
 	require.NoError(t, err)
 	input := apptest.NewFactInput("bill_due", "Power", date)
