@@ -44,7 +44,7 @@ func createPaidBiller(t *testing.T, server *apptest.ProviderServer, date string)
 	maya := server.CreateUser("Maya", money.New(money.EUR, 40_00))
 	require.NoError(t, server.App.Bills.SetBillers(t.Context(), []bills.Biller{{
 		Code: "power", Name: "Power", Category: "electricity", Country: "DE", Currency: money.EUR,
-		MinMinor: 1, MaxMinor: 100_00, Fields: []billsapi.BillerField{{Key: "account"}}, IsActive: true,
+		MinMinor: 1, MaxMinor: 100_00, Fields: []billsapi.BillerField{{Key: "account", Format: "digits", MaxLength: 4}}, IsActive: true,
 	}}))
 	apptest.DecodeBody[walletapi.Transaction](maya.Pay("/bill-payments", billsapi.BillPaymentRequest{
 		BillerID: apptest.DecodeBody[billsapi.BillerPage](maya.Get("/billers")).Items[0].ID,

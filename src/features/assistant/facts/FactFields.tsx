@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Chip } from '@/components/Chip';
 import { DateField, TimeField } from '@/components/DateField';
+import { FormTextField } from '@/components/FormTextField';
 import { PickerSheet } from '@/components/PickerSheet';
 import { SelectField } from '@/components/SelectField';
-import { TextField } from '@/components/TextField';
 import type { AmountInput } from '@/hooks/useAmountInput';
 import { spacing } from '@/theme';
 
@@ -45,21 +45,13 @@ export function FactFields({ form: { control, setValue }, amountInput }: Props) 
           />
         ))}
       </View>
-      <Controller
+      <FormTextField
         control={control}
         name="title"
-        rules={{ validate: (title) => title.trim() !== '' }}
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('facts.name')}
-            placeholder={t(`facts.kinds.${kind}.example`)}
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error && t('facts.nameMissing')}
-            maxLength={MAX_TITLE_LENGTH}
-          />
-        )}
+        label={t('facts.name')}
+        placeholder={t(`facts.kinds.${kind}.example`)}
+        maxLength={MAX_TITLE_LENGTH}
+        validate={(title) => (title.trim() === '' ? t('facts.nameMissing') : undefined)}
       />
       <Controller
         control={control}
