@@ -40,13 +40,12 @@ test('a long press opens the editor, which reorders by dragging or by a menu, an
   const page = await openApp({ user: await createUserWithWidgets(server) });
 
   await getButton(page, /^Blue Balances/).click({ delay: 700 });
-  await page.getByRole('img', { name: 'Drag Balances' }).hover();
+  const handle = page.getByRole('img', { name: 'Drag Balances' });
+  await handle.hover();
   await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(50, 400, { steps: 10 });
-    await page.mouse.move(50, 420, { steps: 10 });
-    expect((await getButton(page, 'Move Recent transfers').boundingBox())?.y).toBeLessThan(300);
-  }).toPass();
+  // The card grows once the drag is active; an earlier move cancels the gesture.
+  await expect.poll(async () => (await handle.boundingBox())?.width).toBeGreaterThan(44);
+  await page.mouse.move(50, 420, { steps: 20 });
   await page.mouse.up();
   await pressButton(page, 'Done');
   await expect(getButton(page, /^Blue /)).toContainText([

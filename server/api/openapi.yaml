@@ -33,6 +33,32 @@ components:
         The device key's Ed25519 signature in hex, over four lines joined by a line feed: the
         method, the path, the idempotency key, and the SHA-256 of the body in hex.
   schemas:
+    AssistantDetail:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantDetail
+    AssistantLink:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantLink
+    AssistantAnswer:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantAnswer
+    AssistantMessageInput:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantMessageInput
+    DueReminder:
+      $ref: ./domains/assistant.yaml#/components/schemas/DueReminder
+    AssistantMessage:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantMessage
+    AssistantMessagePage:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantMessagePage
+    AssistantReadMarker:
+      $ref: ./domains/assistant.yaml#/components/schemas/AssistantReadMarker
+    AlertKind:
+      $ref: ./domains/assistant.yaml#/components/schemas/AlertKind
+    Alert:
+      $ref: ./domains/assistant.yaml#/components/schemas/Alert
+    AlertList:
+      $ref: ./domains/assistant.yaml#/components/schemas/AlertList
+    SpendingCategory:
+      $ref: ./domains/assistant.yaml#/components/schemas/SpendingCategory
+    SpendingSummary:
+      $ref: ./domains/assistant.yaml#/components/schemas/SpendingSummary
     AuthErrorCode:
       $ref: ./domains/auth.yaml#/components/schemas/AuthErrorCode
     ContactChannel:
@@ -461,6 +487,38 @@ components:
       $ref: ./domains/realtime.yaml#/components/schemas/QueryInvalidation
     EventAcknowledgement:
       $ref: ./domains/realtime.yaml#/components/schemas/EventAcknowledgement
+    RemindersErrorCode:
+      $ref: ./domains/reminders.yaml#/components/schemas/RemindersErrorCode
+    FactKind:
+      $ref: ./domains/reminders.yaml#/components/schemas/FactKind
+    Recurrence:
+      $ref: ./domains/reminders.yaml#/components/schemas/Recurrence
+    TimeOfDay:
+      $ref: ./domains/reminders.yaml#/components/schemas/TimeOfDay
+    FactInput:
+      $ref: ./domains/reminders.yaml#/components/schemas/FactInput
+    Fact:
+      $ref: ./domains/reminders.yaml#/components/schemas/Fact
+    FactList:
+      $ref: ./domains/reminders.yaml#/components/schemas/FactList
+    ReminderKind:
+      $ref: ./domains/reminders.yaml#/components/schemas/ReminderKind
+    ReminderStatus:
+      $ref: ./domains/reminders.yaml#/components/schemas/ReminderStatus
+    ReminderEvent:
+      $ref: ./domains/reminders.yaml#/components/schemas/ReminderEvent
+    Reminder:
+      $ref: ./domains/reminders.yaml#/components/schemas/Reminder
+    ReminderList:
+      $ref: ./domains/reminders.yaml#/components/schemas/ReminderList
+    SnoozeDuration:
+      $ref: ./domains/reminders.yaml#/components/schemas/SnoozeDuration
+    SnoozeRequest:
+      $ref: ./domains/reminders.yaml#/components/schemas/SnoozeRequest
+    DeviceScheduleEntry:
+      $ref: ./domains/reminders.yaml#/components/schemas/DeviceScheduleEntry
+    DeviceSchedule:
+      $ref: ./domains/reminders.yaml#/components/schemas/DeviceSchedule
     ReversalStaffCode:
       $ref: ./domains/reversals.yaml#/components/schemas/ReversalStaffCode
     ReversalRequest:
@@ -569,6 +627,16 @@ components:
       $ref: ./domains/wallet.yaml#/components/schemas/Conversion
     TransactionPage:
       $ref: ./domains/wallet.yaml#/components/schemas/TransactionPage
+    WidgetType:
+      $ref: ./domains/widgets.yaml#/components/schemas/WidgetType
+    WidgetColor:
+      $ref: ./domains/widgets.yaml#/components/schemas/WidgetColor
+    Widget:
+      $ref: ./domains/widgets.yaml#/components/schemas/Widget
+    WidgetLayout:
+      $ref: ./domains/widgets.yaml#/components/schemas/WidgetLayout
+    BalanceHistory:
+      $ref: ./domains/widgets.yaml#/components/schemas/BalanceHistory
     ErrorCode:
       oneOf:
         - $ref: "#/components/schemas/AuthErrorCode"
@@ -587,12 +655,23 @@ components:
         - $ref: "#/components/schemas/MoneyRequestsErrorCode"
         - $ref: "#/components/schemas/ParcelsErrorCode"
         - $ref: "#/components/schemas/PaymentsErrorCode"
+        - $ref: "#/components/schemas/RemindersErrorCode"
         - $ref: "#/components/schemas/SecurityErrorCode"
         - $ref: "#/components/schemas/StatementsErrorCode"
         - $ref: "#/components/schemas/TransfersErrorCode"
         - $ref: "#/components/schemas/UsersErrorCode"
         - $ref: "#/components/schemas/WalletErrorCode"
 paths:
+  /assistant/messages:
+    $ref: ./domains/assistant.yaml#/paths/~1assistant~1messages
+  /assistant/messages/{messageId}:
+    $ref: ./domains/assistant.yaml#/paths/~1assistant~1messages~1{messageId}
+  /assistant/read-marker:
+    $ref: ./domains/assistant.yaml#/paths/~1assistant~1read-marker
+  /assistant/alerts:
+    $ref: ./domains/assistant.yaml#/paths/~1assistant~1alerts
+  /assistant/spending:
+    $ref: ./domains/assistant.yaml#/paths/~1assistant~1spending
   /auth/code:
     $ref: ./domains/auth.yaml#/paths/~1auth~1code
   /auth/verify:
@@ -777,6 +856,18 @@ paths:
     $ref: ./domains/payments.yaml#/paths/~1payments~1{idempotencyKey}~1resolve
   /socket.io:
     $ref: ./domains/realtime.yaml#/paths/~1socket.io
+  /facts:
+    $ref: ./domains/reminders.yaml#/paths/~1facts
+  /facts/{factId}:
+    $ref: ./domains/reminders.yaml#/paths/~1facts~1{factId}
+  /reminders:
+    $ref: ./domains/reminders.yaml#/paths/~1reminders
+  /reminders/device-schedule:
+    $ref: ./domains/reminders.yaml#/paths/~1reminders~1device-schedule
+  /reminders/{reminderId}/snooze:
+    $ref: ./domains/reminders.yaml#/paths/~1reminders~1{reminderId}~1snooze
+  /reminders/{reminderId}/dismiss:
+    $ref: ./domains/reminders.yaml#/paths/~1reminders~1{reminderId}~1dismiss
   /staff/transactions:
     $ref: ./domains/reversals.yaml#/paths/~1staff~1transactions
   /staff/transactions/{transactionId}/reversal:
@@ -855,3 +946,7 @@ paths:
     $ref: ./domains/wallet.yaml#/paths/~1transactions
   /transactions/{transactionId}:
     $ref: ./domains/wallet.yaml#/paths/~1transactions~1{transactionId}
+  /widgets:
+    $ref: ./domains/widgets.yaml#/paths/~1widgets
+  /widgets/balance-history:
+    $ref: ./domains/widgets.yaml#/paths/~1widgets~1balance-history

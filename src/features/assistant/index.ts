@@ -1,6 +1,7 @@
 export { AssistantButton } from './AssistantButton';
 export { BillsWithDueDatesScreen } from './BillsWithDueDatesScreen';
 export { CalendarSettingsScreen } from './calendar/CalendarSettingsScreen';
+export { useCalendarName } from './calendar/useCalendarConnection';
 export { assistantChatExtension } from './chat/AssistantChatRow';
 export { AssistantScreen } from './chat/AssistantScreen';
 export { EditFactScreen, NewFactScreen } from './facts/FactScreen';

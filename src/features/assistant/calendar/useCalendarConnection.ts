@@ -53,3 +53,8 @@ export function useCalendarConnection() {
     problem: isEnabled ? getProblem() : undefined,
   } as const;
 }
+
+/** Returns the name of the calendar that receives the events, if any. */
+export function useCalendarName(): string | undefined {
+  return useCalendarConnection().calendar?.title;
+}
