@@ -25,6 +25,8 @@ function createProject(platform) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Jest misreads the wildcard patterns in this package's `exports`.
+      '^chrono-node/(en|de)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
       // expo-router's test helper installs this mock, which lacks `isWorkletFunction`.
       '^react-native-reanimated/mock$': '<rootDir>/test/support/reanimated.js',
     },

@@ -1,5 +1,6 @@
 import type { DeviceKeyResult } from '@/services/adapters/core';
 import type { PushPermission } from '@/services/adapters/push';
+import type { CalendarEvent, LocalNotification } from '@/services/adapters/reminders';
 
 /** What the fake adapters answer and what they have recorded. Tests set and read its fields. */
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -23,6 +24,9 @@ export function createFakeDevice() {
     contactPhoneNumbers: ['+49 171 3920012'],
     pushPermission: 'undetermined' as PushPermission,
     pushToken: '',
+    isCalendarAllowed: true,
+    calendarEvents: [] as CalendarEvent[],
+    scheduledNotifications: [] as LocalNotification[],
     sharedTexts: [] as string[],
     settingsOpenCount: 0,
   };

@@ -6,6 +6,7 @@ import { fakeCamera } from './camera';
 import { fakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
 import { fakePushGateway } from './pushGateway';
+import { fakeCalendar, fakeLocalNotifications } from './reminders';
 import { fakeConnectivity, fakeContactPicker, fakeCredentialStorage, fakeSystemUi } from './system';
 import { fakeWebBrowser } from './webBrowser';
 
@@ -13,6 +14,7 @@ import { fakeWebBrowser } from './webBrowser';
 export function createFakeAdapters(): Adapters {
   return {
     biometrics: fakeBiometrics,
+    calendar: fakeCalendar,
     callMedia: fakeCallMedia,
     camera: fakeCamera,
     connectivity: fakeConnectivity,
@@ -20,6 +22,7 @@ export function createFakeAdapters(): Adapters {
     credentialStorage: fakeCredentialStorage,
     datePicker: fakeDatePicker,
     files: createFakeFiles(),
+    localNotifications: fakeLocalNotifications,
     pushGateway: fakePushGateway,
     systemUi: fakeSystemUi,
     webBrowser: fakeWebBrowser,

@@ -26,6 +26,7 @@ func (s *devServer) listSeeds() []seed {
 		{"funding", s.seedFunding},
 		{"calls", s.seedCalls},
 		{"loans", s.seedLoans},
+		{"assistant", s.seedAssistant},
 		{"merchants", s.seedMerchants},
 	}
 }

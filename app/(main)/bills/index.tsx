@@ -1,1 +1,1 @@
-export { BillsScreen as default } from '@/features/bills';
+export { BillsWithDueDatesScreen as default } from '@/features/assistant';

@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/api"
 	"tidewire/server/internal/api/systemapi"
+	"tidewire/server/internal/assistant"
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/bills"
 	"tidewire/server/internal/callbilling"
@@ -33,12 +34,14 @@ import (
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/realtime"
+	"tidewire/server/internal/reminders"
 	"tidewire/server/internal/reversals"
 	"tidewire/server/internal/staff"
 	"tidewire/server/internal/system"
 	"tidewire/server/internal/transfers"
 	"tidewire/server/internal/users"
 	"tidewire/server/internal/wallet"
+	"tidewire/server/internal/widgets"
 )
 
 // App is one server instance.
@@ -78,6 +81,10 @@ type App struct {
 	Chat          *chat.Service
 	CallBilling   *callbilling.Service
 	Calls         *calls.Service
+
+	Widgets   *widgets.Service
+	Reminders *reminders.Service
+	Assistant *assistant.Service
 
 	gateways      Gateways
 	clock         clock.Clock
@@ -127,6 +134,7 @@ func New(
 		a.wireFunding,
 		a.wireLoans,
 		a.wireCalls,
+		a.wireAssistant,
 		a.wireAccount,
 	} {
 		if err := wireArea(); err != nil {

@@ -1,3 +1,3 @@
 export { NotificationHost } from './NotificationHost';
 export { NotificationSettingsScreen } from './NotificationSettingsScreen';
-export { useNotificationPreferencesQuery } from './queries';
+export { useNotificationPreferencesQuery, usePushPermissionQuery } from './queries';

@@ -1,6 +1,7 @@
 import { getAdapters } from '@/services/adapters';
 import type { Unsubscribe } from '@/services/adapters/core';
 import type { PushEvent } from '@/services/adapters/push';
+import { queryClient } from '@/services/queryClient';
 import { subscribeToConnect, subscribeToEvent, useRealtimeStore } from '@/services/realtime';
 import { getAccessToken, useSessionStore } from '@/store/sessionStore';
 import { createPersistedUserStore } from '@/store/userStores';
@@ -34,6 +35,7 @@ async function requestPermissionOnce(): Promise<void> {
   if (usePermissionPromptStore.getState().hasPrompted) return;
   usePermissionPromptStore.setState({ hasPrompted: true });
   if ((await pushGateway.getPermission()) === 'undetermined') await pushGateway.requestPermission();
+  await queryClient.resetQueries({ queryKey: ['notifications', 'permission'] });
 }
 
 /** Receives notifications from the socket and the system until the returned function is called. */

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { ReminderSync } from '@/features/assistant';
 import { CallHost } from '@/features/calls';
 import { ChatProvider } from '@/features/chat';
 import { LockGate, startAutoLock } from '@/features/lock';
@@ -36,6 +37,7 @@ export function MainLayout() {
           </LockGate>
         </CallHost>
       </ChatProvider>
+      <ReminderSync />
     </ProfileContext>
   );
 }

@@ -24,7 +24,7 @@ import { ConversionReviewSheet } from './ConversionReviewSheet';
 import { useConversionForm } from './useConversionForm';
 
 type Params = Partial<
-  Record<'handle' | 'currency' | 'amountMinor' | 'note' | 'returnsToChat', string>
+  Record<'handle' | 'currency' | 'amountMinor' | 'fixedSide' | 'note' | 'returnsToChat', string>
 >;
 
 const MAX_NOTE_LENGTH = 140;
@@ -50,9 +50,16 @@ function SendMoneyForm({ params }: { params: Params }) {
   const [note, setNote] = useState(params.note ?? '');
 
   const defaultSource = useDefaultSourceCurrency(displayCurrency);
-  const source = parseCurrencyCode(params.currency) ?? defaultSource;
-  const target = useDefaultTargetCurrency(recipient) ?? source;
-  const form = useConversionForm({ source, target }, parseAmountMinorParam(params.amountMinor));
+  const defaultTarget = useDefaultTargetCurrency(recipient);
+  const fixedSide = params.fixedSide === 'target' ? 'target' : 'source';
+  const linkedCurrencies = { [fixedSide]: parseCurrencyCode(params.currency) };
+  const source = linkedCurrencies.source ?? defaultSource;
+  const target = linkedCurrencies.target ?? defaultTarget ?? source;
+  const form = useConversionForm(
+    { source, target },
+    parseAmountMinorParam(params.amountMinor),
+    fixedSide,
+  );
 
   if (!recipient || isChangingRecipient) {
     return (

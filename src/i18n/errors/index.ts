@@ -9,5 +9,6 @@ export { merchants } from './merchants';
 export { moneyRequests } from './moneyRequests';
 export { parcels } from './parcels';
 export { payments } from './payments';
+export { reminders } from './reminders';
 export { security } from './security';
 export { statements } from './statements';

@@ -11,10 +11,12 @@ import type { DatePicker } from './datePicker';
 import type { FileAdapters } from './files';
 import type { PushGateway } from './push';
 import type { WebBrowser } from './webBrowser';
+import type { Calendar, LocalNotifications } from './reminders';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {
   biometrics: Biometrics;
+  calendar: Calendar;
   callMedia: CallMedia;
   camera: Camera;
   connectivity: Connectivity;
@@ -22,6 +24,7 @@ export type Adapters = {
   credentialStorage: CredentialStorage;
   datePicker: DatePicker;
   files: FileAdapters;
+  localNotifications: LocalNotifications;
   pushGateway: PushGateway;
   systemUi: SystemUi;
   webBrowser: WebBrowser;

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/services/adapters';
 
 import { biometrics } from './biometrics';
+import { calendar } from './calendar';
 import { callMedia } from './callMedia';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
@@ -8,6 +9,7 @@ import { contactPicker } from './contactPicker';
 import { credentialStorage } from './credentialStorage';
 import { datePicker } from './datePicker';
 import { files } from './files';
+import { localNotifications } from './localNotifications';
 import { pushGateway } from './pushGateway';
 import { systemUi } from './systemUi';
 import { webBrowser } from './webBrowser';
@@ -15,6 +17,7 @@ import { webBrowser } from './webBrowser';
 export function createDeviceAdapters(): Adapters {
   return {
     biometrics,
+    calendar,
     callMedia,
     camera,
     connectivity,
@@ -22,6 +25,7 @@ export function createDeviceAdapters(): Adapters {
     credentialStorage,
     datePicker,
     files,
+    localNotifications,
     pushGateway,
     systemUi,
     webBrowser,
