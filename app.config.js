@@ -23,7 +23,12 @@ module.exports = {
   icon: resolveAsset('icon.png'),
   ios: {
     bundleIdentifier: 'app.tidewire',
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        'Tidewire connects a call directly when you are both on the same network.',
+    },
   },
   android: {
     package: 'app.tidewire',

@@ -1,9 +1,10 @@
-// Exports the production entry for iOS and Android, and fails if a bundle contains dev code.
+// Exports the production entry for iOS and Android, and checks each bundle's size and sources.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
+const MAX_BYTECODE_BYTE_COUNT = 8_000_000;
 const PLATFORMS = ['ios', 'android'];
 
 function checkBundle(platform: string): void {
@@ -21,6 +22,14 @@ function checkBundle(platform: string): void {
   const devSources = sources.filter((source) => /^\/(dev|test|e2e)\//.test(source));
   if (devSources.length > 0) {
     throw new Error(`${platform} bundle contains dev code: ${devSources.join(', ')}`);
+  }
+  for (const fileName of fs.readdirSync(directory).filter((name) => name.endsWith('.hbc'))) {
+    const byteCount = fs.statSync(path.join(directory, fileName)).size;
+    if (byteCount > MAX_BYTECODE_BYTE_COUNT) {
+      throw new Error(
+        `${platform} bytecode has ${byteCount} bytes, limit=${MAX_BYTECODE_BYTE_COUNT}`,
+      );
+    }
   }
   console.log(`${platform}: ${sources.length} modules, none from a dev directory`);
 }

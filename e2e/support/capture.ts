@@ -1,6 +1,10 @@
+import { appendFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+export const SCREENSHOTS_DIRECTORY = 'screenshots';
+export const CAPTURED_PATHS_FILE = `${SCREENSHOTS_DIRECTORY}/paths.txt`;
+
 const LAYOUT_DELAY_MS = 400;
 
 const LIGHT_VARIANT = {
@@ -30,9 +34,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${variant.name}/${name}.png`,
+      path: `${SCREENSHOTS_DIRECTORY}/${variant.name}/${name}.png`,
       style: '#dev-inbox { display: none }',
     });
   }
+  await appendFile(CAPTURED_PATHS_FILE, `${new URL(page.url()).pathname}\n`);
   await applyVariant(page, LIGHT_VARIANT);
 }
