@@ -87,3 +87,7 @@ export async function chooseMessageAction(message: Locator, name: string): Promi
   await openMessageActions(message);
   await pressButton(message.page().getByRole('dialog'), name);
 }
+
+export function createNumberedTexts(prefix: string, textCount: number): string[] {
+  return Array.from({ length: textCount }, (_, index) => `${prefix} ${index + 1}`);
+}

@@ -14,15 +14,37 @@ import type { Chat } from '../types';
 const MAX_UNREAD_PAGE_COUNT = 4;
 const READ_RECEIPT_INTERVAL_MS = 500;
 
-/** Resolves to the last sequence of the synced history. */
-async function loadHistory(chatId: string, readSequence: number): Promise<number> {
-  const getHistory = () => useHistoryStore.getState()[chatId];
+type SequenceRange = { start: number; end: number };
+
+/** Syncs a chat, loads pages back to `readSequence`, and resolves to the loaded range. */
+async function loadHistory(chatId: string, readSequence: number): Promise<SequenceRange> {
+  function getLoadedRange() {
+    const history = useHistoryStore.getState()[chatId];
+    return { start: history?.startSequence ?? 0, end: history?.messages.at(-1)?.sequence ?? 0 };
+  }
   await historySync.syncChat(chatId);
   for (let pageCount = 0; pageCount < MAX_UNREAD_PAGE_COUNT; pageCount += 1) {
-    if ((getHistory()?.startSequence ?? 0) > readSequence + 1)
-      await historySync.loadOlderPage(chatId);
+    if (getLoadedRange().start > readSequence + 1) await historySync.loadOlderPage(chatId);
   }
-  return getHistory()?.messages.at(-1)?.sequence ?? 0;
+  return getLoadedRange();
+}
+
+/** Positions the marker within the first synced range, so that later messages and pages leave it. */
+function useFirstUnreadSequence(chat: Chat, history?: ChatHistory, syncedRange?: SequenceRange) {
+  const userId = useProfile().id;
+  const [readSequence] = useState(chat.readSequence);
+  const [initialRange, setInitialRange] = useState(syncedRange);
+  if (!initialRange && syncedRange) setInitialRange(syncedRange);
+  if (!history || (!initialRange && history.startSequence > readSequence + 1)) return undefined;
+
+  const { start, end } = initialRange ?? { start: 0, end: Infinity };
+  return history.messages.find(
+    ({ sequence, sender, kind }) =>
+      sequence >= Math.max(start, readSequence + 1) &&
+      sequence <= end &&
+      sender.id !== userId &&
+      kind !== 'system',
+  )?.sequence;
 }
 
 function useReadReceipts(chat: Chat, history: ChatHistory | undefined): void {
@@ -37,38 +59,16 @@ function useReadReceipts(chat: Chat, history: ChatHistory | undefined): void {
   }, [chat.id, chat.readSequence, isVisible, markRead, shownSequence, userId]);
 }
 
-/** Syncs an open chat, marks it read while it is visible, and positions the unread marker. */
+/** Syncs an open chat, and marks it read while it is visible. */
 export function useChatHistory(chat: Chat) {
-  const userId = useProfile().id;
   const history = useHistoryStore((histories) => histories[chat.id]);
-  const {
-    data: syncedSequence,
-    error,
-    isPaused,
-    refetch,
-  } = useQuery({
+  const { data, error, isPaused, refetch } = useQuery({
     queryKey: ['chats', chat.id, 'sync'],
     queryFn: () => loadHistory(chat.id, chat.readSequence),
     staleTime: 0,
     gcTime: 0,
   });
+  const firstUnreadSequence = useFirstUnreadSequence(chat, history, data);
   useReadReceipts(chat, history);
-
-  // A message that arrives while the chat is open gets no marker.
-  const [initialReadSequence] = useState(chat.readSequence);
-  const [initialLastSequence, setInitialLastSequence] = useState(Infinity);
-  if (initialLastSequence === Infinity && syncedSequence !== undefined)
-    setInitialLastSequence(syncedSequence);
-  const firstUnread = history?.messages.find(
-    ({ sequence, sender, kind }) =>
-      sequence > initialReadSequence &&
-      sequence <= initialLastSequence &&
-      sender.id !== userId &&
-      kind !== 'system',
-  );
-
-  return {
-    historyQuery: { data: history, error, isPaused, refetch },
-    firstUnreadSequence: firstUnread?.sequence,
-  };
+  return { historyQuery: { data: history, error, isPaused, refetch }, firstUnreadSequence };
 }

@@ -1,0 +1,245 @@
+import { getButton, getText, pressButton, restartApp, unlockApp } from './support/actions';
+import {
+  chooseMessageAction,
+  createDirectChat,
+  createNumberedTexts,
+  getComposer,
+  getMessage,
+  getStatus,
+  sendTexts,
+  submitText,
+} from './support/chat';
+import type { TestUser } from './support/DevServer';
+import { attachFile, createSparseFile, SAMPLE_PHOTO_PATH } from './support/files';
+import { test as baseTest, expect } from './support/fixtures';
+
+const test = baseTest.extend<{ maya: TestUser; leo: TestUser; chatId: string }>({
+  maya: async ({ server }, use) => use(await server.createUser()),
+  leo: async ({ server }, use) => use(await server.createUser({ displayName: 'Leo Novak' })),
+  chatId: async ({ server, maya, leo }, use) => use(await createDirectChat(server, maya, leo)),
+  page: async ({ openApp, maya, chatId }, use) =>
+    use(await openApp({ user: maya, path: `/chats/${chatId}` })),
+});
+
+test('acceptance check 4: a 60 MB file is refused with a size message and nothing is uploaded', async ({
+  page,
+}, testInfo) => {
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+
+  await pressButton(page, 'Attach a file');
+  await attachFile(
+    page,
+    'Document',
+    await createSparseFile(testInfo.outputPath('video.mp4'), 60 * 1024 * 1024),
+  );
+
+  await expect(page.getByRole('alert')).toContainText('up to 50 MB');
+  await expect(page.getByRole('article')).toHaveCount(0);
+  expect(requestUrls.filter((url) => url.endsWith('/files'))).toEqual([]);
+});
+
+test('a conversation shows unread counts, typing, receipts, replies, edits and deletions live', async ({
+  openApp,
+  page,
+  leo,
+}) => {
+  const leoPage = await openApp({ user: leo, path: '/chats' });
+
+  await submitText(page, 'Dinner at 7?');
+  await expect(getStatus(getMessage(page, 'Dinner at 7?'), 'Sent')).toBeVisible();
+  await expect(leoPage.getByRole('tab', { name: 'Chats, 1 unread' })).toBeVisible();
+  await pressButton(leoPage, /^Maya Santos.*Dinner at 7\? 1 unread$/);
+  await expect(getStatus(getMessage(page, 'Dinner at 7?'), 'Read')).toBeVisible();
+
+  await chooseMessageAction(getMessage(leoPage, 'Dinner at 7?'), 'Reply');
+  await getComposer(leoPage).fill('Yes, at www.example.com/cafe.');
+  await expect(getText(page, 'typing…')).toBeVisible();
+  await pressButton(leoPage, 'Send');
+  await expect(page.getByRole('link', { name: 'www.example.com/cafe', exact: true })).toBeVisible();
+  await expect(getText(page, 'online')).toBeVisible();
+
+  await chooseMessageAction(getMessage(page, /^Dinner at 7/), 'Edit');
+  await getComposer(page).fill('Dinner at 8?');
+  await pressButton(page, 'Save');
+  await expect(getMessage(leoPage, /^Dinner at 8\?edited/)).toBeVisible();
+  await chooseMessageAction(getMessage(page, /^Dinner at 8/), 'Delete');
+  await pressButton(page, 'Delete for everyone');
+  await expect(leoPage.getByRole('article')).toHaveText([
+    /^Message deleted/,
+    /^Maya SantosMessage deletedYes/,
+  ]);
+});
+
+test('without the server, a restart keeps the history, outbox and draft, and the outbox then sends in order', async ({
+  openApp,
+  server,
+  maya,
+  leo,
+  chatId,
+}) => {
+  await sendTexts(server, leo, chatId, ['Are you there?']);
+  const page = await openApp({ user: maya, path: `/chats/${chatId}` });
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('tidewire.chatHistories')))
+    .toContain('Are you there?');
+  let isReachable = false;
+  await page.route(`${server.url}/**`, (route) => (isReachable ? route.continue() : route.abort()));
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    isReachable ? socket.connectToServer() : socket.close(),
+  );
+  await restartApp(page);
+  await unlockApp(page);
+  await submitText(page, 'first');
+  await submitText(page, 'second');
+  await getComposer(page).fill('unfinished');
+
+  await restartApp(page);
+  await unlockApp(page);
+  await expect(getComposer(page)).toHaveValue('unfinished');
+  await expect(getMessage(page, 'Are you there?')).toBeVisible();
+  await expect(getStatus(page.getByRole('article'), 'Sending')).toHaveCount(2);
+  isReachable = true;
+
+  await expect(getStatus(page.getByRole('article'), 'Sent')).toHaveCount(2);
+  const { data } = await server
+    .createApiClient(leo)
+    .GET('/chats/{chatId}/sync', { params: { path: { chatId } } });
+  expect(data?.items.map(({ body }) => body)).toEqual(['Are you there?', 'first', 'second']);
+});
+
+test('an upload can be cancelled, and a failed one is retried and reaches the recipient', async ({
+  openApp,
+  page,
+  leo,
+  chatId,
+}) => {
+  await page.route('**/files', () => undefined, { times: 1 });
+  await pressButton(page, 'Attach a file');
+  await attachFile(page, 'Document', {
+    name: 'Draft.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF'),
+  });
+  await pressButton(page, 'Cancel upload');
+  await expect(page.getByRole('article')).toHaveCount(0);
+
+  const problem = {
+    title: 'Internal Server Error',
+    status: 500,
+    code: 'internal_error',
+    detail: '',
+  };
+  await page.route('**/files', (route) => route.fulfill({ status: 500, json: problem }), {
+    times: 1,
+  });
+  await pressButton(page, 'Attach a file');
+  await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
+  await pressButton(page, 'Retry');
+
+  const leoPage = await openApp({ user: leo, path: `/chats/${chatId}` });
+  await expect(getButton(leoPage, /^View photo/).locator('img')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+  await expect(leoPage.getByRole('article')).toHaveCount(1);
+});
+
+test('a long chat opens at the unread marker, pages on scroll, and opens at a search result', async ({
+  openApp,
+  server,
+  maya,
+  leo,
+  chatId,
+}) => {
+  await sendTexts(server, maya, chatId, [
+    'The gate code is 4821',
+    ...createNumberedTexts('Old', 150),
+  ]);
+  const params = { path: { chatId } };
+  await server
+    .createApiClient(maya)
+    .PUT('/chats/{chatId}/read-sequence', { params, body: { sequence: 151 } });
+  await sendTexts(server, leo, chatId, createNumberedTexts('New', 70));
+  const page = await openApp({ user: maya, path: '/chats' });
+
+  await pressButton(page, /^Leo Novak.*70 unread$/);
+  await expect(getText(page, 'Unread messages')).toBeInViewport();
+  await expect(getText(page, 'New 1')).toBeInViewport();
+  expect(await page.getByRole('article').count()).toBeLessThan(60);
+  await pressButton(page, 'Back');
+
+  await page.getByLabel('Search chats and messages').fill('gate code');
+  await pressButton(page, /^Leo Novak.*4821$/);
+  await expect(getText(page, 'The gate code is 4821')).toBeInViewport();
+  await pressButton(page, 'Go to the latest message');
+  await expect(getText(page, 'New 70')).toBeInViewport();
+
+  await getText(page, 'New 70').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(getText(page, 'The gate code is 4821')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 20_000 });
+});
+
+test('a group is created, renamed and managed, and a removed member loses it', async ({
+  openApp,
+  server,
+  maya,
+  leo,
+}) => {
+  const rosa = await server.createUser({ displayName: 'Rosa Santos' });
+  const page = await openApp({ user: maya, path: '/chats' });
+  async function pickUser({ profile }: TestUser) {
+    await page.getByLabel('Name, @handle or phone').fill(profile.handle);
+    await pressButton(page, /^Find @/);
+  }
+
+  await pressButton(page, 'New group');
+  await page.getByLabel('Group name').fill('Flat 3B');
+  await pickUser(leo);
+  await pressButton(page, 'Create group');
+  const leoPage = await openApp({ user: leo, path: '/chats' });
+  await pressButton(leoPage, /^Flat 3B/);
+  await pressButton(page, /^Flat 3B/);
+  await page.getByLabel('Group name').fill('Flat 4A');
+  await pressButton(page, 'Save name');
+  await pressButton(page, 'Add members');
+  await pickUser(rosa);
+  await pressButton(page, 'Add 1 member');
+  await expect(getText(leoPage, 'Maya Santos added Rosa Santos')).toBeVisible();
+  await expect(getButton(leoPage, 'Flat 4A 3 members')).toBeVisible();
+
+  await pressButton(page, /^Leo Novak/);
+  await pressButton(page, 'Remove from group');
+  await pressButton(page, 'Remove');
+  await expect(getText(leoPage, 'You’re not in this chat')).toBeVisible();
+  await pressButton(page, 'Leave group');
+  await pressButton(page.getByRole('dialog'), 'Leave group');
+  await expect(getText(page, 'No chats yet')).toBeVisible();
+});
+
+test('an unknown sender is marked and blocked, and can write again once unblocked', async ({
+  openApp,
+  page,
+  maya,
+  leo,
+  chatId,
+}) => {
+  const leoPage = await openApp({ user: leo, path: `/chats/${chatId}` });
+  await submitText(leoPage, 'Hello');
+  await expect(getText(page, 'Unknown sender')).toBeVisible();
+  await pressButton(page, 'Block');
+  await pressButton(page.getByRole('dialog'), 'Block');
+  await expect(getText(page, 'You’ve blocked Leo Novak.')).toBeVisible();
+
+  await submitText(leoPage, 'It’s Leo');
+  await expect(getStatus(getMessage(leoPage, 'It’s Leo'), 'Not sent')).toBeVisible();
+  const settingsPage = await openApp({ user: maya, path: '/blocked-users' });
+  await pressButton(settingsPage, 'Unblock');
+  await expect(getText(settingsPage, 'Nobody is blocked')).toBeVisible();
+  await pressButton(leoPage, 'Retry');
+
+  await expect(getMessage(page, 'It’s Leo')).toBeVisible();
+  await expect(getComposer(page)).toBeVisible();
+});
