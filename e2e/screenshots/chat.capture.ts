@@ -18,7 +18,7 @@ test.use({ isSeeded: true });
 test('chats', async ({ openApp, server }, testInfo) => {
   const page = await openApp({ user: await server.createSession('maya'), path: '/chats' });
   await captureScreen(page, 'chats');
-  await page.getByLabel('Search chats and messages').fill('san');
+  await page.getByLabel('Search chats and messages').fill('le');
   await captureScreen(page, 'chats-search');
   await pressButton(page, 'Clear search');
   await pressButton(page, /^Leo Novak/);
@@ -42,7 +42,9 @@ test('chats', async ({ openApp, server }, testInfo) => {
   );
   await captureScreen(page, 'chat-file-too-large');
   await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
-  await expect(page.getByRole('button', { name: /^View photo/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^View photo/ }).locator('img'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
   await page.context().setOffline(true);
   await submitText(page, 'See you at the station');
   await captureScreen(page, 'chat-offline');

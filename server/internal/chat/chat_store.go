@@ -2,7 +2,6 @@ package chat
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -75,16 +74,6 @@ func (s store) listOverviews(ctx context.Context, userID uuid.UUID, page paginat
 	var chats []memberChat
 	err := query.Order("last_message_at DESC, chats.id DESC").Limit(page.GetFetchLimit()).Find(&chats).Error
 	return chats, database.WrapError(err, "select chats user_id=%s", userID)
-}
-
-const isNameMatchSQL = `(search_text LIKE @pattern OR kind = 'direct' AND EXISTS (
-    SELECT FROM users WHERE id = ANY (member_ids) AND id <> viewer.user_id AND search_text LIKE @pattern))`
-
-func (s store) searchOverviews(ctx context.Context, userID uuid.UUID, pattern string, limit int) ([]memberChat, error) {
-	var chats []memberChat
-	err := s.buildOverviewQuery(ctx, userID).Where("last_sequence > 0").Where(isNameMatchSQL, sql.Named("pattern", pattern)).
-		Order("last_message_at DESC").Limit(limit).Find(&chats).Error
-	return chats, database.WrapError(err, "search chats user_id=%s", userID)
 }
 
 func (s store) listChatsByID(ctx context.Context, userID uuid.UUID, chatIDs []uuid.UUID) ([]memberChat, error) {

@@ -129,3 +129,15 @@ func TestSearchChats_OmitsOtherUsersChats(t *testing.T) {
 	assert.Empty(t, results.Chats)
 	assert.Empty(t, results.Messages)
 }
+
+func TestSearchChats_FindsMessagesOnBothSidesOfTheRecentWindow(t *testing.T) {
+	f := newDirectChat(t)
+	f.sendText(f.maya, "gate code 1")
+	f.sendText(f.maya, "gate code 2")
+	f.sendNumberedTexts(f.maya, 1999)
+
+	results := f.leo.searchChats("gate code").Messages
+
+	require.Len(t, results, 2)
+	assert.Equal(t, "gate code 1", results[1].Message.Body)
+}

@@ -1,8 +1,8 @@
 package chat
 
 import (
+	"cmp"
 	"context"
-	"math"
 	"regexp"
 	"slices"
 
@@ -12,12 +12,9 @@ import (
 	"tidewire/server/internal/platform/usertext"
 )
 
-const (
-	maxSearchResultCount = 50
-	// unindexedSearchWindowSize bounds, per chat, a search that cannot use the trigram index.
-	unindexedSearchWindowSize = 2000
-)
+const maxSearchResultCount = 50
 
+// trigramPattern matches a term that can use the trigram index.
 var trigramPattern = regexp.MustCompile(`[\pL\pN]{3}`)
 
 // SearchChats returns the chats whose name contains term, and the readable messages that do.
@@ -38,15 +35,22 @@ func (s *Service) SearchChats(ctx context.Context, userID uuid.UUID, term string
 }
 
 func (s *Service) searchMessages(ctx context.Context, userID uuid.UUID, term string) ([]chatapi.MessageSearchResult, error) {
-	windowSize := int64(unindexedSearchWindowSize)
-	if trigramPattern.MatchString(usertext.FoldText(term)) {
-		windowSize = math.MaxInt64
-	}
-	messages, err := s.store.searchMessages(ctx, userID, usertext.BuildSearchPattern(term), windowSize, maxSearchResultCount)
+	pattern := usertext.BuildSearchPattern(term)
+	messages, err := s.store.searchRecentMessages(ctx, userID, pattern, maxSearchResultCount)
 	if err != nil {
 		return nil, err
 	}
-	return s.presentSearchResults(ctx, userID, messages)
+	if trigramPattern.MatchString(usertext.FoldText(term)) {
+		olderMessages, err := s.store.searchOlderMessages(ctx, userID, pattern, maxSearchResultCount)
+		if err != nil {
+			return nil, err
+		}
+		messages = append(messages, olderMessages...)
+	}
+	slices.SortFunc(messages, func(first, second message) int {
+		return cmp.Or(second.SentAt.Compare(first.SentAt), cmp.Compare(second.Sequence, first.Sequence))
+	})
+	return s.presentSearchResults(ctx, userID, messages[:min(len(messages), maxSearchResultCount)])
 }
 
 func (s *Service) presentSearchResults(ctx context.Context, userID uuid.UUID, messages []message) ([]chatapi.MessageSearchResult, error) {

@@ -68,7 +68,7 @@ export const groups = defineMessages({
     changePhoto: 'Gruppenbild ändern',
     chooseMembers: 'Wähle eine Person',
     create: 'Gruppe erstellen',
-    addMembers: 'Personen einladen',
+    addMembers: 'Neue Mitglieder',
     addCount_one: '{{count}} Person hinzufügen',
     addCount_other: '{{count}} Personen hinzufügen',
     alreadyIncluded: '{{name}} ist schon dabei.',

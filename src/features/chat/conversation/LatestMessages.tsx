@@ -9,6 +9,7 @@ import { getFirstName } from '@/utils/text';
 import { type ChatHistory, hasOlderMessages } from '../delivery/history';
 import { historySync } from '../state/histories';
 import { useOutboxEntries } from '../state/outbox';
+import { useLastDefined } from '../useLastDefined';
 import { type ConversationProps, MessageList } from './MessageList';
 import { PageStatus } from './PageStatus';
 
@@ -21,6 +22,8 @@ export function LatestMessages({ history, ...listProps }: Props) {
   const entries = useOutboxEntries(chat.id);
   const paging = useMutation({ mutationFn: () => historySync.loadOlderPage(chat.id) });
   const hasOlder = hasOlderMessages(history);
+  // A sync can find unread messages after the cached ones are shown. The list then starts anew.
+  const listKey = useLastDefined(listProps.firstUnreadSequence);
 
   const items = useMemo(() => {
     // After a lost acknowledgement, a sync brings a message that is still in the outbox.
@@ -41,6 +44,7 @@ export function LatestMessages({ history, ...listProps }: Props) {
   }
   return (
     <MessageList
+      key={listKey}
       {...listProps}
       items={items}
       header={hasOlder ? <PageStatus error={paging.error} onRetry={paging.mutate} /> : undefined}

@@ -72,17 +72,14 @@ export function MessageList({
   const [hasLayout, setHasLayout] = useState(false);
   const [hasScrolledUp, setHasScrolledUp] = useState(false);
   const targetIndex = findSequenceIndex(items, focus?.sequence ?? firstUnreadSequence);
-  const [initialIndex] = useState(targetIndex);
 
   const scrollToTarget = useEffectEvent(() => {
     if (targetIndex !== undefined) void listRef.current?.scrollToIndex({ index: targetIndex });
     else if (focus) listRef.current?.scrollToEnd({ animated: false });
   });
-  // A sync can find the unread messages after the cached ones are already on screen.
-  const hasUnreadMarker = firstUnreadSequence !== undefined;
   useEffect(() => {
     if (hasLayout) scrollToTarget();
-  }, [focus, hasUnreadMarker, hasLayout]);
+  }, [focus, hasLayout]);
 
   function renderRow(item: MessageItem, index: number) {
     const previous = items[index - 1];
@@ -110,7 +107,7 @@ export function MessageList({
         keyExtractor={({ id }) => id}
         getItemType={(item) => (isStoredMessage(item) ? item.kind : 'text')}
         renderItem={({ item, index }) => renderRow(item, index)}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={targetIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: isExcerpt ? undefined : AUTOSCROLL_THRESHOLD,
