@@ -1,9 +1,10 @@
 import type { ChatMessage } from '@/features/chat/types';
 import type { ApiClient } from '@/services/api';
 
-import { createGroupChat, createNumberedTexts, getResponseData } from './support/chat';
+import { createGroupChat, createNumberedTexts } from './support/chat';
 import { FaultyChatClient } from './support/FaultyChatClient';
 import { expect, test } from './support/fixtures';
+import { requireData } from './support/staff';
 
 const SEED = 20_270_108;
 
@@ -11,10 +12,10 @@ async function fetchStoredBodies(api: ApiClient, chatId: string): Promise<string
   const messages: ChatMessage[] = [];
   while (messages[0]?.sequence !== 1) {
     const query = { beforeSequence: messages[0]?.sequence ?? Number.MAX_SAFE_INTEGER };
-    const result = await api.GET('/chats/{chatId}/messages', {
+    const request = api.GET('/chats/{chatId}/messages', {
       params: { path: { chatId }, query },
     });
-    messages.unshift(...getResponseData(result).items);
+    messages.unshift(...(await requireData(request)).items);
   }
   return messages.flatMap(({ body }) => body ?? []);
 }

@@ -6,10 +6,10 @@ import { createStore } from 'zustand/vanilla';
 import { type HistoriesByChatId, HistorySync } from '@/features/chat/delivery/HistorySync';
 import { Outbox, type OutboxState } from '@/features/chat/delivery/Outbox';
 import type { ChatMessage } from '@/features/chat/types';
-import { type ApiClient, ApiError, type ApiResult, type Schemas } from '@/services/api';
+import { type ApiClient, ApiError, type Schemas } from '@/services/api';
 
-import { getResponseData } from './chat';
 import type { DevServer, TestUser } from './DevServer';
+import { requireData } from './staff';
 
 const FAULT_PROBABILITIES = {
   lostSend: 0.02,
@@ -46,11 +46,13 @@ export class FaultyChatClient {
     isConnected: () => this.socket.connected,
     fetchChanges: async (chatId, afterRevision) => {
       const params = { path: { chatId }, query: { afterRevision } };
-      return this.receiveResponse(await this.api.GET('/chats/{chatId}/sync', { params }));
+      const changes = await requireData(this.api.GET('/chats/{chatId}/sync', { params }));
+      if (this.injectFault('lostResponse')) throw createNetworkError();
+      return changes;
     },
     fetchPage: async (chatId, beforeSequence) => {
       const params = { path: { chatId }, query: { beforeSequence } };
-      return getResponseData(await this.api.GET('/chats/{chatId}/messages', { params })).items;
+      return (await requireData(this.api.GET('/chats/{chatId}/messages', { params }))).items;
     },
   });
 
@@ -117,11 +119,6 @@ export class FaultyChatClient {
     if (this.injectFault('lostAcknowledgement')) throw createNetworkError();
     if (problem) throw ApiError.fromProblem(problem);
     return data as ChatMessage;
-  }
-
-  private receiveResponse<Data>(result: ApiResult<Data>): Data {
-    if (this.injectFault('lostResponse')) throw createNetworkError();
-    return getResponseData(result);
   }
 
   /** TCP loses data only together with the connection, so every fault closes the transport. */

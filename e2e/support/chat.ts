@@ -3,17 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 
-import { ApiError, type ApiResult, type Schemas } from '@/services/api';
+import { ApiError, type Schemas } from '@/services/api';
 
 import { pressButton } from './actions';
 import type { DevServer, TestUser } from './DevServer';
+import { requireData } from './staff';
 
 const LONG_PRESS_DURATION_MS = 700;
-
-export function getResponseData<Data>({ data, error }: ApiResult<Data>): Data {
-  if (data === undefined) throw ApiError.fromProblem(error as Schemas['Problem']);
-  return data;
-}
 
 export async function createDirectChat(
   server: DevServer,
@@ -21,7 +17,7 @@ export async function createDirectChat(
   peer: TestUser,
 ): Promise<string> {
   const body = { userId: peer.profile.id };
-  return getResponseData(await server.createApiClient(user).POST('/direct-chats', { body })).id;
+  return (await requireData(server.createApiClient(user).POST('/direct-chats', { body }))).id;
 }
 
 export async function createGroupChat(
@@ -34,7 +30,7 @@ export async function createGroupChat(
     title: 'Flat 3B',
     userIds: members.map(({ profile }) => profile.id),
   };
-  return getResponseData(await server.createApiClient(owner).POST('/group-chats', { body })).id;
+  return (await requireData(server.createApiClient(owner).POST('/group-chats', { body }))).id;
 }
 
 /** Sends texts without the app. One call stays within a socket's burst of 200 events. */

@@ -14,7 +14,12 @@ type PreviewInput = {
 };
 
 export type MessagePreview = { text: string; isHighlighted?: boolean };
-export type MessageCardProps = { message: ChatMessage; chat: Chat; isOwn: boolean };
+export type MessageCardProps = {
+  message: ChatMessage;
+  /** Only the fields that a new message leaves unchanged, so that it renders no card again. */
+  chat: Pick<Chat, 'id' | 'kind' | 'title' | 'peer' | 'isPeerBlocked'>;
+  isOwn: boolean;
+};
 
 type CardDefinition = {
   Card: ComponentType<MessageCardProps>;

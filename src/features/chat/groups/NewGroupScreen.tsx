@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { useProfile } from '@/hooks/useProfile';
 import type { UserSummary } from '@/services/api';
 
@@ -22,7 +23,7 @@ export function NewGroupScreen() {
   const userId = useProfile().id;
   const [id] = useState(randomUUID);
   const creating = useCreateGroupMutation();
-  const { control, handleSubmit } = useForm<GroupForm>({
+  const { control, handleSubmit, formState } = useForm<GroupForm>({
     defaultValues: { title: '', members: [] },
   });
   const { field: photo } = useController({ control, name: 'photoFileId' });
@@ -34,11 +35,13 @@ export function NewGroupScreen() {
   const memberCount = members.value.length;
 
   const createGroup = handleSubmit(({ members: users, ...form }) =>
-    creating.mutate(
-      { ...form, id, userIds: users.map((user) => user.id) },
-      { onSuccess: () => router.replace(`/chats/${id}`) },
-    ),
+    creating.mutate({ ...form, id, userIds: users.map((user) => user.id) }),
   );
+
+  // The effect runs after the render that lifts the guard against leaving.
+  useEffect(() => {
+    if (creating.isSuccess) router.replace(`/chats/${id}`);
+  }, [creating.isSuccess, id]);
 
   return (
     <Screen
@@ -68,6 +71,7 @@ export function NewGroupScreen() {
         selectedUsers={members.value}
         onChange={members.onChange}
       />
+      <UnsavedChangesSheet hasChanges={formState.isDirty && !creating.isSuccess} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +10,9 @@ import { createThemedStyles, radius, size, spacing } from '@/theme';
 
 import type { OutboxEntry } from '../delivery/Outbox';
 import type { MessageCardProps } from '../extensions';
-import { useChatQuery } from '../queries';
+import { createChatQuery } from '../queries';
 import { outbox } from '../state/outbox';
-import type { ChatMessage } from '../types';
+import type { Chat, ChatMessage } from '../types';
 import { useMessagePreview } from '../useMessagePreview';
 
 const CARD_WIDTH = 260;
@@ -52,9 +53,17 @@ export function UnreadMarker() {
 
 type CardFrameProps = Omit<MessageCardProps, 'chat'> & { Card: ComponentType<MessageCardProps> };
 
+function selectCardChat({ id, kind, title, peer, isPeerBlocked }: Chat): MessageCardProps['chat'] {
+  return { id, kind, title, peer, isPeerBlocked };
+}
+
 export function CardFrame({ Card, message, isOwn }: CardFrameProps) {
   const styles = useStyles();
-  const chat = useChatQuery(message.chatId).data;
+  const chat = useQuery({
+    ...createChatQuery(message.chatId),
+    select: selectCardChat,
+    refetchOnMount: false,
+  }).data;
   return (
     <View style={[styles.card, isOwn && styles.ownCard]}>
       {chat && <Card message={message} chat={chat} isOwn={isOwn} />}
