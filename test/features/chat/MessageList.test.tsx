@@ -1,3 +1,5 @@
+import '../../support/flashList';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 
@@ -10,14 +12,6 @@ import { queryClient } from '@/services/queryClient';
 
 import { profile } from '../../support/fixtures';
 import { CHAT_ID, createChat, createMessages } from './fixtures';
-
-// Jest has no layout. FlashList's own Jest set-up replaces the same module with the same sizes.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
-}));
 
 const Card = jest.fn((_props: MessageCardProps) => null);
 const extensions = [{ cards: { transfer: { Card, getPreview: () => ({ text: '' }) } } }];
