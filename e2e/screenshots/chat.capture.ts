@@ -45,6 +45,7 @@ test('chats', async ({ openApp, server }, testInfo) => {
   await expect(
     page.getByRole('button', { name: /^View photo/ }).locator('img'),
   ).not.toHaveJSProperty('naturalWidth', 0);
+  await captureScreen(page, 'chat-photo');
   await page.context().setOffline(true);
   await submitText(page, 'See you at the station');
   await captureScreen(page, 'chat-offline');
