@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/services/api';
 
-import { getResponseData } from './chat';
 import type { DevServer, TestUser } from './DevServer';
+import { requireData } from './staff';
 
 export function createFundedUser(server: DevServer, displayName: string): Promise<TestUser> {
   return server.createUser({ displayName, balances: [{ currency: 'EUR', amountMinor: 100_00 }] });
@@ -17,16 +17,16 @@ export async function createMoneyRequest(
   overrides: Partial<Schemas['MoneyRequestDraft']> = {},
 ) {
   const shares = [{ payerId: payer.profile.id, amountMinor: 15_00 }];
-  const result = await server.createApiClient(requester).POST('/money-requests', {
+  const request = server.createApiClient(requester).POST('/money-requests', {
     body: { id: randomUUID(), currency: 'EUR', shares, note: 'Dinner', ...overrides },
   });
-  return getResponseData(result);
+  return requireData(request);
 }
 
 export async function payMoneyRequest(server: DevServer, payer: TestUser, requestId: string) {
-  const result = await server.createApiClient(payer).POST('/money-requests/{requestId}/pay', {
+  const request = server.createApiClient(payer).POST('/money-requests/{requestId}/pay', {
     params: { path: { requestId }, header: { 'Idempotency-Key': randomUUID() } },
     body: {},
   });
-  return getResponseData(result);
+  return requireData(request);
 }
