@@ -11,7 +11,6 @@ import {
 import {
   ANSWERING_NUMBER,
   BUSY_NUMBER,
-  createChatPath,
   dialNumber,
   expectCallText,
   expectCallTimer,
@@ -20,12 +19,16 @@ import {
   listCandidateAddresses,
   prepareCallAccount,
 } from './support/calls';
+import { createDirectChat, createGroupChat } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 test('two users hear each other, and mute silences one direction', async ({ openApp, server }) => {
   const maya = await server.createUser();
   const leo = await server.createUser({ displayName: 'Leo Novak' });
-  const mayaPage = await openApp({ user: maya, path: await createChatPath(server, maya, leo) });
+  const mayaPage = await openApp({
+    user: maya,
+    path: `/chats/${await createDirectChat(server, maya, leo)}`,
+  });
   const leoPage = await openApp({ user: leo });
 
   await pressButton(mayaPage, 'Call Leo Novak');
@@ -52,11 +55,8 @@ test('two users hear each other, and mute silences one direction', async ({ open
 test('all devices ring, also a locked one, until one answers', async ({ openApp, server }) => {
   const maya = await server.createUser();
   const leo = await server.createUser({ displayName: 'Leo Novak' });
-  const id = crypto.randomUUID();
-  await server
-    .createApiClient(maya)
-    .POST('/group-chats', { body: { id, title: 'Flat 3B', userIds: [leo.profile.id] } });
-  const mayaPage = await openApp({ user: maya, path: `/chats/${id}` });
+  const chatId = await createGroupChat(server, maya, [leo]);
+  const mayaPage = await openApp({ user: maya, path: `/chats/${chatId}` });
   const tablet = await openApp({ user: leo });
   const phone = await openApp({ user: await server.createSession(leo.profile.handle) });
 

@@ -2,7 +2,6 @@ import { getText, openTab, pressButton, typePin } from '../support/actions';
 import {
   ANSWERING_NUMBER,
   BUSY_NUMBER,
-  createChatPath,
   dialNumber,
   expectCallText,
   expectCallTimer,
@@ -11,6 +10,7 @@ import {
   UNANSWERED_NUMBER,
 } from '../support/calls';
 import { captureScreen } from '../support/capture';
+import { createDirectChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 test.use({ isSeeded: true });
@@ -90,7 +90,7 @@ test('phone call', async ({ openApp, server }) => {
 test('app call', async ({ openApp, server }) => {
   const maya = await server.createSession('maya');
   const leo = await server.createSession('leo');
-  const path = await createChatPath(server, maya, leo);
+  const path = `/chats/${await createDirectChat(server, maya, leo)}`;
   const page = await openApp({ user: maya, path, device: { isMicrophoneAllowed: false } });
   await pressButton(page, 'Call Leo Novak');
   await captureScreen(page, 'call-microphone-denied');

@@ -22,18 +22,6 @@ export function prepareCallAccount(
   return server.callControl('/call-accounts', { handle: user.profile.handle, ...account });
 }
 
-/** Creates the direct chat of two users, and returns its route. */
-export async function createChatPath(
-  server: DevServer,
-  user: TestUser,
-  peer: TestUser,
-): Promise<string> {
-  const { data } = await server
-    .createApiClient(user)
-    .POST('/direct-chats', { body: { userId: peer.profile.id } });
-  return `/chats/${data?.id}`;
-}
-
 export function getCallScreen(page: Page): Locator {
   return page.getByRole('dialog', { name: 'Voice call' });
 }
