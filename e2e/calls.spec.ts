@@ -16,6 +16,7 @@ import {
   expectCallTimer,
   expectReceivedAudio,
   getCallScreen,
+  interruptConnection,
   listCandidateAddresses,
   prepareCallAccount,
 } from './support/calls';
@@ -92,6 +93,23 @@ test('acceptance check 8: a phone call is cut when the credit runs out', async (
   await openTab(page, 'Recent');
   await expect(getText(page, 'Credit €0.00')).toBeVisible();
   await expect(getButton(page, /Philippines · 2 min €0\.24/)).toBeVisible();
+});
+
+test('a phone call survives a lost socket and an ICE restart', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  await prepareCallAccount(server, user);
+  const page = await openApp({ user, path: '/calls' });
+  await dialNumber(page, ANSWERING_NUMBER);
+  await expectCallTimer(page);
+
+  await page.context().setOffline(true);
+  await Promise.all([page.waitForEvent('websocket'), page.context().setOffline(false)]);
+  await interruptConnection(page);
+
+  await expectCallTimer(page);
+  await expectReceivedAudio(page, 'sound');
+  await pressButton(page, 'End');
+  await expect(getCallScreen(page)).toContainText(/Call ended.*Cost€0\.12/);
 });
 
 test('a new user links a number and buys credit from another currency', async ({

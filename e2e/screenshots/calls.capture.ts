@@ -62,6 +62,7 @@ test('phone call', async ({ openApp, server }) => {
   await openTab(page, 'Recent');
   await captureScreen(page, 'calls-recent-empty');
   await prepareCallAccount(server, user, { isLinked: true, creditMinor: 24 });
+  await pressButton(page, 'Dev inbox');
   await expect(getText(page, 'Credit €0.24')).toBeVisible();
   await openTab(page, 'Keypad');
 

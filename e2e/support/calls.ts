@@ -77,3 +77,32 @@ export async function listCandidateAddresses(page: Page) {
   const candidates = (await readStats(page)).filter(({ type }) => type.endsWith('-candidate'));
   return [...new Set(candidates.map(({ address }) => address))];
 }
+
+function readRemoteIceUsername(page: Page): Promise<string | undefined> {
+  return page.evaluate(
+    () => window.tidewirePeerConnection?.remoteDescription?.sdp.match(/ice-ufrag:\S+/)?.[0],
+  );
+}
+
+/** Makes the connection report `state`, or its real state again if `state` is undefined. */
+function overrideConnectionState(
+  page: Page,
+  state: RTCPeerConnectionState | undefined,
+): Promise<void> {
+  return page.evaluate((value) => {
+    const connection = window.tidewirePeerConnection;
+    if (!connection) throw new Error('the page has no peer connection');
+    if (value) Object.defineProperty(connection, 'connectionState', { value, configurable: true });
+    else Reflect.deleteProperty(connection, 'connectionState');
+    connection.dispatchEvent(new Event('connectionstatechange'));
+  }, state);
+}
+
+/** Reports an interruption to the caller's app until it has completed a real ICE restart. */
+export async function interruptConnection(page: Page): Promise<void> {
+  const previousUsername = await readRemoteIceUsername(page);
+  await overrideConnectionState(page, 'disconnected');
+  await expectCallText(page, 'Reconnecting…');
+  await expect.poll(() => readRemoteIceUsername(page)).not.toBe(previousUsername);
+  await overrideConnectionState(page, undefined);
+}

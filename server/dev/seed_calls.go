@@ -33,6 +33,7 @@ var sampleCalls = []sampleCall{
 	{age: 5*day + 3*time.Hour, phoneNumber: "+819055550163", duration: 3*time.Minute + 18*time.Second},
 	{age: 2*day + 70*time.Minute, phoneNumber: "+639175550142"},
 	{age: 2*day + 65*time.Minute, phoneNumber: "+63255500142", duration: 9*time.Minute + 41*time.Second},
+	// The clock runs on while a call is seeded, and a started second counts.
 	{age: day, calleeHandle: "aiko", duration: 12*time.Minute - 900*time.Millisecond},
 }
 

@@ -13,6 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { getLanguage } from '@/i18n';
 import { size, spacing } from '@/theme';
 
 import { DestinationFlag } from './DestinationFlag';
@@ -23,6 +24,7 @@ import {
   useCallAccountQuery,
   useCallRateSearchQuery,
 } from './queries';
+import { resolveRateQuery } from './resolveRateQuery';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -33,7 +35,7 @@ export function CallRateList({ onSelectPrefix }: Props) {
   const { formatMoney } = useFormatter();
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const ratesQuery = useCallRateSearchQuery(query);
+  const ratesQuery = useCallRateSearchQuery(resolveRateQuery(query, getLanguage()));
   const { data: account } = useCallAccountQuery();
 
   function renderRate(rate: CallRate) {

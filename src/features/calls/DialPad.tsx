@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -8,12 +8,18 @@ import { createThemedStyles, fontFamily, radius, size, spacing } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 
 const KEY_DIAMETER = 70;
+const MEDIUM_KEY_DIAMETER = 58;
+/** The window height that the Calls tab needs for keys of the full diameter. */
+const FULL_KEY_WINDOW_HEIGHT = 810;
 const KEY_ROWS = ['123', '456', '789', '*0#'];
 const CAPTIONS_BY_DIGIT = ['+', ' ', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
 /** Keys are circles, and flatten to the minimum touch height on a short phone. */
 export function useDialKeySize() {
-  return { width: KEY_DIAMETER, height: useIsCompactScreen() ? size.minTouchTarget : KEY_DIAMETER };
+  const { height } = useWindowDimensions();
+  if (useIsCompactScreen()) return { width: KEY_DIAMETER, height: size.minTouchTarget };
+  const diameter = height < FULL_KEY_WINDOW_HEIGHT ? MEDIUM_KEY_DIAMETER : KEY_DIAMETER;
+  return { width: diameter, height: diameter };
 }
 
 type Props = {

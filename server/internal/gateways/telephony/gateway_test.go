@@ -191,6 +191,33 @@ func TestAnswerOffer_KeepsAudioAfterICERestart(t *testing.T) {
 	call.app.WaitForAudio(trunkSample)
 }
 
+func TestAnswerOffer_RejectsInvalidOfferAndKeepsAudio(t *testing.T) {
+	t.Parallel()
+	call := startCall(t)
+	playTrunkAudio(t, call.answerAtTrunk().RTPPacketWriter)
+
+	for _, offer := range []string{"text", "text\nm=audio ", "v=0\nm=audio 9\nm=video 9"} {
+		_, err := call.session.AnswerOffer(t.Context(), offer)
+		require.Error(t, err, offer)
+	}
+
+	call.app.WaitForAudio(trunkSample)
+}
+
+func TestRunCall_KeepsAudioWhenEarlyMediaIsAnswered(t *testing.T) {
+	t.Parallel()
+	call := startCall(t)
+	dialogMedia, err := call.dialog.ProgressMedia(diago.ProgressMediaOptions{})
+	require.NoError(t, err)
+	playTrunkAudio(t, dialogMedia.RTPPacketWriter)
+	call.app.WaitForAudio(trunkSample)
+
+	require.NoError(t, call.dialog.RespondSDP(dialogMedia.MediaSession().LocalSDP(true)))
+
+	call.requireStatus(calls.StatusConnected)
+	call.app.WaitForAudio(trunkSample)
+}
+
 func TestRunCall_HangsUpOnMediaTimeoutOfApp(t *testing.T) {
 	t.Parallel()
 	call := startCall(t, func(config *telephony.Config) { config.Bridge.MediaTimeout = 4 * time.Second })

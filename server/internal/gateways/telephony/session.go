@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/pion/webrtc/v4"
@@ -51,6 +52,9 @@ func newSession(bridge *Bridge, connection *webrtc.PeerConnection, track *webrtc
 }
 
 func (s *session) AnswerOffer(ctx context.Context, offer string) (string, error) {
+	if strings.Count(offer, "\nm=") != 1 || !strings.Contains(offer, "\nm=audio ") {
+		return "", errors.New("offer must have one media section, of type audio")
+	}
 	if err := s.connection.SetRemoteDescription(webrtc.SessionDescription{Type: webrtc.SDPTypeOffer, SDP: offer}); err != nil {
 		return "", fmt.Errorf("apply offer: %w", err)
 	}

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import MicOffIcon from 'lucide-react-native/icons/mic-off';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
@@ -24,18 +24,13 @@ export function CallBar({ call }: { call: ActiveCall }) {
   const Icon = call.isMuted ? MicOffIcon : PhoneIcon;
   const backgroundColor = creditWarning ? fixedColors.callEnd : fixedColors.callAccept;
 
-  function returnToCall() {
-    Keyboard.dismiss();
-    updateActiveCall(call.id, { isMinimized: false });
-  }
-
   return (
     <View style={[styles.bar, { paddingTop: insets.top, backgroundColor }]}>
       <StatusBar style="light" />
       <Touchable
         aria-label={t('calls.returnToCall', { name })}
         accessibilityHint={creditWarning}
-        onPress={returnToCall}
+        onPress={() => updateActiveCall(call.id, { isMinimized: false })}
         style={styles.row}
       >
         <Icon size={size.iconSmall} color={fixedColors.white} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenCoveredContext } from '@/hooks/useIsScreenVisible';
 import { ThemeContext, themes } from '@/theme';
 
 import { startCallSignalling } from '../session/callController';
@@ -27,7 +28,9 @@ export function CallHost({ children }: { children: ReactNode }) {
   return (
     <>
       <View aria-hidden={hasScreen} style={styles.content}>
-        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={contentInsets}>
+          <ScreenCoveredContext value={hasScreen}>{children}</ScreenCoveredContext>
+        </SafeAreaInsetsContext>
       </View>
       {hasBar && <CallBar call={call} />}
       {hasScreen && (

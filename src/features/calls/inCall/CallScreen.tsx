@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
@@ -39,6 +39,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
     else if (isRunning) updateActiveCall(call.id, { isMinimized: true });
   }
   useHardwareBack(true, leaveScreen);
+  useEffect(() => Keyboard.dismiss(), []);
 
   function addCredit() {
     leaveScreen();

@@ -200,9 +200,16 @@ export class CallSession {
     this.connection?.close();
     this.audioSession?.close();
 
-    if (outcome === 'cancelled' || this.getState()?.phase === 'incoming') dismissCall(this.callId);
-    else this.updateState({ outcome, error });
+    if (this.shouldShowOutcome(outcome)) this.updateState({ outcome, error });
+    else dismissCall(this.callId);
     this.onClose();
+  }
+
+  private shouldShowOutcome(outcome: CallOutcome): boolean {
+    const state = this.getState();
+    if (outcome === 'cancelled' || state?.phase === 'incoming') return false;
+    // The normal end of a free call does not interrupt another screen.
+    return !(state?.isMinimized && outcome === 'completed' && this.target.kind === 'app');
   }
 
   private getState(): ActiveCall | undefined {

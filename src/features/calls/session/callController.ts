@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { Keyboard } from 'react-native';
 
 import type { Unsubscribe } from '@/services/adapters/core';
 import { emitWithAck, subscribeToConnect, subscribeToEvent } from '@/services/realtime';
@@ -45,7 +44,6 @@ export function startCallSignalling(): Unsubscribe {
 }
 
 function openSession(callId: string, target: CallTarget, direction: Call['direction']) {
-  Keyboard.dismiss();
   currentSession = new CallSession(callId, target, direction, () => {
     currentSession = undefined;
     // An invitation that arrived during this call may still be ringing.
