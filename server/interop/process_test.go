@@ -36,7 +36,7 @@ func startProcess(t *testing.T, directory, program string, arguments ...string) 
 	}()
 	t.Cleanup(func() {
 		kill()
-		<-exited
+		_ = <-exited // The result of a killed process is its signal.
 		require.NoError(t, output.Close())
 		if t.Failed() {
 			t.Logf("output of %s:\n%s", program, readFile(t, output.Name()))

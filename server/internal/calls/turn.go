@@ -32,7 +32,7 @@ func (c TURNConfig) IsEnabled() bool {
 func (c TURNConfig) validateSettings() error {
 	for _, url := range c.URLs {
 		if !strings.HasPrefix(url, "turn:") && !strings.HasPrefix(url, "turns:") {
-			return fmt.Errorf("TURN_URLS has url=%q, expected the scheme turn: or turns:", url)
+			return fmt.Errorf("TURN_URLS has url=%q, expected the scheme turn or turns", url)
 		}
 	}
 	if c.IsEnabled() && (c.Secret == "" || c.CredentialTTL <= 0) {

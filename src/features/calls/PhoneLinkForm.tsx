@@ -99,7 +99,7 @@ function CodeStep({ challenge, onChallengeChange }: CodeStepProps) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('calls.link.title')} onBack={returnToNumber} />}>
+    <Screen header={<ScreenHeader title={t('onboarding.code.title')} onBack={returnToNumber} />}>
       <CodeForm
         destination={formatPhoneNumber(challenge.phoneNumber)}
         resendAtMs={challenge.resendAtMs}

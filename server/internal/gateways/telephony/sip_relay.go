@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"io"
 	"net"
+	"os"
+	"sync"
 	"time"
 
 	"github.com/emiago/diago"
@@ -19,12 +21,15 @@ const (
 	digitGapFrameCount = 5
 	// maxReadErrorCount lets a call survive malformed packets, but not a broken socket.
 	maxReadErrorCount = 100
+	// rtpReadDirection selects the read deadline in StartRTP and StopRTP.
+	rtpReadDirection = 1
 )
 
 // sipRelay moves the audio of one call between the app's leg and the trunk's RTP session.
 type sipRelay struct {
 	dialogMedia *diago.DialogMedia
 	call        TrunkCall
+	readerGroup sync.WaitGroup
 	// packetArrived holds at most one notification.
 	packetArrived chan struct{}
 
@@ -33,18 +38,32 @@ type sipRelay struct {
 	frameCountSinceDigit int
 }
 
-// startSIPRelay forwards the trunk's audio to the app until dialogMedia is closed.
-func startSIPRelay(dialogMedia *diago.DialogMedia, call TrunkCall) *sipRelay {
-	relay := &sipRelay{dialogMedia: dialogMedia, call: call, packetArrived: make(chan struct{}, 1)}
-	go relay.forwardToApp(dialogMedia.RTPPacketReader)
-	return relay
+func newSIPRelay(dialogMedia *diago.DialogMedia, call TrunkCall) *sipRelay {
+	return &sipRelay{dialogMedia: dialogMedia, call: call, packetArrived: make(chan struct{}, 1)}
+}
+
+// startReading forwards the trunk's audio to the app until stopReading, or until dialogMedia is closed.
+func (r *sipRelay) startReading() error {
+	if err := r.dialogMedia.MediaSession().StartRTP(rtpReadDirection); err != nil {
+		return fmt.Errorf("start reading RTP: %w", err)
+	}
+	r.readerGroup.Go(func() { r.forwardToApp(r.dialogMedia.RTPPacketReader) })
+	return nil
+}
+
+func (r *sipRelay) stopReading() error {
+	if err := r.dialogMedia.MediaSession().StopRTP(rtpReadDirection, 0); err != nil {
+		return fmt.Errorf("stop reading RTP: %w", err)
+	}
+	r.readerGroup.Wait()
+	return nil
 }
 
 func (r *sipRelay) forwardToApp(reader *media.RTPPacketReader) {
 	buffer := make([]byte, media.RTPBufSize)
 	for errorCount := 0; errorCount < maxReadErrorCount; {
 		byteCount, err := reader.Read(buffer)
-		if errors.Is(err, io.EOF) {
+		if errors.Is(err, io.EOF) || errors.Is(err, os.ErrDeadlineExceeded) {
 			return
 		}
 		if err != nil {

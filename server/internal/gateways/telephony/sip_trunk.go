@@ -102,14 +102,32 @@ func (t *sipTrunk) inviteCallee(ctx context.Context, dialog *diago.DialogClientS
 	if dialogMedia.RTPPacketReader == nil {
 		return nil, errors.New("answer has no usable media")
 	}
-	relay := startSIPRelay(dialogMedia, call)
+	relay := newSIPRelay(dialogMedia, call)
 	if hasEarlyMedia {
-		answerOptions := sipgo.AnswerOptions{Username: options.Username, Password: options.Password}
-		if err := dialog.WaitAnswer(ctx, dialogMedia, answerOptions); err != nil {
+		if err := playEarlyMedia(ctx, dialog, relay); err != nil {
 			return nil, err
 		}
 	}
-	return relay, dialog.Ack(ctx)
+	if err := dialog.Ack(ctx); err != nil {
+		return nil, err
+	}
+	return relay, relay.startReading()
+}
+
+// playEarlyMedia returns at the final response. Reading stops first, because diago applies the
+// answer's SDP to the RTP session without a lock.
+func playEarlyMedia(ctx context.Context, dialog *diago.DialogClientSession, relay *sipRelay) error {
+	if err := relay.startReading(); err != nil {
+		return err
+	}
+	return dialog.WaitAnswer(ctx, relay.dialogMedia, sipgo.AnswerOptions{
+		OnResponse: func(response *sip.Response) error {
+			if response.IsSuccess() {
+				return relay.stopReading()
+			}
+			return nil
+		},
+	})
 }
 
 func classifyInviteError(err error) (calls.Status, error) {
