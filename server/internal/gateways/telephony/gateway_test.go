@@ -216,6 +216,10 @@ func TestRunCall_KeepsAudioWhenEarlyMediaIsAnswered(t *testing.T) {
 
 	call.requireStatus(calls.StatusConnected)
 	call.app.WaitForAudio(trunkSample)
+	frame := make([]byte, 160)
+	_, err = dialogMedia.RTPPacketReader.Read(frame)
+	require.NoError(t, err)
+	require.Equal(t, bytes.Repeat([]byte{appSample}, 160), frame)
 }
 
 func TestRunCall_HangsUpOnMediaTimeoutOfApp(t *testing.T) {

@@ -114,20 +114,33 @@ func (t *sipTrunk) inviteCallee(ctx context.Context, dialog *diago.DialogClientS
 	return relay, relay.startReading()
 }
 
-// playEarlyMedia returns at the final response. Reading stops first, because diago applies the
-// answer's SDP to the RTP session without a lock.
+// playEarlyMedia returns at the final response. diago applies the answer's SDP to the running media
+// session without a lock, so the RTP reader and the RTCP monitor stop before that.
 func playEarlyMedia(ctx context.Context, dialog *diago.DialogClientSession, relay *sipRelay) error {
 	if err := relay.startReading(); err != nil {
 		return err
 	}
-	return dialog.WaitAnswer(ctx, relay.dialogMedia, sipgo.AnswerOptions{
+	err := dialog.WaitAnswer(ctx, relay.dialogMedia, sipgo.AnswerOptions{
 		OnResponse: func(response *sip.Response) error {
-			if response.IsSuccess() {
-				return relay.stopReading()
+			if !response.IsSuccess() {
+				return nil
 			}
-			return nil
+			return errors.Join(relay.stopReading(), relay.dialogMedia.RTPSession().MonitorClose())
 		},
 	})
+	if err != nil {
+		return err
+	}
+	return restartRTCPMonitor(relay.dialogMedia)
+}
+
+// restartRTCPMonitor continues on a fork, because a closed monitor cannot start again.
+func restartRTCPMonitor(dialogMedia *diago.DialogMedia) error {
+	rtpSession := dialogMedia.RTPSession().Fork(dialogMedia.MediaSession())
+	dialogMedia.OnClose(rtpSession.Close)
+	dialogMedia.RTPPacketReader.UpdateRTPSession(rtpSession)
+	dialogMedia.RTPPacketWriter.UpdateRTPSession(rtpSession)
+	return rtpSession.MonitorBackground()
 }
 
 func classifyInviteError(err error) (calls.Status, error) {
