@@ -36,10 +36,10 @@ func startProcess(t *testing.T, directory, program string, arguments ...string) 
 	}()
 	t.Cleanup(func() {
 		kill()
-		_ = <-exited // The result of a killed process is its signal.
+		exitErr := <-exited
 		require.NoError(t, output.Close())
 		if t.Failed() {
-			t.Logf("output of %s:\n%s", program, readFile(t, output.Name()))
+			t.Logf("program=%s exit=%v output:\n%s", program, exitErr, readFile(t, output.Name()))
 		}
 	})
 	return exited

@@ -3,4 +3,4 @@ export { CallsScreen } from './CallsScreen';
 export { callChatExtension } from './chat/callChatExtension';
 export { CallHost } from './inCall/CallHost';
 export { PhoneLinkScreen } from './PhoneLinkScreen';
-export { countAffordableMinutes, useCallAccountQuery, useCallRateQuery } from './queries';
+export { countAffordableMinutes, useCallAccountQuery } from './queries';
