@@ -45,7 +45,7 @@ components:
   schemas:
     UsersErrorCode:
       type: string
-      enum: [user_not_found]
+      enum: [user_not_found, account_closed]
     Profile:
       type: object
       required:

@@ -3,7 +3,6 @@ package users
 import (
 	"context"
 	"errors"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,9 +14,6 @@ import (
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/platform/ratelimit"
 )
-
-// reservedHandles could be used to impersonate the operator.
-var reservedHandles = []string{"admin", "assistant", "security", "staff", "support", "tidewire"}
 
 // Config holds this package's settings.
 type Config struct {
@@ -46,7 +42,11 @@ func NewService(config Config, db *database.DB, clock clock.Clock, limiter *rate
 
 // CreateUser stores user with a new ID and the display currency of the home country.
 func (s *Service) CreateUser(ctx context.Context, user User) (User, error) {
-	if slices.Contains(reservedHandles, user.Handle) {
+	isReserved, err := s.isHandleReserved(ctx, user.Handle)
+	if err != nil {
+		return User{}, err
+	}
+	if isReserved {
 		return User{}, ErrHandleTaken
 	}
 	if err := user.normalizeProfile(); err != nil {
@@ -141,7 +141,8 @@ func (s *Service) IsHandleAvailable(ctx context.Context, sessionID uuid.UUID, ha
 	}
 	_, err := s.GetUserByHandle(ctx, handle)
 	if errors.Is(err, ErrUserNotFound) {
-		return !slices.Contains(reservedHandles, handle), nil
+		isReserved, err := s.isHandleReserved(ctx, handle)
+		return !isReserved, err
 	}
 	return false, err
 }

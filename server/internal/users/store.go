@@ -2,6 +2,7 @@ package users
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -45,7 +46,7 @@ func (s store) lockUser(ctx context.Context, userID uuid.UUID) (User, error) {
 
 func takeUser(query *gorm.DB) (User, error) {
 	var user User
-	err := query.Take(&user).Error
+	err := query.Where("closed_at IS NULL").Take(&user).Error
 	if database.IsNotFound(err) {
 		return User{}, ErrUserNotFound
 	}
@@ -69,4 +70,20 @@ func (s store) listSummaries(ctx context.Context, userIDs []uuid.UUID) ([]Summar
 	var summaries []Summary
 	err := s.db.Conn(ctx).Table("users").Select(summaryColumns).Where("id IN ?", userIDs).Find(&summaries).Error
 	return summaries, database.WrapError(err, "select summaries user_count=%d", len(userIDs))
+}
+
+// anonymizeUser writes ZZ, which ISO 3166-1 assigns to no country.
+func (s store) anonymizeUser(ctx context.Context, userID uuid.UUID, handleHash []byte, now time.Time) error {
+	_, err := s.db.SQL(ctx).ExecContext(ctx, `
+		WITH retired AS (INSERT INTO retired_handles (handle_hash) VALUES ($2) ON CONFLICT DO NOTHING)
+		UPDATE users SET closed_at = $3, display_name = $4, search_text = lower($4), handle = $5, phone = NULL, email = NULL,
+			avatar_file_id = NULL, home_country = 'ZZ', time_zone = 'UTC', language = 'en', display_currency = 'USD'
+		WHERE id = $1`, userID, handleHash, now, closedDisplayName, closedHandle)
+	return database.WrapError(err, "anonymize user id=%s", userID)
+}
+
+func (s store) isHandleRetired(ctx context.Context, handleHash []byte) (bool, error) {
+	var exists bool
+	err := s.db.SQL(ctx).QueryRowContext(ctx, "SELECT EXISTS (SELECT FROM retired_handles WHERE handle_hash = $1)", handleHash).Scan(&exists)
+	return exists, database.WrapError(err, "select retired handle")
 }

@@ -24,11 +24,15 @@ import { PreferenceSection } from './PreferenceSection';
 import { SecuritySection } from './SecuritySection';
 import { SettingListItem } from './SettingListItem';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function AccountSettingsScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
-  const contact = profile.phone ? formatPhoneNumber(profile.phone) : profile.email;
+  const contact = profile.phone
+    ? formatPhoneNumber(profile.phone).replaceAll(' ', NO_BREAK_SPACE)
+    : profile.email;
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <ListGroup>

@@ -45,7 +45,8 @@ export function SpendingChart({ currency, months, selectedIndex, onSelect }: Pro
               endSpacing={0}
               xAxisThickness={0}
               yAxisThickness={0}
-              yAxisLabelWidth={0}
+              // The library replaces a width of 0 with its default.
+              yAxisLabelWidth={StyleSheet.hairlineWidth}
               hideYAxisText
               hideRules
               disableScroll

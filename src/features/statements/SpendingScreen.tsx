@@ -46,8 +46,10 @@ export function SpendingScreen() {
 
   return (
     <Screen isRefreshable header={<ScreenHeader title={t('statements.spending.title')} />}>
-      <View style={styles.controls}>
+      <View style={styles.currency}>
         <CurrencyChip {...currencyChip} />
+      </View>
+      <View style={styles.controls}>
         <IconButton
           isPlain
           icon={ChevronLeftIcon}
@@ -132,6 +134,7 @@ function TypeTotals({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  currency: { alignItems: 'center' },
   month: { flex: 1 },
   nextButton: { width: size.minTouchTarget },
 });

@@ -13,6 +13,8 @@ export const auth = defineMessages({
     pin_locked: 'Too many wrong PINs. Try again in {{retryAfterSeconds}}.',
     payment_authorization_required: 'Confirm with your PIN or fingerprint.',
     signature_invalid: 'We couldn’t confirm your fingerprint. Use your PIN.',
+    account_closed: 'That account has been closed.',
+    closure_blocked: 'Something is still open on your account. Settle it first.',
     user_not_found: 'Nobody on Tidewire has that handle or number.',
   },
   de: {
@@ -27,6 +29,8 @@ export const auth = defineMessages({
     pin_locked: 'Zu viele falsche PINs. Versuche es in {{retryAfterSeconds}} erneut.',
     payment_authorization_required: 'Bestätige mit PIN oder Fingerabdruck.',
     signature_invalid: 'Dein Fingerabdruck konnte nicht bestätigt werden. Nutze deine PIN.',
+    account_closed: 'Dieses Konto wurde geschlossen.',
+    closure_blocked: 'Auf deinem Konto ist noch etwas offen. Erledige es zuerst.',
     user_not_found: 'Niemand bei Tidewire hat diesen Nutzernamen oder diese Nummer.',
   },
 });

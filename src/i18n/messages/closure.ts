@@ -22,7 +22,7 @@ export const closure = defineMessages({
         action: 'Repay it, or wait for our decision',
       },
       pending_payment: {
-        title: 'A pending payment',
+        title: 'A pending payment of {{amount}}',
         action: 'Wait until it has finished',
       },
       parcel: {
@@ -45,6 +45,7 @@ export const closure = defineMessages({
     readyTitle: 'Leave Tidewire?',
     readyMessage:
       'We erase your profile, messages, files, cards, addresses and reminders. Payment amounts stay in our books, without your name. This can’t be undone.',
+    saveStatement: 'Save a statement first',
     submit: 'Close my account',
     confirmMessage: 'Enter your PIN to close it for good.',
     done: 'Your account is closed',
@@ -70,7 +71,7 @@ export const closure = defineMessages({
         action: 'Zahle ihn zurück oder warte den Bescheid ab',
       },
       pending_payment: {
-        title: 'Eine offene Zahlung',
+        title: 'Offene Zahlung über {{amount}}',
         action: 'Warte, bis sie abgeschlossen ist',
       },
       parcel: {
@@ -93,6 +94,7 @@ export const closure = defineMessages({
     readyTitle: 'Tidewire verlassen?',
     readyMessage:
       'Wir löschen Profil, Nachrichten, Dateien, Karten, Adressen und Erinnerungen. Zahlungsbeträge bleiben ohne deinen Namen in unseren Büchern. Das ist endgültig.',
+    saveStatement: 'Vorher Kontoauszug sichern',
     submit: 'Mein Konto schließen',
     confirmMessage: 'Gib deine PIN ein, um es endgültig zu schließen.',
     done: 'Dein Konto ist geschlossen',

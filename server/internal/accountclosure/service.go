@@ -1,0 +1,108 @@
+// Package accountclosure closes an account across all domains.
+package accountclosure
+
+import (
+	"context"
+	"errors"
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"tidewire/server/internal/api/accountclosureapi"
+	"tidewire/server/internal/auth"
+	"tidewire/server/internal/callbilling"
+	"tidewire/server/internal/chat"
+	"tidewire/server/internal/externalpayments"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/linkedmethods"
+	"tidewire/server/internal/loans"
+	"tidewire/server/internal/moneyrequests"
+	"tidewire/server/internal/parcels"
+	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/users"
+)
+
+// ErrClosureBlocked reports that ListBlockers is not empty.
+var ErrClosureBlocked = problem.New(http.StatusConflict, accountclosureapi.AccountClosureErrorCodeClosureBlocked, "GET /me/closure lists what remains")
+
+// Dependencies are the collaborators of a Service.
+type Dependencies struct {
+	DB               *database.DB
+	Users            *users.Service
+	Auth             *auth.Service
+	Ledger           *ledger.Service
+	Chat             *chat.Service
+	MoneyRequests    *moneyrequests.Service
+	Methods          *linkedmethods.Service
+	ExternalPayments *externalpayments.Service
+	Loans            *loans.Service
+	Parcels          *parcels.Service
+	CallBilling      *callbilling.Service
+}
+
+// Service closes accounts.
+type Service struct {
+	Dependencies
+	store store
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{Dependencies: dependencies, store: store{dependencies.DB}}
+}
+
+// CloseAccount erases the personal data of userID in one transaction, or returns ErrClosureBlocked.
+func (s *Service) CloseAccount(ctx context.Context, userID uuid.UUID) error {
+	return s.DB.RunTransaction(ctx, func(ctx context.Context) error {
+		for _, runStep := range []func(context.Context, uuid.UUID) error{
+			// These follow the lock order of payments, and no money moves after them.
+			s.Ledger.LockOwner,
+			s.store.lockOpenMoneyRequests,
+			s.closeBalances,
+			s.requireNoBlockers,
+
+			s.MoneyRequests.CloseOpenRequests,
+			s.Methods.EraseUserData,
+			s.ExternalPayments.EraseUserData,
+			s.Parcels.EraseUserData,
+			s.Auth.ClearPINLockouts,
+			s.Auth.RevokeAllSessions,
+			s.store.eraseRows,
+
+			// Cards and group events copy the user's name, so the profile is anonymized before them.
+			s.anonymizeUser,
+			s.MoneyRequests.RefreshCards,
+			s.Chat.EraseUserData,
+		} {
+			if err := runStep(ctx, userID); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}
+
+func (s *Service) closeBalances(ctx context.Context, userID uuid.UUID) error {
+	err := s.Ledger.CloseBalances(ctx, userID)
+	if errors.Is(err, ledger.ErrBalanceNotZero) {
+		return ErrClosureBlocked
+	}
+	return err
+}
+
+func (s *Service) requireNoBlockers(ctx context.Context, userID uuid.UUID) error {
+	blockers, err := s.ListBlockers(ctx, userID)
+	if len(blockers) > 0 {
+		return ErrClosureBlocked
+	}
+	return err
+}
+
+func (s *Service) anonymizeUser(ctx context.Context, userID uuid.UUID) error {
+	user, err := s.Users.GetUser(ctx, userID)
+	if err != nil {
+		return err
+	}
+	return s.Users.AnonymizeUser(ctx, user)
+}
