@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { getText, pressButton } from './support/actions';
+import { getText, pressButton, typePin } from './support/actions';
 import { attachFile, SAMPLE_PHOTO_PATH } from './support/files';
 import { expect, test } from './support/fixtures';
+import { chooseNewPin, NEW_PIN, sendOneEuro } from './support/security';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(242, 248, 250)';
 
@@ -50,4 +51,33 @@ test('a statement is shared as CSV from the Transactions screen', async ({ openA
     expect.stringMatching(/,Top-up,.*,EUR,100\.00,0\.00,100\.00$/),
     expect.stringMatching(/,Closing balance,.*,100\.00$/),
   ]);
+});
+
+test('after a PIN change, only the new PIN unlocks the app', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/settings' });
+  await pressButton(page, 'Change PIN');
+  await typePin(page);
+  await chooseNewPin(page);
+  await expect(getText(page, 'Your new PIN is set')).toBeVisible();
+
+  await page.goto('/');
+
+  await typePin(page);
+  await expect(getText(page, 'Wrong PIN. Attempts left: 4.')).toBeVisible();
+  await typePin(page, NEW_PIN);
+  await expect(getText(page, 'Total balance')).toBeVisible();
+});
+
+test('an account closes only once its money is gone', async ({ openApp, server }) => {
+  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 100 }] });
+  const page = await openApp({ user, path: '/settings/close-account' });
+  await pressButton(page, /^€1.00 in your wallet/);
+  await sendOneEuro(server, user);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Close my account');
+  await typePin(page);
+
+  await expect(getText(page, 'Send me a code')).toBeVisible();
+  await expect(getText(page, 'Your account is closed')).toBeVisible();
 });

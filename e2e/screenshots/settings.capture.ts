@@ -129,3 +129,15 @@ test('statement and spending', async ({ openApp, server }) => {
   await expect(getText(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'spending-error');
 });
+
+test('account closure', async ({ openApp, server }) => {
+  const path = '/settings/close-account';
+  await captureScreen(
+    await openApp({ user: await server.createSession('maya'), path }),
+    'close-account-blocked',
+  );
+  const page = await openApp({ user: await server.createUser(), path });
+  await captureScreen(page, 'close-account');
+  await pressButton(page, 'Close my account');
+  await captureScreen(page, 'close-account-pin');
+});

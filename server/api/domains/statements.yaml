@@ -31,7 +31,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
   /spending:
     get:
-      operationId: getSpending
+      operationId: getMonthlySpending
       parameters:
         - $ref: '#/components/parameters/StatementCurrency'
         - {
@@ -45,7 +45,7 @@ paths:
           description: The six months that end with `lastMonth`, oldest first.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Spending' }
+              schema: { $ref: '#/components/schemas/SpendingHistory' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   parameters:
@@ -84,7 +84,7 @@ components:
     CalendarMonth:
       type: string
       pattern: '^2\d{3}-(0[1-9]|1[0-2])$'
-    Spending:
+    SpendingHistory:
       type: object
       required: [months]
       properties:

@@ -70,7 +70,7 @@ func (s *Service) CloseAccount(ctx context.Context, userID uuid.UUID) error {
 			s.Auth.RevokeAllSessions,
 			s.store.eraseRows,
 
-			// Cards and group events copy the user's name, so the profile is anonymized before them.
+			// Request cards copy the user's name, so the profile is anonymized before them.
 			s.anonymizeUser,
 			s.MoneyRequests.RefreshCards,
 			s.Chat.EraseUserData,

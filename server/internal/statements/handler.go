@@ -34,12 +34,12 @@ func (h handler) ExportStatement(ctx context.Context, request statementsapi.Expo
 	return statementsapi.ExportStatement200TextCsvResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
 }
 
-func (h handler) GetSpending(ctx context.Context, request statementsapi.GetSpendingRequestObject) (statementsapi.GetSpendingResponseObject, error) {
+func (h handler) GetMonthlySpending(ctx context.Context, request statementsapi.GetMonthlySpendingRequestObject) (statementsapi.GetMonthlySpendingResponseObject, error) {
 	spending, err := h.service.GetSpending(ctx, requestctx.GetUserID(ctx), request.Params.Currency, request.Params.LastMonth)
 	if err != nil {
 		return nil, err
 	}
-	return statementsapi.GetSpending200JSONResponse(spending), nil
+	return statementsapi.GetMonthlySpending200JSONResponse(spending), nil
 }
 
 func newRequest(ctx context.Context, params statementsapi.GetStatementSummaryParams) Request {

@@ -17,14 +17,14 @@ const (
 )
 
 // GetSpending sums the debits in currency by type, for the months that end with lastMonth (YYYY-MM).
-func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency money.Currency, lastMonth string) (statementsapi.Spending, error) {
+func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency money.Currency, lastMonth string) (statementsapi.SpendingHistory, error) {
 	lastMonthDate, err := time.Parse(monthLayout, lastMonth)
 	if err != nil {
-		return statementsapi.Spending{}, problem.ErrInvalidRequest.WithDetail("lastMonth=%q is not YYYY-MM", lastMonth)
+		return statementsapi.SpendingHistory{}, problem.ErrInvalidRequest.WithDetail("lastMonth=%q is not YYYY-MM", lastMonth)
 	}
 	user, err := s.users.GetUser(ctx, userID)
 	if err != nil {
-		return statementsapi.Spending{}, err
+		return statementsapi.SpendingHistory{}, err
 	}
 	location := user.GetLocation()
 	monthStarts := make([]time.Time, spendingMonthCount+1)
@@ -33,7 +33,7 @@ func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency mo
 	}
 	totals, err := s.store.listSpendingTotals(ctx, userID, currency, monthStarts)
 	if err != nil {
-		return statementsapi.Spending{}, err
+		return statementsapi.SpendingHistory{}, err
 	}
 
 	months := make([]statementsapi.MonthlySpending, spendingMonthCount)
@@ -45,5 +45,5 @@ func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency mo
 		month.TotalMinor += total.TotalMinor
 		month.Types = append(month.Types, total.TypeSpending)
 	}
-	return statementsapi.Spending{Months: months}, nil
+	return statementsapi.SpendingHistory{Months: months}, nil
 }

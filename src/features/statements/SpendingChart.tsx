@@ -41,12 +41,11 @@ export function SpendingChart({ currency, months, selectedIndex, onSelect }: Pro
               barWidth={width / months.length - BAR_GAP}
               barBorderRadius={spacing.sm}
               spacing={BAR_GAP}
-              initialSpacing={BAR_GAP / 2}
+              initialSpacing={0}
               endSpacing={0}
               xAxisThickness={0}
               yAxisThickness={0}
-              // The library replaces a width of 0 with its default.
-              yAxisLabelWidth={StyleSheet.hairlineWidth}
+              yAxisLabelWidth={0}
               hideYAxisText
               hideRules
               disableScroll
@@ -81,8 +80,8 @@ export function SpendingChart({ currency, months, selectedIndex, onSelect }: Pro
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xs },
-  chart: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  card: { paddingHorizontal: BAR_GAP / 2 },
+  chart: { ...StyleSheet.absoluteFill, left: BAR_GAP / 2, overflow: 'hidden' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, paddingTop: CHART_HEIGHT + spacing.xl },
 });
