@@ -143,7 +143,7 @@ func TestGetSpending_GroupsByLocalMonthAndType(t *testing.T) {
 	server.Clock.SetTime(februaryStart)
 	sendEuros(maya, leo, 500)
 
-	months := apptest.DecodeBody[statementsapi.Spending](maya.Get("/spending?currency=EUR&lastMonth=2027-02")).Months
+	months := apptest.DecodeBody[statementsapi.SpendingHistory](maya.Get("/spending?currency=EUR&lastMonth=2027-02")).Months
 
 	require.Equal(t, "2026-09", months[0].Month)
 	require.Equal(t, []statementsapi.MonthlySpending{
@@ -159,7 +159,7 @@ func TestGetSpending_OmitsExchangesFailuresAndReversals(t *testing.T) {
 	maya.SendMoney(leo, money.New(money.EUR, 99999)).RequireProblem("insufficient_funds")
 	reverseTransaction(t, server, maya, sendEuros(maya, leo, 3000))
 
-	months := apptest.DecodeBody[statementsapi.Spending](maya.Get("/spending?currency=EUR&lastMonth=2027-01")).Months
+	months := apptest.DecodeBody[statementsapi.SpendingHistory](maya.Get("/spending?currency=EUR&lastMonth=2027-01")).Months
 
 	require.Empty(t, months[5].Types)
 }

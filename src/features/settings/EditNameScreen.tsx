@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextField } from '@/components/TextField';
+import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/features/onboarding';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile, useUpdateProfileMutation } from '@/hooks/useProfile';
@@ -14,15 +15,20 @@ export function EditNameScreen() {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
   const profileUpdate = useUpdateProfileMutation();
-  const [name, setName] = useState(useProfile().displayName);
+  const storedName = useProfile().displayName;
+  const [name, setName] = useState(storedName);
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  useEffect(() => {
+    if (profileUpdate.isSuccess) navigateBack();
+  }, [profileUpdate.isSuccess]);
 
   function saveName() {
     const displayName = name.trim();
     if (!displayName) return setErrorMessage(t('onboarding.profile.nameInvalid'));
     profileUpdate.mutate(
       { displayName },
-      { onSuccess: navigateBack, onError: (error) => setErrorMessage(formatError(error)) },
+      { onError: (error) => setErrorMessage(formatError(error)) },
     );
   }
 
@@ -48,6 +54,7 @@ export function EditNameScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
+      <UnsavedChangesSheet hasChanges={name !== storedName && !profileUpdate.isSuccess} />
     </Screen>
   );
 }
