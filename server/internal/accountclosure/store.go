@@ -70,6 +70,9 @@ var erasureStatements = []string{
 	`UPDATE transactions SET title = '', note = '', failure_reason = '', search_text = ''
 	 WHERE user_id = $1 AND title || note || failure_reason <> ''`,
 	"UPDATE money_requests SET note = '' WHERE requester_id = $1 AND note <> ''",
+	`UPDATE messages SET search_text = '' FROM money_requests
+	 WHERE requester_id = $1 AND subject_id = money_requests.id AND search_text <> ''`,
+	"DELETE FROM rate_limits USING phone_links WHERE user_id = $1 AND subject = phone_number",
 	"DELETE FROM phone_links WHERE user_id = $1",
 	"DELETE FROM calls WHERE caller_id = $1 AND kind = 'pstn'",
 	"DELETE FROM reminder_runs WHERE user_id = $1",

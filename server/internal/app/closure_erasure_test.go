@@ -78,6 +78,7 @@ func (a populatedAccount) addSettings() {
 	}
 	challenge := authorizeRequest(a.owner).Post("/me/contact/code", jsonObject{"channel": "email", "destination": ownerEmail})
 	a.requireSuccess(a.owner.Put("/me/contact", a.readCode(challenge)))
+	a.requireSuccess(a.owner.Put("/blocked-users/"+a.CreateUser("Omar").ID.String(), nil))
 	a.requireSuccess(a.owner.Put("/me/avatar", jsonObject{"fileId": a.uploadPhoto()}))
 	a.requireSuccess(authorizeRequest(a.owner).Post("/me/recovery-code", nil))
 	a.requireSuccess(a.owner.Put("/notifications/preferences/calls", jsonObject{"isEnabled": false}))

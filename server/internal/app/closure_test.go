@@ -12,6 +12,7 @@ import (
 	"tidewire/server/internal/api/accountclosureapi"
 	"tidewire/server/internal/api/transfersapi"
 	"tidewire/server/internal/apptest"
+	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
@@ -31,6 +32,12 @@ func (a populatedAccount) sendWholeBalance() {
 	a.requireSuccess(a.owner.SendMoney(a.peer, money.New(money.EUR, a.owner.GetBalanceMinor(money.EUR))))
 }
 
+func (a populatedAccount) addCallCredit() {
+	rates := []callbilling.Rate{{Prefix: "63", Destination: "Philippines", PerMinuteMinor: 10, Currency: money.EUR}}
+	require.NoError(a.t, a.App.CallBilling.ReplaceRates(a.t.Context(), rates))
+	require.NoError(a.t, fixtures.DepositCallCredit(a.t.Context(), a.App, a.owner.ID, oneCent))
+}
+
 func (a populatedAccount) chargeBackTopUp() {
 	require.True(a.t, a.Provider.SetPaymentStatus(uuid.MustParse(a.objectIDs["paymentId"]), provider.StatusChargedBack, ""))
 }
@@ -44,12 +51,10 @@ func (a populatedAccount) startSignIn() apptest.Client {
 func TestClosure_NamesWhatRemains(t *testing.T) {
 	t.Parallel()
 	for expectedKind, addBlocker := range map[string]func(a populatedAccount){
-		"balance": func(a populatedAccount) { a.owner.DepositMoney(oneCent) },
-		"freeze":  func(a populatedAccount) { a.requireSuccess(a.owner.Put("/me/freeze", nil)) },
-		"call":    func(a populatedAccount) { a.startCall() },
-		"call_credit": func(a populatedAccount) {
-			require.NoError(a.t, fixtures.DepositCallCredit(a.t.Context(), a.App, a.owner.ID, oneCent))
-		},
+		"balance":     func(a populatedAccount) { a.owner.DepositMoney(oneCent) },
+		"freeze":      func(a populatedAccount) { a.requireSuccess(a.owner.Put("/me/freeze", nil)) },
+		"call":        func(a populatedAccount) { a.startCall() },
+		"call_credit": populatedAccount.addCallCredit,
 		"loan": func(a populatedAccount) {
 			a.addLoan()
 			a.sendWholeBalance()
@@ -87,7 +92,7 @@ func TestClosure_NamesWhatRemains(t *testing.T) {
 func TestRefundCallCredit_MovesCreditToWallet(t *testing.T) {
 	t.Parallel()
 	account := newEmptyAccount(t)
-	require.NoError(t, fixtures.DepositCallCredit(t.Context(), account.App, account.owner.ID, oneCent))
+	account.addCallCredit()
 
 	account.owner.Post("/me/closure/call-credit-refund", nil).RequireStatus(http.StatusNoContent)
 

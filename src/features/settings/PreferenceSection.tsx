@@ -71,7 +71,7 @@ export function PreferenceSection() {
         />
         <SettingListItem
           icon={BanIcon}
-          title={t('settings.blockedUsers')}
+          title={t('blocks.title')}
           onPress={() => router.push('/blocked-users')}
         />
       </ListGroup>

@@ -31,7 +31,6 @@ export const settings = defineMessages({
       de: 'Deutsch',
     },
     displayCurrency: 'Display currency',
-    blockedUsers: 'Blocked people',
     profile: {
       title: 'Profile',
       name: 'Your name',
@@ -85,7 +84,6 @@ export const settings = defineMessages({
       de: 'Deutsch',
     },
     displayCurrency: 'Anzeigewährung',
-    blockedUsers: 'Blockierte Personen',
     profile: {
       title: 'Profil',
       name: 'Dein Name',
