@@ -12,7 +12,6 @@ import (
 	"tidewire/server/internal/api/accountclosureapi"
 	"tidewire/server/internal/api/transfersapi"
 	"tidewire/server/internal/apptest"
-	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
@@ -33,8 +32,6 @@ func (a populatedAccount) sendWholeBalance() {
 }
 
 func (a populatedAccount) addCallCredit() {
-	rates := []callbilling.Rate{{Prefix: "63", Destination: "Philippines", PerMinuteMinor: 10, Currency: money.EUR}}
-	require.NoError(a.t, a.App.CallBilling.ReplaceRates(a.t.Context(), rates))
 	require.NoError(a.t, fixtures.DepositCallCredit(a.t.Context(), a.App, a.owner.ID, oneCent))
 }
 

@@ -36,6 +36,7 @@ var objectRequests = map[string][]objectRequest{
 	"revokeDeviceSession": {{}},
 	"getTransaction":      {{}},
 	"createTransfer":      {{body: `{"recipientId":"{userId}",` + quotedAmount + `}`}},
+	"buyCallCredit":       {{body: `{` + quotedAmount + `}`}},
 	"createExchange":      {{body: `{"quoteId":"{quoteId}"}`}},
 	"createPurchase":      {{body: `{"merchantCode":"{merchantCode}","amountMinor":1000,"quoteId":"{quoteId}"}`}},
 
@@ -112,7 +113,6 @@ var exemptionReasons = map[string]string{
 	"resolvePayment":            "each user has a separate key space",
 	"saveAssistantMessage":      "each user has a separate ID space, and the answer's IDs are stored but not resolved",
 	"confirmDeviceSchedule":     "the batch skips each ID that is not the caller's",
-	"buyCallCredit":             "it needs a SIP trunk; its quoteId takes the same path as that of createTransfer",
 	"verifySignInCode":          "the caller has no session, and the code authorizes the challenge",
 	"verifyPhoneLink":           "another user's challenge is code_expired, like an unknown one",
 	"verifyPinResetCode":        "another user's challenge is code_expired, like an unknown one",

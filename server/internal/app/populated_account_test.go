@@ -13,6 +13,7 @@ import (
 	"tidewire/server/dev/fakeprovider"
 	"tidewire/server/dev/fixtures"
 	"tidewire/server/internal/apptest"
+	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/money"
 )
 
@@ -52,7 +53,9 @@ func newPopulatedAccount(t *testing.T) populatedAccount {
 
 func newEmptyAccount(t *testing.T) populatedAccount {
 	t.Helper()
-	server := apptest.NewProviderServer(t)
+	server := apptest.NewProviderServerWithEnvironment(t, map[string]string{"TURN_URLS": "turn:127.0.0.1:3478", "TURN_SECRET": "turn-secret"})
+	rates := []callbilling.Rate{{Prefix: "63", Destination: "Philippines", PerMinuteMinor: 10, Currency: money.EUR}}
+	require.NoError(t, server.App.CallBilling.ReplaceRates(t.Context(), rates))
 	owner, peer := server.CreateUser(ownerName), server.CreateUser("Leo")
 	return populatedAccount{
 		ProviderServer: server, t: t, staff: server.CreateStaff(), owner: owner, peer: peer,
