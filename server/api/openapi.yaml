@@ -33,6 +33,14 @@ components:
         The device key's Ed25519 signature in hex, over four lines joined by a line feed: the
         method, the path, the idempotency key, and the SHA-256 of the body in hex.
   schemas:
+    AccountClosureErrorCode:
+      $ref: ./domains/accountclosure.yaml#/components/schemas/AccountClosureErrorCode
+    ClosureBlockerKind:
+      $ref: ./domains/accountclosure.yaml#/components/schemas/ClosureBlockerKind
+    ClosureBlocker:
+      $ref: ./domains/accountclosure.yaml#/components/schemas/ClosureBlocker
+    ClosureBlockerList:
+      $ref: ./domains/accountclosure.yaml#/components/schemas/ClosureBlockerList
     AssistantDetail:
       $ref: ./domains/assistant.yaml#/components/schemas/AssistantDetail
     AssistantLink:
@@ -579,8 +587,8 @@ components:
       $ref: ./domains/statements.yaml#/components/schemas/StatementSummary
     CalendarMonth:
       $ref: ./domains/statements.yaml#/components/schemas/CalendarMonth
-    Spending:
-      $ref: ./domains/statements.yaml#/components/schemas/Spending
+    SpendingHistory:
+      $ref: ./domains/statements.yaml#/components/schemas/SpendingHistory
     MonthlySpending:
       $ref: ./domains/statements.yaml#/components/schemas/MonthlySpending
     TypeSpending:
@@ -639,6 +647,7 @@ components:
       $ref: ./domains/widgets.yaml#/components/schemas/BalanceHistory
     ErrorCode:
       oneOf:
+        - $ref: "#/components/schemas/AccountClosureErrorCode"
         - $ref: "#/components/schemas/AuthErrorCode"
         - $ref: "#/components/schemas/BillsErrorCode"
         - $ref: "#/components/schemas/CallBillingErrorCode"
@@ -662,6 +671,10 @@ components:
         - $ref: "#/components/schemas/UsersErrorCode"
         - $ref: "#/components/schemas/WalletErrorCode"
 paths:
+  /me/closure:
+    $ref: ./domains/accountclosure.yaml#/paths/~1me~1closure
+  /me/closure/call-credit-refund:
+    $ref: ./domains/accountclosure.yaml#/paths/~1me~1closure~1call-credit-refund
   /assistant/messages:
     $ref: ./domains/assistant.yaml#/paths/~1assistant~1messages
   /assistant/messages/{messageId}:

@@ -13,6 +13,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { PickerSheet } from '@/components/PickerSheet';
 import { Section } from '@/components/Section';
 import { CURRENCY_CODES } from '@/config/currencies';
+import { useCalendarName } from '@/features/assistant';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile, useUpdateProfileMutation } from '@/hooks/useProfile';
 import { usePreferencesStore } from '@/store/preferencesStore';
@@ -30,6 +31,7 @@ export function PreferenceSection() {
   const { formatError } = useFormatter();
   const { appearance, language } = usePreferencesStore();
   const { displayCurrency } = useProfile();
+  const calendarName = useCalendarName();
   const profileUpdate = useUpdateProfileMutation();
   const [openPickerName, setOpenPickerName] = useState<PickerName>();
   const getPickerProps = (name: PickerName) => ({
@@ -49,6 +51,7 @@ export function PreferenceSection() {
         <SettingListItem
           icon={CalendarIcon}
           title={t('settings.calendar')}
+          value={calendarName ?? t('settings.calendarOff')}
           onPress={() => router.push('/settings/calendar')}
         />
         <SettingListItem
