@@ -1,6 +1,7 @@
 package apptest
 
 import (
+	"maps"
 	"net/http"
 	"testing"
 
@@ -29,8 +30,15 @@ type ProviderServer struct {
 // NewProviderServer starts both sides. The test fails unless every webhook is acknowledged.
 func NewProviderServer(t testing.TB, clientOptions ...func(config *provider.Config)) *ProviderServer {
 	t.Helper()
+	return NewProviderServerWithEnvironment(t, nil, clientOptions...)
+}
+
+// NewProviderServerWithEnvironment is NewProviderServer with additional configuration variables.
+func NewProviderServerWithEnvironment(t testing.TB, environment map[string]string, clientOptions ...func(config *provider.Config)) *ProviderServer {
+	t.Helper()
 	server := &ProviderServer{}
 	server.Server = NewServer(t, func(settings *Settings) {
+		maps.Copy(settings.Environment, environment)
 		fake, err := fakeprovider.Start(settings.Clock)
 		require.NoError(t, err)
 		t.Cleanup(fake.Close)

@@ -85,7 +85,8 @@ WITH transfer AS (
     SELECT DISTINCT ON (counterparty_id) * FROM transfer ORDER BY counterparty_id, created_at DESC, id DESC
 )
 SELECT counterparty_id AS user_id, coalesce(conversion #>> '{target,currency}', currency) AS currency
-FROM latest ORDER BY created_at DESC, id DESC LIMIT ?`
+FROM latest WHERE (SELECT closed_at IS NULL FROM users WHERE users.id = counterparty_id)
+ORDER BY created_at DESC, id DESC LIMIT ?`
 
 func (s store) listRecentRecipients(ctx context.Context, userID uuid.UUID, limit int) ([]RecentRecipient, error) {
 	var recipients []RecentRecipient

@@ -11,6 +11,7 @@ import (
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/users"
 )
 
 // entry is a row of the entries table. The JSON names are read by insertPostingSQL.
@@ -108,6 +109,8 @@ func (s store) insertPosting(ctx context.Context, record postingRecord) error {
 		return ErrInsufficientFunds
 	case database.IsCheckViolation(err, "balances_maximum"):
 		return ErrAmountTooLarge
+	case database.IsCheckViolation(err, "balances_closed"):
+		return users.ErrAccountClosed
 	case err == nil && !isWritten:
 		return ErrAccountFrozen
 	default:
