@@ -74,6 +74,15 @@ func TestListAlerts_AddsUpPaymentsOfTheComingWeek(t *testing.T) {
 	require.Empty(t, listAlerts(maya))
 }
 
+func TestListAlerts_IgnoresForeignBillThatAnotherBalanceCovers(t *testing.T) {
+	t.Parallel()
+	maya := apptest.NewServer(t).CreateUser("Maya", money.New(money.USD, 100_00))
+	createBill(maya, "Water", "2027-01-10", 60_00)
+	createBill(maya, "Rent", "2027-01-15", 70_00)
+
+	require.Equal(t, []string{"low_balance: Rent, 70.00 EUR"}, listAlerts(maya))
+}
+
 func TestListAlerts_ReportsUncoveredInstalment(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

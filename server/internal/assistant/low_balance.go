@@ -9,6 +9,7 @@ import (
 	"tidewire/server/internal/api/assistantapi"
 	"tidewire/server/internal/api/remindersapi"
 	"tidewire/server/internal/bills"
+	"tidewire/server/internal/fx"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/civil"
@@ -32,6 +33,10 @@ func (s *Service) findLowBalances(ctx context.Context, userID uuid.UUID, now tim
 	if err != nil {
 		return nil, err
 	}
+	rates, err := s.FX.GetRateTable(ctx)
+	if err != nil {
+		return nil, err
+	}
 	availableMinor := map[money.Currency]int64{}
 	for _, balance := range balances {
 		availableMinor[balance.Currency] = balance.AmountMinor
@@ -43,6 +48,7 @@ func (s *Service) findLowBalances(ctx context.Context, userID uuid.UUID, now tim
 		if amount == nil {
 			continue
 		}
+		amount = new(selectDebit(*amount, availableMinor, rates))
 		availableMinor[amount.Currency] -= amount.AmountMinor
 		if missingMinor := -availableMinor[amount.Currency]; missingMinor > 0 {
 			alerts = append(alerts, assistantapi.Alert{
@@ -55,6 +61,20 @@ func (s *Service) findLowBalances(ctx context.Context, userID uuid.UUID, now tim
 		}
 	}
 	return alerts, nil
+}
+
+// selectDebit converts an amount in a currency that the user does not hold, such as a bill abroad,
+// into the first balance that covers it. Any other amount is returned unchanged.
+func selectDebit(amount money.Money, availableMinor map[money.Currency]int64, rates fx.RateTable) money.Money {
+	if availableMinor[amount.Currency] > 0 {
+		return amount
+	}
+	for _, currency := range money.ListCurrencies() {
+		if valueMinor, hasRate := rates.EstimateValueMinor(amount, currency); hasRate && valueMinor < availableMinor[currency] {
+			return money.New(currency, valueMinor)
+		}
+	}
+	return amount
 }
 
 // findAmountDue returns nil unless the event is a payment that is still to be made within the

@@ -11,8 +11,6 @@ export const assistant = defineMessages({
     loadOlder: 'Load older messages',
     undo: 'Undo',
     removed: 'Removed',
-    moreAlerts_one: '{{count}} more alert',
-    moreAlerts_other: '{{count}} more alerts',
     suggestions: {
       parcel: 'Where is my parcel?',
       spending: 'Spent this month',
@@ -131,8 +129,6 @@ export const assistant = defineMessages({
     loadOlder: 'Ältere Nachrichten laden',
     undo: 'Rückgängig',
     removed: 'Entfernt',
-    moreAlerts_one: '{{count}} weiterer Hinweis',
-    moreAlerts_other: '{{count}} weitere Hinweise',
     suggestions: {
       parcel: 'Wo ist mein Paket?',
       spending: 'Ausgaben diesen Monat',

@@ -6,7 +6,7 @@ export const calendar = defineMessages({
     add: 'Add to calendar',
     added: 'In your calendar',
     allow: 'Allow',
-    switch: 'Add reminders to my calendar',
+    switch: 'Use my calendar',
     explanation:
       'Your birthdays, documents, bills, instalments and other dates appear as events. Tidewire updates and removes only the events that it added.',
     target: 'Add events to',
@@ -25,7 +25,7 @@ export const calendar = defineMessages({
     add: 'In den Kalender',
     added: 'Im Kalender',
     allow: 'Erlauben',
-    switch: 'In meinen Kalender eintragen',
+    switch: 'Kalender nutzen',
     explanation:
       'Deine Geburtstage, Dokumente, Rechnungen, Raten und anderen Termine erscheinen im Kalender. Tidewire ändert und entfernt nur eigene Einträge.',
     target: 'Eintragen in',

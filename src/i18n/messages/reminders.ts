@@ -35,6 +35,6 @@ export const reminders = defineMessages({
     dismissed: 'Verworfen',
     loadFailed: 'Wir konnten deine Erinnerungen nicht laden',
     emptyTitle: 'Nichts steht an',
-    emptyMessage: 'Trage Geburtstage, Dokumente oder Rechnungen ein.',
+    emptyMessage: 'Trage einen Termin ein.',
   },
 });

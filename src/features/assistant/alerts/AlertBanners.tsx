@@ -7,7 +7,6 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { TextButton } from '@/components/TextButton';
 import { useFormatter } from '@/hooks/useFormatter';
 import { callApi, type Schemas } from '@/services/api';
 import { persistedQueryOptions } from '@/services/queryClient';
@@ -46,7 +45,7 @@ function getAlertRoute({ kind, subjectId, amount }: Schemas['Alert']): string {
   }
 }
 
-/** Shows up to `limit` alerts with their actions, and a link to the others. */
+/** Shows the `limit` most urgent alerts with their actions. */
 export function AlertBanners({ limit = Infinity }: { limit?: number }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatter();
@@ -68,12 +67,6 @@ export function AlertBanners({ limit = Infinity }: { limit?: number }) {
           }}
         />
       ))}
-      {alerts.length > limit && (
-        <TextButton
-          label={t('assistant.moreAlerts', { count: alerts.length - limit })}
-          onPress={() => router.push('/reminders')}
-        />
-      )}
     </>
   );
 }

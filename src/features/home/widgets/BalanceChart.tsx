@@ -4,9 +4,9 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { spacing, useTheme } from '@/theme';
 
-const PLOT_HEIGHT = 44;
-/** The library draws this much above the plot. */
-const TOP_MARGIN = 10;
+const PLOT_HEIGHT = 56;
+/** Leaves room above the highest total for the curve and the last point. */
+const TOP_PERCENT = 125;
 const POINT_RADIUS = spacing.xs;
 const FILL_OPACITY = 0.12;
 /** The lowest total is drawn at this share of the height, so that the line clears the bottom edge. */
@@ -47,7 +47,7 @@ export const BalanceChart = memo(function BalanceChart({ totalsMinor = [], label
           }))}
           width={width}
           height={PLOT_HEIGHT}
-          maxValue={100}
+          maxValue={TOP_PERCENT}
           spacing={(width - POINT_RADIUS) / lastIndex}
           initialSpacing={0}
           endSpacing={0}
@@ -69,5 +69,5 @@ export const BalanceChart = memo(function BalanceChart({ totalsMinor = [], label
 });
 
 const styles = StyleSheet.create({
-  chart: { height: PLOT_HEIGHT + TOP_MARGIN, overflow: 'hidden', pointerEvents: 'none' },
+  chart: { height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
 });
