@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/billsapi"
 	"tidewire/server/internal/externalpayments"
+	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/usertext"
 )
@@ -87,5 +88,17 @@ func (s *Service) RecordCompletedPayment(ctx context.Context, payment externalpa
 	if payment.BillerID == nil {
 		return nil
 	}
-	return s.store.updateLastPayment(ctx, payment)
+	return s.store.updateLastPayment(ctx, payment, &payment.Request.Amount.AmountMinor, &payment.CreatedAt)
+}
+
+// ReversePayment is the reversals.Reverser of a bill. Its saved biller no longer counts as paid.
+func (s *Service) ReversePayment(ctx context.Context, debit ledger.Transaction) error {
+	payment, err := s.externalPayments.GetPayment(ctx, debit.UserID, *debit.SubjectID)
+	if err != nil {
+		return err
+	}
+	if err := s.store.updateLastPayment(ctx, payment, nil, nil); err != nil {
+		return err
+	}
+	return s.externalPayments.ReversePayout(ctx, debit)
 }

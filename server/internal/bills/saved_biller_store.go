@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -43,15 +44,16 @@ func (s store) upsertSavedBiller(ctx context.Context, saved SavedBiller) error {
 	return database.WrapError(err, "upsert saved biller user_id=%s", saved.UserID)
 }
 
-func (s store) updateLastPayment(ctx context.Context, payment externalpayments.Payment) error {
+// updateLastPayment changes the saved biller of payment, unless it records a later one.
+func (s store) updateLastPayment(ctx context.Context, payment externalpayments.Payment, amountMinor *int64, paidAt *time.Time) error {
 	fieldValues, err := json.Marshal(payment.Request.BillerFields)
 	if err != nil {
 		return fmt.Errorf("encode field values payment_id=%s: %w", payment.ID, err)
 	}
 	_, err = s.db.SQL(ctx).ExecContext(ctx, `
 		UPDATE saved_billers SET last_amount_minor = $4, last_paid_at = $5
-		WHERE user_id = $1 AND biller_id = $2 AND field_values = $3 AND (last_paid_at IS NULL OR last_paid_at <= $5)`,
-		payment.UserID, payment.BillerID, fieldValues, payment.Request.Amount.AmountMinor, payment.CreatedAt)
+		WHERE user_id = $1 AND biller_id = $2 AND field_values = $3 AND (last_paid_at IS NULL OR last_paid_at <= $6)`,
+		payment.UserID, payment.BillerID, fieldValues, amountMinor, paidAt, payment.CreatedAt)
 	return database.WrapError(err, "update last payment of saved biller payment_id=%s", payment.ID)
 }
 

@@ -50,6 +50,16 @@ func TestSavedBiller_RecordsLatestCompletedAmount(t *testing.T) {
 	require.EqualValues(t, 200_00, *listSavedBillers(f.maya)[0].LastAmountMinor)
 }
 
+func TestSavedBiller_OmitsReversedPayment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.saveBiller("Mum")
+
+	f.staff.ReverseTransaction(f.maya.ListTransactions()[0].ID).RequireStatus(http.StatusOK)
+
+	require.Nil(t, listSavedBillers(f.maya)[0].LastPaidAt)
+}
+
 func TestPayBill_RejectsFiftyFirstSavedBiller(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -81,3 +81,31 @@ func (h handler) ListStalePayments(c fiber.Ctx, query externalpaymentsapi.ListSt
 	}
 	return c.JSON(externalpaymentsapi.StalePaymentPage{Items: page.Items, NextCursor: page.NextCursor})
 }
+
+func (h handler) ListChargebacks(c fiber.Ctx, query externalpaymentsapi.ListChargebacksParams) error {
+	pageRequest, err := pagination.ParseRequest[pagination.TimeKey](query.Cursor, query.Limit)
+	if err != nil {
+		return err
+	}
+	page, err := h.service.ListChargebacks(c.Context(), pageRequest)
+	if err != nil {
+		return err
+	}
+	return c.JSON(externalpaymentsapi.ChargebackPage{Items: page.Items, NextCursor: page.NextCursor})
+}
+
+func (h handler) CollectDebt(c fiber.Ctx, paymentID uuid.UUID) error {
+	reduction, err := h.service.CollectDebt(c.Context(), paymentID)
+	if err != nil {
+		return err
+	}
+	return c.JSON(reduction)
+}
+
+func (h handler) WriteOffDebt(c fiber.Ctx, paymentID uuid.UUID) error {
+	reduction, err := h.service.WriteOffDebt(c.Context(), paymentID)
+	if err != nil {
+		return err
+	}
+	return c.JSON(reduction)
+}

@@ -3,7 +3,6 @@
 package externalpayments
 
 import (
-	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,12 +12,7 @@ import (
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
-	"tidewire/server/internal/platform/problem"
 )
-
-// ErrNotCancellable rejects the cancellation of a payment that has ended or needs no user action.
-var ErrNotCancellable = problem.New(http.StatusConflict,
-	externalpaymentsapi.ExternalPaymentsErrorCodePaymentNotCancellable, "payment cannot be cancelled")
 
 var (
 	clearingAccount   = ledger.Account{Kind: ledger.KindProviderClearing}
@@ -43,8 +37,10 @@ type Payment struct {
 	Instructions    *provider.Instructions `gorm:"serializer:json"`
 	// SettlementPostingID is the posting that moved a payout from clearing to settlement.
 	SettlementPostingID *uuid.UUID
-	NextLookupAt        time.Time
-	CreatedAt           time.Time
+	// DebtMinor is the part of a chargeback that the user still owes.
+	DebtMinor    int64
+	NextLookupAt time.Time
+	CreatedAt    time.Time
 }
 
 // TableName implements GORM's Tabler.
@@ -66,6 +62,14 @@ func (p Payment) getNetAmount() money.Money {
 
 func (p Payment) getFee() money.Money {
 	return money.New(p.Request.Amount.Currency, p.FeeMinor)
+}
+
+func (p Payment) getDebt() money.Money {
+	return money.New(p.Request.Amount.Currency, p.DebtMinor)
+}
+
+func (p Payment) getReceivableAccount() ledger.Account {
+	return ledger.Account{Kind: ledger.KindReceivable, OwnerID: p.UserID}
 }
 
 // ToAPI returns the response body, which omits the method's token.

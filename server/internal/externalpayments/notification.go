@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"tidewire/server/internal/api/commonapi"
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/notifications"
@@ -13,16 +14,13 @@ import (
 
 const immediateOutcomeWindow = 3 * time.Second
 
-// translations maps a language code to a text.
-type translations map[string]string
-
-var typeTitles = map[walletapi.TransactionType]translations{
+var typeTitles = map[walletapi.TransactionType]notifications.LocalizedText{
 	walletapi.TransactionTypeTopup:   {"en": "Top-up", "de": "Aufladung"},
 	walletapi.TransactionTypeCashout: {"en": "Cash-out", "de": "Auszahlung"},
 	walletapi.TransactionTypeBill:    {"en": "Bill payment", "de": "Rechnung"},
 }
 
-var statusTexts = map[provider.Status]translations{
+var statusTexts = map[provider.Status]notifications.LocalizedText{
 	provider.StatusSucceeded:   {"en": "Completed", "de": "Abgeschlossen"},
 	provider.StatusDeclined:    {"en": "Declined", "de": "Abgelehnt"},
 	provider.StatusExpired:     {"en": "The code expired", "de": "Der Code ist abgelaufen"},
@@ -39,12 +37,13 @@ func (s *Service) applyDeferredState(ctx context.Context, state provider.Payment
 	if err != nil || !hasNewStatus || isImmediate {
 		return err
 	}
+	language := commonapi.Language(payment.Request.Language)
 	s.dependencies.Notifications.Notify(ctx, notifications.Notification{
 		UserIDs: []uuid.UUID{payment.UserID},
 		Kind:    notifications.KindPayments,
 		Route:   "/transactions/" + payment.TransactionID.String(),
-		Title:   typeTitles[payment.Type][payment.Request.Language],
-		Text:    statusTexts[payment.Status][payment.Request.Language],
+		Title:   typeTitles[payment.Type][language],
+		Text:    statusTexts[payment.Status][language],
 		Amount:  new(payment.getNetAmount()),
 	})
 	return nil

@@ -6,10 +6,8 @@ import (
 	"slices"
 
 	"tidewire/server/internal/api/externalpaymentsapi"
-	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
-	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/problem"
 )
 
@@ -25,8 +23,12 @@ func isFailure(status provider.Status) bool {
 
 // applyState advances a payment to the provider's state. A repeated or outdated state has no effect.
 func (s *Service) applyState(ctx context.Context, state provider.Payment) (payment Payment, hasNewStatus bool, err error) {
+	lockPayment := s.store.lockPayment
+	if state.Status == provider.StatusChargedBack {
+		lockPayment = s.lockOwnerAndPayment
+	}
 	err = s.dependencies.DB.RunTransaction(ctx, func(ctx context.Context) error {
-		if payment, err = s.store.lockPayment(ctx, state.ID); err != nil {
+		if payment, err = lockPayment(ctx, state.ID); err != nil {
 			return err
 		}
 		if state.Amount != payment.Request.Amount {
@@ -116,60 +118,20 @@ func (s *Service) endPayment(ctx context.Context, payment *Payment, status provi
 	return err
 }
 
-// postChargeback returns a top-up and its fee to the provider, and freezes the user. The part that
-// the wallet no longer holds becomes a receivable.
-func (s *Service) postChargeback(ctx context.Context, payment *Payment) error {
-	payment.Status = provider.StatusChargedBack
-	if err := s.dependencies.Ledger.FreezeUser(ctx, payment.UserID, ledger.FreezeSourceStaff); err != nil {
-		return err
-	}
-	topUp, err := s.dependencies.Ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
-	if err != nil {
-		return err
-	}
-	wallet, amount := ledger.NewWalletAccount(payment.UserID), payment.getNetAmount()
-	balanceMinor, err := s.dependencies.Ledger.LockBalance(ctx, wallet, amount.Currency)
-	if err != nil {
-		return err
-	}
-	debit := money.New(amount.Currency, min(balanceMinor, amount.AmountMinor))
-	shortfall := money.New(amount.Currency, amount.AmountMinor-debit.AmountMinor)
-	posting := ledger.Posting{
-		IgnoresFreeze: true,
-		Movements: removeZeroMovements(
-			ledger.Movement{From: wallet, To: settlementAccount, Amount: debit},
-			ledger.Movement{From: ledger.Account{Kind: ledger.KindReceivable, OwnerID: payment.UserID}, To: settlementAccount, Amount: shortfall},
-			ledger.Movement{From: feeAccount, To: settlementAccount, Amount: payment.getFee()},
-		),
-	}
-	if debit.AmountMinor > 0 {
-		posting.Transactions = []ledger.Transaction{{
-			UserID:      payment.UserID,
-			Type:        walletapi.TransactionTypeChargeback,
-			Status:      ledger.StatusCompleted,
-			Direction:   ledger.DirectionDebit,
-			Currency:    debit.Currency,
-			AmountMinor: debit.AmountMinor,
-			Title:       topUp.Title,
-			SubjectID:   &payment.ID,
-		}}
-	}
-	s.dependencies.Logger.WarnContext(ctx, "chargeback freezes user", "user_id", payment.UserID, "reference", topUp.Reference)
-	_, err = s.dependencies.Ledger.Post(ctx, posting)
-	return err
-}
-
-// ReversePayoutSettlement returns a completed bill or cash-out to the clearing account. A staff
-// reversal calls it before it reverses the posting of transaction, which refunds the user.
-func (s *Service) ReversePayoutSettlement(ctx context.Context, transaction ledger.Transaction) error {
-	payment, err := s.store.lockPayment(ctx, *transaction.SubjectID)
+// ReversePayout is the reversals.Reverser of a completed bill or cash-out. It returns the money from
+// the settlement account to the clearing account, and from there to the user.
+func (s *Service) ReversePayout(ctx context.Context, debit ledger.Transaction) error {
+	payment, err := s.store.lockPayment(ctx, *debit.SubjectID)
 	if err != nil {
 		return err
 	}
 	if payment.SettlementPostingID == nil {
 		return fmt.Errorf("payment_id=%s is not a completed payout", payment.ID)
 	}
-	return s.dependencies.Ledger.Reverse(ctx, *payment.SettlementPostingID)
+	if err := s.dependencies.Ledger.Reverse(ctx, *payment.SettlementPostingID); err != nil {
+		return err
+	}
+	return s.dependencies.Ledger.Reverse(ctx, *debit.PostingID)
 }
 
 func removeZeroMovements(movements ...ledger.Movement) []ledger.Movement {

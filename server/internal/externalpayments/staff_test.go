@@ -9,16 +9,11 @@ import (
 
 	"tidewire/server/dev/fakeprovider"
 	"tidewire/server/internal/api/externalpaymentsapi"
-	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/gateways/provider"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 )
-
-func reverseTransaction(staff apptest.Staff, transaction walletapi.Transaction) *apptest.Response {
-	return staff.Post("/staff/transactions/"+transaction.ID.String()+"/reversal", map[string]string{"reason": "Returned by the payee"})
-}
 
 func (f fixture) listStalePayments() []externalpaymentsapi.StalePayment {
 	return apptest.DecodeBody[externalpaymentsapi.StalePaymentPage](f.CreateStaff().Get("/staff/stale-payments")).Items
@@ -29,7 +24,7 @@ func TestReversal_OfOneBillThreeTimesRefundsOnce(t *testing.T) {
 	f := newFixture(t)
 	bill, staff := f.payBill(), f.CreateStaff()
 
-	responses := apptest.RunConcurrently(3, func(int) *apptest.Response { return reverseTransaction(staff, bill) })
+	responses := apptest.RunConcurrently(3, func(int) *apptest.Response { return staff.ReverseTransaction(bill.ID) })
 
 	require.Equal(t, map[string]int{"ok": 1, "already_reversed": 2}, apptest.CountOutcomes(responses))
 	f.requireOutcome(t, ledger.StatusReversed, initialTotals)
@@ -39,7 +34,7 @@ func TestReversal_OfCashOutRefundsFee(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	reverseTransaction(f.CreateStaff(), f.createCashOut()).RequireStatus(http.StatusOK)
+	f.CreateStaff().ReverseTransaction(f.createCashOut().ID).RequireStatus(http.StatusOK)
 
 	f.requireOutcome(t, ledger.StatusReversed, initialTotals)
 }
@@ -48,8 +43,8 @@ func TestReversal_RefusesPendingPayoutAndTopUp(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	reverseTransaction(f.CreateStaff(), f.createPickup()).RequireProblem("not_reversible")
-	reverseTransaction(f.CreateStaff(), f.createTopUp()).RequireProblem("not_reversible")
+	f.CreateStaff().ReverseTransaction(f.createPickup().ID).RequireProblem("not_reversible")
+	f.CreateStaff().ReverseTransaction(f.createTopUp().ID).RequireProblem("not_reversible")
 }
 
 func TestListStalePayments_OmitsCompletedAndRecentPayments(t *testing.T) {

@@ -25,6 +25,11 @@ func (s store) getPayment(ctx context.Context, userID, paymentID uuid.UUID) (Pay
 	return takePayment(s.db.Conn(ctx).Where("user_id = ?", userID), paymentID)
 }
 
+func (s store) getOwnerID(ctx context.Context, paymentID uuid.UUID) (uuid.UUID, error) {
+	payment, err := takePayment(s.db.Conn(ctx).Select("user_id"), paymentID)
+	return payment.UserID, err
+}
+
 func (s store) lockPayment(ctx context.Context, paymentID uuid.UUID) (Payment, error) {
 	return takePayment(s.db.Conn(ctx).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), paymentID)
 }
@@ -39,7 +44,7 @@ func takePayment(query *gorm.DB, paymentID uuid.UUID) (Payment, error) {
 }
 
 func (s store) updatePayment(ctx context.Context, payment Payment) error {
-	err := s.db.Conn(ctx).Select("status", "instructions", "settlement_posting_id").Updates(&payment).Error
+	err := s.db.Conn(ctx).Select("status", "instructions", "settlement_posting_id", "debt_minor").Updates(&payment).Error
 	return database.WrapError(err, "update external payment id=%s", payment.ID)
 }
 

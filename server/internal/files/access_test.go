@@ -3,6 +3,8 @@ package files_test
 import (
 	"context"
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -124,4 +126,22 @@ func TestDeleteExpiredFiles_DeletesOnlyUnattachedFilesAfter7Days(t *testing.T) {
 	for _, path := range []string{getOriginalPath(f.photoID), getThumbnailPath(f.photoID), getOriginalPath(recent.ID)} {
 		f.maya.Get(path).RequireStatus(http.StatusOK)
 	}
+}
+
+func TestDeleteExpiredFiles_ContinuesAfterUndeletableContent(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	maya := server.CreateUser("Maya")
+	uploadFile(maya, "first.txt", []byte("first"))
+	undeletablePath := listContentPaths(t, server)[0]
+	require.NoError(t, os.Remove(undeletablePath))
+	require.NoError(t, os.MkdirAll(filepath.Join(undeletablePath, "child"), 0o700))
+	server.Clock.Advance(time.Second)
+	uploadFile(maya, "second.txt", []byte("second"))
+	server.Clock.Advance(7 * 24 * time.Hour)
+
+	err := server.App.Jobs.RunJob(t.Context(), "delete_expired_files")
+
+	require.ErrorContains(t, err, undeletablePath)
+	require.Equal(t, []string{undeletablePath}, listContentPaths(t, server))
 }

@@ -19,8 +19,7 @@ import (
 	"tidewire/server/internal/platform/requestctx"
 )
 
-// maxUploadBodyBytes allows for the multipart boundaries, part headers and the name field.
-const maxUploadBodyBytes = MaxFileBytes + 16<<10
+const maxUploadBodyBytes = MaxFileBytes + maxFormMetadataBytes
 
 // handler implements the plain interface, because a strict multipart handler buffers the body.
 type handler struct {
@@ -46,7 +45,10 @@ func (h handler) UploadFile(c fiber.Ctx) error {
 		reservedBytes = int64(contentLength)
 	}
 	if body := c.Request().BodyStream(); body != nil {
-		c.Request().SetBodyStream(h.newDeadlineReader(body, c.RequestCtx().SetReadDeadline), contentLength)
+		boundary := string(c.Request().Header.MultipartFormBoundary())
+		limitedBody, stop := limitFormMetadata(h.newDeadlineReader(body, c.RequestCtx().SetReadDeadline), boundary)
+		defer stop()
+		c.Request().SetBodyStream(limitedBody, contentLength)
 	}
 	ctx := c.Context()
 	file, err := h.service.receiveFile(ctx, requestctx.GetUserID(ctx), reservedBytes, func(outputPath string) (string, error) {
@@ -65,7 +67,7 @@ func saveFormFile(c fiber.Ctx, outputPath string) (name string, err error) {
 	switch {
 	case errors.Is(err, fasthttp.ErrBodyTooLarge):
 		return "", ErrFileTooLarge
-	case isDiskError:
+	case isDiskError, errors.Is(err, errFormMetadataTooLarge):
 		return "", err
 	case err != nil:
 		return "", problem.ErrInvalidRequest.WithDetail("body is not a complete multipart form")

@@ -16,8 +16,6 @@ import (
 	"tidewire/server/internal/platform/jobs"
 )
 
-const deletionBatchSize = 500
-
 // Config holds this package's settings.
 type Config struct {
 	// Directory must be the same volume on every instance.
@@ -146,27 +144,26 @@ func (s *Service) ListJobs() []jobs.Job {
 }
 
 func (s *Service) deleteExpiredFiles(ctx context.Context) error {
-	for {
-		var fileIDs []uuid.UUID
-		// The row locks keep a concurrent AttachFile from reviving a file whose content is gone.
-		err := s.db.RunTransaction(ctx, func(ctx context.Context) (err error) {
-			if fileIDs, err = s.store.lockExpiredFiles(ctx, s.clock.Now(), deletionBatchSize); err != nil {
+	now := s.clock.Now()
+	fileIDs, err := s.store.listExpiredFileIDs(ctx, now)
+	if err != nil {
+		return err
+	}
+	return jobs.ProcessItems(ctx, fileIDs, func(ctx context.Context, fileID uuid.UUID) error {
+		// The row lock keeps a concurrent AttachFile from attaching a file whose content is deleted.
+		return s.db.RunTransaction(ctx, func(ctx context.Context) error {
+			if isLocked, err := s.store.lockExpiredFile(ctx, fileID, now); err != nil || !isLocked {
 				return err
 			}
-			return s.deleteFiles(ctx, fileIDs...)
+			return s.deleteFile(ctx, fileID)
 		})
-		if err != nil || len(fileIDs) < deletionBatchSize {
-			return err
-		}
-	}
+	})
 }
 
-// deleteFiles removes the content first, so that a failure leaves rows for the next clean-up.
-func (s *Service) deleteFiles(ctx context.Context, fileIDs ...uuid.UUID) error {
-	for _, fileID := range fileIDs {
-		if err := s.directory.removeContent(fileID); err != nil {
-			return err
-		}
+// deleteFile removes the content first, so that a failure leaves the row for the next clean-up.
+func (s *Service) deleteFile(ctx context.Context, fileID uuid.UUID) error {
+	if err := s.directory.removeContent(fileID); err != nil {
+		return err
 	}
-	return s.store.deleteFiles(ctx, fileIDs)
+	return s.store.deleteFile(ctx, fileID)
 }

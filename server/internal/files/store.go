@@ -71,14 +71,19 @@ func (s store) detachFile(ctx context.Context, fileID uuid.UUID) error {
 	return database.WrapError(err, "detach file id=%s", fileID)
 }
 
-func (s store) lockExpiredFiles(ctx context.Context, now time.Time, limit int) ([]uuid.UUID, error) {
+func (s store) listExpiredFileIDs(ctx context.Context, now time.Time) ([]uuid.UUID, error) {
 	var fileIDs []uuid.UUID
-	err := s.db.Conn(ctx).Raw("SELECT id FROM files WHERE expires_at <= ? LIMIT ? FOR UPDATE SKIP LOCKED", now, limit).
-		Scan(&fileIDs).Error
-	return fileIDs, database.WrapError(err, "lock expired files")
+	err := s.db.Conn(ctx).Model(&File{}).Where("expires_at <= ?", now).Order("expires_at").Pluck("id", &fileIDs).Error
+	return fileIDs, database.WrapError(err, "select expired files")
 }
 
-func (s store) deleteFiles(ctx context.Context, fileIDs []uuid.UUID) error {
-	_, err := s.db.SQL(ctx).ExecContext(ctx, "DELETE FROM files WHERE id = ANY($1)", fileIDs)
-	return database.WrapError(err, "delete files file_count=%d", len(fileIDs))
+// lockExpiredFile reports false if the file is no longer expired, or another transaction holds it.
+func (s store) lockExpiredFile(ctx context.Context, fileID uuid.UUID, now time.Time) (bool, error) {
+	result := s.db.Conn(ctx).Exec("SELECT FROM files WHERE id = ? AND expires_at <= ? FOR UPDATE SKIP LOCKED", fileID, now)
+	return result.RowsAffected > 0, database.WrapError(result.Error, "lock expired file id=%s", fileID)
+}
+
+func (s store) deleteFile(ctx context.Context, fileID uuid.UUID) error {
+	err := s.db.Conn(ctx).Exec("DELETE FROM files WHERE id = ?", fileID).Error
+	return database.WrapError(err, "delete file id=%s", fileID)
 }

@@ -52,7 +52,7 @@ func (s *Service) receiveFile(ctx context.Context, uploaderID uuid.UUID, reserve
 	if err := s.storeContent(ctx, &file, receive); err != nil {
 		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), processingTimeout)
 		defer cancel()
-		return File{}, errors.Join(err, s.deleteFiles(ctx, file.ID))
+		return File{}, errors.Join(err, s.deleteFile(ctx, file.ID))
 	}
 	return file, nil
 }

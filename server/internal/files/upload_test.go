@@ -156,3 +156,22 @@ func TestUploadFile_ReleasesQuotaOfFailedUpload(t *testing.T) {
 
 	postFile(maya, "a.bin", content).RequireStatus(http.StatusCreated)
 }
+
+func TestUploadFile_RejectsOversizedFormMetadata(t *testing.T) {
+	t.Parallel()
+	maya := apptest.NewServer(t).CreateUser("Maya")
+	const fieldHeader = "--BOUNDARY\r\nContent-Disposition: form-data; name=\"comment\"\r\n"
+	padding := strings.Repeat("a", 64<<10)
+
+	for name, prefix := range map[string]string{
+		"text field":  fieldHeader + "\r\n" + padding + "\r\n",
+		"part header": fieldHeader + "X-Padding: " + padding + "\r\n\r\n\r\n",
+		"many fields": strings.Repeat(fieldHeader+"\r\n"+padding[:100]+"\r\n", 500),
+	} {
+		body := []byte(prefix + formatFormPrefix("a.txt") + "content" + formSuffix)
+
+		response := maya.WithHeader("Content-Type", formContentType).Post("/files", body)
+
+		require.Contains(t, response.RequireProblem("invalid_request").Detail, "exceed 16384 bytes", name)
+	}
+}

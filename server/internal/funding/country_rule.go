@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/fundingapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 )
 
 // CountryRule holds the channels, the fee and the daily limit of one country.
@@ -47,10 +48,9 @@ func (r CountryRule) calculateFeeMinor(amountMinor int64) int64 {
 }
 
 func (r CountryRule) getStartOfDay(now time.Time) (time.Time, error) {
-	location, err := time.LoadLocation(r.TimeZone)
+	location, err := civil.LoadLocation(r.TimeZone)
 	if err != nil {
 		return time.Time{}, fmt.Errorf("load time zone of country=%s: %w", r.Country, err)
 	}
-	year, month, day := now.In(location).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, location), nil
+	return civil.GetStartOfDay(civil.GetDate(now.In(location)), location), nil
 }

@@ -2,10 +2,10 @@ package funding
 
 import (
 	"strings"
-	"time"
 
 	"tidewire/server/internal/api/fundingapi"
 	"tidewire/server/internal/imports"
+	"tidewire/server/internal/platform/civil"
 )
 
 const maxFeeDecimalCount = 4
@@ -42,7 +42,7 @@ func parseCountryRuleRow(row *imports.Row) CountryRule {
 	if rule.DailyLimitMinor = row.GetAmountMinor("daily_limit", rule.Currency); rule.DailyLimitMinor == 0 && rule.Currency != "" {
 		row.Reject("daily_limit", "must be greater than 0")
 	}
-	if _, err := time.LoadLocation(rule.TimeZone); err != nil || rule.TimeZone == "Local" {
+	if _, err := civil.LoadLocation(rule.TimeZone); err != nil {
 		row.Reject("time_zone", "%q is not an IANA time zone, such as Europe/Berlin", rule.TimeZone)
 	}
 	if !rule.FeePercent.Shift(maxFeeDecimalCount).IsInteger() {

@@ -164,10 +164,10 @@ func (s *Service) ListJobs() []jobs.Job {
 
 func (s *Service) reconcileMethods(ctx context.Context) error {
 	methods, err := s.store.listInactiveMethods(ctx)
-	for _, method := range methods {
-		err = errors.Join(err, s.reconcileMethod(ctx, method))
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, methods, s.reconcileMethod)
 }
 
 // reconcileMethod looks a pending setup up, and revokes and deletes a removed or abandoned method.

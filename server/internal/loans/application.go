@@ -2,7 +2,6 @@ package loans
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -144,11 +143,9 @@ func (s *Service) scheduleLoan(ctx context.Context, loan *Loan) error {
 	if err != nil {
 		return err
 	}
-	if loan.location, err = time.LoadLocation(user.TimeZone); err != nil {
-		return fmt.Errorf("load time zone of user_id=%s: %w", user.ID, err)
-	}
-	loan.TimeZone = user.TimeZone
-	loan.DisbursalDate = new(getLocalDate(s.Clock.Now(), loan.location))
+	loan.location = user.GetLocation()
+	loan.TimeZone = loan.location.String()
+	loan.DisbursalDate = new(loan.getLocalDate(s.Clock.Now()))
 	schedule, err := buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, *loan.DisbursalDate)
 	if err != nil {
 		return err

@@ -9,6 +9,7 @@ import (
 	"tidewire/server/internal/api/loansapi"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 )
 
 // Loan is an application and, once it is paid out, the debt.
@@ -35,19 +36,9 @@ type Loan struct {
 	location  *time.Location
 }
 
-func getLocalDate(now time.Time, location *time.Location) time.Time {
-	year, month, dayOfMonth := now.In(location).Date()
-	return time.Date(year, month, dayOfMonth, 0, 0, 0, 0, time.UTC)
-}
-
-// getEndOfDate returns the first instant after date in location.
-func getEndOfDate(date time.Time, location *time.Location) time.Time {
-	midnight := time.Date(date.Year(), date.Month(), date.Day()+1, 0, 0, 0, 0, location)
-	// Where daylight saving time skips midnight, time.Date may return the hour before the transition.
-	if getLocalDate(midnight, location).Equal(date) {
-		_, midnight = midnight.ZoneBounds()
-	}
-	return midnight
+// getLocalDate returns the date of now in the loan's time zone.
+func (l *Loan) getLocalDate(now time.Time) time.Time {
+	return civil.GetDate(now.In(l.location))
 }
 
 // getAccount returns the account whose balance is the repayments less the principal.
@@ -67,7 +58,7 @@ func (l *Loan) getPayoffSchedule(now time.Time) Schedule {
 	if l.Status != loansapi.LoanStatusActive {
 		return nil
 	}
-	return l.Schedule.waiveFutureInterest(*l.DisbursalDate, getLocalDate(now, l.location))
+	return l.Schedule.waiveFutureInterest(*l.DisbursalDate, l.getLocalDate(now))
 }
 
 // getOutstandingMinor returns the unpaid principal. Interest paid before it has accrued reduces it.
@@ -79,13 +70,13 @@ func (l *Loan) getOutstandingMinor(now time.Time) int64 {
 func (l *Loan) setSchedule(schedule Schedule) {
 	l.Schedule, l.Status, l.OverdueAt = schedule, loansapi.LoanStatusRepaid, nil
 	if unpaid := schedule.listUnpaid(); len(unpaid) > 0 {
-		l.Status, l.OverdueAt = loansapi.LoanStatusActive, new(getEndOfDate(unpaid[0].DueDate, l.location))
+		l.Status, l.OverdueAt = loansapi.LoanStatusActive, new(civil.GetStartOfDay(unpaid[0].DueDate.AddDate(0, 0, 1), l.location))
 	}
 }
 
 // ToAPI returns the loan as it stands at now.
 func (l *Loan) ToAPI(now time.Time) loansapi.Loan {
-	today := getLocalDate(now, l.location)
+	today := l.getLocalDate(now)
 	result := loansapi.Loan{
 		ID:                     l.ID,
 		Status:                 l.getStatus(now),

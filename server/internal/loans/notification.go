@@ -2,33 +2,26 @@ package loans
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 
-	"tidewire/server/internal/api/commonapi"
 	"tidewire/server/internal/api/loansapi"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/platform/jobs"
 )
 
-type bannerText struct {
-	title string
-	text  string
-}
-
-var bannerTexts = map[commonapi.Language]map[loansapi.LoanStatus]bannerText{
-	commonapi.LanguageEn: {
-		loansapi.LoanStatusActive:   {"Loan approved", "The money is in your wallet."},
-		loansapi.LoanStatusRejected: {"Loan not approved", "Tap to see why."},
-		loansapi.LoanStatusOverdue:  {"An instalment is late", "Tap to pay it now."},
-	},
-	commonapi.LanguageDe: {
-		loansapi.LoanStatusActive:   {"Kredit bewilligt", "Das Geld ist in deinem Wallet."},
-		loansapi.LoanStatusRejected: {"Kredit nicht bewilligt", "Tippe, um den Grund zu sehen."},
-		loansapi.LoanStatusOverdue:  {"Eine Rate ist überfällig", "Tippe, um sie jetzt zu zahlen."},
-	},
-}
+var (
+	titlesByStatus = map[loansapi.LoanStatus]notifications.LocalizedText{
+		loansapi.LoanStatusActive:   {"en": "Loan approved", "de": "Kredit bewilligt"},
+		loansapi.LoanStatusRejected: {"en": "Loan not approved", "de": "Kredit nicht bewilligt"},
+		loansapi.LoanStatusOverdue:  {"en": "An instalment is late", "de": "Eine Rate ist überfällig"},
+	}
+	textsByStatus = map[loansapi.LoanStatus]notifications.LocalizedText{
+		loansapi.LoanStatusActive:   {"en": "The money is in your wallet.", "de": "Das Geld ist in deinem Wallet."},
+		loansapi.LoanStatusRejected: {"en": "Tap to see why.", "de": "Tippe, um den Grund zu sehen."},
+		loansapi.LoanStatusOverdue:  {"en": "Tap to pay it now.", "de": "Tippe, um sie jetzt zu zahlen."},
+	}
+)
 
 // ListJobs returns this package's scheduled jobs.
 func (s *Service) ListJobs() []jobs.Job {
@@ -37,11 +30,13 @@ func (s *Service) ListJobs() []jobs.Job {
 
 func (s *Service) notifyOverdueLoans(ctx context.Context) error {
 	overdueLoans, err := s.store.markOverdueLoansNotified(ctx, s.Clock.Now())
-	for _, loan := range overdueLoans {
-		s.Realtime.InvalidateQueries(ctx, loan.UserID, "loans")
-		err = errors.Join(err, s.notifyBorrower(ctx, loan, loansapi.LoanStatusOverdue))
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, overdueLoans, func(ctx context.Context, loan Loan) error {
+		s.Realtime.InvalidateQueries(ctx, loan.UserID, "loans")
+		return s.notifyBorrower(ctx, loan, loansapi.LoanStatusOverdue)
+	})
 }
 
 func (s *Service) notifyBorrower(ctx context.Context, loan Loan, status loansapi.LoanStatus) error {
@@ -49,13 +44,12 @@ func (s *Service) notifyBorrower(ctx context.Context, loan Loan, status loansapi
 	if err != nil {
 		return err
 	}
-	banner := bannerTexts[user.Language][status]
 	s.Notifications.Notify(ctx, notifications.Notification{
 		UserIDs: []uuid.UUID{user.ID},
 		Kind:    notifications.KindPayments,
 		Route:   "/loans/" + loan.ID.String(),
-		Title:   banner.title,
-		Text:    banner.text,
+		Title:   titlesByStatus[status][user.Language],
+		Text:    textsByStatus[status][user.Language],
 	})
 	return nil
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"tidewire/server/internal/api/loansapi"
+	"tidewire/server/internal/platform/civil"
 )
 
 const day = 24 * time.Hour
@@ -61,7 +62,7 @@ func buildSchedule(principalMinor int64, aprPercent decimal.Decimal, termMonths 
 	balanceMinor := principalMinor
 	for index := range schedule {
 		instalment := &schedule[index]
-		instalment.DueDate = addMonths(disbursalDate, index+1)
+		instalment.DueDate = civil.AddMonths(disbursalDate, index+1)
 		instalment.InterestMinor = scaleMinor(balanceMinor, aprPercent, monthlyRateDivisor)
 		instalment.PrincipalMinor = annuityMinor - instalment.InterestMinor
 		if index == termMonths-1 {
@@ -88,12 +89,6 @@ func calculateAnnuityMinor(principalMinor int64, aprPercent decimal.Decimal, ter
 // scaleMinor multiplies amountMinor by a fraction and rounds half up.
 func scaleMinor(amountMinor int64, numerator, denominator decimal.Decimal) int64 {
 	return decimal.NewFromInt(amountMinor).Mul(numerator).DivRound(denominator, 0).IntPart()
-}
-
-// addMonths keeps the day of the month, or uses the last day of a shorter month.
-func addMonths(date time.Time, monthCount int) time.Time {
-	lastDate := time.Date(date.Year(), date.Month()+time.Month(monthCount)+1, 0, 0, 0, 0, 0, time.UTC)
-	return time.Date(lastDate.Year(), lastDate.Month(), min(date.Day(), lastDate.Day()), 0, 0, 0, 0, time.UTC)
 }
 
 // waiveFutureInterest returns a copy that keeps only the interest accrued by today. An instalment's

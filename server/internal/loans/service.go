@@ -112,7 +112,7 @@ func (s *Service) ListUnpaidInstalments(ctx context.Context, userID uuid.UUID) (
 	}
 	var result []UnpaidInstalment
 	for _, loan := range openLoans {
-		today := getLocalDate(s.Clock.Now(), loan.location)
+		today := loan.getLocalDate(s.Clock.Now())
 		for _, instalment := range loan.Schedule.listUnpaid() {
 			result = append(result, UnpaidInstalment{
 				ID:        instalment.ID,

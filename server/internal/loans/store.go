@@ -1,6 +1,7 @@
 package loans
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -10,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tidewire/server/internal/api/loansapi"
+	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/problem"
@@ -121,7 +123,7 @@ func (s store) loadLoans(ctx context.Context, query *gorm.DB) (loans []Loan, err
 	for index := range loans {
 		loan := &loans[index]
 		loanIDs[index], loansByID[loan.ID] = loan.ID, loan
-		if loan.location, err = time.LoadLocation(loan.TimeZone); err != nil {
+		if loan.location, err = civil.LoadLocation(cmp.Or(loan.TimeZone, "UTC")); err != nil {
 			return nil, fmt.Errorf("load time zone of loan id=%s: %w", loan.ID, err)
 		}
 	}

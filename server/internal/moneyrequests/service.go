@@ -6,8 +6,10 @@ import (
 
 	"github.com/google/uuid"
 
+	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/api/moneyrequestsapi"
 	"tidewire/server/internal/chat"
+	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/payments"
 	"tidewire/server/internal/platform/clock"
@@ -25,6 +27,7 @@ type Dependencies struct {
 	Clock         clock.Clock
 	Limiter       *ratelimit.Limiter
 	Users         *users.Service
+	Ledger        *ledger.Service
 	Payments      *payments.Service
 	Transfers     *transfers.Service
 	Chat          *chat.Service
@@ -39,6 +42,7 @@ type Service struct {
 	clock         clock.Clock
 	limiter       *ratelimit.Limiter
 	users         *users.Service
+	ledger        *ledger.Service
 	payments      *payments.Service
 	transfers     *transfers.Service
 	chat          *chat.Service
@@ -54,6 +58,7 @@ func NewService(dependencies Dependencies) *Service {
 		clock:         dependencies.Clock,
 		limiter:       dependencies.Limiter,
 		users:         dependencies.Users,
+		ledger:        dependencies.Ledger,
 		payments:      dependencies.Payments,
 		transfers:     dependencies.Transfers,
 		chat:          dependencies.Chat,
@@ -132,7 +137,7 @@ func (s *Service) updateRequest(ctx context.Context, requestID uuid.UUID, modify
 		if err != nil {
 			return err
 		}
-		return s.chat.UpdateCard(ctx, request.ID, result)
+		return s.chat.UpdateCard(ctx, chatapi.MessageKindMoneyRequest, request.ID, result)
 	})
 }
 

@@ -12,8 +12,6 @@ import (
 	"tidewire/server/internal/transfers"
 )
 
-const expiryBatchSize = 500
-
 // PayRequest pays the share of payerID once, and returns the payer's transaction.
 func (s *Service) PayRequest(ctx context.Context, payerID, requestID uuid.UUID, quoteID *uuid.UUID) (ledger.Transaction, error) {
 	return s.payments.Execute(ctx, payerID, func(ctx context.Context) (transaction ledger.Transaction, err error) {
@@ -33,6 +31,14 @@ func (s *Service) PayRequest(ctx context.Context, payerID, requestID uuid.UUID, 
 			return err
 		})
 		return transaction, err
+	})
+}
+
+// ReversePayment is the reversals.Reverser of a share's payment. The share becomes cancelled.
+func (s *Service) ReversePayment(ctx context.Context, debit ledger.Transaction) error {
+	return s.updateRequest(ctx, *debit.SubjectID, func(ctx context.Context, request *moneyRequest) error {
+		request.findShare(debit.UserID).Status = statusCancelled
+		return s.ledger.Reverse(ctx, *debit.PostingID)
 	})
 }
 
@@ -100,15 +106,16 @@ func (s *Service) ListJobs() []jobs.Job {
 }
 
 func (s *Service) expireRequests(ctx context.Context) error {
-	for {
-		requestIDs, err := s.store.listExpiredRequestIDs(ctx, s.clock.Now(), expiryBatchSize)
-		if err != nil || len(requestIDs) == 0 {
-			return err
-		}
-		if err := s.updateRequests(ctx, requestIDs, func(request *moneyRequest) { request.closeOpenShares(statusExpired) }); err != nil {
-			return err
-		}
+	requestIDs, err := s.store.listExpiredRequestIDs(ctx, s.clock.Now())
+	if err != nil {
+		return err
 	}
+	return jobs.ProcessItems(ctx, requestIDs, func(ctx context.Context, requestID uuid.UUID) error {
+		return s.updateRequest(ctx, requestID, func(_ context.Context, request *moneyRequest) error {
+			request.closeOpenShares(statusExpired)
+			return nil
+		})
+	})
 }
 
 func (s *Service) updateRequests(ctx context.Context, requestIDs []uuid.UUID, modify func(request *moneyRequest)) error {

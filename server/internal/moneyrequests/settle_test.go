@@ -1,6 +1,7 @@
 package moneyrequests_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -10,6 +11,7 @@ import (
 
 	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/api/moneyrequestsapi"
+	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/money"
 )
@@ -182,6 +184,21 @@ func TestExpiryJob_UpdatesCardAfterDowntime(t *testing.T) {
 	f.requireCardStatus(request, "expired")
 }
 
+func TestExpiryJob_ContinuesAfterFailingRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	failing := f.createSplit(f.payer)
+	f.ExecuteSQL(fmt.Sprintf("ALTER TABLE money_requests ADD CHECK (is_open OR id <> '%s')", failing.ID))
+	f.Clock.Advance(time.Second)
+	request := f.createRequest()
+	f.Clock.Advance(week)
+
+	err := f.App.Jobs.RunJob(t.Context(), "expire_money_requests")
+
+	require.ErrorContains(t, err, failing.ID.String())
+	f.requireCardStatus(request, "expired")
+}
+
 func TestSplit_ShowsOtherMembersWhoHasPaid(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -244,4 +261,19 @@ func TestRefreshCards_ReplacesNameOnClosedRequest(t *testing.T) {
 	require.NoError(t, f.App.MoneyRequests.RefreshCards(t.Context(), f.payer.ID))
 
 	require.Equal(t, "Leon", f.listCards(request.ChatID)[0].Shares[0].Payer.DisplayName)
+}
+
+func TestCancelRequest_KeepsTransferCardWithSameSubjectID(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.requester.DepositMoney(money.New(money.EUR, 1))
+	transfer := apptest.DecodeBody[walletapi.Transaction](f.requester.SendMoney(f.payer, money.New(money.EUR, 1)))
+	draft := newDraft(f.CreateUser("Omar"))
+	draft.ID = transfer.ID
+	request := apptest.DecodeBody[moneyRequest](f.postDraft(draft))
+
+	f.requester.Post(buildPath(request, "/cancel"), nil).RequireStatus(http.StatusNoContent)
+
+	transferCard := apptest.DecodeBody[chatapi.ChatPage](f.payer.Get("/chats")).Items[0].LastMessage
+	require.Contains(t, string(transferCard.Payload), transfer.Reference)
 }

@@ -91,9 +91,9 @@ func (s store) listUserRequestIDs(ctx context.Context, userID uuid.UUID, isOpenO
 	return requestIDs, database.WrapError(err, "select money request IDs user_id=%s", userID)
 }
 
-func (s store) listExpiredRequestIDs(ctx context.Context, now time.Time, limit int) ([]uuid.UUID, error) {
+func (s store) listExpiredRequestIDs(ctx context.Context, now time.Time) ([]uuid.UUID, error) {
 	var requestIDs []uuid.UUID
 	err := s.db.Conn(ctx).Model(&moneyRequest{}).Where("is_open AND expires_at <= ?", now).
-		Order("expires_at").Limit(limit).Pluck("id", &requestIDs).Error
+		Order("expires_at").Pluck("id", &requestIDs).Error
 	return requestIDs, database.WrapError(err, "select expired money requests")
 }

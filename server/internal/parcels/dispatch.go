@@ -27,13 +27,12 @@ func (s *Service) ListJobs() []jobs.Job {
 
 func (s *Service) releaseHeldParcels(ctx context.Context) error {
 	userIDs, err := s.store.listHeldOwnerIDs(ctx, polledHoldReasons)
-	for _, userID := range userIDs {
-		if ctx.Err() != nil {
-			return errors.Join(err, ctx.Err())
-		}
-		err = errors.Join(err, s.runLocked(ctx, userID, func(ctx context.Context) error { return s.retryDispatches(ctx, userID) }))
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, userIDs, func(ctx context.Context, userID uuid.UUID) error {
+		return s.runLocked(ctx, userID, func(ctx context.Context) error { return s.retryDispatches(ctx, userID) })
+	})
 }
 
 // retryDispatches attempts the held parcels of userID, oldest first, and stores those that changed.
@@ -133,14 +132,15 @@ func buildFeePosting(parcel *Parcel, feeMinor int64) ledger.Posting {
 	}
 }
 
-// MarkFeeRefunded records on its parcel that staff reverse the forwarding fee transaction.
-func (s *Service) MarkFeeRefunded(ctx context.Context, transaction ledger.Transaction) error {
-	return s.runLocked(ctx, transaction.UserID, func(ctx context.Context) error {
-		parcel, err := s.store.getParcel(ctx, *transaction.SubjectID)
-		if err != nil {
-			return err
-		}
-		parcel.IsFeeRefunded = true
-		return s.saveParcel(ctx, parcel)
-	})
+// ReverseFee is the reversals.Reverser of a forwarding fee.
+func (s *Service) ReverseFee(ctx context.Context, debit ledger.Transaction) error {
+	if err := s.ledger.Reverse(ctx, *debit.PostingID); err != nil {
+		return err
+	}
+	parcel, err := s.store.getParcel(ctx, *debit.SubjectID)
+	if err != nil {
+		return err
+	}
+	parcel.IsFeeRefunded = true
+	return s.saveParcel(ctx, parcel)
 }

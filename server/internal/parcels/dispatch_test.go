@@ -191,7 +191,7 @@ func TestReverseTransaction_RefundsFeeAndKeepsParcelInTransit(t *testing.T) {
 	f := newAuthorizedFixture(t, 100_00)
 	parcel := f.dispatchParcel(upsNumber)
 
-	f.staff.Post("/staff/transactions/"+parcel.FeeTransactionID.String()+"/reversal", map[string]string{"reason": "Delayed"})
+	f.staff.ReverseTransaction(*parcel.FeeTransactionID)
 
 	require.True(t, f.reloadParcel(parcel).IsFeeRefunded)
 	f.requireInTransit(parcel)

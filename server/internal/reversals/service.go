@@ -4,45 +4,50 @@ package reversals
 import (
 	"context"
 	"errors"
-	"net/http"
 
 	"github.com/google/uuid"
 
-	"tidewire/server/internal/api/reversalsapi"
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/users"
 )
 
-// The problems of this package.
-var (
-	ErrAlreadyReversed = problem.New(http.StatusConflict, reversalsapi.ReversalStaffCodeAlreadyReversed, "transaction is already reversed")
-	ErrNotReversible   = problem.New(http.StatusConflict, reversalsapi.ReversalStaffCodeNotReversible, "transaction cannot be reversed")
-)
-
-// Hook keeps a domain's state consistent with a reversal, or refuses it with ErrNotReversible. It
-// runs in the reversal's database transaction, under the user's owner lock, before the ledger changes.
-type Hook func(ctx context.Context, transaction ledger.Transaction) error
+// Reverser calls ledger.Reverse for a completed transaction and updates its domain's rows, in that
+// domain's lock order. It runs in the reversal's database transaction, under the user's owner lock.
+type Reverser func(ctx context.Context, transaction ledger.Transaction) error
 
 // Service reverses payments.
 type Service struct {
-	db          *database.DB
-	ledger      *ledger.Service
-	users       *users.Service
-	hooksByType map[walletapi.TransactionType]Hook
+	db              *database.DB
+	ledger          *ledger.Service
+	users           *users.Service
+	notifications   *notifications.Service
+	reversersByType map[walletapi.TransactionType]Reverser
 }
 
 // NewService returns a Service that refuses every type.
-func NewService(db *database.DB, ledger *ledger.Service, users *users.Service) *Service {
-	return &Service{db: db, ledger: ledger, users: users, hooksByType: map[walletapi.TransactionType]Hook{}}
+func NewService(db *database.DB, ledger *ledger.Service, users *users.Service, notifications *notifications.Service) *Service {
+	return &Service{
+		db:              db,
+		ledger:          ledger,
+		users:           users,
+		notifications:   notifications,
+		reversersByType: map[walletapi.TransactionType]Reverser{},
+	}
 }
 
-// AllowType makes transactionType reversible. hook may be nil. Call it during wiring only.
-func (s *Service) AllowType(transactionType walletapi.TransactionType, hook Hook) {
-	s.hooksByType[transactionType] = hook
+// AllowType makes transactionType reversible by reverse. Call it during wiring only.
+func (s *Service) AllowType(transactionType walletapi.TransactionType, reverse Reverser) {
+	s.reversersByType[transactionType] = reverse
+}
+
+// ReversePosting is the Reverser of a type that has no state outside the ledger.
+func (s *Service) ReversePosting(ctx context.Context, transaction ledger.Transaction) error {
+	return s.ledger.Reverse(ctx, *transaction.PostingID)
 }
 
 // ReverseTransaction undoes a completed transaction with its fees and returns it.
@@ -59,10 +64,10 @@ func (s *Service) ReverseTransaction(ctx context.Context, transactionID uuid.UUI
 		if transaction, err = s.ledger.FindTransaction(ctx, transactionID); err != nil {
 			return err
 		}
-		if err := s.prepareReversal(ctx, transaction); err != nil {
+		if err := s.applyReversal(ctx, transaction); err != nil {
 			return err
 		}
-		return s.ledger.Reverse(ctx, *transaction.PostingID)
+		return s.notifyParties(ctx, transaction)
 	})
 	switch {
 	case errors.Is(err, ledger.ErrAlreadyReversed):
@@ -76,8 +81,8 @@ func (s *Service) ReverseTransaction(ctx context.Context, transactionID uuid.UUI
 	return transaction, nil
 }
 
-func (s *Service) prepareReversal(ctx context.Context, transaction ledger.Transaction) error {
-	hook, isAllowed := s.hooksByType[transaction.Type]
+func (s *Service) applyReversal(ctx context.Context, transaction ledger.Transaction) error {
+	reverse, isAllowed := s.reversersByType[transaction.Type]
 	switch {
 	case transaction.Status == ledger.StatusReversed:
 		return ErrAlreadyReversed
@@ -87,10 +92,8 @@ func (s *Service) prepareReversal(ctx context.Context, transaction ledger.Transa
 		return ErrNotReversible.WithDetail("reverse the transfer_out transaction with reference=%s instead", transaction.Reference)
 	case !isAllowed:
 		return ErrNotReversible.WithDetail("transactions of type=%s cannot be reversed", transaction.Type)
-	case hook == nil:
-		return nil
 	default:
-		return hook(ctx, transaction)
+		return reverse(ctx, transaction)
 	}
 }
 

@@ -2,7 +2,6 @@ package staff
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"strings"
 	"time"
@@ -11,8 +10,8 @@ import (
 
 	"tidewire/server/internal/api/staffapi"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
-	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/platform/requestctx"
 )
 
@@ -56,7 +55,7 @@ func (s *Service) NewAuditMiddleware(logger *slog.Logger) fiber.Handler {
 		}
 		status := c.Response().StatusCode()
 		if handlerErr != nil {
-			status = getErrorStatus(handlerErr)
+			status = httpapi.ConvertToProblem(handlerErr).Status
 		}
 		details := current.auditEntry.Details
 		if details == "" && c.Is("json") && !c.Request().IsBodyStream() {
@@ -83,16 +82,6 @@ func (s *Service) ListAuditEntries(
 	return pagination.BuildPage(page, entries, func(entry staffapi.AuditEntry) pagination.TimeKey {
 		return pagination.TimeKey{Time: entry.CreatedAt, ID: entry.ID}
 	})
-}
-
-func getErrorStatus(err error) int {
-	if domainErr, ok := errors.AsType[*problem.Error](err); ok {
-		return domainErr.Status
-	}
-	if fiberErr, ok := errors.AsType[*fiber.Error](err); ok {
-		return fiberErr.Code
-	}
-	return fiber.StatusInternalServerError
 }
 
 // sanitizeAuditText truncates text and removes what PostgreSQL cannot store.

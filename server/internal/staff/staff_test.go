@@ -75,6 +75,18 @@ func TestAuditLog_RecordsWritesWithOutcomeButNotReads(t *testing.T) {
 		[]string{entries[1].TokenName, entries[1].Method, entries[1].URL, entries[1].Details})
 }
 
+func TestAuditLog_RecordsStatusOfConvertedDatabaseError(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	client := server.CreateStaff()
+	server.ExecuteSQL(`CREATE FUNCTION raise_shutdown() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE admin_shutdown; END'`)
+	server.ExecuteSQL("CREATE TRIGGER shutdown BEFORE INSERT ON staff_tokens EXECUTE FUNCTION raise_shutdown()")
+
+	createToken(client, "nina").RequireStatus(http.StatusServiceUnavailable)
+
+	require.Equal(t, http.StatusServiceUnavailable, *listAuditEntries(client, "").Items[0].Status)
+}
+
 func TestAuditLog_SummarizesImportedFile(t *testing.T) {
 	t.Parallel()
 	client := apptest.NewServer(t).CreateStaff()
