@@ -275,6 +275,8 @@ components:
       $ref: ./domains/common.yaml#/components/schemas/Note
     UserSummary:
       $ref: ./domains/common.yaml#/components/schemas/UserSummary
+    ExternalPaymentsStaffCode:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/ExternalPaymentsStaffCode
     ExternalPaymentsErrorCode:
       $ref: ./domains/externalpayments.yaml#/components/schemas/ExternalPaymentsErrorCode
     ExternalPayment:
@@ -285,6 +287,14 @@ components:
       $ref: ./domains/externalpayments.yaml#/components/schemas/StalePayment
     StalePaymentPage:
       $ref: ./domains/externalpayments.yaml#/components/schemas/StalePaymentPage
+    Chargeback:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/Chargeback
+    ChargebackPage:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/ChargebackPage
+    DebtWriteOff:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/DebtWriteOff
+    DebtReduction:
+      $ref: ./domains/externalpayments.yaml#/components/schemas/DebtReduction
     FilesErrorCode:
       $ref: ./domains/files.yaml#/components/schemas/FilesErrorCode
     FileVariant:
@@ -763,6 +773,12 @@ paths:
     $ref: ./domains/externalpayments.yaml#/paths/~1provider~1webhooks
   /staff/stale-payments:
     $ref: ./domains/externalpayments.yaml#/paths/~1staff~1stale-payments
+  /staff/chargebacks:
+    $ref: ./domains/externalpayments.yaml#/paths/~1staff~1chargebacks
+  /staff/chargebacks/{paymentId}/collection:
+    $ref: ./domains/externalpayments.yaml#/paths/~1staff~1chargebacks~1{paymentId}~1collection
+  /staff/chargebacks/{paymentId}/write-off:
+    $ref: ./domains/externalpayments.yaml#/paths/~1staff~1chargebacks~1{paymentId}~1write-off
   /files:
     $ref: ./domains/files.yaml#/paths/~1files
   /files/{fileId}:

@@ -9,6 +9,7 @@ import (
 
 	"tidewire/server/internal/api/statementsapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/users"
@@ -90,17 +91,7 @@ func (s *Service) resolvePeriod(ctx context.Context, request Request) (period, e
 	return period{
 		user:     user,
 		currency: request.Currency,
-		start:    getStartOfDay(request.FirstDate, location),
-		end:      getStartOfDay(request.LastDate.AddDate(0, 0, 1), location),
+		start:    civil.GetStartOfDay(request.FirstDate, location),
+		end:      civil.GetStartOfDay(request.LastDate.AddDate(0, 0, 1), location),
 	}, nil
-}
-
-// getStartOfDay returns the first instant in location of the calendar day of date.
-func getStartOfDay(date time.Time, location *time.Location) time.Time {
-	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
-	if start.Day() != date.Day() {
-		// Daylight saving time skips this midnight, and time.Date has resolved it to the previous day.
-		_, start = start.ZoneBounds()
-	}
-	return start
 }

@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/statementsapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/problem"
 )
 
@@ -29,7 +30,7 @@ func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency mo
 	location := user.GetLocation()
 	monthStarts := make([]time.Time, spendingMonthCount+1)
 	for index := range monthStarts {
-		monthStarts[index] = getStartOfDay(lastMonthDate.AddDate(0, index+1-spendingMonthCount, 0), location)
+		monthStarts[index] = civil.GetStartOfDay(lastMonthDate.AddDate(0, index+1-spendingMonthCount, 0), location)
 	}
 	totals, err := s.store.listSpendingTotals(ctx, userID, currency, monthStarts)
 	if err != nil {

@@ -5,8 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-
-	"tidewire/server/internal/platform/civil"
 )
 
 // GetUserWithLocalTime returns the user with userID, and the current time in that user's time zone.
@@ -15,9 +13,5 @@ func (s *Service) GetUserWithLocalTime(ctx context.Context, userID uuid.UUID) (U
 	if err != nil {
 		return User{}, time.Time{}, err
 	}
-	location, err := civil.LoadLocation(user.TimeZone)
-	if err != nil {
-		return User{}, time.Time{}, err
-	}
-	return user, s.clock.Now().In(location), nil
+	return user, s.clock.Now().In(user.GetLocation()), nil
 }

@@ -11,6 +11,7 @@ import (
 	"tidewire/server/internal/api/commonapi"
 	"tidewire/server/internal/api/usersapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/platform/usertext"
 )
@@ -58,7 +59,7 @@ func (u User) ToSummary() Summary {
 
 // GetLocation returns the user's time zone, or UTC if the time zone database no longer has it.
 func (u User) GetLocation() *time.Location {
-	location, err := time.LoadLocation(u.TimeZone)
+	location, err := civil.LoadLocation(u.TimeZone)
 	if err != nil {
 		return time.UTC
 	}
@@ -74,7 +75,7 @@ func (u *User) normalizeProfile() error {
 	if region, err := language.ParseRegion(u.HomeCountry); err != nil || !region.IsCountry() {
 		return problem.ErrInvalidRequest.WithDetail("homeCountry=%q is not an ISO 3166-1 country", u.HomeCountry)
 	}
-	if _, err := time.LoadLocation(u.TimeZone); err != nil || u.TimeZone == "" || u.TimeZone == "Local" {
+	if _, err := civil.LoadLocation(u.TimeZone); err != nil {
 		return problem.ErrInvalidRequest.WithDetail("timeZone=%q is not an IANA time zone", u.TimeZone)
 	}
 	u.DisplayName = displayName
