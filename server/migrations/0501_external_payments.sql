@@ -13,8 +13,11 @@ CREATE TABLE external_payments (
     biller_id             uuid,
     instructions          jsonb,
     settlement_posting_id uuid,
+    -- The part of a chargeback that the user still owes.
+    debt_minor bigint NOT NULL DEFAULT 0 CHECK (debt_minor >= 0),
     next_lookup_at        timestamptz NOT NULL,
     created_at            timestamptz NOT NULL
 );
 CREATE INDEX external_payments_user_idx ON external_payments (user_id, type, country, created_at);
 CREATE INDEX external_payments_pending_idx ON external_payments (next_lookup_at) WHERE status = 'pending';
+CREATE INDEX external_payments_chargeback_idx ON external_payments (created_at, id) WHERE status = 'charged_back';

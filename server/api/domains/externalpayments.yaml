@@ -56,8 +56,58 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/StalePaymentPage' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
+  /staff/chargebacks:
+    get:
+      operationId: listChargebacks
+      security: [{ staff: [] }]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Cursor'
+        - $ref: './common.yaml#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The chargebacks with a debt or a user frozen by staff, oldest top-up first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChargebackPage' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /staff/chargebacks/{paymentId}/collection:
+    post:
+      operationId: collectDebt
+      summary: Debits as much of the debt as the user's balance in its currency covers.
+      security: [{ staff: [] }]
+      parameters:
+        - { name: paymentId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The amount by which the debt fell, and the rest.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DebtReduction' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /staff/chargebacks/{paymentId}/write-off:
+    post:
+      operationId: writeOffDebt
+      summary: Posts the remaining debt as a loss.
+      security: [{ staff: [] }]
+      parameters:
+        - { name: paymentId, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DebtWriteOff' }
+      responses:
+        '200':
+          description: The amount by which the debt fell, and the rest.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DebtReduction' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   schemas:
+    ExternalPaymentsStaffCode:
+      type: string
+      enum: [no_debt]
     ExternalPaymentsErrorCode:
       type: string
       enum: [provider_declined, provider_cancelled, provider_expired, payment_not_cancellable]
@@ -108,3 +158,31 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/StalePayment' } }
         nextCursor: { type: string }
+    Chargeback:
+      type: object
+      required: [id, reference, handle, currency, amountMinor, debtMinor, createdAt]
+      properties:
+        id: { type: string, format: uuid, description: The top-up's ID at the provider. }
+        reference: { type: string }
+        handle: { type: string }
+        currency: { $ref: './common.yaml#/components/schemas/CurrencyCode' }
+        amountMinor: { type: integer, format: int64, description: The top-up with its fee. }
+        debtMinor: { type: integer, format: int64 }
+        createdAt: { type: string, format: date-time, description: The time of the top-up. }
+    ChargebackPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Chargeback' } }
+        nextCursor: { type: string }
+    DebtWriteOff:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, pattern: '\S', maxLength: 500, description: Kept in the audit log. }
+    DebtReduction:
+      type: object
+      required: [amount, remainingDebt]
+      properties:
+        amount: { $ref: './common.yaml#/components/schemas/Money' }
+        remainingDebt: { $ref: './common.yaml#/components/schemas/Money' }

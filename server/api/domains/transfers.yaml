@@ -94,3 +94,4 @@ components:
         amount: { $ref: './common.yaml#/components/schemas/Money' }
         note: { type: string }
         reference: { type: string }
+        isReversed: { type: boolean, x-go-type-skip-optional-pointer: true }

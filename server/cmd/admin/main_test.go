@@ -27,7 +27,10 @@ type commandFixture struct {
 }
 
 func newCommandFixture(t *testing.T) commandFixture {
-	server := apptest.NewServer(t)
+	return connectCommand(t, apptest.NewServer(t))
+}
+
+func connectCommand(t *testing.T, server *apptest.Server) commandFixture {
 	server.CreateStaff()
 	return commandFixture{t, server, map[string]string{serverURLVariable: "http://" + server.Listen(), tokenVariable: fixtures.StaffTokenSecret}}
 }

@@ -40,8 +40,8 @@ func (a *App) wireFunding() error {
 	a.Bills = bills.NewService(a.DB, a.Ledger, a.ExternalPayments)
 	a.ExternalPayments.AddCompletionHook(a.Bills.RecordCompletedPayment)
 	// A top-up is not reversible: the provider would keep the money that it collected from the user.
-	a.Reversals.AllowType(walletapi.TransactionTypeBill, a.ExternalPayments.ReversePayoutSettlement)
-	a.Reversals.AllowType(walletapi.TransactionTypeCashout, a.ExternalPayments.ReversePayoutSettlement)
+	a.Reversals.AllowType(walletapi.TransactionTypeBill, a.Bills.ReversePayment)
+	a.Reversals.AllowType(walletapi.TransactionTypeCashout, a.ExternalPayments.ReversePayout)
 
 	externalpayments.RegisterRoutes(a.router, a.ExternalPayments, a.Methods.ApplySetup)
 	linkedmethods.RegisterRoutes(a.router, a.Methods)

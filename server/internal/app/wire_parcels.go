@@ -17,7 +17,7 @@ func (a *App) wireParcels() error {
 	})
 	parcels.RegisterRoutes(a.router, a.Parcels)
 	imports.Register(a.Imports, parcels.NewTariffImport(a.Parcels))
-	a.Reversals.AllowType(walletapi.TransactionTypeForwardingFee, a.Parcels.MarkFeeRefunded)
+	a.Reversals.AllowType(walletapi.TransactionTypeForwardingFee, a.Parcels.ReverseFee)
 	a.Jobs.AddJobs(a.Parcels.ListJobs()...)
 	return nil
 }

@@ -34,10 +34,11 @@ func (s *Service) PostCard(ctx context.Context, card Card) error {
 	}, card.Payload)
 }
 
-// UpdateCard replaces the payload of the cards of subjectID, if there are any.
-func (s *Service) UpdateCard(ctx context.Context, subjectID uuid.UUID, payload any) error {
+// UpdateCard replaces the payload of the cards of subjectID, if there are any. Clients choose the
+// IDs of requests and calls, so subjectID is unique only within kind.
+func (s *Service) UpdateCard(ctx context.Context, kind chatapi.MessageKind, subjectID uuid.UUID, payload any) error {
 	return s.db.RunTransaction(ctx, func(ctx context.Context) error {
-		cards, err := s.store.listCards(ctx, subjectID)
+		cards, err := s.store.listCards(ctx, kind, subjectID)
 		if err != nil {
 			return err
 		}

@@ -64,7 +64,7 @@ func TestUpdateCard_ReachesSocketsAndSync(t *testing.T) {
 	card := f.newCard()
 	require.NoError(t, f.App.Chat.PostCard(t.Context(), card))
 
-	require.NoError(t, f.App.Chat.UpdateCard(t.Context(), card.SubjectID, map[string]string{"status": "paid"}))
+	require.NoError(t, f.App.Chat.UpdateCard(t.Context(), card.Kind, card.SubjectID, map[string]string{"status": "paid"}))
 
 	update := apptest.WaitForEvent[chatapi.ChatMessage](f.leo.socket, "message:update")
 	assert.JSONEq(t, `{"status":"paid"}`, string(update.Payload))

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/users"
 )
@@ -118,8 +119,8 @@ func (s store) listChangedMessages(ctx context.Context, chatID uuid.UUID, afterR
 	return findMessages(s.db.Conn(ctx).Where("chat_id = ? AND revision > ?", chatID, afterRevision).Order("revision"))
 }
 
-func (s store) listCards(ctx context.Context, subjectID uuid.UUID) ([]message, error) {
-	return findMessages(s.db.Conn(ctx).Where("subject_id = ?", subjectID).Order("chat_id, sequence"))
+func (s store) listCards(ctx context.Context, kind chatapi.MessageKind, subjectID uuid.UUID) ([]message, error) {
+	return findMessages(s.db.Conn(ctx).Where("subject_id = ? AND kind = ?", subjectID, kind).Order("chat_id, sequence"))
 }
 
 func (s store) listLastMessages(ctx context.Context, chats []memberChat) ([]message, error) {

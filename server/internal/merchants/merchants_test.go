@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tidewire/server/internal/api/merchantsapi"
-	"tidewire/server/internal/api/reversalsapi"
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/merchants/emvqr"
@@ -223,7 +222,7 @@ func TestSettleMerchant_DeductsPurchaseReversedAfterSettlement(t *testing.T) {
 	fixture := newShopFixture(t)
 	purchase := apptest.DecodeBody[walletapi.Transaction](fixture.payMerchant(fixture.maya, 6_40))
 	fixture.settleMerchant("W1")
-	fixture.staff.Post("/staff/transactions/"+purchase.ID.String()+"/reversal", reversalsapi.ReversalRequest{Reason: "Returned"})
+	fixture.staff.ReverseTransaction(purchase.ID)
 	fixture.payMerchant(fixture.maya, 10_00)
 
 	actual := apptest.DecodeBody[merchantsapi.MerchantSettlement](fixture.settleMerchant("W2"))

@@ -40,6 +40,17 @@ func (a Announcer) PostCard(ctx context.Context, transfer Transfer, debit ledger
 	return err
 }
 
+// MarkCardReversed updates the card of debit. It locks the chat, so call it after ledger.Reverse.
+func (a Announcer) MarkCardReversed(ctx context.Context, debit ledger.Transaction) error {
+	card := transfersapi.TransferCard{
+		Amount: money.New(debit.Currency, debit.AmountMinor), Note: debit.Note, Reference: debit.Reference, IsReversed: true,
+	}
+	if debit.Conversion != nil {
+		card.Amount = debit.Conversion.Target
+	}
+	return a.Chat.UpdateCard(ctx, chatapi.MessageKindTransfer, debit.ID, card)
+}
+
 // NotifyRecipients is the ledger.Subscriber that tells users of money from another user.
 func (a Announcer) NotifyRecipients(ctx context.Context, transactions []ledger.Transaction) {
 	for _, transaction := range transactions {

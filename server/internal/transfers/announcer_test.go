@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/api/notificationsapi"
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/apptest"
@@ -58,4 +59,19 @@ func TestCreateTransfer_NotifiesRecipientWithOwnReceipt(t *testing.T) {
 
 	actual := apptest.WaitForEvent[notificationsapi.UserNotification](socket, "notification:new")
 	require.Equal(t, "/transactions/"+rosa.ListTransactions()[0].ID.String(), actual.Route)
+}
+
+func TestReverseTransaction_MarksTransferCard(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	maya, rosa := server.CreateUser("Maya", money.New(money.EUR, 100_00)), server.CreateUser("Rosa")
+	body := apptest.NewTransferRequest(rosa, money.New(money.JPY, 1600))
+	body.Note, body.QuoteID = new("Rent"), new(maya.CreateQuote(money.EUR, money.New(money.JPY, 1600)).ID)
+	debit := apptest.DecodeBody[walletapi.Transaction](maya.Pay("/transfers", body))
+
+	server.CreateStaff().ReverseTransaction(debit.ID).RequireStatus(http.StatusOK)
+
+	card := apptest.DecodeBody[chatapi.ChatPage](rosa.Get("/chats")).Items[0].LastMessage
+	expected := fmt.Sprintf(`{"amount":{"currency":"JPY","amountMinor":1600},"note":"Rent","reference":%q,"isReversed":true}`, debit.Reference)
+	require.JSONEq(t, expected, string(card.Payload))
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import type { MessageCardProps } from '@/features/chat';
 import { openReceipt } from '@/features/transactions';
@@ -31,7 +32,7 @@ export function TransferCard({ message, chat, isOwn }: MessageCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatError } = useFormatter();
-  const { amount, note, reference } = message.payload as Schemas['TransferCard'];
+  const { amount, note, reference, isReversed } = message.payload as Schemas['TransferCard'];
   const lookup = useMutation({
     mutationFn: fetchTransactionByReference,
     onError: (error) => showToast(formatError(error)),
@@ -56,6 +57,8 @@ export function TransferCard({ message, chat, isOwn }: MessageCardProps) {
           trailing={
             lookup.isPending ? (
               <ActivityIndicator color={colors.primary} />
+            ) : isReversed ? (
+              <StatusBadge tone="neutral" label={t('transactions.statuses.reversed')} />
             ) : (
               <ChevronRightIcon size={size.icon} color={colors.textMuted} />
             )

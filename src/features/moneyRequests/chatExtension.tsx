@@ -46,8 +46,10 @@ export const moneyChatExtension: ChatExtension = {
     transfer: {
       Card: TransferCard,
       getPreview({ message, isOwn, t, formatter }) {
-        const amount = formatter.formatMoney((message.payload as Schemas['TransferCard']).amount);
-        return { text: t(`moneyRequests.previews.${isOwn ? 'youSent' : 'sentYou'}`, { amount }) };
+        const { amount, isReversed } = message.payload as Schemas['TransferCard'];
+        const values = { amount: formatter.formatMoney(amount) };
+        if (isReversed) return { text: t('moneyRequests.previews.reversed', values) };
+        return { text: t(`moneyRequests.previews.${isOwn ? 'youSent' : 'sentYou'}`, values) };
       },
     },
   },

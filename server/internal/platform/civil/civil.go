@@ -3,6 +3,7 @@ package civil
 
 import (
 	"fmt"
+	"io/fs"
 	"sync"
 	"time"
 	_ "time/tzdata" // The host may have no zoneinfo files.
@@ -15,6 +16,10 @@ var locationsByName sync.Map
 func LoadLocation(name string) (*time.Location, error) {
 	if cached, isCached := locationsByName.Load(name); isCached {
 		return cached.(*time.Location), nil
+	}
+	// time.LoadLocation also accepts these, and the many spellings of a path would grow the cache.
+	if name == "Local" || !fs.ValidPath(name) {
+		return nil, fmt.Errorf("time_zone=%q is not an IANA name", name)
 	}
 	location, err := time.LoadLocation(name)
 	if err != nil {
@@ -39,6 +44,11 @@ func GetInstant(date time.Time, hour, minute int, location *time.Location) time.
 		return zoneEnd
 	}
 	return instant
+}
+
+// GetStartOfDay returns the first instant of date in location.
+func GetStartOfDay(date time.Time, location *time.Location) time.Time {
+	return GetInstant(date, 0, 0, location)
 }
 
 // AddMonths moves date by monthCount months. A day that the month lacks becomes its last day.

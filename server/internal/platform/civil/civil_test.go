@@ -28,3 +28,12 @@ func TestGetInstant_ResolvesSkippedTimeAfterTheChange(t *testing.T) {
 		require.Equal(t, testCase.expected, civil.GetInstant(date, testCase.hour, testCase.minute, location).Format(time.RFC3339))
 	}
 }
+
+func TestLoadLocation_RejectsNameThatIsNotIANA(t *testing.T) {
+	t.Parallel()
+	for _, name := range []string{"Europe//Berlin", "./Europe/./Berlin", "", "Local", "Mars/Olympus"} {
+		_, err := civil.LoadLocation(name)
+
+		require.Error(t, err, "name=%q", name)
+	}
+}
