@@ -21,13 +21,14 @@ func (a *App) AddShutdownHook(hook ShutdownHook) {
 	a.shutdownHooks = append(a.shutdownHooks, hook)
 }
 
-// Serve handles requests and runs scheduled jobs until ctx is cancelled, then shuts down.
+// Serve handles requests, serves metrics and runs scheduled jobs until ctx is cancelled, then shuts down.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer listener.Close()
-	stopJobs, err := a.Jobs.Start(ctx)
+	stopMetrics, err := a.Metrics.StartServer(a.Config.Metrics, a.logger)
 	if err != nil {
 		return err
 	}
+	stopJobs := a.Jobs.Start(ctx)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- a.HTTP.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) }()
 	a.logger.InfoContext(ctx, "server started", "address", listener.Addr().String())
@@ -37,7 +38,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	case <-ctx.Done():
 	}
 	stopJobs()
-	return errors.Join(err, a.Shutdown(context.WithoutCancel(ctx)))
+	return errors.Join(err, a.Shutdown(context.WithoutCancel(ctx)), stopMetrics())
 }
 
 // Shutdown stops accepting connections, waits for running requests and runs the shutdown hooks.

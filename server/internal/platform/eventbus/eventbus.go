@@ -90,6 +90,11 @@ func (b *Bus) PublishToOtherInstances(subject string, data []byte) {
 	}
 }
 
+// IsConnected reports false while the NATS server is unreachable.
+func (b *Bus) IsConnected() bool {
+	return b.connection == nil || b.connection.IsConnected()
+}
+
 // Close sends buffered messages and disconnects.
 func (b *Bus) Close() {
 	if b.connection != nil {
