@@ -32,6 +32,7 @@ import (
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/jobs"
+	"tidewire/server/internal/platform/metrics"
 	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/reminders"
@@ -51,6 +52,7 @@ type App struct {
 	HTTP    *fiber.App
 	Jobs    *jobs.Scheduler
 	Limiter *ratelimit.Limiter
+	Metrics *metrics.Registry
 
 	Staff   *staff.Service
 	Imports *imports.Service
@@ -121,11 +123,13 @@ func New(
 
 	// Each area is wired in wire_<area>.go and may use the areas above it.
 	for _, wireArea := range []func() error{
+		a.wireMiddleware,
 		a.wireStaff,
 		a.wireIdentity,
 		a.wireFiles,
 		a.wireMoney,
 		a.wireRealtime,
+		a.wireMetrics,
 		a.wireReversals,
 		a.wireMerchants,
 		a.wireParcels,

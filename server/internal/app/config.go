@@ -14,6 +14,8 @@ import (
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/loadshed"
+	"tidewire/server/internal/platform/metrics"
 	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/security"
 	"tidewire/server/internal/users"
@@ -23,6 +25,8 @@ import (
 type Config struct {
 	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	HTTP     httpapi.Config
+	LoadShed loadshed.Config
+	Metrics  metrics.Config
 	Database database.Config
 	EventBus eventbus.Config
 	Realtime realtime.Config

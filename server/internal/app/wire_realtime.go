@@ -27,6 +27,7 @@ func (a *App) wireRealtime() (err error) {
 	})
 
 	a.Auth.AddRevocationSubscriber(a.Realtime.DisconnectSession)
+	a.Realtime.StartSessionChecks(a.Auth.FilterRevokedSessions)
 	a.Ledger.AddSubscriber(a.invalidateWalletQueries)
 	realtime.RegisterRoutes(a.router, a.Realtime)
 	notifications.RegisterRoutes(a.router, a.Notifications)

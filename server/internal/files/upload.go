@@ -91,6 +91,9 @@ func (s *Service) storeContent(ctx context.Context, file *File, receive contentR
 	if err := s.inspectContent(ctx, file); err != nil {
 		return err
 	}
+	if err := s.directory.syncContent(*file); err != nil {
+		return err
+	}
 	return s.store.updateMetadata(ctx, *file)
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"tidewire/server/internal/api/realtimeapi"
 	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/loadshed"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/platform/requestctx"
 )
@@ -74,6 +75,10 @@ func (s *socket) callEventHandler(event packet) (result any, err error) {
 	if handle == nil {
 		return nil, problem.ErrNotFound.WithDetail("no handler matches the event name")
 	}
+	if !s.hub.ConcurrencyLimiter.TryAcquire() {
+		return nil, loadshed.ErrOverloaded
+	}
+	defer s.hub.ConcurrencyLimiter.Release()
 	err = s.hub.runOperation(event.eventName, func(ctx context.Context) (err error) {
 		result, err = handle(requestctx.WithUserID(ctx, s.client.UserID), s.client, event.payload)
 		return err

@@ -18,6 +18,7 @@ import (
 	"tidewire/server/api"
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
+	"tidewire/server/internal/platform/loadshed"
 )
 
 const (
@@ -36,6 +37,10 @@ type Config struct {
 	PingInterval     time.Duration `env:"REALTIME_PING_INTERVAL" envDefault:"25s"`
 	PingTimeout      time.Duration `env:"REALTIME_PING_TIMEOUT" envDefault:"20s"`
 	PresenceInterval time.Duration `env:"REALTIME_PRESENCE_INTERVAL" envDefault:"15s"`
+
+	// MaxConcurrentEventCount applies to all sockets of the instance together.
+	MaxConcurrentEventCount int           `env:"REALTIME_MAX_CONCURRENT_EVENTS" envDefault:"512"`
+	SessionCheckInterval    time.Duration `env:"REALTIME_SESSION_CHECK_INTERVAL" envDefault:"5s"`
 }
 
 // Client identifies one authenticated socket.
@@ -57,6 +62,9 @@ type PresenceHook func(ctx context.Context, userID uuid.UUID) error
 
 // Hub owns the sockets of one instance.
 type Hub struct {
+	// ConcurrencyLimiter bounds the running event handlers.
+	ConcurrencyLimiter *loadshed.Limiter
+
 	config        Config
 	contract      *openapi3.T
 	bus           *eventbus.Bus
@@ -78,8 +86,8 @@ type Hub struct {
 
 // NewHub validates config and returns a Hub, which must be closed.
 func NewHub(config Config, bus *eventbus.Bus, verifySession SessionVerifier, logger *slog.Logger) (*Hub, error) {
-	if min(config.MaxSocketCount, config.EventsPerSecond, config.EventBurst, config.MaxQueuedBytes) <= 0 ||
-		min(config.ConnectTimeout, config.PingInterval, config.PingTimeout, config.PresenceInterval) <= 0 {
+	if min(config.MaxSocketCount, config.EventsPerSecond, config.EventBurst, config.MaxQueuedBytes, config.MaxConcurrentEventCount) <= 0 ||
+		min(config.ConnectTimeout, config.PingInterval, config.PingTimeout, config.PresenceInterval, config.SessionCheckInterval) <= 0 {
 		return nil, errors.New("every REALTIME_ setting must be positive")
 	}
 	contract, err := api.LoadContract()
@@ -87,6 +95,8 @@ func NewHub(config Config, bus *eventbus.Bus, verifySession SessionVerifier, log
 		return nil, err
 	}
 	h := &Hub{
+		ConcurrencyLimiter: loadshed.NewLimiter(config.MaxConcurrentEventCount),
+
 		config:        config,
 		contract:      contract,
 		bus:           bus,

@@ -5,6 +5,8 @@ import (
 	"database/sql/driver"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"slices"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -55,10 +57,13 @@ func IsMissingDatabase(err error) bool {
 	return hasCode(err, codeInvalidCatalogName)
 }
 
-// IsUnavailable reports whether the server is unreachable or shutting down.
+// IsUnavailable reports whether the server is unreachable or shutting down, or the connection broke
+// during a statement.
 func IsUnavailable(err error) bool {
 	var connectErr *pgconn.ConnectError
+	var networkErr *net.OpError
 	return errors.As(err, &connectErr) || errors.Is(err, driver.ErrBadConn) ||
+		errors.As(err, &networkErr) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) ||
 		hasCode(err, codeAdminShutdown, codeCrashShutdown)
 }
 
