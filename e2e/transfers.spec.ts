@@ -12,6 +12,8 @@ import {
 } from './support/actions';
 import type { TestUser } from './support/DevServer';
 import { test as baseTest, expect } from './support/fixtures';
+import { importCatalogue, linkCard, VISA_CARD } from './support/funding';
+import { enableFingerprint } from './support/security';
 
 const test = baseTest.extend<{ sender: TestUser; recipient: TestUser }>({
   sender: async ({ server }, use) =>
@@ -100,6 +102,38 @@ test('a moved rate shows the preview again', async ({ page, server }) => {
 
   await expect(getText(page, /^The rate has moved/)).toBeVisible();
   await expect(page.getByRole('dialog')).toContainText('¥1,500');
+});
+
+test('a fingerprint confirms a payment', async ({ page, recipient }) => {
+  await page.goto('/settings');
+  await unlockApp(page);
+  await enableFingerprint(page);
+  await pressButton(page, 'Back');
+  await fillTransfer(page, recipient, '30');
+  await pressButton(page, 'Review');
+
+  await pressButton(page, 'Use fingerprint');
+
+  await expect(getText(page, 'Sent to Leo')).toBeVisible();
+});
+
+test('topping up a shortfall leads back to the transfer', async ({
+  page,
+  server,
+  sender,
+  recipient,
+}) => {
+  await importCatalogue(server);
+  await linkCard(server, sender, VISA_CARD);
+  await fillTransfer(page, recipient, '130');
+
+  await pressButton(page, 'Top up the missing €30.00');
+  await pressButton(page, 'Top up €30.00');
+  await typePin(page);
+  await pressButton(page, 'Done');
+
+  await expect(page.getByLabel('You send')).toHaveValue('130');
+  await expect(getButton(page, 'Review')).toBeEnabled();
 });
 
 test('a payment succeeds after a wrong PIN', async ({ page, recipient }) => {

@@ -73,9 +73,22 @@ test('send money', async ({ openApp, server }) => {
   await pressButton(page, 'Review');
   await typePin(page, '246');
   await captureScreen(page, 'send-confirm');
-  await typePin(page, '810');
+  // The German capture changed the figures' text, which cleared the pad.
+  await typePin(page);
   await expect(getText(page, 'Sent to Rosa')).toBeVisible();
   await captureScreen(page, 'receipt');
+});
+
+test('send money to a 40-character name', async ({ openApp, server }) => {
+  const displayName = 'Mariadelosangeles-Concepcion Dimaculanga';
+  const { profile } = await server.createUser({ displayName, homeCountry: 'PH' });
+  const path = `/send?handle=${profile.handle}&amountMinor=250000`;
+  const page = await openApp({ user: await server.createSession('maya'), path });
+  await captureScreen(page, 'send-long-name');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'send-long-name-confirm');
+  await typePin(page);
+  await captureScreen(page, 'send-long-name-receipt');
 });
 
 test('exchange with an unknown result', async ({ openApp, server }) => {

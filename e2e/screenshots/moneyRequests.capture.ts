@@ -57,6 +57,19 @@ test('split bill', async ({ openApp, server }) => {
   await captureScreen(page, 'request-split-card-and-banner');
 });
 
+test('request above the balance', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  await createMoneyRequest(server, await server.createSession('leo'), user);
+  const page = await openApp({ user, path: '/requests' });
+  await pressButton(page, 'Pay');
+  await captureScreen(page, 'request-pay-shortfall');
+});
+
+test('request outside a chat', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createSession('maya'), path: '/request' });
+  await captureScreen(page, 'request-recipient');
+});
+
 test('no requests', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createUser(), path: '/requests' });
   await captureScreen(page, 'requests-empty');

@@ -30,7 +30,7 @@ async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Pro
 }
 
 /** Saves the current screen in light, in dark, and in German on a small phone. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function saveScreenshots(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({
@@ -38,6 +38,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       style: '#dev-inbox { display: none }',
     });
   }
-  await appendFile(CAPTURED_PATHS_FILE, `${new URL(page.url()).pathname}\n`);
   await applyVariant(page, LIGHT_VARIANT);
+}
+
+/** Saves the screenshots, and counts the current route as captured. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await saveScreenshots(page, name);
+  await appendFile(CAPTURED_PATHS_FILE, `${new URL(page.url()).pathname}\n`);
 }

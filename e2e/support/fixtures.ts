@@ -14,12 +14,17 @@ import { unlockApp } from './actions';
 import { WEB_DIRECTORY } from './buildArtifacts';
 import { DevServer, PIN, type TestUser } from './DevServer';
 
-type AppOptions = { user?: TestUser; path?: string; device?: LaunchOptions['device'] };
+type AppOptions = {
+  user?: TestUser;
+  path?: string;
+  device?: LaunchOptions['device'];
+  isLocked?: boolean;
+};
 
 type TestFixtures = {
   isSeeded: boolean;
   server: DevServer;
-  /** Opens the app on a new device. With `user`, it is signed in and unlocked. */
+  /** Opens the app on a new device. With `user`, it is signed in, and unlocked unless `isLocked`. */
   openApp: (options?: AppOptions) => Promise<Page>;
 };
 
@@ -71,7 +76,7 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
   openApp: async ({ browser, appUrl, server }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
-    await use(async ({ user, path = '/', device } = {}) => {
+    await use(async ({ user, path = '/', device, isLocked } = {}) => {
       const localStorage = user ? [createStoredCredentials(user)] : [];
       const context = await browser.newContext({
         baseURL: appUrl,
@@ -87,7 +92,7 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
       const page = await context.newPage();
       collectErrors(page, errors);
       await page.goto(path);
-      if (user) await unlockApp(page);
+      if (user && !isLocked) await unlockApp(page);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

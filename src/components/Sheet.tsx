@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { size, spacing } from '@/theme';
 
 import { SheetModal, type SheetState } from './SheetModal';
@@ -12,6 +13,7 @@ type Props = SheetState & { title?: string; isDismissible?: boolean; children: R
 
 /** A bottom sheet that fits its content. A form with text fields belongs on a screen instead. */
 export function Sheet({ title, children, ...modalProps }: Props) {
+  const gap = useIsCompactScreen() ? spacing.sm : spacing.md;
   const insets = useSafeAreaInsets();
   return (
     <SheetModal {...modalProps}>
@@ -20,7 +22,7 @@ export function Sheet({ title, children, ...modalProps }: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[styles.content, { gap, paddingBottom: insets.bottom + spacing.lg }]}
         >
           {title ? (
             <Text role="heading" variant="headerTitle" align="center">
@@ -35,5 +37,5 @@ export function Sheet({ title, children, ...modalProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: size.screenInset },
+  content: { paddingHorizontal: size.screenInset },
 });

@@ -30,7 +30,9 @@ export function useBillerSearch() {
   const [selection, setSelection] = useState<{ country: string | undefined }>();
 
   const defaultCountry = savedQuery.data?.[0]?.biller.country ?? homeCountry;
-  const filter = { search, category, country: selection ? selection.country : defaultCountry };
+  // A search covers every country, unless the user has chosen one.
+  const implicitCountry = search ? undefined : defaultCountry;
+  const filter = { search, category, country: selection ? selection.country : implicitCountry };
   const catalogueQuery = useBillerCatalogueQuery(filter);
   const isDefaultCountryEmpty = catalogueQuery.data?.countries.includes(defaultCountry) === false;
   if (!selection && savedQuery.data && isDefaultCountryEmpty) setSelection({ country: undefined });

@@ -15,6 +15,7 @@ export type FundingParams = {
   channel?: string;
   currency?: string;
   amountMinor?: string;
+  isForShortfall?: string;
 };
 
 export type FundingFormOptions = {
@@ -54,6 +55,7 @@ export function useFundingForm({ direction, rule, methods, params }: FundingForm
 
   return {
     direction,
+    isForShortfall: Boolean(params.isForShortfall),
     rule,
     channels,
     options,

@@ -1,7 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Detail, DetailList } from '@/components/DetailList';
@@ -15,13 +13,15 @@ import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
 import { LabelledAmount } from './LabelledAmount';
 
-type Props = SheetState & { terms: Schemas['LoanTerms']; details: Detail[] };
+type Props = SheetState & {
+  terms: Schemas['LoanTerms'];
+  details: Detail[];
+  idempotencyKey: string;
+};
 
-export function ApplicationSheet({ isOpen, onClose, terms, details }: Props) {
+export function ApplicationSheet({ isOpen, onClose, terms, details, idempotencyKey }: Props) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  // Every attempt has the same key, so a retry after a lost response cannot create a second loan.
-  const [idempotencyKey] = useState(randomUUID);
 
   const application = useMutation({
     mutationFn: (proof: PaymentProof) =>

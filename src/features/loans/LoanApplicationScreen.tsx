@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,8 +33,14 @@ export function LoanApplicationScreen() {
 function ApplicationSteps({ offer }: { offer: LoanOffer }) {
   const form = useApplicationForm(offer);
   const [application, setApplication] = useState<ReviewedApplication>();
+  // All attempts share one key, also with edited terms, so a lost response cannot lead to two loans.
+  const [idempotencyKey] = useState(randomUUID);
   return application ? (
-    <LoanReviewStep {...application} onBack={() => setApplication(undefined)} />
+    <LoanReviewStep
+      {...application}
+      idempotencyKey={idempotencyKey}
+      onBack={() => setApplication(undefined)}
+    />
   ) : (
     <LoanTermsStep
       form={form}

@@ -20,8 +20,9 @@ export type ReviewedApplication = { terms: Schemas['LoanTerms']; preview: Schema
 export function LoanReviewStep({
   terms,
   preview,
+  idempotencyKey,
   onBack,
-}: ReviewedApplication & { onBack: () => void }) {
+}: ReviewedApplication & { idempotencyKey: string; onBack: () => void }) {
   const { t } = useTranslation();
   const { currency, principalMinor } = terms;
   const { formatMinor, formatPercent } = useLoanFormatter(currency);
@@ -67,6 +68,7 @@ export function LoanReviewStep({
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         terms={terms}
+        idempotencyKey={idempotencyKey}
         details={[termDetail, totalDetail]}
       />
     </>

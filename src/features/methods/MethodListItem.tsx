@@ -20,7 +20,8 @@ export function MethodListItem({ method, onPress }: Props) {
   function getSubtitle() {
     if (status === 'pending') return t('methods.pendingHint');
     if (status === 'declined') return method.failureReason;
-    return expiry ? t('methods.validUntil', { expiry }) : t(`methods.kinds.${kind}`);
+    if (!expiry) return t(`methods.kinds.${kind}`);
+    return t(status === 'expired' ? 'methods.wasValidUntil' : 'methods.validUntil', { expiry });
   }
 
   function getBadge(): { label: string; tone: Tone } | undefined {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/Avatar';
+import { ErrorBanner } from '@/components/Banner';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
@@ -25,14 +26,15 @@ import { type MoneyRequest, useOpenRequestsQuery, useRecentRequestsQuery } from 
 export function OpenRequestsScreen() {
   const { t } = useTranslation();
   const query = useOpenRequestsQuery();
-  const { data: persistedRequests = [] } = useRecentRequestsQuery();
+  const { data: persistedRequests = [], dataUpdatedAt } = useRecentRequestsQuery();
   const refreshControl = useRefreshControl();
   return (
     <Screen
       isScrollable={false}
       header={
         <ScreenHeader title={t('moneyRequests.openTitle')}>
-          <ConnectivityBanner />
+          <ConnectivityBanner updatedAtMs={dataUpdatedAt} />
+          <ErrorBanner error={query.isFetchNextPageError && query.error} />
         </ScreenHeader>
       }
     >
@@ -53,9 +55,7 @@ export function OpenRequestsScreen() {
           </QueryView>
         }
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-        }}
+        onEndReached={query.loadNextPage}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}

@@ -21,11 +21,12 @@ type Props = {
   header: ReactNode;
   chatId: string;
   initialSelection: PayerSelection | undefined;
+  defaultMode: 'single' | 'split';
   onSelect: (selection: PayerSelection) => void;
 };
 
 /** Picks the one payer of a group's request, or the members who share a bill. */
-export function PayerPicker({ header, chatId, initialSelection, onSelect }: Props) {
+export function PayerPicker({ header, chatId, initialSelection, defaultMode, onSelect }: Props) {
   const { t } = useTranslation();
   const profile = useProfile();
   const query = useChatMembersQuery(chatId);
@@ -34,7 +35,7 @@ export function PayerPicker({ header, chatId, initialSelection, onSelect }: Prop
     .filter(({ id }) => id !== profile.id);
   const initialSplit =
     initialSelection && countParticipants(initialSelection) > 1 ? initialSelection : undefined;
-  const [mode, setMode] = useState(initialSplit ? 'split' : 'single');
+  const [mode, setMode] = useState(initialSplit ? 'split' : defaultMode);
   const [editedSplit, setEditedSplit] = useState(initialSplit);
   const split = editedSplit ?? { payers: otherMembers, isRequesterIncluded: true };
   const canSplit = countParticipants(split) > 1;

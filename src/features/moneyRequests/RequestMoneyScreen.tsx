@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/QueryView';
+import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { parseCurrencyCode } from '@/config/currencies';
 import { type Chat, useChatQuery } from '@/features/chat';
@@ -17,8 +17,11 @@ import { PayerPicker } from './PayerPicker';
 import { RequestForm } from './RequestForm';
 import { RequestHeader } from './RequestHeader';
 import { type PayerSelection, selectSolePayer } from './splitBill';
+import { SplitBillSection } from './SplitBillSection';
 
-type Params = Partial<Record<'handle' | 'chatId' | 'currency' | 'amountMinor' | 'note', string>>;
+type Params = Partial<
+  Record<'handle' | 'chatId' | 'isSplit' | 'currency' | 'amountMinor' | 'note', string>
+>;
 
 export function RequestMoneyScreen() {
   const params = useLocalSearchParams<Params>();
@@ -32,13 +35,14 @@ export function RequestMoneyScreen() {
 function ChatRequestFlow({ chatId, params }: { chatId: string; params: Params }) {
   const { t } = useTranslation();
   const query = useChatQuery(chatId);
-  if (query.data) return <RequestFlow chat={query.data} params={params} />;
   return (
-    <Screen header={<RequestHeader />}>
-      <QueryView query={query} errorTitle={t('moneyRequests.chatLoadFailed')}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen
+      title={t('moneyRequests.title')}
+      query={query}
+      errorTitle={t('moneyRequests.chatLoadFailed')}
+    >
+      {(chat) => <RequestFlow chat={chat} params={params} />}
+    </QueryScreen>
   );
 }
 
@@ -50,6 +54,7 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
   const [currency, setCurrency] = useState(parseCurrencyCode(params.currency) ?? displayCurrency);
   const [note, setNote] = useState(params.note ?? '');
   const amountInput = useAmountInput(currency, parseAmountMinorParam(params.amountMinor));
+  const isOpenedFromChat = chat !== undefined && !params.isSplit;
   const returnToForm = () => setIsChangingPayers(false);
   useHardwareBack(isChangingPayers, returnToForm);
 
@@ -65,6 +70,7 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
         header={header}
         chatId={chat.id}
         initialSelection={selection}
+        defaultMode={params.isSplit ? 'split' : 'single'}
         onSelect={applySelection}
       />
     ) : (
@@ -73,6 +79,7 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
           initialHandle={selection ? undefined : params.handle}
           onSelect={(user) => applySelection(selectSolePayer(user))}
         />
+        <SplitBillSection />
       </Screen>
     );
   }
@@ -85,7 +92,9 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
       onChangeNote={setNote}
       onChangeCurrency={setCurrency}
       onChangePayers={chat?.peer ? undefined : () => setIsChangingPayers(true)}
-      onCreated={({ chatId }) => (chat ? navigateBack() : router.replace(`/chats/${chatId}`))}
+      onCreated={({ chatId }) =>
+        isOpenedFromChat ? navigateBack() : router.replace(`/chats/${chatId}`)
+      }
     />
   );
 }

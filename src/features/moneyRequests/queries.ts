@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 import { callApi, type Schemas } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
@@ -32,14 +33,7 @@ export function useRecentRequestsQuery() {
 }
 
 export function useOpenRequestsQuery() {
-  return useInfiniteQuery({
-    queryKey: ['moneyRequests', 'open'],
-    queryFn: ({ pageParam }) => fetchOpenRequests({ cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    gcTime: 0,
-  });
+  return usePaginatedQuery(['moneyRequests', 'open'], (cursor) => fetchOpenRequests({ cursor }));
 }
 
 export function useCreateRequestMutation() {

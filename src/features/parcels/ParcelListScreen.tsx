@@ -90,9 +90,7 @@ export function ParcelListScreen() {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyView}
         ListFooterComponent={historyQuery.isFetchingNextPage ? <Spinner /> : null}
-        onEndReached={() => {
-          if (historyQuery.hasNextPage) void historyQuery.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={historyQuery.loadNextPage}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}

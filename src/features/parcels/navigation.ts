@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { openShortfallTopUp } from '@/features/payments';
+
 import { FEE_CURRENCY } from './fees';
 import { cacheParcel } from './queries';
 import type { Parcel } from './types';
@@ -11,7 +13,7 @@ export function openParcel(parcel: Parcel): void {
 }
 
 export function openTopUp(amountMinor: number): void {
-  router.push(`/top-up?currency=${FEE_CURRENCY}&amountMinor=${amountMinor}`);
+  openShortfallTopUp({ currency: FEE_CURRENCY, amountMinor });
 }
 
 export function openHomeAddressForm(): void {

@@ -1,5 +1,6 @@
-import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
+import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 import { callApi, type Schemas } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
@@ -21,14 +22,9 @@ export function useParcelsQuery() {
 }
 
 export function useParcelHistoryQuery(status: ParcelStatus | undefined) {
-  return useInfiniteQuery({
-    queryKey: ['parcels', 'history', status],
-    queryFn: ({ pageParam }) => fetchParcelPage(status, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    gcTime: 0,
-  });
+  return usePaginatedQuery(['parcels', 'history', status], (cursor) =>
+    fetchParcelPage(status, cursor),
+  );
 }
 
 export function createParcelQuery(parcelId: string) {

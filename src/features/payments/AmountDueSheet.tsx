@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '@/components/Action';
 import { DetailRow } from '@/components/DetailList';
 import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -9,6 +10,7 @@ import type { CurrencyCode, Money, Transaction } from '@/services/api';
 import { PaymentSheet, type PaymentSheetProps } from './PaymentSheet';
 import { SourceCurrencyChip } from './SourceCurrencyChip';
 import type { AuthorizedRequest } from './authorization';
+import { openShortfallTopUp } from './openShortfallTopUp';
 import { usePrice } from './usePrice';
 
 type Props = Pick<
@@ -30,7 +32,7 @@ export function AmountDueSheet({ amountDue, createRequest, details, ...sheetProp
   if (!sheetProps.isOpen && selectedCurrency) setSelectedCurrency(undefined);
   const sourceCurrency = selectedCurrency ?? defaultCurrency;
 
-  const { price, isPricing, quoteErrorMessage, shortfallMessage, handleRejection } = usePrice({
+  const { price, shortfall, quoteErrorMessage, ...pricing } = usePrice({
     sourceCurrency,
     targetCurrency: amountDue.currency,
     fixedSide: 'target',
@@ -46,15 +48,28 @@ export function AmountDueSheet({ amountDue, createRequest, details, ...sheetProp
       ]
     : [];
 
+  function getRecoveryAction(): Action {
+    if (quoteErrorMessage || !shortfall)
+      return { label: t('common.tryAgain'), onPress: pricing.refreshQuote };
+    return {
+      label: t('payments.topUpShortfall', { amount: formatMoney(shortfall) }),
+      onPress: () => {
+        sheetProps.onClose();
+        openShortfallTopUp(shortfall);
+      },
+    };
+  }
+
   return (
     <PaymentSheet
       {...sheetProps}
       total={price?.total ?? amountDue}
       details={[...details, ...conversionDetails]}
       sendRequest={createRequest(price?.quote?.id)}
-      isPricing={isPricing}
-      blockedReason={quoteErrorMessage ?? shortfallMessage}
-      onRejected={handleRejection}
+      isPricing={pricing.isPricing}
+      blockedReason={quoteErrorMessage ?? pricing.shortfallMessage}
+      recoveryAction={getRecoveryAction()}
+      onRejected={pricing.handleRejection}
     >
       <DetailRow label={t('payments.payFrom')}>
         <SourceCurrencyChip value={sourceCurrency} onSelect={setSelectedCurrency} />

@@ -9,16 +9,28 @@ import type { PaymentProof } from './authorization';
 
 type Props = {
   onAuthorize: (proof: PaymentProof) => void;
+  /** The title of the system's fingerprint prompt, which can cover the pad's screen. */
+  scanPrompt?: string;
   errorMessage?: string;
   isLoading: boolean;
   isDisabled?: boolean;
 };
 
-/** Collects the PIN or a fingerprint. */
-export function AuthorizationPad({ onAuthorize, isDisabled = false, ...padProps }: Props) {
+/**
+ * Collects the PIN or a fingerprint. A scan starts only on a tap: face recognition or a finger that
+ * rests on the sensor would otherwise authorize a request that the user has not read.
+ */
+export function AuthorizationPad({
+  onAuthorize,
+  scanPrompt,
+  isDisabled = false,
+  ...padProps
+}: Props) {
   const { t } = useTranslation();
   const biometricStatus = useBiometricStatus();
-  const scan = useMutation({ mutationFn: () => unlockDeviceKey(t('common.useFingerprint')) });
+  const scan = useMutation({
+    mutationFn: () => unlockDeviceKey(scanPrompt ?? t('common.useFingerprint')),
+  });
 
   function scanFingerprint() {
     scan.mutate(undefined, {

@@ -20,7 +20,6 @@ export function PaymentScreen(props: ComponentProps<typeof Screen>) {
     <Screen header={props.header}>
       <EmptyView
         icon={WifiOffIcon}
-
         title={t('payments.blockedTitle')}
         message={t('payments.blockedMessage')}
       />

@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Action } from '@/components/Action';
 import { AmountDisplay } from '@/components/AmountDisplay';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { type Detail, DetailList } from '@/components/DetailList';
 import { SkeletonBlock } from '@/components/ListSkeleton';
 import { Sheet } from '@/components/Sheet';
@@ -20,15 +24,18 @@ import { playErrorHaptic } from '@/utils/haptics';
 import { AuthorizationPad } from './AuthorizationPad';
 import { UnresolvedPaymentBanner } from './UnresolvedPaymentBanner';
 import type { PaymentProof } from './authorization';
-import { showUnresolvedPayment, useUnresolvedPaymentStore } from './pendingPayment';
+import { openPaymentStatus, useUnresolvedPaymentStore } from './pendingPayment';
 import { showPaymentReceipt } from './showPaymentReceipt';
 import { type PaymentOrder, submitPayment } from './submitPayment';
 
+type ReviewedOrder = PaymentOrder & { details: Detail[] };
+
 export type PaymentSheetProps = SheetState &
-  PaymentOrder & {
-    details: Detail[];
+  ReviewedOrder & {
     /** Why the payment cannot be confirmed. */
     blockedReason?: string;
+    /** Removes the cause of `blockedReason`. */
+    recoveryAction?: Action;
     /** True while the figures are being priced. */
     isPricing?: boolean;
     /** By default the receipt leads back to the tabs. True leads back to the current screen. */
@@ -40,19 +47,19 @@ export type PaymentSheetProps = SheetState &
 
 /** The one payment flow: review, PIN or fingerprint, submit, then the receipt or a status check. */
 export function PaymentSheet(props: PaymentSheetProps) {
-  const { isOpen, onClose, title, total, details, isPricing = false, children } = props;
+  const { isOpen, onClose, isPricing = false, recoveryAction, children } = props;
   const { t } = useTranslation();
-  const { formatError } = useFormatter();
+  const { formatError, formatMoney } = useFormatter();
   const isOnline = useIsOnline();
   const hasUnresolvedPayment = useUnresolvedPaymentStore((state) => state.payment !== undefined);
 
   const payment = useMutation({
     // The order is a variable, so that the payment is the one on screen when it was authorized.
-    mutationFn: ({ order, proof }: { order: PaymentOrder; proof: PaymentProof }) =>
+    mutationFn: ({ order, proof }: { order: ReviewedOrder; proof: PaymentProof }) =>
       submitPayment(order, proof),
     onSuccess: (submission) => {
       onClose();
-      if (submission.status === 'unknown') return showUnresolvedPayment(submission.payment);
+      if (submission.status === 'unknown') return openPaymentStatus();
       props.onAccepted?.(submission.transaction);
       if (!props.returnsToScreen && router.canDismiss()) router.dismissAll();
       showPaymentReceipt(submission.transaction);
@@ -69,8 +76,37 @@ export function PaymentSheet(props: PaymentSheetProps) {
     onClose();
   }
 
-  const blockedReason = isOnline ? props.blockedReason : t('common.offlineBanner');
-  const errorMessage = payment.error ? formatError(payment.error) : undefined;
+  // From authorization until the sheet has closed, it shows the submitted order and ignores updates.
+  const isAccepted = payment.data?.status === 'accepted';
+  const submittedOrder =
+    payment.isPending || (isAccepted && !isOpen) ? payment.variables?.order : undefined;
+  const { title, total, details } = submittedOrder ?? props;
+
+  function renderConfirmation() {
+    if (!submittedOrder) {
+      if (hasUnresolvedPayment) return <UnresolvedPaymentBanner onOpen={closeSheet} />;
+      if (!isOnline) return <ConnectivityBanner />;
+      if (props.blockedReason && !isPricing) {
+        return (
+          <>
+            <Banner tone="error" message={props.blockedReason} />
+            {recoveryAction && <Button {...recoveryAction} />}
+          </>
+        );
+      }
+    }
+    return (
+      <AuthorizationPad
+        // New figures discard the digits typed, and the scan started, for the previous ones.
+        key={JSON.stringify([isOpen, title, total, details])}
+        scanPrompt={`${formatMoney(total)} · ${title}`}
+        onAuthorize={(proof) => payment.mutate({ order: props, proof })}
+        errorMessage={payment.error ? formatError(payment.error) : undefined}
+        isLoading={payment.isPending || isPricing}
+        isDisabled={!isOpen}
+      />
+    );
+  }
 
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} isDismissible={!payment.isPending}>
@@ -78,26 +114,20 @@ export function PaymentSheet(props: PaymentSheetProps) {
         <Text role="heading" color="textMuted" align="center">
           {title}
         </Text>
-        {isPricing ? (
+        {isPricing && !submittedOrder ? (
           <SkeletonBlock width="50%" height={textVariants.amount.lineHeight} />
         ) : (
           <AmountDisplay money={total} />
         )}
       </View>
-      {children}
+      {children && <View style={submittedOrder && styles.inert}>{children}</View>}
       <DetailList isInset details={details} />
-      {hasUnresolvedPayment ? (
-        <UnresolvedPaymentBanner onOpen={closeSheet} />
-      ) : (
-        <AuthorizationPad
-          onAuthorize={(proof) => payment.mutate({ order: props, proof })}
-          errorMessage={payment.isPending ? undefined : (blockedReason ?? errorMessage)}
-          isLoading={payment.isPending || isPricing}
-          isDisabled={!isOpen || blockedReason !== undefined}
-        />
-      )}
+      {renderConfirmation()}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ summary: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center' },
+  inert: { pointerEvents: 'none' },
+});

@@ -82,7 +82,6 @@ function PaymentStatus({ payment }: { payment: PendingPayment }) {
     <Screen header={<ScreenHeader />}>
       <EmptyView
         icon={ClockIcon}
-
         title={t('payments.checkingTitle')}
         message={t('payments.checkingMessage')}
       >

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 
-import { showUnresolvedPayment, useUnresolvedPaymentStore } from './pendingPayment';
+import { openPaymentStatus, useUnresolvedPaymentStore } from './pendingPayment';
 
 /** Leads to a payment whose result is unknown. Renders nothing otherwise. */
 export function UnresolvedPaymentBanner({ onOpen }: { onOpen?: () => void }) {
@@ -13,7 +13,7 @@ export function UnresolvedPaymentBanner({ onOpen }: { onOpen?: () => void }) {
 
   const openStatus = () => {
     onOpen?.();
-    showUnresolvedPayment(payment);
+    openPaymentStatus();
   };
   return (
     <Banner

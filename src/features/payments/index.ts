@@ -1,6 +1,7 @@
 export { AmountDueSheet } from './AmountDueSheet';
 export { type PaymentProof, sendAuthorizedRequest } from './authorization';
 export { AuthorizationPad } from './AuthorizationPad';
+export { openShortfallTopUp } from './openShortfallTopUp';
 export { PaymentScreen } from './PaymentScreen';
 export { PaymentSheet, type PaymentSheetProps } from './PaymentSheet';
 export { PaymentStatusScreen } from './PaymentStatusScreen';

@@ -21,13 +21,14 @@ export async function clearPendingPayment(): Promise<void> {
   await AsyncStorage.removeItem(STORAGE_KEY);
 }
 
-export function showUnresolvedPayment(payment: PendingPayment): void {
-  useUnresolvedPaymentStore.setState({ payment });
+export function openPaymentStatus(): void {
   router.navigate('/payment-status');
 }
 
 /** Shows the payment that was pending when the app last stopped, if there is one. */
 export async function resumePendingPayment(): Promise<void> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  if (json) showUnresolvedPayment(JSON.parse(json) as PendingPayment);
+  if (!json) return;
+  useUnresolvedPaymentStore.setState({ payment: JSON.parse(json) as PendingPayment });
+  openPaymentStatus();
 }

@@ -1,9 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import { isRejection, type Money, type Transaction } from '@/services/api';
+import { ApiError, isRejection, type Money, type Transaction } from '@/services/api';
 
 import { type AuthorizedRequest, type PaymentProof, sendAuthorizedRequest } from './authorization';
-import { clearPendingPayment, type PendingPayment, savePendingPayment } from './pendingPayment';
+import {
+  clearPendingPayment,
+  savePendingPayment,
+  useUnresolvedPaymentStore,
+} from './pendingPayment';
 
 export type PaymentOrder = {
   title: string;
@@ -11,11 +15,27 @@ export type PaymentOrder = {
   sendRequest: AuthorizedRequest<Transaction>;
 };
 
-type Submission =
-  { status: 'accepted'; transaction: Transaction } | { status: 'unknown'; payment: PendingPayment };
+type Submission = { status: 'accepted'; transaction: Transaction } | { status: 'unknown' };
 
-/** Sends a payment once. It throws only when the payment has certainly not been made. */
-export async function submitPayment(
+let isSubmitting = false;
+
+/**
+ * Sends a payment once, unless the result of an earlier one is still unknown. It throws only when
+ * the payment has certainly not been made.
+ */
+export async function submitPayment(order: PaymentOrder, proof: PaymentProof): Promise<Submission> {
+  if (isSubmitting || useUnresolvedPaymentStore.getState().payment) {
+    throw new ApiError('payment_in_progress', { detail: 'an earlier payment has no result yet' });
+  }
+  isSubmitting = true;
+  try {
+    return await sendPayment(order, proof);
+  } finally {
+    isSubmitting = false;
+  }
+}
+
+async function sendPayment(
   { title, total, sendRequest }: PaymentOrder,
   proof: PaymentProof,
 ): Promise<Submission> {
@@ -27,8 +47,11 @@ export async function submitPayment(
     await clearPendingPayment();
     return { status: 'accepted', transaction };
   } catch (error) {
-    if (!isRejection(error)) return { status: 'unknown', payment };
-    await clearPendingPayment();
-    throw error;
+    if (isRejection(error)) {
+      await clearPendingPayment();
+      throw error;
+    }
+    useUnresolvedPaymentStore.setState({ payment });
+    return { status: 'unknown' };
   }
 }

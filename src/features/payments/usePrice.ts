@@ -35,6 +35,11 @@ function createQuotedPrice(quote: Schemas['Quote']): Price {
   };
 }
 
+function calculateShortfall(total: Money, balanceMinor: number | undefined): Money | undefined {
+  if (balanceMinor === undefined || total.amountMinor <= balanceMinor) return undefined;
+  return { ...total, amountMinor: total.amountMinor - balanceMinor };
+}
+
 /** Prices a payment from one balance, with a server quote when the currencies differ. */
 export function usePrice({ amountMinor, ...request }: PriceRequest) {
   const { formatError, formatErrorCode } = useFormatter();
@@ -62,15 +67,15 @@ export function usePrice({ amountMinor, ...request }: PriceRequest) {
   }
 
   const price = getPrice();
-  const isInsufficient =
-    price && balanceMinor !== undefined && price.total.amountMinor > balanceMinor;
+  const shortfall = price && calculateShortfall(price.total, balanceMinor);
   const refreshQuote = () => void quoteQuery.refetch();
 
   return {
     price,
     isPricing: needsQuote && (quoteQuery.isPending || quoteQuery.isFetching),
     quoteErrorMessage: quoteQuery.error ? formatError(quoteQuery.error) : undefined,
-    shortfallMessage: isInsufficient ? formatErrorCode('insufficient_funds') : undefined,
+    shortfall,
+    shortfallMessage: shortfall ? formatErrorCode('insufficient_funds') : undefined,
     refreshQuote,
     /** Replaces the quote if `error` says that the server no longer accepts it. */
     handleRejection: (error: unknown) => {

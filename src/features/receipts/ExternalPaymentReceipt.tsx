@@ -60,12 +60,13 @@ export function ExternalPaymentReceipt({ transaction }: Props) {
   );
 }
 
-/** Reopens the form of a bill, or of a failed top-up or cash-out, with the same values. */
-export function RepeatPaymentButton({ transaction }: Props) {
+/** Reopens the form of an earlier bill, or of a failed payment, with the same values. */
+export function RepeatPaymentButton({ transaction, isNew }: Props & { isNew: boolean }) {
   const { t } = useTranslation();
   const { data: payment } = usePaymentQuery(transaction);
   const { type, status } = transaction;
-  if (!payment || status === 'pending' || (type !== 'bill' && status !== 'failed')) return null;
+  const isEarlierBill = type === 'bill' && status !== 'pending' && !isNew;
+  if (!payment || (status !== 'failed' && !isEarlierBill)) return null;
 
   const href: Href = payment.billerId
     ? `/bills/${payment.billerId}?paymentId=${payment.id}`

@@ -21,6 +21,7 @@ import {
   RepeatPaymentButton,
 } from './ExternalPaymentReceipt';
 import { MessageCounterpartyButton } from './MessageCounterpartyButton';
+import { SendAgainButton } from './SendAgainButton';
 
 /** The receipt route. It sits above the payment features, so that it can show their details. */
 export function ReceiptScreen() {
@@ -57,10 +58,14 @@ export function ReceiptScreen() {
       footer={
         <>
           {query.data && isExternalPayment(query.data) && (
-            <RepeatPaymentButton transaction={query.data} />
+            <RepeatPaymentButton transaction={query.data} isNew={Boolean(isNew)} />
           )}
           {counterparty && <MessageCounterpartyButton user={counterparty} />}
-          {isNew && <Button label={t('common.done')} onPress={navigateBack} />}
+          {isNew ? (
+            <Button label={t('common.done')} onPress={navigateBack} />
+          ) : (
+            query.data && <SendAgainButton transaction={query.data} />
+          )}
         </>
       }
     >

@@ -1,7 +1,17 @@
 import { OpenRequestsSection } from '@/features/moneyRequests';
+import { UnresolvedPaymentBanner } from '@/features/payments';
 import { WalletScreen } from '@/features/wallet';
 
-/** Composed here, because paying a request depends on the wallet feature. */
+/** Composed here, because payments and requests depend on the wallet feature. */
 export function WalletTabScreen() {
-  return <WalletScreen openRequests={<OpenRequestsSection />} />;
+  return (
+    <WalletScreen
+      pendingItems={
+        <>
+          <UnresolvedPaymentBanner />
+          <OpenRequestsSection />
+        </>
+      }
+    />
+  );
 }

@@ -26,6 +26,9 @@ export const TransactionListItem = memo(function TransactionListItem({
   const { type, status, direction, currency, totalMinor, counterparty, note, createdAt } =
     transaction;
 
+  const title = getTransactionTitle(transaction, t);
+  const typeLabel = t(`transactions.types.${type}`);
+  const time = formatDate(createdAt, 'time');
   const isVoid = status === 'failed';
   const isCredit = direction === 'credit';
   const amount = (isCredit ? '+' : '−') + formatMoney({ currency, amountMinor: totalMinor });
@@ -33,8 +36,8 @@ export const TransactionListItem = memo(function TransactionListItem({
 
   return (
     <ListItem
-      title={getTransactionTitle(transaction, t)}
-      subtitle={note ?? `${t(`transactions.types.${type}`)} · ${formatDate(createdAt, 'time')}`}
+      title={title}
+      subtitle={note ?? (title === typeLabel ? time : `${typeLabel} · ${time}`)}
       leading={
         counterparty ? <UserAvatar user={counterparty} /> : <IconBadge icon={TYPE_ICONS[type]} />
       }

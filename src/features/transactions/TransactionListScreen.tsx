@@ -101,11 +101,7 @@ export function TransactionListScreen() {
             renderItem={(transaction) => <TransactionListItem transaction={transaction} />}
             emptyView={emptyView}
             isLoadingMore={historyQuery.isFetchingNextPage}
-            onEndReached={
-              historyQuery.hasNextPage
-                ? () => void historyQuery.fetchNextPage({ cancelRefetch: false })
-                : undefined
-            }
+            onEndReached={historyQuery.loadNextPage}
           />
         )}
       </QueryView>

@@ -52,7 +52,7 @@ export function describeReceipt(
   });
   if (isDebit || feeMinor > 0) {
     priceDetails.push({
-      label: t('payments.fee'),
+      label: t(isDebit ? 'payments.fee' : 'payments.feeIncluded'),
       value: feeMinor > 0 ? formatMinor(feeMinor) : t('payments.free'),
     });
   }

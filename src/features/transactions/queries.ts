@@ -1,5 +1,6 @@
-import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 import { callApi, type CurrencyCode, type Schemas } from '@/services/api';
 import { persistedQueryOptions } from '@/services/queryClient';
 
@@ -28,15 +29,9 @@ export function useRecentTransactionsQuery(currency?: CurrencyCode) {
 }
 
 export function useTransactionHistoryQuery(filter: TransactionFilter) {
-  return useInfiniteQuery({
-    queryKey: ['transactions', 'history', filter],
-    queryFn: ({ pageParam }) => fetchTransactionPage(filter, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    // A cached history would refetch every loaded page when the screen opens again.
-    gcTime: 0,
-  });
+  return usePaginatedQuery(['transactions', 'history', filter], (cursor) =>
+    fetchTransactionPage(filter, cursor),
+  );
 }
 
 export function createTransactionQuery(transactionId: string) {

@@ -7,10 +7,12 @@ import { CurrencyChip } from '@/components/CurrencyChip';
 import { type Detail, DetailList } from '@/components/DetailList';
 import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import { CURRENCY_CODES } from '@/config/currencies';
-import { SourceCurrencyChip } from '@/features/payments';
+import { openShortfallTopUp, SourceCurrencyChip } from '@/features/payments';
 import { useBalanceMinor } from '@/features/wallet';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import type { Schemas } from '@/services/api';
 import { spacing } from '@/theme';
 
@@ -33,7 +35,9 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
     fixedSide,
     amountInput,
     price,
+    shortfall,
   } = form;
+  const isCompact = useIsCompactScreen();
   const balanceMinor = useBalanceMinor(source);
   const { data: currentRate } = useExchangeRateQuery(source, target);
 
@@ -66,6 +70,9 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
     );
   }
 
+  // A short phone shows the details last, so that both amounts stay above the keypad.
+  const detailList = <DetailList isInset details={getDetails()} />;
+
   return (
     <Card>
       <View>
@@ -89,7 +96,7 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
           />
         </View>
       </View>
-      <DetailList isInset details={getDetails()} />
+      {!isCompact && detailList}
       <View>
         <Text variant="caption" color="textMuted">
           {labels.target}
@@ -104,6 +111,13 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
           />
         </View>
       </View>
+      {shortfall && !form.isReviewOpen && (
+        <TextButton
+          label={t('payments.topUpShortfall', { amount: formatMoney(shortfall) })}
+          onPress={() => openShortfallTopUp(shortfall)}
+        />
+      )}
+      {isCompact && detailList}
     </Card>
   );
 }

@@ -39,8 +39,13 @@ export function ServiceShortcuts() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  shortcut: { flexGrow: 1, minWidth: size.minTouchTarget, alignItems: 'center', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.md,
+  },
+  shortcut: { flexGrow: 1, minWidth: '19%', alignItems: 'center', gap: spacing.xs },
   tile: {
     width: size.tile,
     height: size.tile,

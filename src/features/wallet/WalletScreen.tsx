@@ -20,7 +20,7 @@ import { ServiceShortcuts } from './ServiceShortcuts';
 import { TotalBalance } from './TotalBalance';
 import { useWalletQuery } from './queries';
 
-export function WalletScreen({ openRequests }: { openRequests: ReactNode }) {
+export function WalletScreen({ pendingItems }: { pendingItems: ReactNode }) {
   const { t } = useTranslation();
   const query = useWalletQuery();
   const openCurrencyAction = {
@@ -57,7 +57,7 @@ export function WalletScreen({ openRequests }: { openRequests: ReactNode }) {
       <TotalBalance />
       <MainActionBar />
       <ServiceShortcuts />
-      {openRequests}
+      {pendingItems}
       <QueryView query={query} errorTitle={t('wallet.loadFailed')}>
         {(wallet) =>
           wallet.balances.length === 0 ? (

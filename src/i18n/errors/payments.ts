@@ -12,6 +12,7 @@ export const payments = defineMessages({
     quote_used: 'That rate was already used. Check the new figures and confirm again.',
     quote_mismatch: 'The amount has changed. Check the new figures and confirm again.',
     idempotency_key_reused: 'This payment clashes with an earlier one. Check your transactions.',
+    payment_in_progress: 'Your last payment isn’t finished yet. Wait for its result first.',
     payment_cancelled: 'The payment didn’t reach us in time.',
     self_transfer: 'That’s you. Use Exchange to move money between your balances.',
   },
@@ -27,6 +28,7 @@ export const payments = defineMessages({
     quote_mismatch: 'Der Betrag hat sich geändert. Prüfe die neuen Beträge und bestätige erneut.',
     idempotency_key_reused:
       'Diese Zahlung überschneidet sich mit einer früheren. Prüfe deine Umsätze.',
+    payment_in_progress: 'Deine letzte Zahlung läuft noch. Warte zuerst auf das Ergebnis.',
     payment_cancelled: 'Die Zahlung hat uns nicht rechtzeitig erreicht.',
     self_transfer: 'Das bist du. Nutze „Tauschen“, um Geld zwischen deinen Guthaben zu bewegen.',
   },

@@ -155,7 +155,7 @@ export const funding = defineMessages({
         hint: 'Genau wie im Ausweis, der vorgezeigt wird.',
       },
       bank: {
-        title: 'Wohin sollen {{amount}} gehen?',
+        title: 'Wohin überweisen wir {{amount}}?',
         name: 'Kontoinhaber',
         hint: 'Genau wie bei der Bank hinterlegt.',
       },

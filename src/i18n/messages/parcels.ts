@@ -196,7 +196,7 @@ export const parcels = defineMessages({
     removeTitle: 'Dieses Paket entfernen?',
     removeMessage: 'Kommt es trotzdem an, fragen wir dich, ob es deins ist.',
     fee: {
-      label: 'Weiterleitungsgebühr',
+      label: 'Versandgebühr',
       afterWeighing: 'Steht nach dem Wiegen fest',
       afterAddress: 'Hängt von deiner Adresse ab',
       due: 'Fällig',

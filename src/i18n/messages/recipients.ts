@@ -15,7 +15,7 @@ export const recipients = defineMessages({
     self: 'That’s you. Choose someone else.',
   },
   de: {
-    search: 'Name, @Nutzername, Telefon',
+    search: 'Name, @Nutzer, Telefon',
     recent: 'Zuletzt',
     find: '{{query}} suchen',
     findHint: 'Diese Person bei Tidewire suchen',

@@ -66,7 +66,7 @@ export const transactions = defineMessages({
     clearFilters: 'Filter zurücksetzen',
     exchangeTitle: '{{source}} in {{target}}',
     types: {
-      purchase: 'Im Geschäft bezahlt',
+      purchase: 'Einkauf',
       transfer_out: 'Gesendet',
       transfer_in: 'Erhalten',
       exchange: 'Umtausch',
@@ -76,7 +76,7 @@ export const transactions = defineMessages({
       loan_disbursal: 'Kreditauszahlung',
       loan_repayment: 'Kreditrückzahlung',
       call_credit: 'Gesprächsguthaben',
-      forwarding_fee: 'Weiterleitungsgebühr',
+      forwarding_fee: 'Versandgebühr',
       refund: 'Erstattung',
       chargeback: 'Rückbuchung',
     },

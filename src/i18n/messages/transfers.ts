@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const transfers = defineMessages({
   en: {
+    sendAgain: 'Send again',
     sendTitle: 'Send money',
     youSend: 'You send',
     recipientGets: '{{name}} gets',
@@ -21,6 +22,7 @@ export const transfers = defineMessages({
     shareMessage: 'Send me money on Tidewire: @{{handle}} {{link}}',
   },
   de: {
+    sendAgain: 'Erneut senden',
     sendTitle: 'Geld senden',
     youSend: 'Du sendest',
     recipientGets: '{{name}} erhält',

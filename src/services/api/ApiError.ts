@@ -1,7 +1,8 @@
 import type { Schemas } from './types';
 
-/** The server's codes, and two for a request that got no response. */
-export type ApiErrorCode = Schemas['ErrorCode'] | 'network_unreachable' | 'request_timeout';
+/** The server's codes, and the app's own for a request that got no response or was not sent. */
+export type ApiErrorCode =
+  Schemas['ErrorCode'] | 'network_unreachable' | 'request_timeout' | 'payment_in_progress';
 
 type ApiErrorDetails = { detail: string; status?: number; parameters?: Record<string, unknown> };
 

@@ -41,6 +41,24 @@ test('treats a server error as an unknown result', async () => {
   expect(await submitPayment(order, { pin: PIN })).toMatchObject({ status: 'unknown' });
 });
 
+test('sends one request for two simultaneous submissions', async () => {
+  const requests = stubServer(() => Response.json(transaction));
+
+  await Promise.allSettled([
+    submitPayment(order, { pin: PIN }),
+    submitPayment(order, { pin: PIN }),
+  ]);
+
+  expect(requests).toHaveLength(1);
+});
+
+test('refuses a payment while the result of an earlier one is unknown', async () => {
+  stubServer(() => createProblemResponse(500, 'internal_error'));
+  await submitPayment(order, { pin: PIN });
+
+  await expect(submitPayment(order, { pin: PIN })).rejects.toThrow('payment_in_progress');
+});
+
 test('signs the method, path, key and body hash', async () => {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const secretKey = privateKey
