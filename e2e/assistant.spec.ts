@@ -97,10 +97,7 @@ test('without calendar access, a reminder stays in the app until the session end
   await expect.poll(() => readFakeDevice(page)).toMatchObject({ scheduledNotifications: [] });
 });
 
-test('a due bill reaches Chats, can be snoozed, and warns of a low balance', async ({
-  openApp,
-  server,
-}) => {
+test('a due bill offers its actions in the assistant’s chat', async ({ openApp, server }) => {
   const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
   await createFact(server, user, {
     kind: 'bill_due',

@@ -137,27 +137,41 @@ test('a new user links a number and buys credit from another currency', async ({
   await expect(getText(page, 'Philippines · €0.12/min · 83 min')).toBeVisible();
 });
 
-test('the dialler prices, refuses and hands over numbers', async ({ openApp, server }) => {
-  const user = await server.createUser();
-  await prepareCallAccount(server, user);
-  const page = await openApp({ user, path: '/calls?number=%2B6421123456' });
-  const numberField = page.getByRole('textbox', { name: 'Phone number' });
+const diallerTest = test.extend({
+  page: async ({ openApp, server }, use) => {
+    const user = await server.createUser();
+    await prepareCallAccount(server, user);
+    await use(await openApp({ user, path: '/calls?number=%2B6421123456' }));
+  },
+});
+
+diallerTest('the dialler shows the rate of its current number', async ({ page }) => {
   await expect(getText(page, 'We can’t call this destination yet.')).toBeVisible();
 
   await openTab(page, 'Rates');
   await page.getByRole('textbox', { name: 'Country or dialling code' }).fill('philip');
   await pressButton(page, /^Philippines mobile/);
   for (const digit of '1755') await pressButton(page, digit);
-  await expect(numberField).toHaveValue('+63 917 55');
+
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('+63 917 55');
   await expect(getText(page, 'Philippines mobile · €0.15/min · 56 min')).toBeVisible();
+});
 
+diallerTest('the contact picker fills the dialler', async ({ page }) => {
   await pressButton(page, 'Choose a contact');
-  await expect(numberField).toHaveValue('+49 171 3920012');
 
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('+49 171 3920012');
+});
+
+diallerTest('an emergency number opens the system dialler', async ({ page }) => {
   await dialNumber(page, '112');
-  await expect.poll(async () => (await readFakeDevice(page)).systemDiallerNumbers).toEqual(['112']);
 
+  await expect.poll(async () => (await readFakeDevice(page)).systemDiallerNumbers).toEqual(['112']);
+});
+
+diallerTest('a call to a busy number is free', async ({ page }) => {
   await dialNumber(page, BUSY_NUMBER);
+
   await expectCallText(page, 'Busy');
   await expectCallText(page, 'You weren’t charged.');
 });

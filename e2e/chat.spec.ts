@@ -2,6 +2,7 @@ import { getButton, getText, pressButton, restartApp, unlockApp } from './suppor
 import {
   chooseMessageAction,
   createDirectChat,
+  createGroupChat,
   createNumberedTexts,
   getComposer,
   getMessage,
@@ -12,6 +13,7 @@ import {
 import type { TestUser } from './support/DevServer';
 import { attachFile, createSparseFile, SAMPLE_PHOTO_PATH } from './support/files';
 import { test as baseTest, expect } from './support/fixtures';
+import { closeAccount } from './support/security';
 
 const test = baseTest.extend<{ maya: TestUser; leo: TestUser; chatId: string }>({
   maya: async ({ server }, use) => use(await server.createUser()),
@@ -45,7 +47,7 @@ test('acceptance check 4: a 60 MB file is refused with a size message and nothin
   expect(requestUrls.filter((url) => url.endsWith('/files'))).toEqual([]);
 });
 
-test('a conversation shows unread counts, typing, receipts, replies, edits and deletions live', async ({
+test('a message counts as unread until the recipient opens the chat', async ({
   openApp,
   page,
   leo,
@@ -53,23 +55,43 @@ test('a conversation shows unread counts, typing, receipts, replies, edits and d
   const leoPage = await openApp({ user: leo, path: '/chats' });
 
   await submitText(page, 'Dinner at 7?');
+
   await expect(getStatus(getMessage(page, 'Dinner at 7?'), 'Sent')).toBeVisible();
   await expect(leoPage.getByRole('tab', { name: 'Chats, 1 unread' })).toBeVisible();
   await pressButton(leoPage, /^Maya Santos.*Dinner at 7\? 1 unread$/);
   await expect(getStatus(getMessage(page, 'Dinner at 7?'), 'Read')).toBeVisible();
+});
 
-  await chooseMessageAction(getMessage(leoPage, 'Dinner at 7?'), 'Reply');
-  await getComposer(leoPage).fill('Yes, at www.example.com/cafe.');
+test('the header shows the peer’s activity', async ({ openApp, page, leo, chatId }) => {
+  await submitText(page, 'Dinner at 7?');
+  const leoPage = await openApp({ user: leo, path: `/chats/${chatId}` });
+
+  await getComposer(leoPage).fill('Yes');
+
   await expect(getText(page, 'typing…')).toBeVisible();
   await pressButton(leoPage, 'Send');
-  await expect(page.getByRole('link', { name: 'www.example.com/cafe', exact: true })).toBeVisible();
   await expect(getText(page, 'online')).toBeVisible();
+});
+
+test('each change of a quoted message reaches the recipient', async ({
+  openApp,
+  page,
+  leo,
+  chatId,
+}) => {
+  const leoPage = await openApp({ user: leo, path: `/chats/${chatId}` });
+  await submitText(page, 'Dinner at 7?');
+  await chooseMessageAction(getMessage(leoPage, 'Dinner at 7?'), 'Reply');
+  await submitText(leoPage, 'Yes');
 
   await chooseMessageAction(getMessage(page, /^Dinner at 7/), 'Edit');
-  await getComposer(page).fill('Dinner at 8?');
+  await getComposer(page).fill('Dinner at www.example.com/cafe?');
   await pressButton(page, 'Save');
-  await expect(getMessage(leoPage, /^Dinner at 8\?edited/)).toBeVisible();
-  await chooseMessageAction(getMessage(page, /^Dinner at 8/), 'Delete');
+
+  await expect(getMessage(leoPage, /^Dinner at .*edited/).getByRole('link')).toHaveText(
+    'www.example.com/cafe',
+  );
+  await chooseMessageAction(getText(getMessage(page, /^Dinner at/), /^edited/), 'Delete');
   await pressButton(page, 'Delete for everyone');
   await expect(leoPage.getByRole('article')).toHaveText([
     /^Message deleted/,
@@ -109,12 +131,7 @@ test('an offline restart keeps the history, outbox and draft, and the outbox the
   expect(data?.items.map(({ body }) => body)).toEqual(['Are you there?', 'first', 'second']);
 });
 
-test('an upload can be cancelled, and a failed one is retried and reaches the recipient', async ({
-  openApp,
-  page,
-  leo,
-  chatId,
-}) => {
+test('a cancelled upload leaves no message', async ({ page }) => {
   await page.route('**/files', () => undefined, { times: 1 });
   await pressButton(page, 'Attach a file');
   await attachFile(page, 'Document', {
@@ -122,9 +139,18 @@ test('an upload can be cancelled, and a failed one is retried and reaches the re
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF'),
   });
-  await pressButton(page, 'Cancel upload');
-  await expect(page.getByRole('article')).toHaveCount(0);
 
+  await pressButton(page, 'Cancel upload');
+
+  await expect(page.getByRole('article')).toHaveCount(0);
+});
+
+test('a failed upload reaches the recipient after a retry', async ({
+  openApp,
+  page,
+  leo,
+  chatId,
+}) => {
   const problem = {
     title: 'Internal Server Error',
     status: 500,
@@ -146,81 +172,98 @@ test('an upload can be cancelled, and a failed one is retried and reaches the re
   await expect(leoPage.getByRole('article')).toHaveCount(1);
 });
 
-test('a long chat opens at the unread marker, pages on scroll, and opens at a search result', async ({
-  openApp,
-  server,
-  maya,
-  leo,
-  chatId,
-}) => {
-  await sendTexts(server, maya, chatId, [
-    'The gate code is 4821',
-    ...createNumberedTexts('Old', 150),
-  ]);
-  const params = { path: { chatId } };
-  await server
-    .createApiClient(maya)
-    .PUT('/chats/{chatId}/read-sequence', { params, body: { sequence: 151 } });
-  await sendTexts(server, leo, chatId, createNumberedTexts('New', 70));
-  const page = await openApp({ user: maya, path: '/chats' });
+test.describe('a long chat', () => {
+  test.beforeEach(async ({ server, maya, chatId }) => {
+    await sendTexts(server, maya, chatId, [
+      'The gate code is 4821',
+      ...createNumberedTexts('Old', 150),
+    ]);
+    const params = { path: { chatId } };
+    await server
+      .createApiClient(maya)
+      .PUT('/chats/{chatId}/read-sequence', { params, body: { sequence: 151 } });
+  });
 
-  await pressButton(page, /^Leo Novak.*70 unread$/);
-  await expect(getText(page, 'Unread messages')).toBeInViewport();
-  await expect(getText(page, 'New 1')).toBeInViewport();
-  expect(await page.getByRole('article').count()).toBeLessThan(60);
-  await pressButton(page, 'Back');
+  test('opens at the unread marker', async ({ openApp, server, maya, leo, chatId }) => {
+    await sendTexts(server, leo, chatId, createNumberedTexts('New', 70));
+    const page = await openApp({ user: maya, path: '/chats' });
 
-  await page.getByLabel('Search chats and messages').fill('gate code');
-  await pressButton(page, /^Leo Novak.*4821$/);
-  await expect(getText(page, 'The gate code is 4821')).toBeInViewport();
-  await pressButton(page, 'Go to the latest message');
-  await expect(getText(page, 'New 70')).toBeInViewport();
+    await pressButton(page, /^Leo Novak.*70 unread$/);
 
-  await getText(page, 'New 70').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -3000);
-    await expect(getText(page, 'The gate code is 4821')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50], timeout: 20_000 });
+    await expect(getText(page, 'Unread messages')).toBeInViewport();
+    await expect(getText(page, 'New 1')).toBeInViewport();
+    expect(await page.getByRole('article').count()).toBeLessThan(60);
+  });
+
+  test('opens at a search result, with a way to its end', async ({ openApp, maya }) => {
+    const page = await openApp({ user: maya, path: '/chats' });
+
+    await page.getByLabel('Search chats and messages').fill('gate code');
+    await pressButton(page, /^Leo Novak.*4821$/);
+
+    await expect(getText(page, 'The gate code is 4821')).toBeInViewport();
+    await pressButton(page, 'Go to the latest message');
+    await expect(getText(page, 'Old 150')).toBeInViewport();
+  });
+
+  test('keeps its latest message in view when the composer grows', async ({ page }) => {
+    await expect(getText(page, 'Old 150')).toBeInViewport();
+
+    await getComposer(page).fill('1\n2\n3\n4\n5');
+
+    await expect(getText(page, 'Old 150')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('loads older pages on scroll', async ({ page }) => {
+    await getText(page, 'Old 150').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, -3000);
+      await expect(getText(page, 'The gate code is 4821')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50], timeout: 20_000 });
+  });
 });
 
-test('a group is created, renamed and managed, and a removed member loses it', async ({
-  openApp,
-  server,
-  maya,
-  leo,
-}) => {
+test('a member follows the changes of a new group live', async ({ openApp, server, maya, leo }) => {
   const rosa = await server.createUser({ displayName: 'Rosa Santos' });
   const page = await openApp({ user: maya, path: '/chats' });
   async function pickUser({ profile }: TestUser) {
     await page.getByLabel('Name, @handle or phone').fill(profile.handle);
     await pressButton(page, /^Find @/);
   }
-
   await pressButton(page, 'New group');
   await page.getByLabel('Group name').fill('Flat 3B');
   await pickUser(leo);
   await pressButton(page, 'Create group');
   const leoPage = await openApp({ user: leo, path: '/chats' });
   await pressButton(leoPage, /^Flat 3B/);
+
   await pressButton(page, /^Flat 3B/);
   await page.getByLabel('Group name').fill('Flat 4A');
   await pressButton(page, 'Save name');
   await pressButton(page, 'Add members');
   await pickUser(rosa);
   await pressButton(page, 'Add 1 member');
+
   await expect(getText(leoPage, 'Maya Santos added Rosa Santos')).toBeVisible();
   await expect(getButton(leoPage, 'Flat 4A 3 members')).toBeVisible();
-
   await pressButton(page, /^Leo Novak/);
   await pressButton(page, 'Remove from group');
   await pressButton(page, 'Remove');
   await expect(getText(leoPage, 'You’re not in this chat')).toBeVisible();
+});
+
+test('leaving a group removes it from the list', async ({ openApp, server, maya, leo }) => {
+  const groupId = await createGroupChat(server, maya, [leo]);
+  const page = await openApp({ user: maya, path: `/chats/${groupId}/details` });
+
   await pressButton(page, 'Leave group');
   await pressButton(page.getByRole('dialog'), 'Leave group');
+
   await expect(getText(page, 'No chats yet')).toBeVisible();
 });
 
-test('an unknown sender is marked and blocked, and can write again once unblocked', async ({
+test('a blocked unknown sender cannot write until unblocked', async ({
   openApp,
   page,
   maya,
@@ -243,4 +286,21 @@ test('an unknown sender is marked and blocked, and can write again once unblocke
 
   await expect(getMessage(page, 'It’s Leo')).toBeVisible();
   await expect(getComposer(page)).toBeVisible();
+});
+
+test('a chat with a closed account is read-only and named in the user’s language', async ({
+  openApp,
+  server,
+  maya,
+  leo,
+  chatId,
+}) => {
+  await sendTexts(server, maya, chatId, ['Hello']);
+  await closeAccount(server, leo);
+  const page = await openApp({ user: maya, path: `/chats/${chatId}` });
+
+  await page.evaluate(() => window.tidewireControls.setLanguage('de'));
+
+  await expect(getText(page, 'Geschlossenes Konto')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
 });

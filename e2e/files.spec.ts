@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { getText, pressButton, readFakeDevice } from './support/actions';
+import { getButton, getText, pressButton, readFakeDevice } from './support/actions';
 import { createDirectChat } from './support/chat';
 import type { DevServer } from './support/DevServer';
 import { attachFile, SAMPLE_PHOTO_PATH } from './support/files';
@@ -43,17 +43,22 @@ test('a document opens at the recipient with the same name and bytes', async ({
   expect(received.content.equals(buffer)).toBe(true);
 });
 
-test('without camera access, a library photo is sent, viewed and shared', async ({
-  openApp,
-  server,
-}) => {
+test('denied camera access leads to the system settings', async ({ openApp, server }) => {
   const { maya, path } = await createChat(server);
   const page = await openApp({ user: maya, path, device: { isCameraAllowed: false } });
   await pressButton(page, 'Attach a file');
+
   await pressButton(page, 'Camera');
+
   await expect(getText(page, 'Allow camera access to take a photo.')).toBeVisible();
   await pressButton(page, 'Open settings');
   expect((await readFakeDevice(page)).settingsOpenCount).toBe(1);
+});
+
+test('the viewer shares the original of a sent photo', async ({ openApp, server }) => {
+  const { maya, path } = await createChat(server);
+  const page = await openApp({ user: maya, path });
+  await pressButton(page, 'Attach a file');
 
   await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
   await pressButton(page, 'View photo icon.png');
@@ -61,4 +66,18 @@ test('without camera access, a library photo is sent, viewed and shared', async 
   await expect(page.getByRole('img', { name: 'icon.png' })).toHaveJSProperty('naturalWidth', 1024);
   const shared = await readSharedFile(page, 'Share');
   expect(shared.content.equals(await readFile(SAMPLE_PHOTO_PATH))).toBe(true);
+});
+
+test('a loaded photo stays visible offline', async ({ openApp, server }) => {
+  const { maya, path } = await createChat(server);
+  const page = await openApp({ user: maya, path });
+  await pressButton(page, 'Attach a file');
+  await attachFile(page, 'Photo library', SAMPLE_PHOTO_PATH);
+  const thumbnail = getButton(page, 'View photo icon.png').locator('img');
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
+
+  await page.context().setOffline(true);
+
+  await expect(getText(page, 'You’re offline')).toBeVisible();
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
 });

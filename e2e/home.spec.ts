@@ -33,18 +33,20 @@ test('acceptance check 10: a Parcels widget tagged red is on Home after a restar
   );
 });
 
-test('a long press opens the editor, which reorders by dragging or by a menu, and removes', async ({
-  openApp,
-  server,
-}) => {
+test('dragging in the editor reorders the widgets', async ({ openApp, server }) => {
   const page = await openApp({ user: await createUserWithWidgets(server) });
 
   await getButton(page, /^Blue Balances/).click({ delay: 700 });
   const handle = page.getByRole('img', { name: 'Drag Balances' });
-  await handle.hover();
-  await page.mouse.down();
-  // The card grows once the drag is active; an earlier move cancels the gesture.
-  await expect.poll(async () => (await handle.boundingBox())?.width).toBeGreaterThan(44);
+  // A press right after the editor opens may start no drag. The card grows once the drag is active.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox())?.width, { timeout: 2000 })
+      .toBeGreaterThan(44);
+  }).toPass({ timeout: 20_000 });
   await page.mouse.move(50, 420, { steps: 20 });
   await page.mouse.up();
   await pressButton(page, 'Done');
@@ -53,13 +55,18 @@ test('a long press opens the editor, which reorders by dragging or by a menu, an
     'Recent transfers',
     'Balances',
   ]);
+});
+
+test('the layout can be edited without gestures', async ({ openApp, server }) => {
+  const page = await openApp({ user: await createUserWithWidgets(server) });
 
   await pressButton(page, 'Edit widgets');
   await pressButton(page, 'Remove Recent transfers');
   await pressButton(page, 'Move Balances');
-  await pressButton(page, 'Position 1');
+  await pressButton(page, 'Position 2');
   await pressButton(page, 'Done');
-  await expect(getButton(page, /^Blue /)).toHaveText([/Balances/, /Coming up/]);
+
+  await expect(getButton(page, /^Blue /)).toHaveText([/Coming up/, /Balances/]);
 });
 
 test('Home renders from the cache while the server does not answer', async ({

@@ -43,24 +43,27 @@ test('a tapped push opens its chat after the unlock', async ({ openApp, server }
   await expect(getText(page, 'Leo requests')).toBeVisible();
 });
 
-test('a switched-off kind is stored, and denied permission leads to the system settings', async ({
-  openApp,
-  server,
-}) => {
+test('a switched-off kind is stored', async ({ openApp, server }) => {
   const maya = await server.createUser();
-  const page = await openApp({
-    user: maya,
-    path: '/settings/notifications',
-    device: { pushPermission: 'denied' },
-  });
+  const page = await openApp({ user: maya, path: '/settings/notifications' });
 
   await page.getByRole('switch', { name: 'Parcels' }).click();
-  await pressButton(page.getByRole('alert'), 'Settings');
 
   await expect
     .poll(async () => (await server.createApiClient(maya).GET('/notifications/preferences')).data)
     .toMatchObject({ parcels: false, messages: true });
   await expect(page.getByRole('switch', { name: 'Parcels' })).not.toBeChecked();
+});
+
+test('a denied permission leads to the system settings', async ({ openApp, server }) => {
+  const page = await openApp({
+    user: await server.createUser(),
+    path: '/settings/notifications',
+    device: { pushPermission: 'denied' },
+  });
+
+  await pressButton(page.getByRole('alert'), 'Settings');
+
   expect((await readFakeDevice(page)).settingsOpenCount).toBe(1);
 });
 

@@ -7,10 +7,7 @@ import { chooseNewPin, NEW_PIN, sendOneEuro } from './support/security';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(242, 248, 250)';
 
-test('profile edits and preferences take effect and reach the server', async ({
-  openApp,
-  server,
-}) => {
+test('profile edits reach the server', async ({ openApp, server }) => {
   const user = await server.createUser();
   const page = await openApp({ user, path: '/settings' });
 
@@ -21,8 +18,16 @@ test('profile edits and preferences take effect and reach the server', async ({
   await pressButton(page, /Full name$/);
   await page.getByRole('textbox', { name: 'Full name' }).fill('Maya Berg');
   await pressButton(page, 'Save');
+
   await expect(getText(page, 'Maya Berg')).toBeVisible();
-  await pressButton(page, 'Back');
+  const { data: profile } = await server.createApiClient(user).GET('/me');
+  expect(profile).toMatchObject({ displayName: 'Maya Berg', avatarFileId: expect.any(String) });
+});
+
+test('preferences take effect', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const page = await openApp({ user, path: '/settings' });
+
   await pressButton(page, /^Display currency/);
   await pressButton(page, /^US dollar/);
   await pressButton(page, /^Appearance/);
@@ -33,7 +38,7 @@ test('profile edits and preferences take effect and reach the server', async ({
   await expect(getText(page, 'Einstellungen')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
   await expect
     .poll(async () => (await server.createApiClient(user).GET('/me')).data)
-    .toMatchObject({ displayName: 'Maya Berg', displayCurrency: 'USD', language: 'de' });
+    .toMatchObject({ displayCurrency: 'USD', language: 'de' });
 });
 
 test('a statement is shared as CSV from the Transactions screen', async ({ openApp, server }) => {

@@ -7,6 +7,7 @@ import {
   submitProfile,
   typeOneTimeCode,
   typePin,
+  unlockApp,
   verifyPhone,
 } from './support/actions';
 import type { DevServer } from './support/DevServer';
@@ -111,6 +112,20 @@ test('changed fingerprints keep fingerprint unlock off across a restart', async 
   await restartApp(page, { scanResults: [] });
 
   await expect(getText(page, /fingerprints on this phone have changed/)).toBeVisible();
+});
+
+test('a deep link opens only after the unlock', async ({ openApp, server }) => {
+  const recipient = await server.createUser({ displayName: 'Leo Novak' });
+  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
+  const page = await openApp({ user });
+
+  await page.goto(`/send?handle=${recipient.profile.handle}`);
+  await typePin(page, '135790');
+
+  await expect(getText(page, 'Wrong PIN. Attempts left: 4.')).toBeVisible();
+  await expect(page.getByText('Leo Novak')).not.toBeAttached();
+  await unlockApp(page);
+  await expect(getText(page, 'Leo Novak')).toBeVisible();
 });
 
 test('a fingerprint confirms a payment', async ({ openApp, server }) => {

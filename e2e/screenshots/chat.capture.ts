@@ -12,6 +12,7 @@ import {
 } from '../support/chat';
 import { attachFile, createSparseFile, SAMPLE_PHOTO_PATH } from '../support/files';
 import { expect, test } from '../support/fixtures';
+import { closeAccount } from '../support/security';
 
 test.use({ isSeeded: true });
 
@@ -104,4 +105,14 @@ test('first contact', async ({ openApp, server }) => {
     await openApp({ user, path: `/chats/${user.profile.id}` }),
     'chat-unavailable',
   );
+});
+
+test('closed account', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const peer = await server.createUser();
+  const chatId = await createDirectChat(server, user, peer);
+  await sendTexts(server, user, chatId, ['Safe trip home!']);
+  await sendTexts(server, peer, chatId, ['Thank you']);
+  await closeAccount(server, peer);
+  await captureScreen(await openApp({ user, path: `/chats/${chatId}` }), 'chat-closed-account');
 });

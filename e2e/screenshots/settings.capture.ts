@@ -141,3 +141,14 @@ test('account closure', async ({ openApp, server }) => {
   await pressButton(page, 'Close my account');
   await captureScreen(page, 'close-account-pin');
 });
+
+test('lock screen after five wrong PINs', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createUser() });
+  await restartApp(page);
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) await typePin(page, '135790');
+  await captureScreen(page, 'lock-locked-out');
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await restartApp(page);
+  await expect(getText(page, '5 more wrong PINs sign you out.')).toBeVisible();
+  await captureScreen(page, 'lock-final-attempts');
+});

@@ -28,6 +28,11 @@ export async function requestStaffReset(page: Page): Promise<string> {
   return getText(page, /^\w{4}-\w{4}$/).innerText();
 }
 
+export async function closeAccount(server: DevServer, user: TestUser): Promise<void> {
+  const { error } = await server.createApiClient(user).POST('/me/closure');
+  expect(error).toBeUndefined();
+}
+
 /** Sends 1.00 EUR to a new user through the API, and returns the error code if it is refused. */
 export async function sendOneEuro(
   server: DevServer,

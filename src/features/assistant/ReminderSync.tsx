@@ -8,7 +8,7 @@ import { callApi } from '@/services/api';
 import { getAccessToken } from '@/store/sessionStore';
 
 import { useCalendarStore } from './calendar/calendarStore';
-import { buildCalendarEvents, syncCalendar } from './calendar/syncCalendar';
+import { buildCalendarEvents, startCalendarErasure, syncCalendar } from './calendar/syncCalendar';
 import { useCalendarConnection } from './calendar/useCalendarConnection';
 import { type Reminder, remindersQuery } from './reminders/queries';
 import { syncNotifications } from './reminders/syncNotifications';
@@ -63,6 +63,8 @@ function useCalendarSync(reminders: Reminder[] | undefined) {
     mutationFn: syncCalendar,
     onSettled: (_result, error) => useCalendarStore.setState({ hasSyncFailed: error !== null }),
   });
+
+  useEffect(() => startCalendarErasure(), []);
 
   // `checkedAtMs` changes on a retry and on each return to the foreground.
   useEffect(() => {

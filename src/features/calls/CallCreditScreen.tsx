@@ -22,6 +22,7 @@ import { spacing } from '@/theme';
 import { normalizePhoneNumber } from '@/utils/phone';
 
 import { PhoneCallsUnavailableView } from './PhoneCallsUnavailableView';
+import { formatDestination } from './presentation';
 import { countAffordableMinutes, useCallAccountQuery, useCallRateQuery } from './queries';
 
 const SUGGESTED_AMOUNTS_MINOR = [500, 1000, 2000];
@@ -54,7 +55,9 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
   const newCredit = { ...credit, amountMinor: credit.amountMinor + amount.amountMinor };
   const newCreditDetail = { label: t('calls.credit.afterPurchase'), value: formatMoney(newCredit) };
   const minuteDetail = rate && {
-    label: t('calls.credit.talkTime', { destination: rate.destination }),
+    label: t('calls.credit.talkTime', {
+      destination: formatDestination(rate.destination, rate.country, t),
+    }),
     value: t('calls.minutesShort', { minutes: countAffordableMinutes(newCredit, rate) }),
   };
 

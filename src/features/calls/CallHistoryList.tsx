@@ -16,7 +16,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { size, useTheme } from '@/theme';
 
 import { DestinationFlag } from './DestinationFlag';
-import { describeFinishedCall, getTargetName } from './presentation';
+import { describeFinishedCall, formatCallDestination, getTargetName } from './presentation';
 import { useCallHistoryQuery, useRecentCallsQuery } from './queries';
 import { type Call, getCallTarget } from './session/callStore';
 
@@ -71,10 +71,10 @@ function CallListItem({ call, onSelectNumber }: Props & { call: Call }) {
   const { colors } = useTheme();
   const target = getCallTarget(call);
   const { icon: Icon, isMissed, text } = describeFinishedCall(call, t);
-  const context = call.destination ?? t(`calls.directions.${call.direction}`);
+  const context = formatCallDestination(call, t) ?? t(`calls.directions.${call.direction}`);
   return (
     <ListItem
-      title={getTargetName(target)}
+      title={getTargetName(target, t)}
       titleColor={isMissed ? 'error' : undefined}
       subtitle={isMissed ? text : `${context} · ${text}`}
       leading={

@@ -17,6 +17,7 @@ import { getLanguage } from '@/i18n';
 import { size, spacing } from '@/theme';
 
 import { DestinationFlag } from './DestinationFlag';
+import { formatDestination } from './presentation';
 import {
   type CallRate,
   countAffordableMinutes,
@@ -43,7 +44,7 @@ export function CallRateList({ onSelectPrefix }: Props) {
     const prefix = `+${rate.prefix}`;
     return (
       <ListItem
-        title={rate.destination}
+        title={formatDestination(rate.destination, rate.country, t)}
         subtitle={minutes > 0 ? `${prefix} · ${t('calls.rates.minutesLeft', { minutes })}` : prefix}
         leading={<DestinationFlag countryCode={rate.country} />}
         trailing={

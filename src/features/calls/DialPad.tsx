@@ -36,7 +36,7 @@ export function DialPad({ onKey, onPlus, bottomRow }: Props) {
   const keySize = useDialKeySize();
 
   function renderKey(character: string) {
-    const hasCaption = !isCompact || character === '0';
+    const hasCaption = character === '0' ? onPlus !== undefined : !isCompact;
     return (
       <Touchable
         key={character}

@@ -13,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useProfile } from '@/hooks/useProfile';
 import { callApi } from '@/services/api';
+import { type CodeChallenge, requestCodeChallenge } from '@/services/api/codeChallenge';
 import { showToast } from '@/store/toastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
@@ -20,13 +21,13 @@ import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phone';
 
 import { storePhoneLink } from './queries';
 
-type Challenge = { challengeId: string; phoneNumber: string; resendAtMs: number };
+type Challenge = CodeChallenge & { phoneNumber: string };
 
 async function requestCode(phoneNumber: string): Promise<Challenge> {
-  const { challengeId, resendAfterSeconds } = await callApi((api) =>
+  const challenge = await requestCodeChallenge((api) =>
     api.POST('/phone/link', { body: { phoneNumber } }),
   );
-  return { challengeId, phoneNumber, resendAtMs: Date.now() + resendAfterSeconds * 1000 };
+  return { ...challenge, phoneNumber };
 }
 
 /** Asks for a number, then for its code. It suggests the sign-in number unless that is linked. */
@@ -91,7 +92,7 @@ function CodeStep({ challenge, onChallengeChange }: CodeStepProps) {
   useHardwareBack(true, returnToNumber);
 
   async function verifyCode(code: string) {
-    const body = { challengeId: challenge.challengeId, code };
+    const body = { challengeId: challenge.id, code };
     storePhoneLink(await callApi((api) => api.POST('/phone/verify', { body })));
     playSuccessHaptic();
     showToast(t('calls.link.linked'));
@@ -99,7 +100,7 @@ function CodeStep({ challenge, onChallengeChange }: CodeStepProps) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('onboarding.code.title')} onBack={returnToNumber} />}>
+    <Screen header={<ScreenHeader title={t('calls.link.title')} onBack={returnToNumber} />}>
       <CodeForm
         destination={formatPhoneNumber(challenge.phoneNumber)}
         resendAtMs={challenge.resendAtMs}

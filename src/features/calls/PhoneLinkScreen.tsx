@@ -45,7 +45,7 @@ export function PhoneLinkScreen() {
 function LinkedNumber({ phoneNumber, onChange }: { phoneNumber: string; onChange: () => void }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unlinking = useMutation({
+  const linkRemoval = useMutation({
     mutationFn: () => callApi((api) => api.DELETE('/phone/link')),
     onSuccess: () => {
       setIsConfirming(false);
@@ -76,13 +76,16 @@ function LinkedNumber({ phoneNumber, onChange }: { phoneNumber: string; onChange
       />
       <ConfirmationSheet
         isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => {
+          linkRemoval.reset();
+          setIsConfirming(false);
+        }}
         title={t('calls.link.unlinkTitle')}
         message={t('calls.link.unlinkMessage')}
         confirmLabel={t('calls.link.confirmUnlink')}
-        onConfirm={() => unlinking.mutate()}
-        isLoading={unlinking.isPending}
-        error={unlinking.error}
+        onConfirm={() => linkRemoval.mutate()}
+        isLoading={linkRemoval.isPending}
+        error={linkRemoval.error}
       />
     </Screen>
   );

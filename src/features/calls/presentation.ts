@@ -1,9 +1,13 @@
 import type { TFunction } from 'i18next';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import PhoneIncomingIcon from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissedIcon from 'lucide-react-native/icons/phone-missed';
 import PhoneOutgoingIcon from 'lucide-react-native/icons/phone-outgoing';
 
+import { getLanguage } from '@/i18n';
+import { getCountryName } from '@/utils/countries';
 import { formatPhoneNumber } from '@/utils/phone';
+import { getUserName } from '@/utils/userNames';
 
 import { type Call, type CallTarget, isFinalStatus } from './session/callStore';
 
@@ -29,8 +33,33 @@ export function formatCallDuration(totalSeconds: number, t: TFunction): string {
     .join(' ');
 }
 
-export function getTargetName(target: CallTarget): string {
-  return target.kind === 'app' ? target.peer.displayName : formatPhoneNumber(target.phoneNumber);
+export function getTargetName(target: CallTarget, t: TFunction): string {
+  return target.kind === 'app'
+    ? getUserName(target.peer, t)
+    : formatPhoneNumber(target.phoneNumber);
+}
+
+/** Translates the country in a carrier's English name, such as "Philippines mobile". */
+export function formatDestination(
+  destination: string,
+  countryCode: string | undefined,
+  t: TFunction,
+): string {
+  if (!countryCode) return destination;
+  return destination
+    .replace(getCountryName(countryCode, 'en'), getCountryName(countryCode, getLanguage()))
+    .replace(/\bmobile$/, t('calls.rates.mobile'));
+}
+
+/** Returns the destination of a phone call, or undefined for a call in the app. */
+export function formatCallDestination(
+  { destination, phoneNumber = '' }: Call,
+  t: TFunction,
+): string | undefined {
+  return (
+    destination &&
+    formatDestination(destination, parsePhoneNumberFromString(phoneNumber)?.country, t)
+  );
 }
 
 /** Describes a finished call by its duration, or by why it had none. */

@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { UserSummary } from '@/services/api';
 import { spacing } from '@/theme';
+import { getUserName, isClosedUser } from '@/utils/userNames';
 
 import { BlockUserSheet } from './blocks/BlockUserSheet';
 import { useUnblockUserMutation } from './blocks/queries';
@@ -39,7 +40,7 @@ function PeerDetails({ chat, peer }: { chat: Chat; peer: UserSummary }) {
   const { t } = useTranslation();
   const { formatCountry } = useFormatter();
   const [isBlocking, setIsBlocking] = useState(false);
-  const unblocking = useUnblockUserMutation();
+  const blockRemoval = useUnblockUserMutation();
   const tone = chat.isPeerBlocked ? 'primary' : 'error';
 
   return (
@@ -48,24 +49,30 @@ function PeerDetails({ chat, peer }: { chat: Chat; peer: UserSummary }) {
         <UserAvatar user={peer} diameter={AVATAR_DIAMETER} />
         <View>
           <Text role="heading" variant="heading" align="center">
-            {peer.displayName}
+            {getUserName(peer, t)}
           </Text>
           <Text color="textMuted" align="center">
-            {`@${peer.handle} · ${formatCountry(peer.homeCountry)}`}
+            {isClosedUser(peer)
+              ? t('closure.closedPeerNotice')
+              : `@${peer.handle} · ${formatCountry(peer.homeCountry)}`}
           </Text>
         </View>
       </View>
-      <ErrorBanner error={unblocking.error} />
-      <ListGroup>
-        <MuteSwitch chat={chat} />
-        <ListItem
-          title={t(chat.isPeerBlocked ? 'blocks.unblock' : 'blocks.block')}
-          titleColor={tone}
-          leading={<IconBadge icon={BanIcon} tone={tone} />}
-          trailing={unblocking.isPending && <Spinner />}
-          onPress={() => (chat.isPeerBlocked ? unblocking.mutate(peer.id) : setIsBlocking(true))}
-        />
-      </ListGroup>
+      <ErrorBanner error={blockRemoval.error} />
+      {!isClosedUser(peer) && (
+        <ListGroup>
+          <MuteSwitch chat={chat} />
+          <ListItem
+            title={t(chat.isPeerBlocked ? 'blocks.unblock' : 'blocks.block')}
+            titleColor={tone}
+            leading={<IconBadge icon={BanIcon} tone={tone} />}
+            trailing={blockRemoval.isPending && <Spinner />}
+            onPress={() =>
+              chat.isPeerBlocked ? blockRemoval.mutate(peer.id) : setIsBlocking(true)
+            }
+          />
+        </ListGroup>
+      )}
       <BlockUserSheet user={peer} isOpen={isBlocking} onClose={() => setIsBlocking(false)} />
     </Screen>
   );

@@ -12,15 +12,17 @@ import type { Chat } from './types';
 export function MuteSwitch({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const muting = useUpdateMembershipMutation(chat.id);
+  const membershipUpdate = useUpdateMembershipMutation(chat.id);
   return (
     <SwitchListItem
       title={t('chat.mute')}
       subtitle={t('chat.muteHint')}
       leading={<IconBadge icon={BellOffIcon} />}
-      value={muting.isPending ? muting.variables.isMuted === true : chat.isMuted}
+      value={
+        membershipUpdate.isPending ? membershipUpdate.variables.isMuted === true : chat.isMuted
+      }
       onValueChange={(isMuted) =>
-        muting.mutate({ isMuted }, { onError: (error) => showToast(formatError(error)) })
+        membershipUpdate.mutate({ isMuted }, { onError: (error) => showToast(formatError(error)) })
       }
     />
   );

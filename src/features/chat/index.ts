@@ -10,5 +10,6 @@ export { CHAT_AVATAR_DIAMETER, ChatListRow } from './list/ChatListRow';
 export { ChatsScreen } from './list/ChatsScreen';
 export { NewChatScreen } from './list/NewChatScreen';
 export { useChatsTabBadge } from './list/useChatsTabBadge';
+export { isChatWritable } from './presentation';
 export { recentChatsQuery, useChatMembersQuery, useChatQuery } from './queries';
 export type { Chat, ChatMessage } from './types';

@@ -3,6 +3,8 @@ import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { callApi, type UserSummary } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
+import { isChatWritable } from './presentation';
+
 const CHAT_PAGE_SIZE = 100;
 
 function fetchChatPage(cursor?: string) {
@@ -75,13 +77,13 @@ export function useChatSearchQuery(search: string) {
   });
 }
 
-/** Returns the peers of the recent direct chats, except unknown and blocked ones. */
+/** Returns the peers of the recent direct chats, except unknown, blocked and closed ones. */
 export function useChatPartners(): UserSummary[] {
   const { data } = useQuery({
     ...recentChatsQuery,
     select: ({ items }) =>
       items.flatMap((chat) =>
-        chat.peer && !chat.isPeerUnknown && !chat.isPeerBlocked ? chat.peer : [],
+        chat.peer && !chat.isPeerUnknown && isChatWritable(chat) ? chat.peer : [],
       ),
   });
   return data ?? [];

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas, UserSummary } from '@/services/api';
+import { getUserName } from '@/utils/userNames';
 
 import { type MessagePreview, useCardDefinition } from './extensions';
 import type { ChatMessage, MessageContent } from './types';
@@ -18,8 +19,8 @@ function describeTargets(
   userId: string,
   t: TFunction,
 ) {
-  const names = targets.map(({ id, displayName }) =>
-    id === userId ? t('groups.you') : displayName,
+  const names = targets.map((user) =>
+    user.id === userId ? t('groups.you') : getUserName(user, t),
   );
   if (targetCount > names.length)
     names.push(t('groups.others', { count: targetCount - names.length }));
@@ -34,7 +35,7 @@ function describeGroupEvent(
   t: TFunction,
 ) {
   return t(`groups.${actor.id === userId ? 'ownEvents' : 'events'}.${event.type}`, {
-    actor: actor.displayName,
+    actor: getUserName(actor, t),
     title: event.title,
     targets: describeTargets(event, userId, t),
   });

@@ -27,12 +27,12 @@ function openPhotoViewer(file: StoredFile): void {
 /** A photo that opens the viewer, or a document that opens in another app. */
 export function FileAttachment({ file, onCancel, onLongPress }: Props) {
   const { t } = useTranslation();
-  const opening = useShareFile(t('files.openWith'));
+  const shareRequest = useShareFile(t('files.openWith'));
 
   function openFile() {
-    if (!isStoredFile(file) || opening.isPending) return;
+    if (!isStoredFile(file) || shareRequest.isPending) return;
     if (file.image) openPhotoViewer(file);
-    else opening.mutate(file);
+    else shareRequest.mutate(file);
   }
 
   const actionLabel = t(file.image ? 'files.viewPhoto' : 'files.openFile', { name: file.name });

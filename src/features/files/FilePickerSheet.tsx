@@ -39,7 +39,7 @@ type Props = SheetState & {
 export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: Props) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const picking = useMutation({
+  const selection = useMutation({
     mutationFn: (source: FileSource) => pickFile(source, purpose),
     onSuccess(result) {
       if (result.status !== 'picked') return;
@@ -49,11 +49,11 @@ export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: 
   });
 
   function closeSheet() {
-    picking.reset();
+    selection.reset();
     onClose();
   }
 
-  const { error } = picking;
+  const { error } = selection;
   return (
     <Sheet title={t(`files.pickerTitles.${purpose}`)} isOpen={isOpen} onClose={closeSheet}>
       {error && (
@@ -62,7 +62,7 @@ export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: 
           message={error instanceof ApiError ? formatError(error) : t('files.unreadable')}
         />
       )}
-      {picking.data?.status === 'denied' && (
+      {selection.data?.status === 'denied' && (
         <>
           <Banner message={t('files.cameraDenied')} />
           <Button
@@ -80,9 +80,9 @@ export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: 
             title={t(`files.sources.${source}`)}
             subtitle={source === 'document' ? t('files.documentHint') : undefined}
             leading={<IconBadge icon={SOURCE_ICONS[source]} />}
-            trailing={picking.isPending && picking.variables === source && <Spinner />}
+            trailing={selection.isPending && selection.variables === source && <Spinner />}
             onPress={() => {
-              if (!picking.isPending) picking.mutate(source);
+              if (!selection.isPending) selection.mutate(source);
             }}
           />
         ))}

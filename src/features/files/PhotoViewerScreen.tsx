@@ -63,10 +63,14 @@ export function PhotoViewerScreen() {
 
 function SharePhotoButton({ file }: { file: StoredFile }) {
   const { t } = useTranslation();
-  const sharing = useShareFile();
-  if (sharing.isPending) return <Spinner />;
+  const shareRequest = useShareFile();
+  if (shareRequest.isPending) return <Spinner />;
   return (
-    <IconButton icon={ShareIcon} label={t('common.share')} onPress={() => sharing.mutate(file)} />
+    <IconButton
+      icon={ShareIcon}
+      label={t('common.share')}
+      onPress={() => shareRequest.mutate(file)}
+    />
   );
 }
 

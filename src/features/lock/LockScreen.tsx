@@ -20,7 +20,7 @@ import { type Credentials, unlockSession } from '@/store/sessionStore';
 import { playErrorHaptic } from '@/utils/haptics';
 import { getFirstName } from '@/utils/text';
 
-import { getRemainingAttemptCount, unlockWithPin } from './unlockWithPin';
+import { getRemainingAttemptCount, isInFinalAttempts, unlockWithPin } from './unlockWithPin';
 
 export function LockScreen({ credentials }: { credentials: Credentials }) {
   const { t } = useTranslation();
@@ -52,10 +52,12 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
   function getErrorMessage(): string | undefined {
     if (retryAfterSeconds > 0) return formatErrorCode('pin_locked', { retryAfterSeconds });
     if (pinCheck.isError) return formatErrorCode('internal_error');
-    if (!pinCheck.isSuccess) return undefined;
-    return formatErrorCode('pin_incorrect', {
-      remainingAttemptCount: getRemainingAttemptCount(failedPinCount),
-    });
+    const remainingAttemptCount = getRemainingAttemptCount(failedPinCount);
+    if (isInFinalAttempts(failedPinCount))
+      return t('lock.finalAttempts', { count: remainingAttemptCount });
+    return pinCheck.isSuccess
+      ? formatErrorCode('pin_incorrect', { remainingAttemptCount })
+      : undefined;
   }
 
   if (isResettingPin) {

@@ -1,5 +1,7 @@
+import { i18n } from '@/i18n';
 import { getCredentials, reconcilePinChange, signOut, updateCredentials } from '@/services/session';
 import { unlockSession } from '@/store/sessionStore';
+import { showToast } from '@/store/toastStore';
 import { derivePinHash } from '@/utils/pin';
 
 const ATTEMPTS_PER_LOCKOUT = 5;
@@ -10,6 +12,11 @@ const MAX_FAILED_ATTEMPT_COUNT = 10;
 
 export function getRemainingAttemptCount(failedPinCount: number): number {
   return ATTEMPTS_PER_LOCKOUT - (failedPinCount % ATTEMPTS_PER_LOCKOUT);
+}
+
+/** Reports whether using up the remaining attempts signs the device out instead of locking the pad. */
+export function isInFinalAttempts(failedPinCount: number): boolean {
+  return failedPinCount >= MAX_FAILED_ATTEMPT_COUNT - ATTEMPTS_PER_LOCKOUT;
 }
 
 /** Checks `pin` against the keychain's hash, so it also works offline. */
@@ -27,6 +34,7 @@ export async function unlockWithPin(pin: string, nowMs: number): Promise<boolean
   const failedPinCount = credentials.failedPinCount + 1;
   if (failedPinCount >= MAX_FAILED_ATTEMPT_COUNT) {
     await signOut();
+    showToast(i18n.t('lock.signedOut'));
     return false;
   }
   const isLockedOut = failedPinCount % ATTEMPTS_PER_LOCKOUT === 0;

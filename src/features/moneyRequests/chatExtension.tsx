@@ -4,6 +4,7 @@ import { Text } from '@/components/Text';
 import type { ChatExtension, MessageCardProps } from '@/features/chat';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas } from '@/services/api';
+import { getUserName } from '@/utils/userNames';
 
 import { MoneyButton } from './MoneyButton';
 import { MoneyRequestCard } from './MoneyRequestCard';
@@ -19,7 +20,9 @@ function RequestMessageCard({ message, chat }: MessageCardProps) {
   return (
     <MoneyRequestCard request={request}>
       {chat.kind === 'group' && payer && payer.id !== userId && (
-        <Text variant="detail">{t('moneyRequests.fromPayer', { name: payer.displayName })}</Text>
+        <Text variant="detail">
+          {t('moneyRequests.fromPayer', { name: getUserName(payer, t) })}
+        </Text>
       )}
     </MoneyRequestCard>
   );

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -9,14 +10,15 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CountryPickerSheet } from '@/components/CountryPickerSheet';
 import { Flag } from '@/components/Flag';
+import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { DEFAULT_COUNTRY_CODE } from '@/config/device';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { Schemas } from '@/services/api';
 import { normalizeHandle } from '@/utils/handle';
 
 import { useOnboardingStore } from './onboardingStore';
@@ -24,16 +26,23 @@ import { checkHandleAvailability } from './signIn';
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
+/** A phone that moved abroad often keeps its region setting, so the number's country comes first. */
+function suggestHomeCountry(request: Schemas['SignInCodeRequest'] | undefined): string {
+  const phoneNumber =
+    request?.channel === 'phone' ? parsePhoneNumberFromString(request.destination) : undefined;
+  return phoneNumber?.country ?? DEFAULT_COUNTRY_CODE;
+}
+
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const { formatCountry, formatErrorCode } = useFormatter();
-  const { session, profileForm } = useOnboardingStore();
+  const { challenge, session, profileForm } = useOnboardingStore();
   const [isCountryPickerOpen, setIsCountryPickerOpen] = useState(false);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: profileForm ?? {
       displayName: '',
       handle: '',
-      homeCountry: DEFAULT_COUNTRY_CODE,
+      homeCountry: suggestHomeCountry(challenge?.request),
     },
   });
 
@@ -68,47 +77,30 @@ export function ProfileSetupScreen() {
         {t('onboarding.profile.title')}
       </Text>
       <Text color="textMuted">{t('onboarding.profile.message')}</Text>
-      <Controller
+      <FormTextField
         control={control}
         name="displayName"
-        rules={{ validate: (name) => name.trim() !== '' || t('onboarding.profile.nameInvalid') }}
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('onboarding.profile.name')}
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error?.message}
-            maxLength={MAX_DISPLAY_NAME_LENGTH}
-            autoFocus
-            autoComplete="name"
-            autoCapitalize="words"
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('handle')}
-          />
-        )}
+        label={t('onboarding.profile.name')}
+        validate={(name) => (name.trim() ? undefined : t('onboarding.profile.nameInvalid'))}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('handle')}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="handle"
-        rules={{
-          validate: (handle) =>
-            normalizeHandle(handle) !== null || t('onboarding.profile.handleInvalid'),
-        }}
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('onboarding.profile.handle')}
-            icon={AtSignIcon}
-            hint={t('onboarding.profile.handleHint')}
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error?.message}
-            autoCapitalize="none"
-            autoCorrect={false}
-            onSubmitEditing={submitProfile}
-          />
-        )}
+        label={t('onboarding.profile.handle')}
+        icon={AtSignIcon}
+        hint={t('onboarding.profile.handleHint')}
+        validate={(handle) =>
+          normalizeHandle(handle) ? undefined : t('onboarding.profile.handleInvalid')
+        }
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submitProfile}
       />
       <Controller
         control={control}

@@ -1,10 +1,11 @@
 import type { Profile, Schemas } from '@/services/api';
+import type { CodeChallenge } from '@/services/api/codeChallenge';
 import { createUserStore } from '@/store/userStores';
 
 export type Activation = { token: string; profile: Profile; pin: string };
 
 type OnboardingState = {
-  challenge?: { id: string; request: Schemas['SignInCodeRequest']; resendAtMs: number };
+  challenge?: CodeChallenge & { request: Schemas['SignInCodeRequest'] };
   session?: Schemas['PendingSession'];
   profileForm?: Pick<Schemas['Registration'], 'displayName' | 'handle' | 'homeCountry'>;
   /** Held in memory for the recovery code and fingerprint offers, which need the PIN. */

@@ -13,6 +13,7 @@ import {
   type Profile,
   type Schemas,
 } from '@/services/api';
+import { requestCodeChallenge } from '@/services/api/codeChallenge';
 import { startSession } from '@/services/session';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { showToast } from '@/store/toastStore';
@@ -24,12 +25,8 @@ export async function requestSignInCode(
   destination: string,
 ): Promise<void> {
   const request = { channel, destination, language: getLanguage() };
-  const { challengeId, resendAfterSeconds } = await callApi((api) =>
-    api.POST('/auth/code', { body: request }),
-  );
-  useOnboardingStore.setState({
-    challenge: { id: challengeId, request, resendAtMs: Date.now() + resendAfterSeconds * 1000 },
-  });
+  const challenge = await requestCodeChallenge((api) => api.POST('/auth/code', { body: request }));
+  useOnboardingStore.setState({ challenge: { ...challenge, request } });
 }
 
 export async function verifySignInCode(challengeId: string, code: string): Promise<void> {

@@ -17,6 +17,7 @@ import { callApi, type Schemas } from '@/services/api';
 import { PinConfirmationSheet } from './PinConfirmationSheet';
 import { invalidateSecurityQueries, useSecurityStatusQuery } from './queries';
 import { createPinOptions } from './requests';
+import { SupportContact } from './SupportContact';
 
 const STATE_TONES = { none: 'primary', user: 'warning', staff: 'error' } as const;
 
@@ -78,6 +79,7 @@ export function FreezeScreen() {
           />
         )}
       </QueryView>
+      {state === 'staff' && <SupportContact contact={statusQuery.data?.supportContact} />}
       <ErrorBanner error={freeze.error} />
       <PinConfirmationSheet
         title={t('security.freeze.unfreeze')}

@@ -12,9 +12,9 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Spinner } from '@/components/Spinner';
-import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useProfile';
 import { callApi } from '@/services/api';
+import { type CodeChallenge, requestCodeChallenge } from '@/services/api/codeChallenge';
 
 import { listMaskedContacts, type MaskedContact } from './maskedContacts';
 import { ResetStepScreen } from './ResetStepScreen';
@@ -22,13 +22,13 @@ import { ResetStepScreen } from './ResetStepScreen';
 const CHANNEL_ICONS = { phone: MessageSquareIcon, email: MailIcon };
 
 type Props = { onVerified: () => void; onBack: () => void };
-type Challenge = { id: string; contact: MaskedContact; resendAtMs: number };
+type Challenge = CodeChallenge & { contact: MaskedContact };
 
 async function createChallenge(contact: MaskedContact): Promise<Challenge> {
-  const { challengeId, resendAfterSeconds } = await callApi((api) =>
+  const challenge = await requestCodeChallenge((api) =>
     api.POST('/pin-reset/code', { body: { channel: contact.channel } }),
   );
-  return { id: challengeId, contact, resendAtMs: Date.now() + resendAfterSeconds * 1000 };
+  return { ...challenge, contact };
 }
 
 /** Verifies a one-time code, the first factor of a reset on a signed-in device. */
@@ -49,9 +49,6 @@ export function ResetCodeStep({ onVerified, onBack }: Props) {
   if (challenge) {
     return (
       <ResetStepScreen onBack={() => setChallenge(undefined)}>
-        <Text role="heading" variant="screenTitle">
-          {t('onboarding.code.title')}
-        </Text>
         <CodeForm
           destination={challenge.contact.label}
           resendAtMs={challenge.resendAtMs}

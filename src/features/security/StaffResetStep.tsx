@@ -6,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { IconBadge } from '@/components/IconBadge';
-import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { Text } from '@/components/Text';
-import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 
 import { CodeCard } from './CodeCard';
 import { ResetStepScreen } from './ResetStepScreen';
+import { SupportContact } from './SupportContact';
 
 type Receipt = Schemas['PinResetReceipt'];
 type Props = {
@@ -51,7 +48,6 @@ export function StaffResetStep({ request, onBack, onDone }: Props) {
 function ResetReceipt({ receipt, onDone }: { receipt: Receipt; onDone: () => void }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const copyText = useCopyText();
   const { reference, delaySeconds, supportContact } = receipt;
   return (
     <ResetStepScreen onBack={onDone} footer={<Button label={t('common.done')} onPress={onDone} />}>
@@ -60,16 +56,7 @@ function ResetReceipt({ receipt, onDone }: { receipt: Receipt; onDone: () => voi
       </Text>
       <Text color="textMuted">{t('pinReset.staff.sentMessage')}</Text>
       <CodeCard label={t('pinReset.staff.reference')} code={reference} />
-      {supportContact ? (
-        <ListGroup>
-          <ListItem
-            title={supportContact}
-            subtitle={t('pinReset.staff.support')}
-            leading={<IconBadge icon={HeadsetIcon} />}
-            onPress={() => copyText(supportContact)}
-          />
-        </ListGroup>
-      ) : null}
+      <SupportContact contact={supportContact} />
       <Banner
         icon={ClockIcon}
         message={t('pinReset.staff.delay', { duration: formatDuration(delaySeconds) })}

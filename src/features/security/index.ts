@@ -10,3 +10,4 @@ export { RecoveryCodeOffer } from './RecoveryCodeOffer';
 export { RecoveryCodeScreen } from './RecoveryCodeScreen';
 export { createPinOptions } from './requests';
 export { SecurityBanners } from './SecurityBanners';
+export { SupportContact } from './SupportContact';

@@ -16,6 +16,8 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Text } from '@/components/Text';
+import { SupportContact, useSecurityStatusQuery } from '@/features/security';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
 import { formatPhoneNumber } from '@/utils/phone';
@@ -29,7 +31,9 @@ const NO_BREAK_SPACE = '\u00A0';
 export function AccountSettingsScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
+  const { data: securityStatus } = useSecurityStatusQuery();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const separator = useIsCompactScreen() ? '\n' : ' · ';
   const contact = profile.phone
     ? formatPhoneNumber(profile.phone).replaceAll(' ', NO_BREAK_SPACE)
     : profile.email;
@@ -39,7 +43,7 @@ export function AccountSettingsScreen() {
         <ListItem
           hasChevron
           title={profile.displayName}
-          subtitle={`@${profile.handle} · ${contact}`}
+          subtitle={`@${profile.handle}${separator}${contact}`}
           leading={<UserAvatar user={profile} diameter={spacing.page} />}
           onPress={() => router.push('/settings/profile')}
         />
@@ -65,6 +69,7 @@ export function AccountSettingsScreen() {
           />
         </ListGroup>
       </Section>
+      <SupportContact contact={securityStatus?.supportContact} />
       <ListGroup>
         <ListItem
           title={t('settings.signOut')}

@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { CodeForm } from '@/components/CodeForm';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { ContactField, normalizeContact } from '@/features/onboarding';
 import { PinConfirmationSheet } from '@/features/security';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import { useProfile } from '@/hooks/useProfile';
 import { showToast } from '@/store/toastStore';
@@ -32,6 +32,9 @@ export function ChangeContactScreen() {
   const destination = normalizeContact(channel, text, countryCode) ?? '';
   const title = t(`settings.contact.${channel}.${profile[channel] ? 'change' : 'add'}`);
 
+  const returnToContact = () => setChallenge(undefined);
+  useHardwareBack(challenge !== undefined, returnToContact);
+
   function submitDestination() {
     if (!destination) setErrorMessage(t(`onboarding.welcome.invalid.${channel}`));
     else if (destination === profile[channel])
@@ -50,7 +53,7 @@ export function ChangeContactScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader title={title} onBack={challenge && (() => setChallenge(undefined))} />}
+      header={<ScreenHeader title={title} onBack={challenge && returnToContact} />}
       footer={
         !challenge && (
           <Button
@@ -62,17 +65,12 @@ export function ChangeContactScreen() {
       }
     >
       {challenge ? (
-        <>
-          <Text role="heading" variant="screenTitle">
-            {t('onboarding.code.title')}
-          </Text>
-          <CodeForm
-            destination={channel === 'phone' ? formatPhoneNumber(destination) : destination}
-            resendAtMs={challenge.resendAtMs}
-            verifyCode={(code) => verifyCode(challenge.id, code)}
-            resendCode={() => sendCode(challenge.pin)}
-          />
-        </>
+        <CodeForm
+          destination={channel === 'phone' ? formatPhoneNumber(destination) : destination}
+          resendAtMs={challenge.resendAtMs}
+          verifyCode={(code) => verifyCode(challenge.id, code)}
+          resendCode={() => sendCode(challenge.pin)}
+        />
       ) : (
         <ContactField
           autoFocus

@@ -40,7 +40,7 @@ export function ProfilePhotoEditor() {
         <UserAvatar user={profile} diameter={PHOTO_DIAMETER} />
         <Button
           isSmall
-          variant="secondary"
+          variant="surface"
           label={t(
             profile.avatarFileId ? 'settings.profile.changePhoto' : 'settings.profile.addPhoto',
           )}

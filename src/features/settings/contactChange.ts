@@ -1,20 +1,21 @@
 import { createPinOptions } from '@/features/security';
 import { profileQuery } from '@/hooks/useProfile';
 import { callApi, type Schemas } from '@/services/api';
+import { type CodeChallenge, requestCodeChallenge } from '@/services/api/codeChallenge';
 import { queryClient } from '@/services/queryClient';
 
 /** `pin` stays in memory, because a resend must present it again. */
-export type ContactChallenge = { id: string; pin: string; resendAtMs: number };
+export type ContactChallenge = CodeChallenge & { pin: string };
 
 export async function requestContactCode(
   body: Schemas['ContactChange'],
   pin: string,
 ): Promise<ContactChallenge> {
-  const { challengeId, resendAfterSeconds } = await callApi(
+  const challenge = await requestCodeChallenge(
     (api) => api.POST('/me/contact/code', { body }),
     createPinOptions(pin),
   );
-  return { id: challengeId, pin, resendAtMs: Date.now() + resendAfterSeconds * 1000 };
+  return { ...challenge, pin };
 }
 
 export async function confirmContactChange(body: Schemas['CodeConfirmation']): Promise<void> {

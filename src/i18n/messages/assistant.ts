@@ -216,7 +216,7 @@ export const assistant = defineMessages({
       fee: 'Gebühr',
       callRates: 'So viel kostet ein Anruf je angefangene Minute.',
       callCredit:
-        'Dein Anrufguthaben beträgt {{amount}}. Frag zum Beispiel „Was kostet ein Anruf nach Indien?“',
+        'Dein Telefonguthaben beträgt {{amount}}. Frag zum Beispiel „Was kostet ein Anruf nach Indien?“',
       noCallRate: 'Für Anrufe dorthin haben wir keinen Tarif.',
       parcel: '{{title}}: {{status}}',
       parcels: 'So steht es um deine Pakete.',

@@ -72,6 +72,7 @@ export const calls = defineMessages({
     rates: {
       search: 'Country or dialling code',
       billingUnit: 'Per started minute',
+      mobile: 'mobile',
       minutesLeft: '{{minutes}} min left',
       loadFailed: 'We couldn’t load the rates',
       emptyTitle: 'No rates found',
@@ -94,7 +95,7 @@ export const calls = defineMessages({
     link: {
       title: 'Link my number',
       explanation:
-        'People you call will see this number. We’ll text it a code to check that it’s yours.',
+        'To call phones, link the number that people should see. We’ll text it a code to check that it’s yours.',
       sendCode: 'Send me a code',
       invalidNumber: 'That doesn’t look like a phone number. Check it and the country.',
       linked: 'Your number is linked',
@@ -181,7 +182,8 @@ export const calls = defineMessages({
     rates: {
       search: 'Land oder Vorwahl',
       billingUnit: 'Je angefangene Minute',
-      minutesLeft: 'noch {{minutes}} Min.',
+      mobile: 'Mobilfunk',
+      minutesLeft: '{{minutes}} Min.',
       loadFailed: 'Die Tarife konnten nicht geladen werden',
       emptyTitle: 'Keine Tarife gefunden',
       noMatchMessage: 'Versuche den Namen des Landes oder seine Vorwahl, etwa +63.',
@@ -202,7 +204,8 @@ export const calls = defineMessages({
     },
     link: {
       title: 'Nummer verknüpfen',
-      explanation: 'Wen du anrufst, sieht diese Nummer. Wir prüfen sie mit einem Code per SMS.',
+      explanation:
+        'Für Telefonate brauchst du eine Nummer, die angezeigt wird. Wir prüfen sie mit einem Code per SMS.',
       sendCode: 'Code senden',
       invalidNumber: 'Das sieht nicht nach einer Telefonnummer aus. Prüfe sie und das Land.',
       linked: 'Deine Nummer ist verknüpft',

@@ -49,6 +49,8 @@ export const closure = defineMessages({
     submit: 'Close my account',
     confirmMessage: 'Enter your PIN to close it for good.',
     done: 'Your account is closed',
+    closedUser: 'Closed account',
+    closedPeerNotice: 'This person has left Tidewire.',
   },
   de: {
     title: 'Konto schließen',
@@ -63,7 +65,7 @@ export const closure = defineMessages({
         action: 'Zahle es aus oder sende es',
       },
       call_credit: {
-        title: '{{amount}} Gesprächsguthaben',
+        title: '{{amount}} Telefonguthaben',
         action: 'Tippe, um es in die Wallet zu buchen',
       },
       loan: {
@@ -98,5 +100,7 @@ export const closure = defineMessages({
     submit: 'Mein Konto schließen',
     confirmMessage: 'Gib deine PIN ein, um es endgültig zu schließen.',
     done: 'Dein Konto ist geschlossen',
+    closedUser: 'Geschlossenes Konto',
+    closedPeerNotice: 'Diese Person hat Tidewire verlassen.',
   },
 });

@@ -104,11 +104,11 @@ export const home = defineMessages({
         loadFailed: 'Wir konnten deine Überweisungen nicht laden.',
       },
       call_credit: {
-        name: 'Anrufguthaben',
+        name: 'Telefonguthaben',
         title: 'Anrufe',
         description: 'Guthaben und Restminuten',
         empty: 'Für Anrufe an jedes Telefon',
-        loadFailed: 'Wir konnten dein Anrufguthaben nicht laden.',
+        loadFailed: 'Wir konnten dein Telefonguthaben nicht laden.',
       },
     },
     editor: {

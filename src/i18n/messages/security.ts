@@ -5,6 +5,7 @@ export const security = defineMessages({
     loadFailed: 'We couldn’t load your security settings',
     confirmWithPin: 'Confirm with your PIN.',
     copy: 'Copy',
+    support: 'Tidewire support',
     changePin: {
       title: 'Change PIN',
       currentTitle: 'Enter your current PIN',
@@ -65,6 +66,7 @@ export const security = defineMessages({
     loadFailed: 'Deine Sicherheitseinstellungen konnten nicht geladen werden',
     confirmWithPin: 'Bestätige mit deiner PIN.',
     copy: 'Kopieren',
+    support: 'Tidewire-Support',
     changePin: {
       title: 'PIN ändern',
       currentTitle: 'Gib deine aktuelle PIN ein',

@@ -5,7 +5,8 @@ export const settings = defineMessages({
     title: 'Settings',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of Tidewire?',
-    signOutMessage: 'This erases your data from this phone. Your money stays in your account.',
+    signOutMessage:
+      'This erases your data from this phone, including unsent messages and the dates we added to your calendar. Your money stays in your account.',
     version: 'Tidewire {{version}}',
     security: 'Security',
     preferences: 'Preferences',
@@ -58,7 +59,7 @@ export const settings = defineMessages({
     signOut: 'Abmelden',
     signOutTitle: 'Von Tidewire abmelden?',
     signOutMessage:
-      'Deine Daten werden von diesem Handy gelöscht. Dein Geld bleibt auf deinem Konto.',
+      'Deine Daten werden von diesem Handy gelöscht, auch ungesendete Nachrichten und unsere Kalendereinträge. Dein Geld bleibt auf deinem Konto.',
     version: 'Tidewire {{version}}',
     security: 'Sicherheit',
     preferences: 'Allgemein',

@@ -1,10 +1,15 @@
-import { buildCalendarEvents, syncCalendar } from '@/features/assistant/calendar/syncCalendar';
+import {
+  buildCalendarEvents,
+  startCalendarErasure,
+  syncCalendar,
+} from '@/features/assistant/calendar/syncCalendar';
 import type { Reminder } from '@/features/assistant/reminders/queries';
 import { i18n } from '@/i18n';
 import { getAdapters } from '@/services/adapters';
 import { resetUserStores } from '@/store/userStores';
 
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { signIn } from '../../support/fixtures';
 import { createReminder } from './createReminder';
 
 const passport = createReminder();
@@ -13,9 +18,18 @@ function syncReminders(reminders: Reminder[], calendarId = 'personal') {
   return syncCalendar(buildCalendarEvents(reminders, calendarId, i18n.t));
 }
 
-test('adds no second event after signing in again', async () => {
+function signOutWithErasure() {
+  const stopErasure = startCalendarErasure();
+  resetUserStores();
+  stopErasure();
+}
+
+beforeEach(signIn);
+
+test('replaces the event that an earlier session left', async () => {
   await syncReminders([passport]);
   resetUserStores();
+  await signIn();
 
   await syncReminders([passport]);
 
@@ -58,4 +72,25 @@ test('creates an event on the run after a failure', async () => {
   await syncReminders([passport]);
 
   expect(fakeDevice.calendarEvents).toHaveLength(1);
+});
+
+test('deletes the session’s events at sign-out', async () => {
+  await syncReminders([passport]);
+
+  signOutWithErasure();
+
+  expect(fakeDevice.calendarEvents).toEqual([]);
+});
+
+test('keeps at sign-out an event that another device has replaced', async () => {
+  await syncReminders([passport]);
+  const otherMarker = `tidewire://reminders?id=${passport.id}&writer=other`;
+  fakeDevice.calendarEvents = fakeDevice.calendarEvents.map((event) => ({
+    ...event,
+    marker: otherMarker,
+  }));
+
+  signOutWithErasure();
+
+  expect(fakeDevice.calendarEvents).toMatchObject([{ marker: otherMarker }]);
 });

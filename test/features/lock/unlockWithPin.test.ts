@@ -1,4 +1,4 @@
-import { unlockWithPin } from '@/features/lock/unlockWithPin';
+import { isInFinalAttempts, unlockWithPin } from '@/features/lock/unlockWithPin';
 import { getAccessToken } from '@/store/sessionStore';
 
 import { PIN, signIn, stubServer } from '../../support/fixtures';
@@ -36,4 +36,11 @@ test('signs out after ten wrong attempts', async () => {
   await enterWrongPins(5, LOCKOUT_MS);
 
   expect(getAccessToken()).toBeUndefined();
+});
+
+test.each([
+  [4, false],
+  [5, true],
+])('after %i wrong attempts, the warning of a sign-out is %s', (failedPinCount, expected) => {
+  expect(isInFinalAttempts(failedPinCount)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { formatDestination } from '@/features/calls';
 import { describeParcel } from '@/features/parcels';
 import { callApi, hasErrorCode, type Schemas } from '@/services/api';
 import { getCountryName } from '@/utils/countries';
@@ -44,8 +45,8 @@ export async function answerCallRate(
   const rates = await findCallRates(intent);
   return {
     text: t(rates.length > 0 ? 'assistant.answers.callRates' : 'assistant.answers.noCallRate'),
-    details: rates.map(({ destination, prefix, currency, perMinuteMinor }) => ({
-      label: `${destination} (+${prefix})`,
+    details: rates.map(({ destination, country, prefix, currency, perMinuteMinor }) => ({
+      label: `${formatDestination(destination, country, t)} (+${prefix})`,
       value: formatMoney({ currency, amountMinor: perMinuteMinor }),
     })),
     link,

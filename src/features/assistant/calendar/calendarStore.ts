@@ -7,6 +7,8 @@ type CalendarState = {
   /** Undefined selects the device's default calendar. */
   calendarId?: string;
   hasSyncFailed: boolean;
+  /** Marks the events that this session has written. It is set by the first sync. */
+  writerId?: string;
   /** The events that this device has written, by reminder ID. */
   events: Record<string, CalendarEvent | undefined>;
 };

@@ -24,7 +24,7 @@ import { EventCard } from './EventCard';
 
 const EXAMPLES = ['reminder', 'fact', 'exchangeRate', 'sendMoney'] as const;
 
-function SavedFact({ event }: { event: ReminderEvent }) {
+function SavedFact({ event, canUndo }: { event: ReminderEvent; canUndo?: boolean }) {
   const { t } = useTranslation();
   const { data: facts } = useQuery(factsQuery);
   const fact = facts?.find(({ id }) => id === event.factId);
@@ -42,14 +42,16 @@ function SavedFact({ event }: { event: ReminderEvent }) {
       <ErrorBanner error={deletion.error} />
       {fact && reminder && (
         <View style={bubbleStyles.actions}>
-          <Button
-            isSmall
-            variant="secondary"
-            label={t('assistant.undo')}
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutate(fact.id)}
-            style={bubbleStyles.action}
-          />
+          {canUndo && (
+            <Button
+              isSmall
+              variant="secondary"
+              label={t('assistant.undo')}
+              isLoading={deletion.isPending}
+              onPress={() => deletion.mutate(fact.id)}
+              style={bubbleStyles.action}
+            />
+          )}
           <Button
             isSmall
             label={t(isInCalendar ? 'calendar.added' : 'calendar.add')}
@@ -68,10 +70,16 @@ function SavedFact({ event }: { event: ReminderEvent }) {
   );
 }
 
-type Props = { answer: Schemas['AssistantAnswer']; onSelectExample: (text: string) => void };
+type Props = {
+  answer: Schemas['AssistantAnswer'];
+  /** Undo deletes without asking, so only the latest answer offers it. */
+  canUndo?: boolean;
+  onSelectExample: (text: string) => void;
+};
 
 export function AnswerBubble({
   answer: { text, details = [], link, event, hasExamples },
+  canUndo,
   onSelectExample,
 }: Props) {
   const { t } = useTranslation();
@@ -81,7 +89,7 @@ export function AnswerBubble({
     <MessageBubble isOwn={false} style={hasAttachment && bubbleStyles.wideBubble}>
       <Text selectable>{text}</Text>
       <DetailList isInset details={details} />
-      {event && <SavedFact event={event} />}
+      {event && <SavedFact event={event} canUndo={canUndo} />}
       {link && (
         <Button
           isSmall

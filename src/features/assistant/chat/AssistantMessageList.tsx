@@ -35,10 +35,16 @@ function QuestionBubble({ question, createdAt }: { question: string; createdAt?:
 type RowProps = {
   message: Schemas['AssistantMessage'];
   isFirstOfDay: boolean;
+  isLatest: boolean;
   onSelectExample: (text: string) => void;
 };
 
-const MessageRow = memo(function MessageRow({ message, isFirstOfDay, onSelectExample }: RowProps) {
+const MessageRow = memo(function MessageRow({
+  message,
+  isFirstOfDay,
+  isLatest,
+  onSelectExample,
+}: RowProps) {
   const { formatDay } = useFormatter();
   const { question, answer, dueReminder, createdAt } = message;
   return (
@@ -49,7 +55,9 @@ const MessageRow = memo(function MessageRow({ message, isFirstOfDay, onSelectExa
         </View>
       )}
       {question ? <QuestionBubble question={question} createdAt={createdAt} /> : null}
-      {answer && <AnswerBubble answer={answer} onSelectExample={onSelectExample} />}
+      {answer && (
+        <AnswerBubble answer={answer} canUndo={isLatest} onSelectExample={onSelectExample} />
+      )}
       {dueReminder && <DueReminderBubble {...dueReminder} />}
     </View>
   );
@@ -109,6 +117,7 @@ export const AssistantMessageList = memo(function AssistantMessageList({
       renderItem={({ item, index }) => (
         <MessageRow
           message={item}
+          isLatest={index === 0}
           isFirstOfDay={!isSameDay(item.createdAt, messages[index + 1]?.createdAt ?? 0)}
           onSelectExample={onSelectExample}
         />

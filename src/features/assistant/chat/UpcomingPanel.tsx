@@ -10,6 +10,7 @@ import { ListItem } from '@/components/ListItem';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Section } from '@/components/Section';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AlertBanners, useAlerts } from '../alerts/AlertBanners';
 import { CalendarBanner } from '../calendar/CalendarControls';
@@ -23,7 +24,10 @@ export function UpcomingPanel() {
   const { data: reminders, isLoading, refetch } = useUpcomingRemindersQuery();
   const hasCalendarProblem = useCalendarConnection().problem !== undefined;
   const hasBanner = useAlerts().length > 0 || hasCalendarProblem;
-  const rowCount = useIsCompactScreen() ? Number(!hasBanner) : 2;
+  const isCompact = useIsCompactScreen();
+  // A small phone fits one row or one banner, and the offline banner comes first.
+  const isCollapsed = !useIsOnline() && isCompact;
+  const rowCount = isCompact ? Number(!hasBanner && !isCollapsed) : 2;
   if (useKeyboardState((state) => state.isVisible)) return null;
 
   function renderReminders() {
@@ -64,8 +68,7 @@ export function UpcomingPanel() {
       >
         {rowCount > 0 && renderReminders()}
       </Section>
-      <CalendarBanner />
-      <AlertBanners limit={hasCalendarProblem ? 0 : 1} />
+      {!isCollapsed && (hasCalendarProblem ? <CalendarBanner /> : <AlertBanners limit={1} />)}
     </>
   );
 }

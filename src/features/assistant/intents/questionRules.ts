@@ -21,7 +21,10 @@ const SPENDING_TYPES: [Schemas['TransactionType'], RegExp][] = [
     'purchase',
     compileWords(/shopping|shops?|stores?|purchases?|einkäufe|einkaufen|geschäften|läden/),
   ],
-  ['transfer_out', compileWords(/transfers?|überweisungen/)],
+  [
+    'transfer_out',
+    compileWords(/transfers?|sen[dt] (?:back )?home(?! to)|überweisungen|nach hause/),
+  ],
   [
     'call_credit',
     compileWords(/(?:phone )?calls|call credit|calling|anrufe|telefonate|telefonieren/),

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
-import type { ChatMessage, MessageCardProps } from '@/features/chat';
+import { type ChatMessage, isChatWritable, type MessageCardProps } from '@/features/chat';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 import { spacing } from '@/theme';
@@ -19,14 +19,11 @@ export function describeCallLog(message: ChatMessage, isOwn: boolean, t: TFuncti
   return describeFinishedCall({ ...log, direction: isOwn ? 'outgoing' : 'incoming' }, t);
 }
 
-export function CallLogCard({
-  message,
-  chat: { id, peer, isPeerBlocked },
-  isOwn,
-}: MessageCardProps) {
+export function CallLogCard({ message, chat, isOwn }: MessageCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const callUser = useCallUser(id);
+  const { peer } = chat;
+  const callUser = useCallUser(chat.id);
   const { icon, isMissed, text } = describeCallLog(message, isOwn, t);
   const time = formatDate(message.sentAt, 'time');
   return (
@@ -40,7 +37,7 @@ export function CallLogCard({
           </Text>
         </View>
       </View>
-      {isMissed && peer && !isPeerBlocked && (
+      {isMissed && peer && isChatWritable(chat) && (
         <Button
           isSmall
           variant="secondary"

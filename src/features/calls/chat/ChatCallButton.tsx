@@ -11,11 +11,11 @@ import { showToast } from '@/store/toastStore';
 
 import { useCallUser } from './useCallUser';
 
-export function ChatCallButton({ chat: { id, peer, isPeerBlocked } }: { chat: Chat }) {
+export function ChatCallButton({ chat: { id, peer } }: { chat: Chat }) {
   const { t } = useTranslation();
   const callUser = useCallUser(id);
   if (!peer) return <GroupCallButton chatId={id} />;
-  if (isPeerBlocked) return null;
+
   return (
     <IconButton
       icon={PhoneIcon}

@@ -12,6 +12,7 @@ import type { Money } from '@/services/api';
 import { createThemedStyles, fontFamily, radius, size, spacing, useTheme } from '@/theme';
 
 import { DestinationFlag } from '../DestinationFlag';
+import { formatDestination } from '../presentation';
 import { type CallRate, countAffordableMinutes, getMinutePrice } from '../queries';
 import type { useDialler } from './useDialler';
 
@@ -50,7 +51,7 @@ function RateSummary({ rate, credit }: { rate: CallRate; credit: Money | undefin
   const { formatMoney } = useFormatter();
   const styles = useStyles();
   const parts = [
-    rate.destination,
+    formatDestination(rate.destination, rate.country, t),
     t('calls.perMinute', { price: formatMoney(getMinutePrice(rate)) }),
   ];
   if (credit)

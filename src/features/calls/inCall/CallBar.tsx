@@ -20,7 +20,7 @@ export function CallBar({ call }: { call: ActiveCall }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { statusText, creditWarning } = useCallStatus(call);
-  const name = getTargetName(call.target);
+  const name = getTargetName(call.target, t);
   const Icon = call.isMuted ? MicOffIcon : PhoneIcon;
   const backgroundColor = creditWarning ? fixedColors.callEnd : fixedColors.callAccept;
 

@@ -15,7 +15,7 @@ import { emitEvent } from '@/services/realtime';
 import { size, spacing } from '@/theme';
 
 import { DialPad } from '../DialPad';
-import { getTargetName } from '../presentation';
+import { formatCallDestination, getTargetName } from '../presentation';
 import { type ActiveCall, dismissCall, updateActiveCall } from '../session/callStore';
 import { EndedCallControls, IncomingCallControls, RunningCallControls } from './CallControls';
 import { CallOutcomeDetails, MicrophoneDeniedBanner } from './CallOutcomeDetails';
@@ -32,7 +32,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
   const [sentDigits, setSentDigits] = useState('');
   const isRunning = !call.outcome && call.phase !== 'incoming';
   const hasKeypad = isKeypadOpen && isRunning;
-  const minutePrice = call.record?.minutePrice;
+  const { record } = call;
 
   function leaveScreen() {
     if (call.outcome) dismissCall(call.id);
@@ -79,7 +79,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
         )}
         <View style={styles.title}>
           <Text role="heading" variant="screenTitle" align="center" numberOfLines={2}>
-            {(hasKeypad && sentDigits) || getTargetName(call.target)}
+            {(hasKeypad && sentDigits) || getTargetName(call.target, t)}
           </Text>
           <Text
             aria-live={isTimerShown ? 'off' : 'polite'}
@@ -90,9 +90,9 @@ export function CallScreen({ call }: { call: ActiveCall }) {
           >
             {statusText}
           </Text>
-          {minutePrice && isRunning && !hasKeypad && (
+          {record?.minutePrice && isRunning && !hasKeypad && (
             <Text variant="caption" color="textMuted" align="center">
-              {`${call.record?.destination} · ${t('calls.perMinute', { price: formatMoney(minutePrice) })}`}
+              {`${formatCallDestination(record, t)} · ${t('calls.perMinute', { price: formatMoney(record.minutePrice) })}`}
             </Text>
           )}
         </View>

@@ -8,10 +8,10 @@ import { useBlockUserMutation } from './queries';
 
 export function BlockUserSheet({ user, isOpen, onClose }: SheetState & { user: UserSummary }) {
   const { t } = useTranslation();
-  const blocking = useBlockUserMutation();
+  const blockCreation = useBlockUserMutation();
 
   function closeSheet() {
-    blocking.reset();
+    blockCreation.reset();
     onClose();
   }
 
@@ -22,9 +22,9 @@ export function BlockUserSheet({ user, isOpen, onClose }: SheetState & { user: U
       title={t('blocks.confirmTitle', { name: user.displayName })}
       message={t('blocks.confirmMessage')}
       confirmLabel={t('blocks.block')}
-      isLoading={blocking.isPending}
-      error={blocking.error}
-      onConfirm={() => blocking.mutate(user.id, { onSuccess: closeSheet })}
+      isLoading={blockCreation.isPending}
+      error={blockCreation.error}
+      onConfirm={() => blockCreation.mutate(user.id, { onSuccess: closeSheet })}
     />
   );
 }

@@ -18,7 +18,7 @@ import { useBlockedUsersQuery, useUnblockUserMutation } from './queries';
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
   const usersQuery = useBlockedUsersQuery();
-  const unblocking = useUnblockUserMutation();
+  const blockRemoval = useUnblockUserMutation();
 
   return (
     <Screen
@@ -26,7 +26,7 @@ export function BlockedUsersScreen() {
       header={
         <ScreenHeader title={t('blocks.title')}>
           {usersQuery.data && <ConnectivityBanner updatedAtMs={usersQuery.dataUpdatedAt} />}
-          <ErrorBanner error={unblocking.error} />
+          <ErrorBanner error={blockRemoval.error} />
         </ScreenHeader>
       }
     >
@@ -43,12 +43,12 @@ export function BlockedUsersScreen() {
               <UserListItem
                 user={user}
                 trailing={
-                  unblocking.isPending && unblocking.variables === user.id ? (
+                  blockRemoval.isPending && blockRemoval.variables === user.id ? (
                     <Spinner />
                   ) : (
                     <TextButton
                       label={t('blocks.unblock')}
-                      onPress={() => unblocking.mutate(user.id)}
+                      onPress={() => blockRemoval.mutate(user.id)}
                     />
                   )
                 }

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { MessageComposer } from '@/components/MessageComposer';
 import { FilePickerSheet, type LocalFile } from '@/features/files';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { emitEvent } from '@/services/realtime';
 import { playKeyHaptic } from '@/utils/haptics';
 
@@ -54,6 +55,8 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
   const extensions = useChatExtensions();
   const { text, replyToSequence } = useDraft(chatId);
   const lengthError = useLengthError(text);
+  // On a small phone, the text needs the width of the other features' buttons.
+  const hasExtensionButtons = !useIsCompactScreen() || text === '';
   const [isPickingFile, setIsPickingFile] = useState(false);
   const announceTyping = useThrottledCallback(
     () => emitEvent('typing', { chatId }),
@@ -100,10 +103,11 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
             label={t('chat.attach')}
             onPress={() => setIsPickingFile(true)}
           />
-          {extensions.map(
-            ({ ComposerButton }, index) =>
-              ComposerButton && <ComposerButton key={index} chat={chat} />,
-          )}
+          {hasExtensionButtons &&
+            extensions.map(
+              ({ ComposerButton }, index) =>
+                ComposerButton && <ComposerButton key={index} chat={chat} />,
+            )}
         </>
       }
     >
@@ -128,11 +132,11 @@ export function MessageEditor({ message, onClose }: { message: ChatMessage; onCl
   const { t } = useTranslation();
   const [text, setText] = useState(message.body ?? '');
   const lengthError = useLengthError(text);
-  const editing = useEditMessageMutation();
+  const messageUpdate = useEditMessageMutation();
 
   function saveEdit() {
     if (text.trim() === message.body) onClose();
-    else editing.mutate({ message, body: text }, { onSuccess: onClose });
+    else messageUpdate.mutate({ message, body: text }, { onSuccess: onClose });
   }
 
   return (
@@ -141,7 +145,7 @@ export function MessageEditor({ message, onClose }: { message: ChatMessage; onCl
       label={t('chat.message')}
       sendLabel={t('common.save')}
       value={text}
-      isSendDisabled={lengthError !== undefined || editing.isPending}
+      isSendDisabled={lengthError !== undefined || messageUpdate.isPending}
       onChangeText={setText}
       onSend={saveEdit}
     >
@@ -149,7 +153,7 @@ export function MessageEditor({ message, onClose }: { message: ChatMessage; onCl
         <Quote title={t('chat.editing')} text={describeContent(message, t)} />
       </ComposerContext>
       <FieldError message={lengthError} />
-      <ErrorBanner error={editing.error} />
+      <ErrorBanner error={messageUpdate.error} />
     </MessageComposer>
   );
 }

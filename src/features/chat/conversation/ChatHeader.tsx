@@ -14,8 +14,10 @@ import { emitWithAck, useRealtimeEvent, useRealtimeStore } from '@/services/real
 import { type ColorName, size, spacing } from '@/theme';
 import { navigateBack } from '@/utils/navigation';
 import { getFirstName } from '@/utils/text';
+import { isClosedUser } from '@/utils/userNames';
 
 import { useChatExtensions } from '../extensions';
+import { getChatTitle, isChatWritable } from '../presentation';
 import { useChatMembersQuery } from '../queries';
 import { useTypingUserIds } from '../state/typing';
 import type { Chat } from '../types';
@@ -64,6 +66,7 @@ function useChatStatus(chat: Chat): { text: string; color?: ColorName } {
 export function ChatHeader({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const extensions = useChatExtensions();
+  const title = getChatTitle(chat, t);
   const status = useChatStatus(chat);
 
   return (
@@ -74,17 +77,19 @@ export function ChatHeader({ chat }: { chat: Chat }) {
         onPress={() => router.push(`/chats/${chat.id}/details`)}
         style={styles.identity}
       >
-        <Avatar name={chat.title} fileId={chat.photoFileId} />
+        <Avatar name={title} fileId={chat.photoFileId} />
         <View style={styles.text}>
           <Text variant="button" numberOfLines={1}>
-            {chat.title}
+            {title}
           </Text>
-          <Text variant="caption" color={status.color ?? 'textMuted'} numberOfLines={1}>
-            {status.text}
-          </Text>
+          {!isClosedUser(chat.peer) && (
+            <Text variant="caption" color={status.color ?? 'textMuted'} numberOfLines={1}>
+              {status.text}
+            </Text>
+          )}
         </View>
       </Touchable>
-      {!chat.isPeerBlocked &&
+      {isChatWritable(chat) &&
         extensions.map(
           ({ HeaderButton }, index) => HeaderButton && <HeaderButton key={index} chat={chat} />,
         )}

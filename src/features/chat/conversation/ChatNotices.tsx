@@ -1,4 +1,5 @@
 import BanIcon from 'lucide-react-native/icons/ban';
+import UserXIcon from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ import { useUpdateMembershipMutation } from '../mutations';
 export function UnknownSenderNotice({ chatId, peer }: { chatId: string; peer: UserSummary }) {
   const { t } = useTranslation();
   const [isBlocking, setIsBlocking] = useState(false);
-  const accepting = useUpdateMembershipMutation(chatId);
+  const acceptance = useUpdateMembershipMutation(chatId);
 
   return (
     <Card style={styles.notice}>
@@ -29,7 +30,7 @@ export function UnknownSenderNotice({ chatId, peer }: { chatId: string; peer: Us
           {t('blocks.unknownMessage', { handle: peer.handle })}
         </Text>
       </View>
-      <ErrorBanner error={accepting.error} />
+      <ErrorBanner error={acceptance.error} />
       <View style={styles.actions}>
         <Button
           isSmall
@@ -42,8 +43,8 @@ export function UnknownSenderNotice({ chatId, peer }: { chatId: string; peer: Us
           isSmall
           variant="secondary"
           label={t('blocks.accept')}
-          isLoading={accepting.isPending}
-          onPress={() => accepting.mutate({ isAccepted: true })}
+          isLoading={acceptance.isPending}
+          onPress={() => acceptance.mutate({ isAccepted: true })}
           style={styles.action}
         />
       </View>
@@ -55,16 +56,26 @@ export function UnknownSenderNotice({ chatId, peer }: { chatId: string; peer: Us
 /** Replaces the composer while the peer is blocked. */
 export function BlockedNotice({ peer }: { peer: UserSummary }) {
   const { t } = useTranslation();
-  const unblocking = useUnblockUserMutation();
+  const blockRemoval = useUnblockUserMutation();
   return (
     <View style={styles.notice}>
-      <ErrorBanner error={unblocking.error} />
+      <ErrorBanner error={blockRemoval.error} />
       <Banner
         tone="neutral"
         icon={BanIcon}
         message={t('blocks.blockedNotice', { name: peer.displayName })}
-        action={{ label: t('blocks.unblock'), onPress: () => unblocking.mutate(peer.id) }}
+        action={{ label: t('blocks.unblock'), onPress: () => blockRemoval.mutate(peer.id) }}
       />
+    </View>
+  );
+}
+
+/** Replaces the composer once the peer has closed their account. */
+export function ClosedPeerNotice() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.notice}>
+      <Banner tone="neutral" icon={UserXIcon} message={t('closure.closedPeerNotice')} />
     </View>
   );
 }

@@ -5,12 +5,14 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { isClosedUser } from '@/utils/userNames';
 
 import { ChatGate } from '../ChatGate';
 import type { MessageItem } from '../messageItem';
+import { isChatWritable } from '../presentation';
 import { updateDraft } from '../state/drafts';
 import type { Chat, ChatMessage } from '../types';
-import { BlockedNotice, UnknownSenderNotice } from './ChatNotices';
+import { BlockedNotice, ClosedPeerNotice, UnknownSenderNotice } from './ChatNotices';
 import { ChatComposer, MessageEditor } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { LatestMessages } from './LatestMessages';
@@ -45,6 +47,7 @@ function Conversation({ chat }: { chat: Chat }) {
   }
 
   function renderComposer() {
+    if (isClosedUser(chat.peer)) return <ClosedPeerNotice />;
     if (chat.peer && chat.isPeerBlocked) return <BlockedNotice peer={chat.peer} />;
     if (editedMessage) {
       return (
@@ -61,7 +64,7 @@ function Conversation({ chat }: { chat: Chat }) {
   const listProps = { chat, focus, onSelect: setSelection, onFocusSequence: focusSequence };
   return (
     <Screen isScrollable={false} header={<ChatHeader chat={chat} />}>
-      {chat.peer && chat.isPeerUnknown && !chat.isPeerBlocked && (
+      {chat.peer && chat.isPeerUnknown && isChatWritable(chat) && (
         <UnknownSenderNotice chatId={chat.id} peer={chat.peer} />
       )}
       <View style={styles.fill}>
@@ -91,7 +94,7 @@ function Conversation({ chat }: { chat: Chat }) {
       {renderComposer()}
       <MessageActionsSheet
         selection={selection}
-        canWrite={!chat.isPeerBlocked}
+        canWrite={isChatWritable(chat)}
         onClose={() => setSelection(undefined)}
         onReply={startReply}
         onEdit={setEditedMessage}

@@ -20,7 +20,7 @@ export function LatestMessages({ history, ...listProps }: Props) {
   const { t } = useTranslation();
   const { chat } = listProps;
   const entries = useOutboxEntries(chat.id);
-  const paging = useMutation({ mutationFn: () => historySync.loadOlderPage(chat.id) });
+  const pageRequest = useMutation({ mutationFn: () => historySync.loadOlderPage(chat.id) });
   const hasOlder = hasOlderMessages(history);
   // A sync can find unread messages after the cached ones are shown. The list then starts anew.
   const listKey = useLastDefined(listProps.firstUnreadSequence);
@@ -47,9 +47,11 @@ export function LatestMessages({ history, ...listProps }: Props) {
       key={listKey}
       {...listProps}
       items={items}
-      header={hasOlder ? <PageStatus error={paging.error} onRetry={paging.mutate} /> : undefined}
+      header={
+        hasOlder ? <PageStatus error={pageRequest.error} onRetry={pageRequest.mutate} /> : undefined
+      }
       onStartReached={() => {
-        if (hasOlder && !paging.isPending && !paging.isError) paging.mutate();
+        if (hasOlder && !pageRequest.isPending && !pageRequest.isError) pageRequest.mutate();
       }}
     />
   );

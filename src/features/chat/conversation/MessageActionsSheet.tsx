@@ -43,8 +43,8 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
   const { t } = useTranslation();
   const userId = useProfile().id;
   const copyText = useCopyText();
-  const sharing = useShareFile();
-  const deleting = useDeleteMessageMutation();
+  const shareRequest = useShareFile();
+  const deletion = useDeleteMessageMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const item = useCurrentItem(useLastDefined(selection));
   if (!item) return null;
@@ -69,13 +69,13 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
   }
 
   function closeConfirmation() {
-    deleting.reset();
+    deletion.reset();
     setIsConfirming(false);
   }
 
   function deleteItem(target: MessageItem) {
     if (isStoredMessage(target)) {
-      deleting.mutate(target, { onSuccess: closeConfirmation });
+      deletion.mutate(target, { onSuccess: closeConfirmation });
     } else {
       outbox.removeEntry(target.id);
       closeConfirmation();
@@ -89,7 +89,7 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
           {message && canWrite && renderAction(t('chat.reply'), ReplyIcon, () => onReply(message))}
           {body !== undefined && renderAction(t('chat.copy'), CopyIcon, () => copyText(body))}
           {storedFile &&
-            renderAction(t('common.share'), ShareIcon, () => sharing.mutate(storedFile))}
+            renderAction(t('common.share'), ShareIcon, () => shareRequest.mutate(storedFile))}
           {message?.kind === 'text' &&
             isOwnContent &&
             canWrite &&
@@ -104,8 +104,8 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
         title={t('chat.deleteTitle')}
         message={t(message ? 'chat.deleteMessage' : 'chat.discardMessage')}
         confirmLabel={t(message ? 'chat.deleteForEveryone' : 'chat.delete')}
-        isLoading={deleting.isPending}
-        error={deleting.error}
+        isLoading={deletion.isPending}
+        error={deletion.error}
         onConfirm={() => deleteItem(item)}
       />
     </>

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { size, spacing } from '@/theme';
@@ -71,6 +71,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const [hasLayout, setHasLayout] = useState(false);
   const [hasScrolledUp, setHasScrolledUp] = useState(false);
+  const heightRef = useRef(0);
   const targetIndex = findSequenceIndex(items, focus?.sequence ?? firstUnreadSequence);
 
   const scrollToTarget = useEffectEvent(() => {
@@ -80,6 +81,14 @@ export function MessageList({
   useEffect(() => {
     if (hasLayout) scrollToTarget();
   }, [focus, hasLayout]);
+
+  /** Keeps the latest message in view when the keyboard or the composer takes space from the list. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasShrunk = layout.height > 0 && layout.height < heightRef.current;
+    heightRef.current = layout.height;
+    if (hasShrunk && !hasScrolledUp && !isExcerpt)
+      listRef.current?.scrollToEnd({ animated: false });
+  }
 
   function renderRow(item: MessageItem, index: number) {
     const previous = items[index - 1];
@@ -115,6 +124,7 @@ export function MessageList({
         }}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        onLayout={handleLayout}
         onLoad={() => setHasLayout(true)}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setHasScrolledUp(isScrolledUp(nativeEvent))}

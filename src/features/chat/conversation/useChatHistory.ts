@@ -39,11 +39,12 @@ function useFirstUnreadSequence(chat: Chat, history?: ChatHistory, syncedRange?:
 
   const { start, end } = initialRange ?? { start: 0, end: Infinity };
   return history.messages.find(
-    ({ sequence, sender, kind }) =>
+    ({ sequence, sender, kind, deletedAt }) =>
       sequence >= Math.max(start, readSequence + 1) &&
       sequence <= end &&
       sender.id !== userId &&
-      kind !== 'system',
+      kind !== 'system' &&
+      !deletedAt,
   )?.sequence;
 }
 

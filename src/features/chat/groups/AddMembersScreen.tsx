@@ -18,7 +18,7 @@ export function AddMembersScreen() {
   const { t } = useTranslation();
   const { chatId } = useLocalSearchParams<{ chatId: string }>();
   const membersQuery = useChatMembersQuery(chatId);
-  const adding = useAddMembersMutation(chatId);
+  const addition = useAddMembersMutation(chatId);
   const [selectedUsers, setSelectedUsers] = useState<UserSummary[]>([]);
   const userIds = selectedUsers.map(({ id }) => id);
 
@@ -27,7 +27,7 @@ export function AddMembersScreen() {
       header={<ScreenHeader title={t('groups.addMembers')} />}
       footer={
         <>
-          <ErrorBanner error={adding.error} />
+          <ErrorBanner error={addition.error} />
           <Button
             label={
               userIds.length > 0
@@ -35,8 +35,8 @@ export function AddMembersScreen() {
                 : t('groups.chooseMembers')
             }
             isDisabled={userIds.length === 0}
-            isLoading={adding.isPending}
-            onPress={() => adding.mutate(userIds, { onSuccess: navigateBack })}
+            isLoading={addition.isPending}
+            onPress={() => addition.mutate(userIds, { onSuccess: navigateBack })}
           />
         </>
       }

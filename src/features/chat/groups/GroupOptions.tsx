@@ -22,13 +22,18 @@ export function GroupOptions({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const [editedTitle, setEditedTitle] = useState<string>();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
-  const updating = useUpdateGroupMutation(chat.id);
-  const leaving = useLeaveGroupMutation(chat.id, () => router.dismissTo('/chats'));
+  const groupUpdate = useUpdateGroupMutation(chat.id);
+  const membershipRemoval = useLeaveGroupMutation(chat.id, () => router.dismissTo('/chats'));
   const title = (editedTitle ?? chat.title).trim();
   const canSaveTitle = title !== '' && title !== chat.title;
 
+  function closeConfirmation() {
+    membershipRemoval.reset();
+    setIsConfirmingLeave(false);
+  }
+
   function saveTitle() {
-    if (canSaveTitle) updating.mutate({ title }, { onSuccess: () => setEditedTitle(undefined) });
+    if (canSaveTitle) groupUpdate.mutate({ title }, { onSuccess: () => setEditedTitle(undefined) });
   }
 
   return (
@@ -40,15 +45,15 @@ export function GroupOptions({ chat }: { chat: Chat }) {
         errorMessage={title === '' ? t('groups.nameRequired') : undefined}
         photoFileId={chat.photoFileId}
         onChangePhoto={(photoFileId) =>
-          updating.mutate({ photoFileId, shouldRemovePhoto: !photoFileId })
+          groupUpdate.mutate({ photoFileId, shouldRemovePhoto: !photoFileId })
         }
       />
-      <ErrorBanner error={updating.error} />
+      <ErrorBanner error={groupUpdate.error} />
       {canSaveTitle && (
         <Button
           isSmall
           label={t('groups.saveName')}
-          isLoading={updating.isPending}
+          isLoading={groupUpdate.isPending}
           onPress={saveTitle}
         />
       )}
@@ -69,13 +74,13 @@ export function GroupOptions({ chat }: { chat: Chat }) {
       </ListGroup>
       <ConfirmationSheet
         isOpen={isConfirmingLeave}
-        onClose={() => setIsConfirmingLeave(false)}
+        onClose={closeConfirmation}
         title={t('groups.leaveTitle', { title: chat.title })}
         message={t(`groups.leaveMessages.${chat.memberCount === 1 ? 'last' : chat.role}`)}
         confirmLabel={t('groups.leave')}
-        isLoading={leaving.isPending}
-        error={leaving.error}
-        onConfirm={leaving.mutate}
+        isLoading={membershipRemoval.isPending}
+        error={membershipRemoval.error}
+        onConfirm={membershipRemoval.mutate}
       />
     </View>
   );

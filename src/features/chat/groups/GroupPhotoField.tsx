@@ -28,18 +28,18 @@ export function GroupPhotoField({ title, fileId, onChange }: Props) {
   const { formatError } = useFormatter();
   const styles = useStyles();
   const [isPicking, setIsPicking] = useState(false);
-  const uploading = useUploadPhotoMutation();
+  const upload = useUploadPhotoMutation();
 
   return (
     <>
       <Touchable
         aria-label={t('groups.changePhoto')}
-        disabled={uploading.isPending}
+        disabled={upload.isPending}
         onPress={() => setIsPicking(true)}
       >
         <Avatar name={title} fileId={fileId} diameter={PHOTO_DIAMETER} />
         <View style={styles.badge}>
-          {uploading.isPending ? (
+          {upload.isPending ? (
             <Spinner />
           ) : (
             <CameraIcon size={size.iconSmall} color={colors.primary} />
@@ -51,7 +51,7 @@ export function GroupPhotoField({ title, fileId, onChange }: Props) {
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
         onPick={(photo) =>
-          uploading.mutate(photo, {
+          upload.mutate(photo, {
             onSuccess: ({ id }) => onChange(id),
             onError: (error) => showToast(formatError(error)),
           })

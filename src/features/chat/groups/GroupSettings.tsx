@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { GroupedList } from '@/components/GroupedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -24,7 +25,14 @@ export function GroupSettings({ chat }: { chat: Chat }) {
   const [selectedUser, setSelectedUser] = useState<UserSummary>();
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title={t('groups.settings')} />}>
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={t('groups.settings')}>
+          <ConnectivityBanner updatedAtMs={membersQuery.dataUpdatedAt} />
+        </ScreenHeader>
+      }
+    >
       <GroupedList
         header={<GroupOptions chat={chat} />}
         items={membersQuery.data ?? []}

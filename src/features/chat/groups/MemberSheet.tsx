@@ -17,11 +17,11 @@ export function MemberSheet({ chat, selectedUser, onClose }: Props) {
   const { t } = useTranslation();
   const user = useLastDefined(selectedUser);
   const [isConfirming, setIsConfirming] = useState(false);
-  const removing = useRemoveMemberMutation(chat.id);
+  const removal = useRemoveMemberMutation(chat.id);
   if (!user) return null;
 
   function closeConfirmation() {
-    removing.reset();
+    removal.reset();
     setIsConfirming(false);
   }
 
@@ -53,9 +53,9 @@ export function MemberSheet({ chat, selectedUser, onClose }: Props) {
         title={t('groups.removeTitle', { name: user.displayName })}
         message={t('groups.removeMessage')}
         confirmLabel={t('groups.remove')}
-        isLoading={removing.isPending}
-        error={removing.error}
-        onConfirm={() => removing.mutate(user.id, { onSuccess: closeConfirmation })}
+        isLoading={removal.isPending}
+        error={removal.error}
+        onConfirm={() => removal.mutate(user.id, { onSuccess: closeConfirmation })}
       />
     </>
   );

@@ -22,7 +22,7 @@ export function NewGroupScreen() {
   const { t } = useTranslation();
   const userId = useProfile().id;
   const [id] = useState(randomUUID);
-  const creating = useCreateGroupMutation();
+  const creation = useCreateGroupMutation();
   const { control, handleSubmit, formState } = useForm<GroupForm>({
     defaultValues: { title: '', members: [] },
   });
@@ -35,24 +35,24 @@ export function NewGroupScreen() {
   const memberCount = members.value.length;
 
   const createGroup = handleSubmit(({ members: users, ...form }) =>
-    creating.mutate({ ...form, id, userIds: users.map((user) => user.id) }),
+    creation.mutate({ ...form, id, userIds: users.map((user) => user.id) }),
   );
 
   // The effect runs after the render that lifts the guard against leaving.
   useEffect(() => {
-    if (creating.isSuccess) router.replace(`/chats/${id}`);
-  }, [creating.isSuccess, id]);
+    if (creation.isSuccess) router.replace(`/chats/${id}`);
+  }, [creation.isSuccess, id]);
 
   return (
     <Screen
       header={<ScreenHeader title={t('groups.newGroup')} />}
       footer={
         <>
-          <ErrorBanner error={creating.error} />
+          <ErrorBanner error={creation.error} />
           <Button
             label={t(memberCount > 0 ? 'groups.create' : 'groups.chooseMembers')}
             isDisabled={memberCount === 0}
-            isLoading={creating.isPending}
+            isLoading={creation.isPending}
             onPress={() => void createGroup()}
           />
         </>
@@ -71,7 +71,7 @@ export function NewGroupScreen() {
         selectedUsers={members.value}
         onChange={members.onChange}
       />
-      <UnsavedChangesSheet hasChanges={formState.isDirty && !creating.isSuccess} />
+      <UnsavedChangesSheet hasChanges={formState.isDirty && !creation.isSuccess} />
     </Screen>
   );
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { useProfile } from '@/hooks/useProfile';
-import { getFirstName } from '@/utils/text';
+import { getUserFirstName } from '@/utils/userNames';
 
 import type { MessagePreview } from '../extensions';
+import { getChatTitle } from '../presentation';
 import { useDraft } from '../state/drafts';
 import { useOutboxEntries } from '../state/outbox';
 import { useTypingUserIds } from '../state/typing';
@@ -20,7 +21,7 @@ export function useSenderPrefix(message: ChatMessage, chatKind: Chat['kind']): s
   const isOwn = message.sender.id === useProfile().id;
   if (message.kind !== 'text' && message.kind !== 'file') return '';
   if (isOwn) return `${t('chat.you')}: `;
-  return chatKind === 'group' ? `${getFirstName(message.sender.displayName)}: ` : '';
+  return chatKind === 'group' ? `${getUserFirstName(message.sender, t)}: ` : '';
 }
 
 function useChatPreview(chat: Chat, lastMessage: ChatMessage): MessagePreview {
@@ -45,15 +46,15 @@ function useChatPreview(chat: Chat, lastMessage: ChatMessage): MessagePreview {
 type Props = { chat: Chat; lastMessage: ChatMessage };
 
 export const ChatListItem = memo(function ChatListItem({ chat, lastMessage }: Props) {
+  const { t } = useTranslation();
+  const title = getChatTitle(chat, t);
   const { text, isHighlighted } = useChatPreview(chat, lastMessage);
   return (
     <ChatListRow
-      title={chat.title}
+      title={title}
       preview={text}
       isHighlighted={isHighlighted}
-      leading={
-        <Avatar name={chat.title} fileId={chat.photoFileId} diameter={CHAT_AVATAR_DIAMETER} />
-      }
+      leading={<Avatar name={title} fileId={chat.photoFileId} diameter={CHAT_AVATAR_DIAMETER} />}
       time={lastMessage.sentAt}
       unreadCount={chat.unreadCount}
       isMuted={chat.isMuted}

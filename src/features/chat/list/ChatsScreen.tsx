@@ -13,6 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { spacing } from '@/theme';
 
 import { recentChatsQuery } from '../queries';
@@ -23,6 +24,7 @@ export function ChatsScreen() {
   const { t } = useTranslation();
   const chatsQuery = useQuery(recentChatsQuery);
   const [searchText, setSearchText] = useState('');
+  const isCompact = useIsCompactScreen();
   const search = searchText.trim();
 
   return (
@@ -37,7 +39,7 @@ export function ChatsScreen() {
             <View style={styles.actions}>
               <Button
                 isSmall
-                icon={SquarePenIcon}
+                icon={isCompact ? undefined : SquarePenIcon}
                 label={t('chats.newChat')}
                 onPress={() => router.push('/chats/new')}
                 style={styles.action}
@@ -45,7 +47,7 @@ export function ChatsScreen() {
               <Button
                 isSmall
                 variant="surface"
-                icon={UsersIcon}
+                icon={isCompact ? undefined : UsersIcon}
                 label={t('groups.newGroup')}
                 onPress={() => router.push('/chats/new-group')}
                 style={styles.action}

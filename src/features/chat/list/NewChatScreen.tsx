@@ -18,12 +18,12 @@ export function NewChatScreen() {
   const params = useLocalSearchParams<{ userId?: string }>();
   const { data: recentPage } = useQuery(recentChatsQuery);
   const partners = useChatPartners();
-  const opening = useDirectChatMutation();
+  const chatRequest = useDirectChatMutation();
 
   function openChat(userId: string) {
     const knownChat = recentPage?.items.find(({ peer }) => peer?.id === userId);
     if (knownChat) router.replace(`/chats/${knownChat.id}`);
-    else opening.mutate(userId, { onSuccess: (chat) => router.replace(`/chats/${chat.id}`) });
+    else chatRequest.mutate(userId, { onSuccess: (chat) => router.replace(`/chats/${chat.id}`) });
   }
 
   const openLinkedChat = useEffectEvent(() => params.userId && openChat(params.userId));
@@ -32,11 +32,11 @@ export function NewChatScreen() {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('chats.newChat')} actions={opening.isPending && <Spinner />} />
+        <ScreenHeader title={t('chats.newChat')} actions={chatRequest.isPending && <Spinner />} />
       }
     >
-      <ErrorBanner error={opening.error} />
-      {(!params.userId || opening.isError) && (
+      <ErrorBanner error={chatRequest.error} />
+      {(!params.userId || chatRequest.isError) && (
         <UserPicker suggestedUsers={partners} onSelect={({ id }) => openChat(id)} />
       )}
     </Screen>

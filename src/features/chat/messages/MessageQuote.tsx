@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useProfile } from '@/hooks/useProfile';
 import { createThemedStyles, size, spacing } from '@/theme';
+import { getUserName } from '@/utils/userNames';
 
 import { findMessage } from '../delivery/history';
 import { fetchMessagePage, useHistoryStore } from '../state/histories';
@@ -31,7 +32,7 @@ function LoadedQuote({ message }: { message: ChatMessage }) {
   const isOwn = message.sender.id === useProfile().id;
   return (
     <Quote
-      title={isOwn ? t('chat.you') : message.sender.displayName}
+      title={isOwn ? t('chat.you') : getUserName(message.sender, t)}
       text={useMessagePreview(message).text}
     />
   );

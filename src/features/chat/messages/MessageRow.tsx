@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { createThemedStyles, size, spacing } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
+import { getUserName } from '@/utils/userNames';
 
 import { useCardDefinition } from '../extensions';
 import { getSentAt, isStoredMessage, type MessageItem } from '../messageItem';
@@ -83,6 +84,7 @@ function MessageBody({ item, isOwn, isRead, onSelect, onQuotePress }: Props & { 
 
 export const MessageRow = memo(function MessageRow(props: Props) {
   const { item, isGroup, isFirstOfDay, isFirstOfSender, isFirstUnread, isFocused } = props;
+  const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const styles = useStyles();
   const userId = useProfile().id;
@@ -97,7 +99,7 @@ export const MessageRow = memo(function MessageRow(props: Props) {
       <View style={[styles.message, isFocused && styles.focused]}>
         {hasSenderName && received && received.kind !== 'system' && (
           <Text variant="badge" color="textMuted" numberOfLines={1} style={styles.sender}>
-            {received.sender.displayName}
+            {getUserName(received.sender, t)}
           </Text>
         )}
         <MessageBody {...props} isOwn={!received} />

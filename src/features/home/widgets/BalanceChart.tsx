@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { CurveType, LineChart } from 'react-native-gifted-charts';
 
 import { spacing, useTheme } from '@/theme';
 
@@ -38,6 +38,8 @@ export const BalanceChart = memo(function BalanceChart({ totalsMinor = [], label
         <LineChart
           areaChart
           curved
+          // The default cubic curve overshoots, and shows totals that never existed.
+          curveType={CurveType.QUADRATIC}
           disableScroll
           hideAxesAndRules
           hideYAxisText

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { callApi, type Transaction } from '@/services/api';
 import { persistedQueryOptions } from '@/services/queryClient';
+import { getUserName } from '@/utils/userNames';
 
 import type { Widget } from '../queries';
 import { useVisibleMoney } from './useVisibleMoney';
@@ -40,7 +41,7 @@ function TransferLine({
   const completedColor = direction === 'credit' ? 'success' : 'text';
   return (
     <WidgetLine
-      title={counterparty?.displayName || t(`transactions.types.${type}`)}
+      title={counterparty ? getUserName(counterparty, t) : t(`transactions.types.${type}`)}
       subtitle={isCompleted ? formatDay(createdAt) : t(`transactions.statuses.${status}`)}
       leading={counterparty && <UserAvatar user={counterparty} />}
       trailing={

@@ -1,0 +1,34 @@
+import { getText, openTab, pressButton, restartApp } from '../support/actions';
+import { expectCallText } from '../support/calls';
+import { captureScreen } from '../support/capture';
+import { createDirectChat, createGroupChat, sendTexts } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+
+test('names of 40 characters', async ({ openApp, server }) => {
+  const user = await server.createUser({ displayName: 'Venkatanarasimharajuvaripeta Subramaniam' });
+  const peer = await server.createUser({ displayName: 'Maximilian Alexander von Hohenstein-Berg' });
+  await sendTexts(server, user, await createDirectChat(server, user, peer), ['Hello']);
+  await sendTexts(server, peer, await createGroupChat(server, user, [peer]), ['Rent is paid']);
+  const page = await openApp({ user });
+  await captureScreen(page, 'long-name-home');
+  await pressButton(page, 'Settings');
+  await captureScreen(page, 'long-name-settings');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'long-name-chats');
+  await pressButton(page, /^Maximilian/);
+  await pressButton(page, /^Call Maximilian/);
+  await expectCallText(page, 'Calling…');
+  await captureScreen(page, 'long-name-call');
+  await pressButton(page, 'End');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Flat 3B/);
+  await captureScreen(page, 'long-name-group');
+  await pressButton(page, /^Flat 3B/);
+  await pressButton(page, /^Maximilian/);
+  await pressButton(page, 'Remove from group');
+  await captureScreen(page, 'long-name-remove-member');
+  await restartApp(page);
+  await expect(getText(page, /^Welcome back/)).toBeVisible();
+  await captureScreen(page, 'long-name-lock');
+});

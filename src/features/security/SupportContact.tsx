@@ -1,0 +1,28 @@
+import CopyIcon from 'lucide-react-native/icons/copy';
+import HeadsetIcon from 'lucide-react-native/icons/headset';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '@/components/IconBadge';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
+import { useCopyText } from '@/hooks/useCopyText';
+import { size, useTheme } from '@/theme';
+
+/** Renders nothing if the operator has configured no contact. */
+export function SupportContact({ contact }: { contact: string | undefined }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const copyText = useCopyText();
+  if (!contact) return null;
+  return (
+    <ListGroup>
+      <ListItem
+        title={t('security.support')}
+        subtitle={contact}
+        trailing={<CopyIcon size={size.iconSmall} color={colors.primary} />}
+        leading={<IconBadge icon={HeadsetIcon} />}
+        onPress={() => copyText(contact)}
+      />
+    </ListGroup>
+  );
+}
