@@ -16,7 +16,8 @@ export const fakeCalendar: Calendar = {
   },
   deleteEvent({ calendarId, marker, date }) {
     fakeDevice.calendarEvents = fakeDevice.calendarEvents.filter(
-      (event) => event.calendarId !== calendarId || event.marker !== marker || event.date !== date,
+      (event) =>
+        event.calendarId !== calendarId || !event.marker.includes(marker) || event.date !== date,
     );
     return Promise.resolve();
   },

@@ -35,6 +35,7 @@ var defaultEnvironment = map[string]string{
 	"CODES_PER_IP_PER_HOUR":          "10000",
 	"CODES_PER_DESTINATION_PER_HOUR": "100",
 	"SESSION_IDLE_TIMEOUT":           "87600h",
+	"SUPPORT_CONTACT":                "help@example.com",
 }
 
 type options struct {

@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/services/api';
@@ -21,6 +21,12 @@ export const AuthenticatedImage = memo(function AuthenticatedImage({
 }: Props) {
   const accessToken = useSessionStore((state) => state.credentials?.token);
   const isOnline = useIsOnline();
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  const [attempt, setAttempt] = useState({ index: 0, hasFailed: false });
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline && attempt.hasFailed) setAttempt({ index: attempt.index + 1, hasFailed: false });
+  }
   const source = useMemo(
     () => ({
       uri: getFileUrl(fileId, variant),
@@ -32,8 +38,9 @@ export const AuthenticatedImage = memo(function AuthenticatedImage({
 
   return (
     <Image
-      // Remounting retries a load that failed while offline.
-      key={String(isOnline)}
+      // Remounting retries a failed load after a reconnect.
+      key={attempt.index}
+      onError={() => setAttempt({ index: attempt.index, hasFailed: true })}
       source={source}
       recyclingKey={source.uri}
       cachePolicy="memory-disk"

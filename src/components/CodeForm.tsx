@@ -44,6 +44,9 @@ export function CodeForm({ destination, resendAtMs, verifyCode, resendCode }: Pr
 
   return (
     <>
+      <Text role="heading" variant="screenTitle">
+        {t('onboarding.code.title')}
+      </Text>
       <Text color="textMuted">{t('onboarding.code.sentTo', { destination })}</Text>
       <CodeField
         key={attemptIndex}

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
-  title: { marginTop: spacing.sm },
+  title: { maxWidth: '100%', marginTop: spacing.sm },
 });

@@ -283,6 +283,7 @@ components:
         isFrozenByUser: { type: boolean }
         isFrozenByStaff: { type: boolean }
         hasRecoveryCode: { type: boolean }
+        supportContact: { type: string, description: How the user reaches staff. }
         pinReset: { $ref: '#/components/schemas/PendingPinReset' }
     PendingPinReset:
       type: object

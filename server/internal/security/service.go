@@ -27,7 +27,7 @@ import (
 type Config struct {
 	// PINResetDelay is the time between staff approval and the reset, in which a device can cancel it.
 	PINResetDelay time.Duration `env:"PIN_RESET_DELAY" envDefault:"24h"`
-	// SupportContact is shown to a user who must quote a reset's reference to staff.
+	// SupportContact tells users how to reach staff, as after a PIN reset request or a staff freeze.
 	SupportContact string `env:"SUPPORT_CONTACT"`
 }
 
@@ -73,6 +73,9 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (status secur
 	sources, err := s.Ledger.ListFreezeSources(ctx, userID)
 	if err != nil {
 		return status, err
+	}
+	if s.config.SupportContact != "" {
+		status.SupportContact = &s.config.SupportContact
 	}
 	status.IsFrozenByUser = slices.Contains(sources, ledger.FreezeSourceUser)
 	status.IsFrozenByStaff = slices.Contains(sources, ledger.FreezeSourceStaff)

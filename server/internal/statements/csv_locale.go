@@ -61,7 +61,7 @@ var csvLocales = map[commonapi.Language]csvLocale{
 			walletapi.TransactionTypeCashout:       "Auszahlung",
 			walletapi.TransactionTypeLoanDisbursal: "Kreditauszahlung",
 			walletapi.TransactionTypeLoanRepayment: "Kreditrückzahlung",
-			walletapi.TransactionTypeCallCredit:    "Gesprächsguthaben",
+			walletapi.TransactionTypeCallCredit:    "Telefonguthaben",
 			walletapi.TransactionTypeForwardingFee: "Weiterleitungsgebühr",
 			walletapi.TransactionTypeRefund:        "Erstattung",
 			walletapi.TransactionTypeChargeback:    "Rückbuchung",

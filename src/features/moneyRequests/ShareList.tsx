@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import type { CurrencyCode, Schemas } from '@/services/api';
 import { createThemedStyles, size, spacing, useTheme } from '@/theme';
+import { getUserName } from '@/utils/userNames';
 
 import { getRequesterShareMinor } from './describeRequest';
 import type { MoneyRequest } from './queries';
@@ -57,7 +58,7 @@ function ShareRow({ share, currency }: { share: Share; currency: CurrencyCode })
   const { colors } = useTheme();
   const styles = useStyles();
   const { payer, amountMinor, status } = share;
-  const name = payer.id === useProfile().id ? t('moneyRequests.you') : payer.displayName;
+  const name = payer.id === useProfile().id ? t('moneyRequests.you') : getUserName(payer, t);
   const amountText = useFormatter().formatMoney({ currency, amountMinor });
   const UnpaidIcon = status === 'open' ? ClockIcon : CircleXIcon;
   return (

@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ApiError, callApi, type Schemas } from '@/services/api';
 import { showToast } from '@/store/toastStore';
 import { size, useTheme } from '@/theme';
-import { getFirstName } from '@/utils/text';
+import { getUserFirstName } from '@/utils/userNames';
 
 import { MoneyCardSummary } from './MoneyCardSummary';
 
@@ -50,7 +50,7 @@ export function TransferCard({ message, chat, isOwn }: MessageCardProps) {
           heading={
             isOwn
               ? t('moneyRequests.youSent')
-              : t('moneyRequests.userSent', { name: getFirstName(chat.title) })
+              : t('moneyRequests.userSent', { name: chat.peer && getUserFirstName(chat.peer, t) })
           }
           amount={amount}
           note={note}

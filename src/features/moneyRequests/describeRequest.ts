@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/services/api';
 import type { Tone } from '@/theme';
-import { getFirstName } from '@/utils/text';
+import { getUserFirstName } from '@/utils/userNames';
 
 import type { MoneyRequest } from './queries';
 
@@ -42,7 +42,7 @@ export function getSolePayer({ shares: [share], total }: MoneyRequest) {
 
 export function describeHeading(request: MoneyRequest, userId: string, t: TFunction): string {
   const { isRequester, isPayer, status } = getUserPosition(request, userId);
-  const name = getFirstName(request.requester.displayName);
+  const name = getUserFirstName(request.requester, t);
   if (!getSolePayer(request))
     return t(isPayer ? 'moneyRequests.yourShare' : 'moneyRequests.splitBill');
   if (isRequester) return t('moneyRequests.youRequested');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import type { UserSummary } from '@/services/api';
 import { getFirstName } from '@/utils/text';
+import { isClosedUser } from '@/utils/userNames';
 
 export function MessageCounterpartyButton({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function MessageCounterpartyButton({ user }: { user: UserSummary }) {
     router.replace(`/chats/new?userId=${user.id}`);
   }
 
+  if (isClosedUser(user)) return null;
   return (
     <Button
       variant="secondary"

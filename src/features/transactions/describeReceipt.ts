@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Detail } from '@/components/DetailList';
 import type { Formatter } from '@/i18n/formatter';
 import type { ApiErrorCode, Money, Transaction } from '@/services/api';
-import { getFirstName } from '@/utils/text';
+import { getUserFirstName, isClosedUser } from '@/utils/userNames';
 
 import { getTransactionTitle } from './presentation';
 
@@ -18,7 +18,7 @@ type Receipt = {
 
 function getHeadline(transaction: Transaction, t: TFunction): string {
   const { type, status, counterparty } = transaction;
-  const name = getFirstName(counterparty?.displayName ?? '');
+  const name = counterparty ? getUserFirstName(counterparty, t) : '';
   if (type === 'transfer_in') return t('transactions.receipt.receivedFrom', { name });
   if (transaction.title && ['topup', 'cashout', 'chargeback'].includes(type)) {
     return `${t(`transactions.types.${type}`)} · ${transaction.title}`;
@@ -40,7 +40,7 @@ export function describeReceipt(
     formatter.formatMoney({ currency, amountMinor: minorUnits });
 
   const priceDetails: Detail[] = [];
-  if (counterparty) {
+  if (counterparty && !isClosedUser(counterparty)) {
     priceDetails.push({
       label: t(`transactions.receipt.${isDebit ? 'to' : 'from'}`),
       value: `${counterparty.displayName} · @${counterparty.handle}`,

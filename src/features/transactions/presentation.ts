@@ -18,6 +18,7 @@ import XIcon from 'lucide-react-native/icons/x';
 
 import type { Transaction } from '@/services/api';
 import type { Tone } from '@/theme';
+import { getUserName } from '@/utils/userNames';
 
 export const TYPE_ICONS: Record<Transaction['type'], LucideIcon> = {
   transfer_out: ArrowUpRightIcon,
@@ -50,5 +51,6 @@ export function getTransactionTitle(transaction: Transaction, t: TFunction): str
       target: conversion.target.currency,
     });
   }
-  return counterparty?.displayName ?? title ?? t(`transactions.types.${type}`);
+  if (counterparty) return getUserName(counterparty, t);
+  return title ?? t(`transactions.types.${type}`);
 }

@@ -66,7 +66,7 @@ export const facts = defineMessages({
     deleteMessage: 'The reminder and calendar event for “{{title}}” will be removed too.',
   },
   de: {
-    title: 'Persönliche Angaben',
+    title: 'Deine Termine',
     add: 'Termin hinzufügen',
     edit: 'Termin bearbeiten',
     past: 'Vorbei',

@@ -31,7 +31,6 @@ export const pinReset = defineMessages({
       sentTitle: 'Request sent',
       sentMessage: 'Note this reference and give it to Tidewire support within 7 days.',
       reference: 'Reference',
-      support: 'Tidewire support · Tap to copy',
       delay: 'Your new PIN works {{duration}} after approval. Then sign in again.',
     },
     pending: {
@@ -40,7 +39,7 @@ export const pinReset = defineMessages({
       approvedBanner: 'Your PIN will be reset on {{time}}.',
       review: 'Review',
       title: 'Did you ask for a new PIN?',
-      message: 'If not, cancel it now: another person can read your texts or e-mail.',
+      message: 'If not, cancel it now: someone else may be reading your texts or e-mail.',
       device: 'Device',
       requested: 'Requested',
       effective: 'Takes effect',
@@ -84,7 +83,6 @@ export const pinReset = defineMessages({
       sentMessage:
         'Notiere diese Referenz und nenne sie dem Tidewire-Support innerhalb von 7 Tagen.',
       reference: 'Referenz',
-      support: 'Tidewire-Support · Zum Kopieren tippen',
       delay: 'Deine neue PIN gilt {{duration}} nach der Genehmigung. Melde dich dann neu an.',
     },
     pending: {
@@ -93,7 +91,7 @@ export const pinReset = defineMessages({
       approvedBanner: 'Deine PIN wird am {{time}} zurückgesetzt.',
       review: 'Prüfen',
       title: 'Hast du eine neue PIN beantragt?',
-      message: 'Wenn nicht, brich jetzt ab: Jemand liest deine SMS oder E-Mails.',
+      message: 'Wenn nicht, brich jetzt ab: Vielleicht liest jemand deine SMS oder E-Mails.',
       device: 'Gerät',
       requested: 'Beantragt',
       effective: 'Gilt ab',

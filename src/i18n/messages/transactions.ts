@@ -75,7 +75,7 @@ export const transactions = defineMessages({
       cashout: 'Auszahlung',
       loan_disbursal: 'Kreditauszahlung',
       loan_repayment: 'Kreditrückzahlung',
-      call_credit: 'Gesprächsguthaben',
+      call_credit: 'Telefonguthaben',
       forwarding_fee: 'Versandgebühr',
       refund: 'Erstattung',
       chargeback: 'Rückbuchung',

@@ -18,7 +18,7 @@ export interface Calendar {
   /** Lists the writable calendars, the default one first. */
   listCalendars(): Promise<DeviceCalendar[]>;
   createEvent(event: CalendarEvent): Promise<void>;
-  /** Deletes every event with the calendar, marker and date of `event`. */
+  /** Deletes every event with the calendar and date of `event` whose notes contain its marker. */
   deleteEvent(event: CalendarEvent): Promise<void>;
 }
 
