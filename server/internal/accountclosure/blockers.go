@@ -19,8 +19,8 @@ func (s *Service) ListBlockers(ctx context.Context, userID uuid.UUID) ([]Blocker
 		isPresent func(context.Context, uuid.UUID) (bool, error)
 	}{
 		{accountclosureapi.ClosureBlockerKindFreeze, s.isFrozen},
-		{accountclosureapi.ClosureBlockerKindLoan, s.Loans.HasOpenLoan},
-		{accountclosureapi.ClosureBlockerKindParcel, s.Parcels.HasParcelUnderWay},
+		{accountclosureapi.ClosureBlockerKindLoan, s.loans.HasOpenLoan},
+		{accountclosureapi.ClosureBlockerKindParcel, s.parcels.HasParcelUnderWay},
 		{accountclosureapi.ClosureBlockerKindCall, s.store.hasActiveCall},
 	} {
 		isPresent, err := condition.isPresent(ctx, userID)
@@ -39,6 +39,6 @@ func (s *Service) ListBlockers(ctx context.Context, userID uuid.UUID) ([]Blocker
 }
 
 func (s *Service) isFrozen(ctx context.Context, userID uuid.UUID) (bool, error) {
-	sources, err := s.Ledger.ListFreezeSources(ctx, userID)
+	sources, err := s.ledger.ListFreezeSources(ctx, userID)
 	return len(sources) > 0, err
 }

@@ -33,7 +33,7 @@ func (h handler) CloseAccount(ctx context.Context, _ accountclosureapi.CloseAcco
 }
 
 func (h handler) RefundCallCredit(ctx context.Context, _ accountclosureapi.RefundCallCreditRequestObject) (accountclosureapi.RefundCallCreditResponseObject, error) {
-	if err := h.service.CallBilling.ReturnCredit(ctx, requestctx.GetUserID(ctx)); err != nil {
+	if err := h.service.callBilling.ReturnCredit(ctx, requestctx.GetUserID(ctx)); err != nil {
 		return nil, err
 	}
 	return accountclosureapi.RefundCallCredit204Response{}, nil

@@ -20,6 +20,7 @@ import (
 	"tidewire/server/internal/parcels"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/reminders"
 	"tidewire/server/internal/users"
 )
 
@@ -39,41 +40,68 @@ type Dependencies struct {
 	Loans            *loans.Service
 	Parcels          *parcels.Service
 	CallBilling      *callbilling.Service
+	Reminders        *reminders.Service
 }
 
 // Service closes accounts.
 type Service struct {
-	Dependencies
-	store store
+	db               *database.DB
+	users            *users.Service
+	auth             *auth.Service
+	ledger           *ledger.Service
+	chat             *chat.Service
+	moneyRequests    *moneyrequests.Service
+	methods          *linkedmethods.Service
+	externalPayments *externalpayments.Service
+	loans            *loans.Service
+	parcels          *parcels.Service
+	callBilling      *callbilling.Service
+	reminders        *reminders.Service
+	store            store
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:               dependencies.DB,
+		users:            dependencies.Users,
+		auth:             dependencies.Auth,
+		ledger:           dependencies.Ledger,
+		chat:             dependencies.Chat,
+		moneyRequests:    dependencies.MoneyRequests,
+		methods:          dependencies.Methods,
+		externalPayments: dependencies.ExternalPayments,
+		loans:            dependencies.Loans,
+		parcels:          dependencies.Parcels,
+		callBilling:      dependencies.CallBilling,
+		reminders:        dependencies.Reminders,
+		store:            store{dependencies.DB},
+	}
 }
 
 // CloseAccount erases the personal data of userID in one transaction, or returns ErrClosureBlocked.
 func (s *Service) CloseAccount(ctx context.Context, userID uuid.UUID) error {
-	return s.DB.RunTransaction(ctx, func(ctx context.Context) error {
+	return s.db.RunTransaction(ctx, func(ctx context.Context) error {
 		for _, runStep := range []func(context.Context, uuid.UUID) error{
 			// These follow the lock order of payments, and no money moves after them.
-			s.Ledger.LockOwner,
+			s.ledger.LockOwner,
 			s.store.lockOpenMoneyRequests,
 			s.closeBalances,
 			s.requireNoBlockers,
 
-			s.MoneyRequests.CloseOpenRequests,
-			s.Methods.EraseUserData,
-			s.ExternalPayments.EraseUserData,
-			s.Parcels.EraseUserData,
-			s.Auth.ClearPINLockouts,
-			s.Auth.RevokeAllSessions,
+			s.moneyRequests.CloseOpenRequests,
+			s.methods.EraseUserData,
+			s.externalPayments.EraseUserData,
+			s.parcels.EraseUserData,
+			s.reminders.EraseUserData,
+			s.auth.ClearPINLockouts,
+			s.auth.RevokeAllSessions,
 			s.store.eraseRows,
 
 			// Request cards copy the user's name, so the profile is anonymized before them.
 			s.anonymizeUser,
-			s.MoneyRequests.RefreshCards,
-			s.Chat.EraseUserData,
+			s.moneyRequests.RefreshCards,
+			s.chat.EraseUserData,
 		} {
 			if err := runStep(ctx, userID); err != nil {
 				return err
@@ -84,7 +112,7 @@ func (s *Service) CloseAccount(ctx context.Context, userID uuid.UUID) error {
 }
 
 func (s *Service) closeBalances(ctx context.Context, userID uuid.UUID) error {
-	err := s.Ledger.CloseBalances(ctx, userID)
+	err := s.ledger.CloseBalances(ctx, userID)
 	if errors.Is(err, ledger.ErrBalanceNotZero) {
 		return ErrClosureBlocked
 	}
@@ -100,9 +128,9 @@ func (s *Service) requireNoBlockers(ctx context.Context, userID uuid.UUID) error
 }
 
 func (s *Service) anonymizeUser(ctx context.Context, userID uuid.UUID) error {
-	user, err := s.Users.GetUser(ctx, userID)
+	user, err := s.users.GetUser(ctx, userID)
 	if err != nil {
 		return err
 	}
-	return s.Users.AnonymizeUser(ctx, user)
+	return s.users.AnonymizeUser(ctx, user)
 }

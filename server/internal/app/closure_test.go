@@ -39,6 +39,10 @@ func (a populatedAccount) chargeBackTopUp() {
 	require.True(a.t, a.Provider.SetPaymentStatus(uuid.MustParse(a.objectIDs["paymentId"]), provider.StatusChargedBack, ""))
 }
 
+func (a populatedAccount) writeOffDebt() {
+	a.requireSuccess(a.staff.Post("/staff/chargebacks/"+a.objectIDs["paymentId"]+"/write-off", jsonObject{"reason": "Stolen card"}))
+}
+
 func (a populatedAccount) startSignIn() apptest.Client {
 	verification := a.readCode(a.Post("/auth/code", jsonObject{"channel": "phone", "destination": *a.owner.Phone, "language": "en"}))
 	verification["deviceName"] = privateText
@@ -168,4 +172,43 @@ func TestClosure_ReleasesPhoneButNotHandle(t *testing.T) {
 
 	registerHandle(account.owner.Handle).RequireProblem("handle_taken")
 	registerHandle("nina").RequireStatus(http.StatusCreated)
+}
+
+func TestClosure_SucceedsAfterDebtIsWrittenOff(t *testing.T) {
+	t.Parallel()
+	account := newEmptyAccount(t)
+	account.addCardTopUp()
+	account.sendWholeBalance()
+	account.chargeBackTopUp()
+	account.requireSuccess(account.staff.Delete("/staff/accounts/" + account.owner.Handle + "/freeze"))
+
+	account.writeOffDebt()
+
+	account.closeAccount().RequireStatus(http.StatusNoContent)
+}
+
+func TestListChargebacks_OmitsWrittenOffDebtOfClosedAccount(t *testing.T) {
+	t.Parallel()
+	account := newEmptyAccount(t)
+	account.addCardTopUp()
+	account.sendWholeBalance()
+	account.closeAccount().RequireStatus(http.StatusNoContent)
+	account.chargeBackTopUp()
+
+	account.writeOffDebt()
+
+	require.JSONEq(t, `{"items":[]}`, string(account.staff.Get("/staff/chargebacks").Body))
+}
+
+func TestClosure_PreventsLaterContact(t *testing.T) {
+	t.Parallel()
+	account := newEmptyAccount(t)
+	account.closeAccount().RequireStatus(http.StatusNoContent)
+	closedID := account.owner.ID
+
+	account.peer.Post("/direct-chats", jsonObject{"userId": closedID}).RequireProblem("user_not_found")
+	account.peer.Post("/group-chats", jsonObject{"id": uuid.New(), "title": "Trip", "userIds": []uuid.UUID{closedID}}).
+		RequireProblem("recipient_unavailable")
+	account.peer.Post("/money-requests", jsonObject{"id": uuid.New(), "currency": "EUR", "shares": []jsonObject{{"payerId": closedID, "amountMinor": 100}}}).
+		RequireProblem("recipient_unavailable")
 }

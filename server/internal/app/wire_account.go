@@ -17,7 +17,7 @@ func (a *App) wireAccount() error {
 		Users:         a.Users,
 		Auth:          a.Auth,
 		Ledger:        a.Ledger,
-		Realtime:      a.Realtime,
+		Hub:           a.Realtime,
 		Notifications: a.Notifications,
 	})
 	if err != nil {
@@ -40,6 +40,7 @@ func (a *App) wireAccount() error {
 		Loans:            a.Loans,
 		Parcels:          a.Parcels,
 		CallBilling:      a.CallBilling,
+		Reminders:        a.Reminders,
 	}))
 	a.Jobs.AddJobs(securityService.ListJobs()...)
 	return nil

@@ -19,7 +19,7 @@ func (a *App) wireFunding() error {
 		Ledger:        a.Ledger,
 		Payments:      a.Payments,
 		Notifications: a.Notifications,
-		Realtime:      a.Realtime,
+		Hub:           a.Realtime,
 	})
 	a.Methods = linkedmethods.NewService(linkedmethods.Dependencies{
 		DB:       a.DB,
@@ -27,7 +27,7 @@ func (a *App) wireFunding() error {
 		Limiter:  a.Limiter,
 		Provider: a.gateways.Provider,
 		Users:    a.Users,
-		Realtime: a.Realtime,
+		Hub:      a.Realtime,
 	})
 	a.Funding = funding.NewService(funding.Dependencies{
 		DB:               a.DB,

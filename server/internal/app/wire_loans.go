@@ -13,7 +13,7 @@ func (a *App) wireLoans() error {
 		Ledger:        a.Ledger,
 		FX:            a.FX,
 		Payments:      a.Payments,
-		Realtime:      a.Realtime,
+		Hub:           a.Realtime,
 		Notifications: a.Notifications,
 	})
 	loans.RegisterRoutes(a.router, a.Loans)

@@ -12,7 +12,7 @@ func (a *App) wireParcels() error {
 		Clock:         a.clock,
 		Users:         a.Users,
 		Ledger:        a.Ledger,
-		Realtime:      a.Realtime,
+		Hub:           a.Realtime,
 		Notifications: a.Notifications,
 	})
 	parcels.RegisterRoutes(a.router, a.Parcels)

@@ -25,7 +25,7 @@ type alertRule func(ctx context.Context, userID uuid.UUID, now time.Time) ([]ass
 
 // ListAlerts evaluates every rule. Alerts are not stored, so each disappears with its cause.
 func (s *Service) ListAlerts(ctx context.Context, userID uuid.UUID) ([]assistantapi.Alert, error) {
-	_, now, err := s.Users.GetUserWithLocalTime(ctx, userID)
+	_, now, err := s.users.GetUserWithLocalTime(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
@@ -41,7 +41,7 @@ func (s *Service) ListAlerts(ctx context.Context, userID uuid.UUID) ([]assistant
 }
 
 func (s *Service) findHeldParcels(ctx context.Context, userID uuid.UUID, _ time.Time) (alerts []assistantapi.Alert, err error) {
-	parcels, err := s.Parcels.ListHeldParcels(ctx, userID)
+	parcels, err := s.parcels.ListHeldParcels(ctx, userID)
 	for _, parcel := range parcels {
 		alerts = append(alerts, assistantapi.Alert{
 			Kind:      assistantapi.AlertKindParcelHeld,
@@ -53,7 +53,7 @@ func (s *Service) findHeldParcels(ctx context.Context, userID uuid.UUID, _ time.
 }
 
 func (s *Service) findExpiringCards(ctx context.Context, userID uuid.UUID, now time.Time) (alerts []assistantapi.Alert, err error) {
-	cards, err := s.Methods.ListExpiringCards(ctx, userID, now.AddDate(0, 0, cardExpiryDayCount))
+	cards, err := s.methods.ListExpiringCards(ctx, userID, now.AddDate(0, 0, cardExpiryDayCount))
 	for _, card := range cards {
 		alerts = append(alerts, assistantapi.Alert{
 			Kind:      assistantapi.AlertKindCardExpiring,
@@ -67,7 +67,7 @@ func (s *Service) findExpiringCards(ctx context.Context, userID uuid.UUID, now t
 
 // findExpiringRequests reports the open shares that the user owes or is owed.
 func (s *Service) findExpiringRequests(ctx context.Context, userID uuid.UUID, now time.Time) (alerts []assistantapi.Alert, err error) {
-	page, err := s.MoneyRequests.ListOpenRequests(ctx, userID, pagination.Request[pagination.TimeKey]{Limit: maxOpenRequestCount})
+	page, err := s.moneyRequests.ListOpenRequests(ctx, userID, pagination.Request[pagination.TimeKey]{Limit: maxOpenRequestCount})
 	for _, request := range page.Items {
 		if request.ExpiresAt.Sub(now) > requestExpiryWindow {
 			continue

@@ -24,25 +24,38 @@ func (h handler) ListAssistantMessages(ctx context.Context, request assistantapi
 		return nil, err
 	}
 	page, err := h.service.ListMessages(ctx, requestctx.GetUserID(ctx), pageRequest)
-	return assistantapi.ListAssistantMessages200JSONResponse(page), err
+	if err != nil {
+		return nil, err
+	}
+	return assistantapi.ListAssistantMessages200JSONResponse(page), nil
 }
 
 func (h handler) SaveAssistantMessage(ctx context.Context, request assistantapi.SaveAssistantMessageRequestObject) (assistantapi.SaveAssistantMessageResponseObject, error) {
-	err := h.service.SaveMessage(ctx, requestctx.GetUserID(ctx), request.MessageID, *request.Body)
-	return assistantapi.SaveAssistantMessage204Response{}, err
+	if err := h.service.SaveMessage(ctx, requestctx.GetUserID(ctx), request.MessageID, *request.Body); err != nil {
+		return nil, err
+	}
+	return assistantapi.SaveAssistantMessage204Response{}, nil
 }
 
 func (h handler) MarkAssistantMessagesRead(ctx context.Context, request assistantapi.MarkAssistantMessagesReadRequestObject) (assistantapi.MarkAssistantMessagesReadResponseObject, error) {
-	err := h.service.MarkMessagesRead(ctx, requestctx.GetUserID(ctx), request.Body.Sequence)
-	return assistantapi.MarkAssistantMessagesRead204Response{}, err
+	if err := h.service.MarkMessagesRead(ctx, requestctx.GetUserID(ctx), request.Body.Sequence); err != nil {
+		return nil, err
+	}
+	return assistantapi.MarkAssistantMessagesRead204Response{}, nil
 }
 
 func (h handler) ListAlerts(ctx context.Context, _ assistantapi.ListAlertsRequestObject) (assistantapi.ListAlertsResponseObject, error) {
 	alerts, err := h.service.ListAlerts(ctx, requestctx.GetUserID(ctx))
-	return assistantapi.ListAlerts200JSONResponse{Items: alerts}, err
+	if err != nil {
+		return nil, err
+	}
+	return assistantapi.ListAlerts200JSONResponse{Items: alerts}, nil
 }
 
 func (h handler) GetSpendingSummary(ctx context.Context, request assistantapi.GetSpendingSummaryRequestObject) (assistantapi.GetSpendingSummaryResponseObject, error) {
 	spending, err := h.service.GetSpendingSummary(ctx, requestctx.GetUserID(ctx), request.Params)
-	return assistantapi.GetSpendingSummary200JSONResponse(spending), err
+	if err != nil {
+		return nil, err
+	}
+	return assistantapi.GetSpendingSummary200JSONResponse(spending), nil
 }

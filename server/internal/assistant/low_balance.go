@@ -21,19 +21,19 @@ const paymentWindowDayCount = 7
 // findLowBalances subtracts the coming payments from the balances in date order, and reports each
 // payment that is not covered, with the total that is missing by then.
 func (s *Service) findLowBalances(ctx context.Context, userID uuid.UUID, now time.Time) ([]assistantapi.Alert, error) {
-	userReminders, err := s.Reminders.RecomputeReminders(ctx, userID)
+	userReminders, err := s.reminders.RecomputeReminders(ctx, userID)
 	if err != nil || len(userReminders) == 0 {
 		return nil, err
 	}
-	savedBillers, err := s.Bills.ListSavedBillers(ctx, userID)
+	savedBillers, err := s.bills.ListSavedBillers(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
-	balances, err := s.Ledger.ListBalances(ctx, ledger.NewWalletAccount(userID))
+	balances, err := s.ledger.ListBalances(ctx, ledger.NewWalletAccount(userID))
 	if err != nil {
 		return nil, err
 	}
-	rates, err := s.FX.GetRateTable(ctx)
+	rates, err := s.fx.GetRateTable(ctx)
 	if err != nil {
 		return nil, err
 	}

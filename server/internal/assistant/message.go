@@ -60,10 +60,10 @@ func (s *Service) SaveMessage(ctx context.Context, userID, messageID uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	if err := s.Limiter.CountRequest(ctx, messageRule, userID.String()); err != nil {
+	if err := s.limiter.CountRequest(ctx, messageRule, userID.String()); err != nil {
 		return err
 	}
-	message := assistantMessage{UserID: userID, ID: messageID, Question: &question, Answer: &input.Answer, IsRead: true, CreatedAt: s.Clock.Now()}
+	message := assistantMessage{UserID: userID, ID: messageID, Question: &question, Answer: &input.Answer, IsRead: true, CreatedAt: s.clock.Now()}
 	return s.appendMessages(ctx, userID, []assistantMessage{message})
 }
 
@@ -72,7 +72,7 @@ func (s *Service) MarkMessagesRead(ctx context.Context, userID uuid.UUID, sequen
 	if err := s.store.markMessagesRead(ctx, userID, sequence); err != nil {
 		return err
 	}
-	s.Hub.InvalidateQueries(ctx, userID, "assistant")
+	s.hub.InvalidateQueries(ctx, userID, "assistant")
 	return nil
 }
 
@@ -85,11 +85,11 @@ func (s *Service) PostDueReminders(ctx context.Context, userID uuid.UUID, due []
 			UserID:      userID,
 			ID:          database.NewID(),
 			DueReminder: &assistantapi.DueReminder{ReminderID: reminder.ID, RemindAt: reminder.RemindAt, Event: reminder.Event},
-			CreatedAt:   s.Clock.Now(),
+			CreatedAt:   s.clock.Now(),
 		}
 	}
 	if index := slices.IndexFunc(due, func(reminder reminders.Reminder) bool { return !reminder.IsScheduledOnDevice }); index >= 0 {
-		s.Notifications.Notify(ctx, notifications.Notification{
+		s.notifications.Notify(ctx, notifications.Notification{
 			UserIDs: []uuid.UUID{userID},
 			Kind:    notifications.KindReminders,
 			Route:   "/assistant",
@@ -103,6 +103,6 @@ func (s *Service) appendMessages(ctx context.Context, userID uuid.UUID, messages
 	if err := s.store.insertMessages(ctx, messages); err != nil {
 		return err
 	}
-	s.Hub.InvalidateQueries(ctx, userID, "assistant")
+	s.hub.InvalidateQueries(ctx, userID, "assistant")
 	return nil
 }

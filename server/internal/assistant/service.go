@@ -36,11 +36,38 @@ type Dependencies struct {
 
 // Service stores messages and evaluates alerts.
 type Service struct {
-	Dependencies
-	store store
+	db            *database.DB
+	clock         clock.Clock
+	limiter       *ratelimit.Limiter
+	users         *users.Service
+	ledger        *ledger.Service
+	fx            *fx.Service
+	hub           *realtime.Hub
+	notifications *notifications.Service
+	reminders     *reminders.Service
+	bills         *bills.Service
+	methods       *linkedmethods.Service
+	parcels       *parcels.Service
+	moneyRequests *moneyrequests.Service
+	store         store
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:            dependencies.DB,
+		clock:         dependencies.Clock,
+		limiter:       dependencies.Limiter,
+		users:         dependencies.Users,
+		ledger:        dependencies.Ledger,
+		fx:            dependencies.FX,
+		hub:           dependencies.Hub,
+		notifications: dependencies.Notifications,
+		reminders:     dependencies.Reminders,
+		bills:         dependencies.Bills,
+		methods:       dependencies.Methods,
+		parcels:       dependencies.Parcels,
+		moneyRequests: dependencies.MoneyRequests,
+		store:         store{dependencies.DB},
+	}
 }

@@ -7,22 +7,19 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/assistantapi"
-	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/statements"
 )
-
-// The Spending screen excludes the same types, so that both show the same totals.
-var excludedTypes = []walletapi.TransactionType{walletapi.TransactionTypeExchange, walletapi.TransactionTypeChargeback}
 
 // GetSpendingSummary sums the payments of userID over whole days in the user's time zone.
 func (s *Service) GetSpendingSummary(ctx context.Context, userID uuid.UUID, query assistantapi.GetSpendingSummaryParams) (spending assistantapi.SpendingSummary, err error) {
 	if query.To.Before(query.From.Time) {
 		return spending, problem.ErrInvalidRequest.WithDetail("to=%s precedes from=%s", query.To, query.From)
 	}
-	user, now, err := s.Users.GetUserWithLocalTime(ctx, userID)
+	user, now, err := s.users.GetUserWithLocalTime(ctx, userID)
 	if err != nil {
 		return spending, err
 	}
@@ -30,13 +27,13 @@ func (s *Service) GetSpendingSummary(ctx context.Context, userID uuid.UUID, quer
 	if query.Search != nil {
 		filter.Search = *query.Search
 	}
-	start := civil.GetInstant(query.From.Time, 0, 0, now.Location())
-	end := civil.GetInstant(query.To.AddDate(0, 0, 1), 0, 0, now.Location())
-	sums, err := s.Ledger.SumDebits(ctx, filter, start, end)
+	start := civil.GetStartOfDay(query.From.Time, now.Location())
+	end := civil.GetStartOfDay(query.To.AddDate(0, 0, 1), now.Location())
+	sums, err := s.ledger.SumDebits(ctx, filter, start, end)
 	if err != nil {
 		return spending, err
 	}
-	rates, err := s.FX.GetRateTable(ctx)
+	rates, err := s.fx.GetRateTable(ctx)
 	if err != nil {
 		return spending, err
 	}
@@ -47,7 +44,7 @@ func (s *Service) GetSpendingSummary(ctx context.Context, userID uuid.UUID, quer
 	}
 	spending = assistantapi.SpendingSummary{Total: &total, Categories: []assistantapi.SpendingCategory{}}
 	for _, sum := range sums {
-		if slices.Contains(excludedTypes, sum.Type) {
+		if slices.Contains(statements.ListNonSpendingTypes(), sum.Type) {
 			continue
 		}
 		spending.Categories = append(spending.Categories, assistantapi.SpendingCategory{Type: sum.Type, Amount: sum.Amount})

@@ -20,7 +20,10 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 
 func (h handler) ListBillers(ctx context.Context, request billsapi.ListBillersRequestObject) (billsapi.ListBillersResponseObject, error) {
 	catalogue, err := h.service.SearchCatalogue(ctx, request.Params)
-	return billsapi.ListBillers200JSONResponse(catalogue), err
+	if err != nil {
+		return nil, err
+	}
+	return billsapi.ListBillers200JSONResponse(catalogue), nil
 }
 
 func (h handler) ListBillersForStaff(ctx context.Context, request billsapi.ListBillersForStaffRequestObject) (billsapi.ListBillersForStaffResponseObject, error) {
@@ -29,37 +32,54 @@ func (h handler) ListBillersForStaff(ctx context.Context, request billsapi.ListB
 		return nil, err
 	}
 	page, err := h.service.ListAllBillers(ctx, request.Params.Country, pageRequest)
+	if err != nil {
+		return nil, err
+	}
 	items := make([]billsapi.Biller, len(page.Items))
 	for index, biller := range page.Items {
 		items[index] = biller.ToAPI()
 	}
-	return billsapi.ListBillersForStaff200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
+	return billsapi.ListBillersForStaff200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 func (h handler) GetBiller(ctx context.Context, request billsapi.GetBillerRequestObject) (billsapi.GetBillerResponseObject, error) {
 	biller, err := h.service.GetBiller(ctx, request.BillerID)
-	return billsapi.GetBiller200JSONResponse(biller.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return billsapi.GetBiller200JSONResponse(biller.ToAPI()), nil
 }
 
 func (h handler) PayBill(ctx context.Context, request billsapi.PayBillRequestObject) (billsapi.PayBillResponseObject, error) {
 	transaction, err := h.service.PayBill(ctx, requestctx.GetUserID(ctx), *request.Body)
-	return billsapi.PayBill201JSONResponse(transaction.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return billsapi.PayBill201JSONResponse(transaction.ToAPI()), nil
 }
 
 func (h handler) ListSavedBillers(ctx context.Context, _ billsapi.ListSavedBillersRequestObject) (billsapi.ListSavedBillersResponseObject, error) {
 	savedBillers, err := h.service.ListSavedBillers(ctx, requestctx.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
 	items := make([]billsapi.SavedBiller, len(savedBillers))
 	for index, saved := range savedBillers {
 		items[index] = saved.ToAPI()
 	}
-	return billsapi.ListSavedBillers200JSONResponse{Items: items}, err
+	return billsapi.ListSavedBillers200JSONResponse{Items: items}, nil
 }
 
 func (h handler) RenameSavedBiller(ctx context.Context, request billsapi.RenameSavedBillerRequestObject) (billsapi.RenameSavedBillerResponseObject, error) {
-	err := h.service.RenameSavedBiller(ctx, requestctx.GetUserID(ctx), request.SavedBillerID, request.Body.Nickname)
-	return billsapi.RenameSavedBiller204Response{}, err
+	if err := h.service.RenameSavedBiller(ctx, requestctx.GetUserID(ctx), request.SavedBillerID, request.Body.Nickname); err != nil {
+		return nil, err
+	}
+	return billsapi.RenameSavedBiller204Response{}, nil
 }
 
 func (h handler) DeleteSavedBiller(ctx context.Context, request billsapi.DeleteSavedBillerRequestObject) (billsapi.DeleteSavedBillerResponseObject, error) {
-	return billsapi.DeleteSavedBiller204Response{}, h.service.DeleteSavedBiller(ctx, requestctx.GetUserID(ctx), request.SavedBillerID)
+	if err := h.service.DeleteSavedBiller(ctx, requestctx.GetUserID(ctx), request.SavedBillerID); err != nil {
+		return nil, err
+	}
+	return billsapi.DeleteSavedBiller204Response{}, nil
 }

@@ -59,13 +59,21 @@ func TestAcceptCall_AdmitsOneOfConcurrentDevices(t *testing.T) {
 	require.Equal(t, map[string]int{"ok": 1, "call_not_ringing": 1}, apptest.CountOutcomes(responses))
 }
 
-func TestAcceptCall_RejectsCallerAndCancelledCall(t *testing.T) {
+func TestAcceptCall_RejectsCaller(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
 	callID := server.startRingingCall(maya, leo)
 
 	maya.acceptCall(callID).RequireProblem("call_not_ringing")
+}
+
+func TestAcceptCall_RejectsCancelledCall(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
+	callID := server.startRingingCall(maya, leo)
+
 	require.Equal(t, calls.StatusCancelled, maya.endCall(callID).Status)
 	leo.acceptCall(callID).RequireProblem("call_not_ringing")
 }

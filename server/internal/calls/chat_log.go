@@ -29,7 +29,7 @@ func (s *Service) postCallLog(ctx context.Context, ended call) error {
 	return s.markCallLogRead(ctx, ended)
 }
 
-// markCallLogRead spares the callee a badge for a call that they saw. Earlier messages stay unread.
+// markCallLogRead clears the unread count of a call that the callee saw. Earlier messages stay unread.
 func (s *Service) markCallLogRead(ctx context.Context, ended call) error {
 	view, err := s.chat.GetChat(ctx, *ended.ChatID, *ended.CalleeID)
 	if err != nil || view.UnreadCount != 1 {

@@ -60,7 +60,7 @@ func TestPhoneCall_HangsUpAtNextHeartbeatIfCommandIsLost(t *testing.T) {
 	server := newCallServer(t)
 	maya := server.createPhoneCaller(1_00)
 	_, network := server.startAnsweredPhoneCall(maya)
-	require.NoError(t, server.App.DB.Conn(t.Context()).Exec("UPDATE calls SET status = 'completed', ended_at = answered_at").Error)
+	server.ExecuteSQL("UPDATE calls SET status = 'completed', ended_at = answered_at")
 
 	server.Clock.Advance(5 * time.Minute)
 

@@ -101,13 +101,13 @@ func (s *Service) endAbandonedCalls(ctx context.Context, client realtime.Client,
 
 func (s *Service) expireCalls(ctx context.Context) error {
 	callIDs, err := s.store.listDueCallIDs(ctx, s.clock.Now())
-	for _, callID := range callIDs {
-		if !s.supervisors.hasCall(callID) {
-			_, modifyErr := s.modifyCall(ctx, callID, s.checkLiveness)
-			err = errors.Join(err, modifyErr)
-		}
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, slices.DeleteFunc(callIDs, s.supervisors.hasCall), func(ctx context.Context, callID uuid.UUID) error {
+		_, err := s.modifyCall(ctx, callID, s.checkLiveness)
+		return err
+	})
 }
 
 func (s *Service) checkLiveness(ctx context.Context, current *call) error {
@@ -125,7 +125,7 @@ func (s *Service) checkLiveness(ctx context.Context, current *call) error {
 	return nil
 }
 
-// probeDevices measures silence up to the previous probe, so server downtime does not count as silence.
+// probeDevices measures heartbeat age at the previous probe, so server downtime does not end a call.
 func (s *Service) probeDevices(ctx context.Context, current *call, now time.Time) {
 	oldestHeartbeatAt := slices.MinFunc([]time.Time{current.CallerHeartbeatAt, current.CalleeHeartbeatAt}, time.Time.Compare)
 	if current.ProbedAt.Sub(oldestHeartbeatAt) >= deviceHeartbeatTimeout {

@@ -41,7 +41,7 @@ func (s *Service) CollectDebt(ctx context.Context, paymentID uuid.UUID) (externa
 // WriteOffDebt deducts the remaining debt of a chargeback from the fee account.
 func (s *Service) WriteOffDebt(ctx context.Context, paymentID uuid.UUID) (externalpaymentsapi.DebtReduction, error) {
 	return s.reduceDebt(ctx, paymentID, func(ctx context.Context, payment Payment) (money.Money, error) {
-		_, err := s.dependencies.Ledger.Post(ctx, ledger.Posting{
+		_, err := s.ledger.Post(ctx, ledger.Posting{
 			Movements: []ledger.Movement{{From: feeAccount, To: payment.getReceivableAccount(), Amount: payment.getDebt()}},
 		})
 		return payment.getDebt(), err
@@ -52,7 +52,7 @@ func (s *Service) WriteOffDebt(ctx context.Context, paymentID uuid.UUID) (extern
 func (s *Service) reduceDebt(
 	ctx context.Context, paymentID uuid.UUID, postReduction func(context.Context, Payment) (money.Money, error),
 ) (reduction externalpaymentsapi.DebtReduction, err error) {
-	err = s.dependencies.DB.RunTransaction(ctx, func(ctx context.Context) error {
+	err = s.db.RunTransaction(ctx, func(ctx context.Context) error {
 		payment, err := s.lockOwnerAndPayment(ctx, paymentID)
 		if err != nil {
 			return err
@@ -77,7 +77,7 @@ func (s *Service) lockOwnerAndPayment(ctx context.Context, paymentID uuid.UUID) 
 	if err != nil {
 		return Payment{}, err
 	}
-	if err := s.dependencies.Ledger.LockOwner(ctx, userID); err != nil {
+	if err := s.ledger.LockOwner(ctx, userID); err != nil {
 		return Payment{}, err
 	}
 	return s.store.lockPayment(ctx, paymentID)
@@ -87,13 +87,13 @@ func (s *Service) lockOwnerAndPayment(ctx context.Context, paymentID uuid.UUID) 
 // the wallet no longer holds remains as a debt.
 func (s *Service) postChargeback(ctx context.Context, payment *Payment) error {
 	payment.Status, payment.DebtMinor = provider.StatusChargedBack, payment.getNetAmount().AmountMinor
-	if err := s.dependencies.Ledger.FreezeUser(ctx, payment.UserID, ledger.FreezeSourceStaff); err != nil {
+	if err := s.ledger.FreezeUser(ctx, payment.UserID, ledger.FreezeSourceStaff); err != nil {
 		return err
 	}
-	s.dependencies.Realtime.InvalidateQueries(ctx, payment.UserID, "security")
-	s.dependencies.Logger.WarnContext(ctx, "chargeback freezes user", "user_id", payment.UserID, "payment_id", payment.ID)
+	s.hub.InvalidateQueries(ctx, payment.UserID, "security")
+	s.logger.WarnContext(ctx, "chargeback freezes user", "user_id", payment.UserID, "payment_id", payment.ID)
 
-	_, err := s.dependencies.Ledger.Post(ctx, ledger.Posting{Movements: removeZeroMovements(
+	_, err := s.ledger.Post(ctx, ledger.Posting{Movements: removeZeroMovements(
 		ledger.Movement{From: payment.getReceivableAccount(), To: settlementAccount, Amount: payment.getDebt()},
 		ledger.Movement{From: feeAccount, To: settlementAccount, Amount: payment.getFee()},
 	)})
@@ -108,16 +108,16 @@ func (s *Service) postChargeback(ctx context.Context, payment *Payment) error {
 // debitDebt moves as much of the debt as the wallet holds to the receivable account, and returns it.
 func (s *Service) debitDebt(ctx context.Context, payment Payment) (money.Money, error) {
 	wallet, debt := ledger.NewWalletAccount(payment.UserID), payment.getDebt()
-	balanceMinor, err := s.dependencies.Ledger.LockBalance(ctx, wallet, debt.Currency)
+	balanceMinor, err := s.ledger.LockBalance(ctx, wallet, debt.Currency)
 	debit := money.New(debt.Currency, min(balanceMinor, debt.AmountMinor))
 	if err != nil || debit.AmountMinor == 0 {
 		return debit, err
 	}
-	topUp, err := s.dependencies.Ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
+	topUp, err := s.ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
 	if err != nil {
 		return debit, err
 	}
-	_, err = s.dependencies.Ledger.Post(ctx, ledger.Posting{
+	_, err = s.ledger.Post(ctx, ledger.Posting{
 		IgnoresFreeze: true,
 		Movements:     []ledger.Movement{{From: wallet, To: payment.getReceivableAccount(), Amount: debit}},
 		Transactions: []ledger.Transaction{{

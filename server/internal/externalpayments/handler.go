@@ -46,7 +46,7 @@ func (h handler) CancelExternalPayment(c fiber.Ctx, paymentID uuid.UUID) error {
 }
 
 func (h handler) ReceiveProviderWebhook(c fiber.Ctx, _ externalpaymentsapi.ReceiveProviderWebhookParams) error {
-	client := h.service.dependencies.Provider
+	client := h.service.provider
 	if client == nil {
 		return problem.ErrFeatureUnavailable
 	}

@@ -25,7 +25,7 @@ func (s *Service) ListJobs() []jobs.Job {
 
 // resolveDuePayments logs a failed lookup and continues, so that one payment cannot block the rest.
 func (s *Service) resolveDuePayments(ctx context.Context) error {
-	startTime := s.dependencies.Clock.Now()
+	startTime := s.clock.Now()
 	for {
 		duePayments, err := s.store.listDuePayments(ctx, startTime, lookupBatchSize)
 		if err != nil || len(duePayments) == 0 {
@@ -36,7 +36,7 @@ func (s *Service) resolveDuePayments(ctx context.Context) error {
 		for _, payment := range duePayments {
 			group.Go(func() error {
 				if err := s.resolvePayment(ctx, payment); err != nil {
-					s.dependencies.Logger.WarnContext(ctx, "status lookup failed", "payment_id", payment.ID, "error", err)
+					s.logger.WarnContext(ctx, "status lookup failed", "payment_id", payment.ID, "error", err)
 				}
 				return s.store.setNextLookupTime(ctx, payment.ID, calculateNextLookupTime(payment, startTime))
 			})
@@ -49,9 +49,9 @@ func (s *Service) resolveDuePayments(ctx context.Context) error {
 
 // resolvePayment resubmits a payment that the provider never received, under the same ID.
 func (s *Service) resolvePayment(ctx context.Context, payment Payment) error {
-	state, err := s.dependencies.Provider.GetPayment(ctx, payment.ID)
+	state, err := s.provider.GetPayment(ctx, payment.ID)
 	if errors.Is(err, provider.ErrNotFound) {
-		state, err = s.dependencies.Provider.PutPayment(ctx, payment.ID, payment.Request)
+		state, err = s.provider.PutPayment(ctx, payment.ID, payment.Request)
 	}
 	if err != nil {
 		return err

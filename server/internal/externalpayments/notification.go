@@ -32,13 +32,13 @@ var statusTexts = map[provider.Status]notifications.LocalizedText{
 // new status.
 func (s *Service) applyDeferredState(ctx context.Context, state provider.Payment) error {
 	payment, hasNewStatus, err := s.applyState(ctx, state)
-	// A webhook can overtake the provider's response, whose receipt then shows the outcome.
-	isImmediate := s.dependencies.Clock.Now().Sub(payment.CreatedAt) < immediateOutcomeWindow
+	// A webhook can arrive before the provider's response, whose receipt then shows the outcome.
+	isImmediate := s.clock.Now().Sub(payment.CreatedAt) < immediateOutcomeWindow
 	if err != nil || !hasNewStatus || isImmediate {
 		return err
 	}
 	language := commonapi.Language(payment.Request.Language)
-	s.dependencies.Notifications.Notify(ctx, notifications.Notification{
+	s.notifications.Notify(ctx, notifications.Notification{
 		UserIDs: []uuid.UUID{payment.UserID},
 		Kind:    notifications.KindPayments,
 		Route:   "/transactions/" + payment.TransactionID.String(),

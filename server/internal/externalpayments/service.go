@@ -31,7 +31,7 @@ type Dependencies struct {
 	Ledger        *ledger.Service
 	Payments      *payments.Service
 	Notifications *notifications.Service
-	Realtime      *realtime.Hub
+	Hub           *realtime.Hub
 }
 
 // CompletionHook runs in the database transaction that completes payment.
@@ -39,14 +39,33 @@ type CompletionHook func(ctx context.Context, payment Payment) error
 
 // Service creates and resolves external payments.
 type Service struct {
-	dependencies    Dependencies
+	db              *database.DB
+	clock           clock.Clock
+	logger          *slog.Logger
+	provider        *provider.Client
+	users           *users.Service
+	ledger          *ledger.Service
+	payments        *payments.Service
+	notifications   *notifications.Service
+	hub             *realtime.Hub
 	store           store
 	completionHooks []CompletionHook
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:            dependencies.DB,
+		clock:         dependencies.Clock,
+		logger:        dependencies.Logger,
+		provider:      dependencies.Provider,
+		users:         dependencies.Users,
+		ledger:        dependencies.Ledger,
+		payments:      dependencies.Payments,
+		notifications: dependencies.Notifications,
+		hub:           dependencies.Hub,
+		store:         store{dependencies.DB},
+	}
 }
 
 // AddCompletionHook registers hook. Call it during wiring only.
@@ -70,11 +89,11 @@ type Order struct {
 func (s *Service) ExecutePayment(
 	ctx context.Context, userID uuid.UUID, buildOrder func(ctx context.Context) (Order, error),
 ) (ledger.Transaction, error) {
-	if s.dependencies.Provider == nil {
+	if s.provider == nil {
 		return ledger.Transaction{}, problem.ErrFeatureUnavailable
 	}
 	var payment Payment
-	transaction, err := s.dependencies.Payments.Execute(ctx, userID, func(ctx context.Context) (transaction ledger.Transaction, err error) {
+	transaction, err := s.payments.Execute(ctx, userID, func(ctx context.Context) (transaction ledger.Transaction, err error) {
 		order, err := buildOrder(ctx)
 		if err != nil {
 			return ledger.Transaction{}, err
@@ -87,19 +106,19 @@ func (s *Service) ExecutePayment(
 		return transaction, err
 	}
 
-	state, err := s.dependencies.Provider.PutPayment(ctx, payment.ID, payment.Request)
+	state, err := s.provider.PutPayment(ctx, payment.ID, payment.Request)
 	if err == nil {
 		_, _, err = s.applyState(ctx, state)
 	}
 	if err != nil {
-		s.dependencies.Logger.WarnContext(ctx, "payment stays pending until its status lookup", "payment_id", payment.ID, "error", err)
+		s.logger.WarnContext(ctx, "payment stays pending until its status lookup", "payment_id", payment.ID, "error", err)
 		return transaction, nil
 	}
-	return s.dependencies.Ledger.GetTransaction(ctx, userID, transaction.ID)
+	return s.ledger.GetTransaction(ctx, userID, transaction.ID)
 }
 
 func (s *Service) createPayment(ctx context.Context, order Order) (payment Payment, transaction ledger.Transaction, err error) {
-	user, err := s.dependencies.Users.GetUser(ctx, order.PayerID)
+	user, err := s.users.GetUser(ctx, order.PayerID)
 	if err != nil {
 		return payment, transaction, err
 	}
@@ -113,7 +132,7 @@ func (s *Service) createPayment(ctx context.Context, order Order) (payment Payme
 	} else {
 		request.Direction, request.Amount = provider.DirectionPayout, order.Amount
 		order.Payee, order.IsPending = clearingAccount, true
-		transaction, err = s.dependencies.Payments.PayOrder(ctx, order.Order)
+		transaction, err = s.payments.PayOrder(ctx, order.Order)
 	}
 	if err != nil {
 		return payment, transaction, err
@@ -137,7 +156,7 @@ func (s *Service) createPayment(ctx context.Context, order Order) (payment Payme
 
 // createPendingCredit posts nothing, so it applies the checks that the ledger applies to a debit.
 func (s *Service) createPendingCredit(ctx context.Context, order payments.Order, grossAmount money.Money) (ledger.Transaction, error) {
-	freezeSources, err := s.dependencies.Ledger.ListFreezeSources(ctx, order.PayerID)
+	freezeSources, err := s.ledger.ListFreezeSources(ctx, order.PayerID)
 	switch {
 	case err != nil:
 		return ledger.Transaction{}, err
@@ -146,7 +165,7 @@ func (s *Service) createPendingCredit(ctx context.Context, order payments.Order,
 	case grossAmount.AmountMinor > money.MaxAmountMinor:
 		return ledger.Transaction{}, ledger.ErrAmountTooLarge
 	}
-	return s.dependencies.Ledger.CreateTransaction(ctx, ledger.Transaction{
+	return s.ledger.CreateTransaction(ctx, ledger.Transaction{
 		UserID:      order.PayerID,
 		Type:        order.Type,
 		Status:      ledger.StatusPending,
@@ -182,10 +201,10 @@ func (s *Service) CancelPayment(ctx context.Context, userID, paymentID uuid.UUID
 		return nil
 	case payment.Instructions == nil:
 		return ErrNotCancellable
-	case s.dependencies.Provider == nil:
+	case s.provider == nil:
 		return problem.ErrFeatureUnavailable
 	}
-	state, err := s.dependencies.Provider.CancelPayment(ctx, paymentID)
+	state, err := s.provider.CancelPayment(ctx, paymentID)
 	if err != nil {
 		return fmt.Errorf("%w: cancel payment_id=%s: %w", problem.ErrServiceUnavailable, paymentID, err)
 	}

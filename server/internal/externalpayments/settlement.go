@@ -27,7 +27,7 @@ func (s *Service) applyState(ctx context.Context, state provider.Payment) (payme
 	if state.Status == provider.StatusChargedBack {
 		lockPayment = s.lockOwnerAndPayment
 	}
-	err = s.dependencies.DB.RunTransaction(ctx, func(ctx context.Context) error {
+	err = s.db.RunTransaction(ctx, func(ctx context.Context) error {
 		if payment, err = lockPayment(ctx, state.ID); err != nil {
 			return err
 		}
@@ -51,7 +51,7 @@ func (s *Service) advancePayment(ctx context.Context, payment *Payment, state pr
 	case isPending && state.Status == provider.StatusPending:
 		if payment.Instructions == nil && state.Instructions != nil {
 			payment.Instructions = state.Instructions
-			s.dependencies.Realtime.InvalidateQueries(ctx, payment.UserID, "transactions")
+			s.hub.InvalidateQueries(ctx, payment.UserID, "transactions")
 		}
 	case isPending && state.Status == provider.StatusSucceeded:
 		return s.completePayment(ctx, payment)
@@ -66,7 +66,7 @@ func (s *Service) advancePayment(ctx context.Context, payment *Payment, state pr
 	case payment.Status == provider.StatusSucceeded && isChargeback:
 		return s.postChargeback(ctx, payment)
 	case state.Status != provider.StatusPending && isFailure(state.Status) != isFailure(payment.Status):
-		s.dependencies.Logger.ErrorContext(ctx, "provider contradicts the final status of a payment",
+		s.logger.ErrorContext(ctx, "provider contradicts the final status of a payment",
 			"payment_id", payment.ID, "status", payment.Status, "provider_status", state.Status)
 	}
 	return nil
@@ -85,7 +85,7 @@ func (s *Service) completePayment(ctx context.Context, payment *Payment) error {
 			ledger.Movement{From: settlementAccount, To: feeAccount, Amount: payment.getFee()},
 		)
 	}
-	result, err := s.dependencies.Ledger.Post(ctx, ledger.Posting{Movements: movements})
+	result, err := s.ledger.Post(ctx, ledger.Posting{Movements: movements})
 	if err != nil {
 		return err
 	}
@@ -102,15 +102,15 @@ func (s *Service) failPayment(ctx context.Context, payment *Payment, state provi
 	if err := s.endPayment(ctx, payment, state.Status, update); err != nil || payment.isCollection() {
 		return err
 	}
-	transaction, err := s.dependencies.Ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
+	transaction, err := s.ledger.GetTransaction(ctx, payment.UserID, payment.TransactionID)
 	if err != nil {
 		return err
 	}
-	return s.dependencies.Ledger.Reverse(ctx, *transaction.PostingID)
+	return s.ledger.Reverse(ctx, *transaction.PostingID)
 }
 
 func (s *Service) endPayment(ctx context.Context, payment *Payment, status provider.Status, update ledger.StatusUpdate) error {
-	wasPending, err := s.dependencies.Ledger.UpdateTransactionStatus(ctx, payment.TransactionID, update)
+	wasPending, err := s.ledger.UpdateTransactionStatus(ctx, payment.TransactionID, update)
 	if err == nil && !wasPending {
 		return fmt.Errorf("transaction_id=%s is not pending", payment.TransactionID)
 	}
@@ -128,10 +128,10 @@ func (s *Service) ReversePayout(ctx context.Context, debit ledger.Transaction) e
 	if payment.SettlementPostingID == nil {
 		return fmt.Errorf("payment_id=%s is not a completed payout", payment.ID)
 	}
-	if err := s.dependencies.Ledger.Reverse(ctx, *payment.SettlementPostingID); err != nil {
+	if err := s.ledger.Reverse(ctx, *payment.SettlementPostingID); err != nil {
 		return err
 	}
-	return s.dependencies.Ledger.Reverse(ctx, *debit.PostingID)
+	return s.ledger.Reverse(ctx, *debit.PostingID)
 }
 
 func removeZeroMovements(movements ...ledger.Movement) []ledger.Movement {

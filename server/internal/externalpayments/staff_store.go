@@ -34,7 +34,8 @@ func (s store) listStalePayments(ctx context.Context, endTime time.Time, page pa
 func (s store) listChargebacks(ctx context.Context, page pagination.Request[pagination.TimeKey]) ([]Chargeback, error) {
 	var chargebacks []Chargeback
 	err := s.selectStaffPage(ctx, page).Where("payment.status = 'charged_back'").
-		Where("(debt_minor > 0 OR EXISTS (SELECT FROM account_freezes WHERE user_id = users.id AND source = 'staff'))").
+		Where(`(debt_minor > 0
+			OR closed_at IS NULL AND EXISTS (SELECT FROM account_freezes WHERE user_id = users.id AND source = 'staff'))`).
 		Find(&chargebacks).Error
 	return chargebacks, database.WrapError(err, "select chargebacks")
 }

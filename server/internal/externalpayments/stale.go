@@ -18,7 +18,7 @@ type StalePayment = externalpaymentsapi.StalePayment
 func (s *Service) ListStalePayments(
 	ctx context.Context, minAge time.Duration, page pagination.Request[pagination.TimeKey],
 ) (pagination.Page[StalePayment], error) {
-	stalePayments, err := s.store.listStalePayments(ctx, s.dependencies.Clock.Now().Add(-minAge), page)
+	stalePayments, err := s.store.listStalePayments(ctx, s.clock.Now().Add(-minAge), page)
 	if err != nil {
 		return pagination.Page[StalePayment]{}, err
 	}

@@ -96,7 +96,7 @@ func TestWebhook_NotifiesUserOfLaterOutcome(t *testing.T) {
 	require.Equal(t, "/transactions/"+pickup.ID.String(), notification.Route)
 }
 
-func TestChargeback_RepeatedDebitsOnceAndFreezesUser(t *testing.T) {
+func TestChargeback_RepeatedDebitsOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.Provider.SetBehavior(fakeprovider.Behavior{WebhookRepeatCount: 2})
@@ -105,6 +105,14 @@ func TestChargeback_RepeatedDebitsOnceAndFreezesUser(t *testing.T) {
 
 	require.Equal(t, initialTotals, f.SumAccounts(money.EUR))
 	require.Equal(t, walletapi.TransactionTypeChargeback, f.maya.ListTransactions()[0].Type)
+}
+
+func TestChargeback_FreezesUser(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.Provider.SetPaymentStatus(*f.createTopUp().SubjectID, provider.StatusChargedBack, "")
+
 	f.maya.Pay("/cash-outs", f.buildCardRequest()).RequireProblem("account_frozen")
 }
 

@@ -99,7 +99,7 @@ func TestAttachPhoto_RejectsDocument(t *testing.T) {
 	require.ErrorIs(t, f.attachPhoto(f.maya, files.KindAvatar, f.maya.ID), files.ErrFileNotPhoto)
 }
 
-func TestDetachFile_EndsAccessAndSchedulesDeletion(t *testing.T) {
+func TestDetachFile_EndsAccess(t *testing.T) {
 	t.Parallel()
 	f := newAccessFixture(t)
 	require.NoError(t, f.attachPhoto(f.maya, files.KindAvatar, f.maya.ID))
@@ -107,6 +107,15 @@ func TestDetachFile_EndsAccessAndSchedulesDeletion(t *testing.T) {
 	require.NoError(t, f.server.App.Files.DetachFile(t.Context(), f.photoID))
 
 	f.requireUnreadable(f.maya)
+}
+
+func TestDetachFile_SchedulesDeletion(t *testing.T) {
+	t.Parallel()
+	f := newAccessFixture(t)
+	require.NoError(t, f.attachPhoto(f.maya, files.KindAvatar, f.maya.ID))
+
+	require.NoError(t, f.server.App.Files.DetachFile(t.Context(), f.photoID))
+
 	f.server.RunJob("delete_expired_files")
 	require.Empty(t, listContentPaths(t, f.server))
 }

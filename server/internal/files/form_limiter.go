@@ -14,16 +14,31 @@ const maxFormMetadataBytes = 16 << 10
 
 var errFormMetadataTooLarge = problem.ErrInvalidRequest.WithDetail("part headers and text fields exceed %d bytes", maxFormMetadataBytes)
 
-// limitFormMetadata returns body unchanged, but fails with errFormMetadataTooLarge once too much of
-// it is not file content. Fiber's form parser would hold 10 MB of that in memory for each upload.
-// The caller must call stop before it releases body.
-func limitFormMetadata(body io.Reader, boundary string) (limited io.Reader, stop func()) {
-	reader, writer := io.Pipe()
-	var group sync.WaitGroup
-	group.Go(func() { writer.CloseWithError(scanForm(io.TeeReader(body, writer), boundary)) })
-	return reader, func() {
-		reader.Close()
-		group.Wait()
+// formLimiter returns a multipart body unchanged, but fails with errFormMetadataTooLarge once too much
+// of it is not file content. Fiber's form parser would hold 10 MB of that in memory for each upload.
+type formLimiter struct {
+	body     io.Reader
+	boundary string
+
+	scanned   *io.PipeReader
+	scanGroup sync.WaitGroup
+}
+
+// Read starts the scan on its first call, so that body is read only while the handler waits for it.
+func (l *formLimiter) Read(buffer []byte) (int, error) {
+	if l.scanned == nil {
+		var writer *io.PipeWriter
+		l.scanned, writer = io.Pipe()
+		l.scanGroup.Go(func() { writer.CloseWithError(scanForm(io.TeeReader(l.body, writer), l.boundary)) })
+	}
+	return l.scanned.Read(buffer)
+}
+
+// stopScan must be called before body is released.
+func (l *formLimiter) stopScan() {
+	if l.scanned != nil {
+		l.scanned.Close()
+		l.scanGroup.Wait()
 	}
 }
 

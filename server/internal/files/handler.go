@@ -45,10 +45,12 @@ func (h handler) UploadFile(c fiber.Ctx) error {
 		reservedBytes = int64(contentLength)
 	}
 	if body := c.Request().BodyStream(); body != nil {
-		boundary := string(c.Request().Header.MultipartFormBoundary())
-		limitedBody, stop := limitFormMetadata(h.newDeadlineReader(body, c.RequestCtx().SetReadDeadline), boundary)
-		defer stop()
-		c.Request().SetBodyStream(limitedBody, contentLength)
+		limiter := &formLimiter{
+			body:     h.newDeadlineReader(body, c.RequestCtx().SetReadDeadline),
+			boundary: string(c.Request().Header.MultipartFormBoundary()),
+		}
+		defer limiter.stopScan()
+		c.Request().SetBodyStream(limiter, contentLength)
 	}
 	ctx := c.Context()
 	file, err := h.service.receiveFile(ctx, requestctx.GetUserID(ctx), reservedBytes, func(outputPath string) (string, error) {

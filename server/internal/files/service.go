@@ -89,19 +89,6 @@ func (s *Service) DetachFile(ctx context.Context, fileID uuid.UUID) error {
 	return s.store.detachFile(ctx, fileID)
 }
 
-// GetFiles returns the unexpired files among fileIDs, without an access check.
-func (s *Service) GetFiles(ctx context.Context, fileIDs []uuid.UUID) (map[uuid.UUID]File, error) {
-	filesByID := make(map[uuid.UUID]File, len(fileIDs))
-	if len(fileIDs) == 0 {
-		return filesByID, nil
-	}
-	files, err := s.store.listFiles(ctx, fileIDs, s.clock.Now())
-	for _, file := range files {
-		filesByID[file.ID] = file
-	}
-	return filesByID, err
-}
-
 // GetReadableFile returns ErrFileNotFound unless userID may read the file. Once a file is attached,
 // its subject's authorizer decides for the uploader too.
 func (s *Service) GetReadableFile(ctx context.Context, userID, fileID uuid.UUID) (File, error) {

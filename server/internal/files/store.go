@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"tidewire/server/internal/platform/database"
 )
@@ -32,23 +31,13 @@ func (s store) sumQuotaBytes(ctx context.Context, uploaderID uuid.UUID, since ti
 	return usedBytes, database.WrapError(err, "sum file sizes uploader_id=%s", uploaderID)
 }
 
-func (s store) selectUnexpired(ctx context.Context, now time.Time) *gorm.DB {
-	return s.db.Conn(ctx).Where("expires_at IS NULL OR expires_at > ?", now)
-}
-
 func (s store) getFile(ctx context.Context, fileID uuid.UUID, now time.Time) (File, error) {
 	var file File
-	err := s.selectUnexpired(ctx, now).Where("id = ?", fileID).Take(&file).Error
+	err := s.db.Conn(ctx).Where("id = ? AND (expires_at IS NULL OR expires_at > ?)", fileID, now).Take(&file).Error
 	if database.IsNotFound(err) {
 		return File{}, ErrFileNotFound
 	}
 	return file, database.WrapError(err, "select file id=%s", fileID)
-}
-
-func (s store) listFiles(ctx context.Context, fileIDs []uuid.UUID, now time.Time) ([]File, error) {
-	var files []File
-	err := s.selectUnexpired(ctx, now).Where("id IN ?", fileIDs).Find(&files).Error
-	return files, database.WrapError(err, "select files file_count=%d", len(fileIDs))
 }
 
 func (s store) attachFile(ctx context.Context, uploaderID, fileID uuid.UUID, subject Subject, now time.Time) (File, error) {

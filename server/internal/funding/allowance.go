@@ -18,7 +18,7 @@ type allowance struct {
 	minorUnitRate decimal.Decimal
 }
 
-// calculateUsageMinor rounds up, so that splitting a payment cannot stretch the limit.
+// calculateUsageMinor rounds up, so that splitting a payment cannot exceed the limit.
 func (a allowance) calculateUsageMinor(amountMinor int64) int64 {
 	return decimal.NewFromInt(amountMinor).Mul(a.minorUnitRate).Ceil().IntPart()
 }
@@ -38,17 +38,17 @@ func (s *Service) GetRemainingAllowance(
 func (s *Service) calculateAllowance(
 	ctx context.Context, userID uuid.UUID, direction fundingapi.FundingDirection, rule CountryRule, currency money.Currency,
 ) (allowance, error) {
-	startOfDay, err := rule.getStartOfDay(s.dependencies.Clock.Now())
+	startOfDay, err := rule.getStartOfDay(s.clock.Now())
 	if err != nil {
 		return allowance{}, err
 	}
-	usageMinor, err := s.dependencies.ExternalPayments.SumLimitUsage(ctx, userID, walletapi.TransactionType(direction), rule.Country, startOfDay)
+	usageMinor, err := s.externalPayments.SumLimitUsage(ctx, userID, walletapi.TransactionType(direction), rule.Country, startOfDay)
 	if err != nil {
 		return allowance{}, err
 	}
 	minorUnitRate := decimal.NewFromInt(1)
 	if currency != rule.Currency {
-		rate, err := s.dependencies.FX.GetCurrentRate(ctx, currency, rule.Currency)
+		rate, err := s.fx.GetCurrentRate(ctx, currency, rule.Currency)
 		if err != nil {
 			return allowance{}, err
 		}

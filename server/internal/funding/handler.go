@@ -19,12 +19,18 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 
 func (h handler) ListCountryRules(ctx context.Context, _ fundingapi.ListCountryRulesRequestObject) (fundingapi.ListCountryRulesResponseObject, error) {
 	items, err := h.listRuleItems(ctx)
-	return fundingapi.ListCountryRules200JSONResponse{Items: items}, err
+	if err != nil {
+		return nil, err
+	}
+	return fundingapi.ListCountryRules200JSONResponse{Items: items}, nil
 }
 
 func (h handler) ListCountryRulesForStaff(ctx context.Context, _ fundingapi.ListCountryRulesForStaffRequestObject) (fundingapi.ListCountryRulesForStaffResponseObject, error) {
 	items, err := h.listRuleItems(ctx)
-	return fundingapi.ListCountryRulesForStaff200JSONResponse{Items: items}, err
+	if err != nil {
+		return nil, err
+	}
+	return fundingapi.ListCountryRulesForStaff200JSONResponse{Items: items}, nil
 }
 
 func (h handler) listRuleItems(ctx context.Context) ([]fundingapi.CountryRule, error) {
@@ -39,15 +45,24 @@ func (h handler) listRuleItems(ctx context.Context) ([]fundingapi.CountryRule, e
 func (h handler) GetFundingAllowance(ctx context.Context, request fundingapi.GetFundingAllowanceRequestObject) (fundingapi.GetFundingAllowanceResponseObject, error) {
 	query := request.Params
 	remaining, err := h.service.GetRemainingAllowance(ctx, requestctx.GetUserID(ctx), query.Direction, query.Country, query.Currency)
-	return fundingapi.GetFundingAllowance200JSONResponse{Remaining: remaining}, err
+	if err != nil {
+		return nil, err
+	}
+	return fundingapi.GetFundingAllowance200JSONResponse{Remaining: remaining}, nil
 }
 
 func (h handler) CreateTopUp(ctx context.Context, request fundingapi.CreateTopUpRequestObject) (fundingapi.CreateTopUpResponseObject, error) {
 	transaction, err := h.service.CreatePayment(ctx, requestctx.GetUserID(ctx), fundingapi.FundingDirectionTopup, *request.Body)
-	return fundingapi.CreateTopUp201JSONResponse(transaction.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return fundingapi.CreateTopUp201JSONResponse(transaction.ToAPI()), nil
 }
 
 func (h handler) CreateCashOut(ctx context.Context, request fundingapi.CreateCashOutRequestObject) (fundingapi.CreateCashOutResponseObject, error) {
 	transaction, err := h.service.CreatePayment(ctx, requestctx.GetUserID(ctx), fundingapi.FundingDirectionCashout, *request.Body)
-	return fundingapi.CreateCashOut201JSONResponse(transaction.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return fundingapi.CreateCashOut201JSONResponse(transaction.ToAPI()), nil
 }

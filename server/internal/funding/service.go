@@ -34,13 +34,26 @@ type Dependencies struct {
 
 // Service applies country rules.
 type Service struct {
-	dependencies Dependencies
-	store        store
+	db               *database.DB
+	clock            clock.Clock
+	ledger           *ledger.Service
+	fx               *fx.Service
+	methods          *linkedmethods.Service
+	externalPayments *externalpayments.Service
+	store            store
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:               dependencies.DB,
+		clock:            dependencies.Clock,
+		ledger:           dependencies.Ledger,
+		fx:               dependencies.FX,
+		methods:          dependencies.Methods,
+		externalPayments: dependencies.ExternalPayments,
+		store:            store{dependencies.DB},
+	}
 }
 
 // SetCountryRules stores rules, whose channel lists must not be nil. Other countries keep theirs.
@@ -57,7 +70,7 @@ func (s *Service) ListCountryRules(ctx context.Context) ([]CountryRule, error) {
 func (s *Service) CreatePayment(
 	ctx context.Context, userID uuid.UUID, direction fundingapi.FundingDirection, request fundingapi.FundingRequest,
 ) (ledger.Transaction, error) {
-	return s.dependencies.ExternalPayments.ExecutePayment(ctx, userID, func(ctx context.Context) (externalpayments.Order, error) {
+	return s.externalPayments.ExecutePayment(ctx, userID, func(ctx context.Context) (externalpayments.Order, error) {
 		order := externalpayments.Order{
 			Order: payments.Order{
 				PayerID:  userID,
@@ -125,7 +138,7 @@ func (s *Service) setLinkedMethod(ctx context.Context, order *externalpayments.O
 	if methodID == nil {
 		return problem.ErrInvalidRequest.WithDetail("channel=%s requires methodId", order.Request.Channel)
 	}
-	method, err := s.dependencies.Methods.GetActiveMethod(ctx, order.PayerID, *methodID)
+	method, err := s.methods.GetActiveMethod(ctx, order.PayerID, *methodID)
 	if err != nil {
 		return err
 	}
@@ -138,7 +151,7 @@ func (s *Service) setLinkedMethod(ctx context.Context, order *externalpayments.O
 
 // reserveAllowance returns the limit usage of order. The owner lock holds until order is stored.
 func (s *Service) reserveAllowance(ctx context.Context, direction fundingapi.FundingDirection, rule CountryRule, order payments.Order) (int64, error) {
-	if err := s.dependencies.Ledger.LockOwner(ctx, order.PayerID); err != nil {
+	if err := s.ledger.LockOwner(ctx, order.PayerID); err != nil {
 		return 0, err
 	}
 	available, err := s.calculateAllowance(ctx, order.PayerID, direction, rule, order.Amount.Currency)

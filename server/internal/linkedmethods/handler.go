@@ -31,23 +31,38 @@ func (h handler) ListLinkedMethods(ctx context.Context, _ linkedmethodsapi.ListL
 
 func (h handler) CreateCardSetup(ctx context.Context, _ linkedmethodsapi.CreateCardSetupRequestObject) (linkedmethodsapi.CreateCardSetupResponseObject, error) {
 	setup, err := h.service.CreateCardSetup(ctx, requestctx.GetUserID(ctx))
-	return linkedmethodsapi.CreateCardSetup201JSONResponse(setup), err
+	if err != nil {
+		return nil, err
+	}
+	return linkedmethodsapi.CreateCardSetup201JSONResponse(setup), nil
 }
 
 func (h handler) LinkExternalWallet(ctx context.Context, request linkedmethodsapi.LinkExternalWalletRequestObject) (linkedmethodsapi.LinkExternalWalletResponseObject, error) {
 	method, err := h.service.LinkWallet(ctx, requestctx.GetUserID(ctx), request.Body.WalletID)
-	return linkedmethodsapi.LinkExternalWallet201JSONResponse(method.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return linkedmethodsapi.LinkExternalWallet201JSONResponse(method.ToAPI()), nil
 }
 
 func (h handler) RefreshLinkedMethod(ctx context.Context, request linkedmethodsapi.RefreshLinkedMethodRequestObject) (linkedmethodsapi.RefreshLinkedMethodResponseObject, error) {
 	method, err := h.service.RefreshMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
-	return linkedmethodsapi.RefreshLinkedMethod200JSONResponse(method.ToAPI()), err
+	if err != nil {
+		return nil, err
+	}
+	return linkedmethodsapi.RefreshLinkedMethod200JSONResponse(method.ToAPI()), nil
 }
 
 func (h handler) SetDefaultLinkedMethod(ctx context.Context, request linkedmethodsapi.SetDefaultLinkedMethodRequestObject) (linkedmethodsapi.SetDefaultLinkedMethodResponseObject, error) {
-	return linkedmethodsapi.SetDefaultLinkedMethod204Response{}, h.service.SetDefaultMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
+	if err := h.service.SetDefaultMethod(ctx, requestctx.GetUserID(ctx), request.MethodID); err != nil {
+		return nil, err
+	}
+	return linkedmethodsapi.SetDefaultLinkedMethod204Response{}, nil
 }
 
 func (h handler) RemoveLinkedMethod(ctx context.Context, request linkedmethodsapi.RemoveLinkedMethodRequestObject) (linkedmethodsapi.RemoveLinkedMethodResponseObject, error) {
-	return linkedmethodsapi.RemoveLinkedMethod204Response{}, h.service.RemoveMethod(ctx, requestctx.GetUserID(ctx), request.MethodID)
+	if err := h.service.RemoveMethod(ctx, requestctx.GetUserID(ctx), request.MethodID); err != nil {
+		return nil, err
+	}
+	return linkedmethodsapi.RemoveLinkedMethod204Response{}, nil
 }

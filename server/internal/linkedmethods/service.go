@@ -24,24 +24,37 @@ type Dependencies struct {
 	Limiter  *ratelimit.Limiter
 	Provider *provider.Client
 	Users    *users.Service
-	Realtime *realtime.Hub
+	Hub      *realtime.Hub
 }
 
 // Service links, lists and removes methods.
 type Service struct {
-	dependencies Dependencies
-	store        store
+	db       *database.DB
+	clock    clock.Clock
+	limiter  *ratelimit.Limiter
+	provider *provider.Client
+	users    *users.Service
+	hub      *realtime.Hub
+	store    store
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:       dependencies.DB,
+		clock:    dependencies.Clock,
+		limiter:  dependencies.Limiter,
+		provider: dependencies.Provider,
+		users:    dependencies.Users,
+		hub:      dependencies.Hub,
+		store:    store{dependencies.DB},
+	}
 }
 
 // ListMethods returns the confirmed cards and all wallets of userID, oldest first.
 func (s *Service) ListMethods(ctx context.Context, userID uuid.UUID) ([]Method, error) {
 	methods, err := s.store.listVisibleMethods(ctx, userID)
-	deriveState(methods, s.dependencies.Clock.Now())
+	deriveState(methods, s.clock.Now())
 	return methods, err
 }
 
@@ -104,11 +117,11 @@ func (s *Service) getMethod(ctx context.Context, userID, methodID uuid.UUID) (Me
 
 // modifyMethods serializes changes to the methods of userID and updates that user's open apps.
 func (s *Service) modifyMethods(ctx context.Context, userID uuid.UUID, modify func(ctx context.Context) error) error {
-	return s.dependencies.DB.RunTransaction(ctx, func(ctx context.Context) error {
-		if err := s.dependencies.DB.AcquireLock(ctx, "linked_methods:"+userID.String()); err != nil {
+	return s.db.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.db.AcquireLock(ctx, "linked_methods:"+userID.String()); err != nil {
 			return err
 		}
-		s.dependencies.Realtime.InvalidateQueries(ctx, userID, "linkedMethods")
+		s.hub.InvalidateQueries(ctx, userID, "linkedMethods")
 		return modify(ctx)
 	})
 }

@@ -43,7 +43,7 @@ func (s *Service) LinkWallet(ctx context.Context, userID uuid.UUID, walletID str
 // RefreshMethod returns a method of userID, after a status lookup if it is pending.
 func (s *Service) RefreshMethod(ctx context.Context, userID, methodID uuid.UUID) (Method, error) {
 	method, err := s.getMethod(ctx, userID, methodID)
-	if err != nil || method.Status != statusPending || s.dependencies.Provider == nil {
+	if err != nil || method.Status != statusPending || s.provider == nil {
 		return method, err
 	}
 	if err := s.lookUpSetup(ctx, methodID); err != nil {
@@ -102,7 +102,7 @@ func (s *Service) startSetup(ctx context.Context, userID uuid.UUID, request prov
 	if err := s.checkSetupAllowed(ctx, userID); err != nil {
 		return setup, err
 	}
-	user, err := s.dependencies.Users.GetUser(ctx, userID)
+	user, err := s.users.GetUser(ctx, userID)
 	if err != nil {
 		return setup, err
 	}
@@ -113,13 +113,13 @@ func (s *Service) startSetup(ctx context.Context, userID uuid.UUID, request prov
 		Kind:      linkedmethodsapi.LinkedMethodKind(request.Kind),
 		Status:    statusPending,
 		Label:     request.WalletID,
-		CreatedAt: s.dependencies.Clock.Now(),
+		CreatedAt: s.clock.Now(),
 	}
 	if err := s.store.insertMethod(ctx, method); err != nil {
 		return setup, err
 	}
 
-	setup, err = s.dependencies.Provider.PutMethodSetup(ctx, method.ID, request)
+	setup, err = s.provider.PutMethodSetup(ctx, method.ID, request)
 	switch {
 	case err != nil:
 		err = fmt.Errorf("%w: create setup id=%s: %w", problem.ErrServiceUnavailable, method.ID, err)
@@ -132,7 +132,7 @@ func (s *Service) startSetup(ctx context.Context, userID uuid.UUID, request prov
 }
 
 func (s *Service) checkSetupAllowed(ctx context.Context, userID uuid.UUID) error {
-	if s.dependencies.Provider == nil {
+	if s.provider == nil {
 		return problem.ErrFeatureUnavailable
 	}
 	methods, err := s.store.listVisibleMethods(ctx, userID)
@@ -142,11 +142,11 @@ func (s *Service) checkSetupAllowed(ctx context.Context, userID uuid.UUID) error
 	if len(methods) >= maxMethodCount {
 		return ErrMethodLimitReached
 	}
-	return s.dependencies.Limiter.CountRequest(ctx, setupRule, userID.String())
+	return s.limiter.CountRequest(ctx, setupRule, userID.String())
 }
 
 func (s *Service) lookUpSetup(ctx context.Context, methodID uuid.UUID) error {
-	setup, err := s.dependencies.Provider.GetMethodSetup(ctx, methodID)
+	setup, err := s.provider.GetMethodSetup(ctx, methodID)
 	if errors.Is(err, provider.ErrNotFound) {
 		// The request that creates it may still be in flight. Otherwise setupTTL ends it.
 		return nil
@@ -173,8 +173,8 @@ func (s *Service) reconcileMethods(ctx context.Context) error {
 // reconcileMethod looks a pending setup up, and revokes and deletes a removed or abandoned method.
 func (s *Service) reconcileMethod(ctx context.Context, method Method) error {
 	switch {
-	case method.Status == statusRemoved || s.dependencies.Clock.Now().Sub(method.CreatedAt) > setupTTL:
-		if err := s.dependencies.Provider.DeleteMethodSetup(ctx, method.ID); err != nil {
+	case method.Status == statusRemoved || s.clock.Now().Sub(method.CreatedAt) > setupTTL:
+		if err := s.provider.DeleteMethodSetup(ctx, method.ID); err != nil {
 			return fmt.Errorf("revoke method id=%s: %w", method.ID, err)
 		}
 		return s.store.deleteMethod(ctx, method.ID)

@@ -36,8 +36,8 @@ func (s *Service) PreviewLoan(ctx context.Context, userID uuid.UUID, terms loans
 // CreateLoan stores an application, and pays it out if it needs no staff decision. A repeat with
 // the same idempotencyKey returns the same loan.
 func (s *Service) CreateLoan(ctx context.Context, userID, idempotencyKey uuid.UUID, terms loansapi.LoanTerms) (loan Loan, err error) {
-	err = s.DB.RunTransaction(ctx, func(ctx context.Context) error {
-		if err := s.Ledger.LockOwner(ctx, userID); err != nil {
+	err = s.db.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.ledger.LockOwner(ctx, userID); err != nil {
 			return err
 		}
 		existingLoans, err := s.store.listLoansByKey(ctx, userID, idempotencyKey)
@@ -95,7 +95,7 @@ func (s *Service) buildApplication(ctx context.Context, userID uuid.UUID, terms 
 		PrincipalMinor: terms.PrincipalMinor,
 		APRPercent:     offer.APRPercent,
 		TermMonths:     terms.TermMonths,
-		CreatedAt:      s.Clock.Now(),
+		CreatedAt:      s.clock.Now(),
 		location:       time.UTC,
 	}
 	// The amounts do not depend on the date, so a schedule that is valid now is valid at approval.
@@ -116,21 +116,21 @@ func (s *Service) getBorrowableMinor(ctx context.Context, userID uuid.UUID, offe
 	if len(openLoans) >= maxOpenLoanCount {
 		return 0, ErrCountExceeded.WithParameter("maxCount", maxOpenLoanCount)
 	}
-	rates, err := s.FX.GetRateTable(ctx)
+	rates, err := s.fx.GetRateTable(ctx)
 	if err != nil {
 		return 0, err
 	}
-	return offer.getAvailableMinor(openLoans, rates, s.Clock.Now()), nil
+	return offer.getAvailableMinor(openLoans, rates, s.clock.Now()), nil
 }
 
 // checkEligibility holds the rules that apply both to an application and to its approval.
 func (s *Service) checkEligibility(ctx context.Context, userID uuid.UUID, openLoans []Loan) error {
 	for _, loan := range openLoans {
-		if loan.getStatus(s.Clock.Now()) == loansapi.LoanStatusOverdue {
+		if loan.getStatus(s.clock.Now()) == loansapi.LoanStatusOverdue {
 			return ErrOverdue.WithDetail("user has the overdue loan id=%s", loan.ID)
 		}
 	}
-	freezeSources, err := s.Ledger.ListFreezeSources(ctx, userID)
+	freezeSources, err := s.ledger.ListFreezeSources(ctx, userID)
 	if len(freezeSources) > 0 {
 		return ledger.ErrAccountFrozen.WithDetail("account is frozen by %v", freezeSources)
 	}
@@ -139,13 +139,13 @@ func (s *Service) checkEligibility(ctx context.Context, userID uuid.UUID, openLo
 
 // scheduleLoan fixes the loan's time zone and builds its schedule from today.
 func (s *Service) scheduleLoan(ctx context.Context, loan *Loan) error {
-	user, err := s.Users.GetUser(ctx, loan.UserID)
+	user, err := s.users.GetUser(ctx, loan.UserID)
 	if err != nil {
 		return err
 	}
 	loan.location = user.GetLocation()
 	loan.TimeZone = loan.location.String()
-	loan.DisbursalDate = new(loan.getLocalDate(s.Clock.Now()))
+	loan.DisbursalDate = new(loan.getLocalDate(s.clock.Now()))
 	schedule, err := buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, *loan.DisbursalDate)
 	if err != nil {
 		return err
@@ -161,7 +161,7 @@ func (s *Service) disburseLoan(ctx context.Context, loan *Loan) error {
 	if err := s.scheduleLoan(ctx, loan); err != nil {
 		return err
 	}
-	result, err := s.Ledger.Post(ctx, ledger.Posting{
+	result, err := s.ledger.Post(ctx, ledger.Posting{
 		Movements: []ledger.Movement{{
 			From:   loan.getAccount(),
 			To:     ledger.NewWalletAccount(loan.UserID),

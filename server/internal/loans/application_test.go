@@ -147,20 +147,29 @@ func TestApproveLoan_DisbursesOnce(t *testing.T) {
 	require.EqualValues(t, 1100_00, fixture.maya.GetBalanceMinor(money.EUR))
 }
 
-func TestApproveLoan_KeepsAcceptedRateAndStartsScheduleAtDisbursal(t *testing.T) {
+func TestApproveLoan_KeepsAcceptedRate(t *testing.T) {
 	t.Parallel()
 	fixture := newLoanFixture(t)
 	loan := fixture.applyForLoan(1000_00)
 	fixture.importOffers("EUR,50,3000,20,3,24,")
-	fixture.server.Clock.Advance(23 * day)
 
 	actual := apptest.DecodeBody[loansapi.Loan](fixture.approveLoan(loan))
 
 	require.EqualValues(t, 340_02, actual.NextInstalment.AmountMinor)
+}
+
+func TestApproveLoan_StartsScheduleAtDisbursal(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	loan := fixture.applyForLoan(1000_00)
+	fixture.server.Clock.Advance(23 * day)
+
+	actual := apptest.DecodeBody[loansapi.Loan](fixture.approveLoan(loan))
+
 	require.Equal(t, "2027-02-28", actual.NextInstalment.DueDate.String())
 }
 
-func TestRejectLoan_ShowsReasonAndReleasesLimit(t *testing.T) {
+func TestRejectLoan_ShowsReason(t *testing.T) {
 	t.Parallel()
 	fixture := newLoanFixture(t)
 	loan := fixture.applyForLoan(1000_00)
@@ -169,6 +178,16 @@ func TestRejectLoan_ShowsReasonAndReleasesLimit(t *testing.T) {
 
 	overview := fixture.getOverview()
 	require.Equal(t, "Account too new", *overview.Loans[0].RejectionReason)
+}
+
+func TestRejectLoan_ReleasesLimit(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	loan := fixture.applyForLoan(1000_00)
+
+	fixture.staff.Post("/staff/loans/"+loan.ID.String()+"/rejection", loansapi.LoanRejection{Reason: "Account too new"}).RequireStatus(http.StatusOK)
+
+	overview := fixture.getOverview()
 	require.EqualValues(t, 3000_00, overview.Offers[0].AvailableMinor)
 }
 

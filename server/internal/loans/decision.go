@@ -66,7 +66,7 @@ func (s *Service) decideAsStaff(ctx context.Context, loanID uuid.UUID, applyDeci
 }
 
 func (s *Service) decideApplication(ctx context.Context, userID, loanID uuid.UUID, applyDecision decision) (loan Loan, err error) {
-	err = s.DB.RunTransaction(ctx, func(ctx context.Context) (err error) {
+	err = s.db.RunTransaction(ctx, func(ctx context.Context) (err error) {
 		if loan, err = s.lockLoan(ctx, userID, loanID); err != nil {
 			return err
 		}
@@ -85,7 +85,7 @@ func (s *Service) decideApplication(ctx context.Context, userID, loanID uuid.UUI
 func (s *Service) ListLoans(
 	ctx context.Context, filter LoanFilter, page pagination.Request[pagination.TimeKey],
 ) (result pagination.Page[loansapi.StaffLoan], err error) {
-	loans, err := s.store.listLoans(ctx, filter, page, s.Clock.Now())
+	loans, err := s.store.listLoans(ctx, filter, page, s.clock.Now())
 	if err != nil {
 		return result, err
 	}
@@ -93,13 +93,13 @@ func (s *Service) ListLoans(
 	for index, loan := range loans {
 		userIDs[index] = loan.UserID
 	}
-	summaries, err := s.Users.GetSummaries(ctx, userIDs)
+	summaries, err := s.users.GetSummaries(ctx, userIDs)
 	if err != nil {
 		return result, err
 	}
 	items := make([]loansapi.StaffLoan, len(loans))
 	for index, loan := range loans {
-		items[index] = loansapi.StaffLoan{User: summaries[loan.UserID], Loan: loan.ToAPI(s.Clock.Now())}
+		items[index] = loansapi.StaffLoan{User: summaries[loan.UserID], Loan: loan.ToAPI(s.clock.Now())}
 	}
 	return pagination.BuildPage(page, items, func(item loansapi.StaffLoan) pagination.TimeKey {
 		return pagination.TimeKey{Time: item.Loan.CreatedAt, ID: item.Loan.ID}

@@ -19,7 +19,7 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 }
 
 func (h handler) convertLoan(loan Loan) loansapi.Loan {
-	return loan.ToAPI(h.service.Clock.Now())
+	return loan.ToAPI(h.service.clock.Now())
 }
 
 func (h handler) GetLoanOverview(ctx context.Context, _ loansapi.GetLoanOverviewRequestObject) (loansapi.GetLoanOverviewResponseObject, error) {

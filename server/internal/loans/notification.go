@@ -29,22 +29,22 @@ func (s *Service) ListJobs() []jobs.Job {
 }
 
 func (s *Service) notifyOverdueLoans(ctx context.Context) error {
-	overdueLoans, err := s.store.markOverdueLoansNotified(ctx, s.Clock.Now())
+	overdueLoans, err := s.store.markOverdueLoansNotified(ctx, s.clock.Now())
 	if err != nil {
 		return err
 	}
 	return jobs.ProcessItems(ctx, overdueLoans, func(ctx context.Context, loan Loan) error {
-		s.Realtime.InvalidateQueries(ctx, loan.UserID, "loans")
+		s.hub.InvalidateQueries(ctx, loan.UserID, "loans")
 		return s.notifyBorrower(ctx, loan, loansapi.LoanStatusOverdue)
 	})
 }
 
 func (s *Service) notifyBorrower(ctx context.Context, loan Loan, status loansapi.LoanStatus) error {
-	user, err := s.Users.GetUser(ctx, loan.UserID)
+	user, err := s.users.GetUser(ctx, loan.UserID)
 	if err != nil {
 		return err
 	}
-	s.Notifications.Notify(ctx, notifications.Notification{
+	s.notifications.Notify(ctx, notifications.Notification{
 		UserIDs: []uuid.UUID{user.ID},
 		Kind:    notifications.KindPayments,
 		Route:   "/loans/" + loan.ID.String(),

@@ -15,7 +15,7 @@ import (
 // RepayLoan pays the oldest instalments first. Today's payoff amount closes the loan and waives the
 // interest that has not accrued.
 func (s *Service) RepayLoan(ctx context.Context, userID, loanID uuid.UUID, repayment loansapi.LoanRepayment) (ledger.Transaction, error) {
-	return s.Payments.Execute(ctx, userID, func(ctx context.Context) (ledger.Transaction, error) {
+	return s.payments.Execute(ctx, userID, func(ctx context.Context) (ledger.Transaction, error) {
 		loan, err := s.lockLoan(ctx, userID, loanID)
 		if err != nil {
 			return ledger.Transaction{}, err
@@ -23,7 +23,7 @@ func (s *Service) RepayLoan(ctx context.Context, userID, loanID uuid.UUID, repay
 		if err := s.applyRepayment(&loan, repayment); err != nil {
 			return ledger.Transaction{}, err
 		}
-		transaction, err := s.Payments.PayOrder(ctx, payments.Order{
+		transaction, err := s.payments.PayOrder(ctx, payments.Order{
 			PayerID:   userID,
 			Type:      walletapi.TransactionTypeLoanRepayment,
 			Payee:     loan.getAccount(),
@@ -45,7 +45,7 @@ func (s *Service) applyRepayment(loan *Loan, repayment loansapi.LoanRepayment) e
 	if loan.Status != loansapi.LoanStatusActive {
 		return ErrNotRepayable.WithDetail("loan has status=%s, expected active", loan.Status)
 	}
-	payoffSchedule := loan.getPayoffSchedule(s.Clock.Now())
+	payoffSchedule := loan.getPayoffSchedule(s.clock.Now())
 	payoffMinor := payoffSchedule.sumRemainingMinor()
 	schedule := loan.Schedule
 	if repayment.AmountMinor == payoffMinor {
@@ -64,7 +64,7 @@ func (s *Service) postEarnedInterest(ctx context.Context, loan Loan) error {
 	if loan.Status != loansapi.LoanStatusRepaid || interest.AmountMinor == 0 {
 		return nil
 	}
-	_, err := s.Ledger.Post(ctx, ledger.Posting{
+	_, err := s.ledger.Post(ctx, ledger.Posting{
 		Movements: []ledger.Movement{{From: loan.getAccount(), To: ledger.Account{Kind: ledger.KindFees}, Amount: interest}},
 	})
 	return err

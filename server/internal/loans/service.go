@@ -43,20 +43,37 @@ type Dependencies struct {
 	Ledger        *ledger.Service
 	FX            *fx.Service
 	Payments      *payments.Service
-	Realtime      *realtime.Hub
+	Hub           *realtime.Hub
 	Notifications *notifications.Service
 }
 
 // Service manages loans. Every change of a loan holds the borrower's owner lock.
 type Service struct {
-	Dependencies
-	store       store
-	changeHooks []ChangeHook
+	db            *database.DB
+	clock         clock.Clock
+	users         *users.Service
+	ledger        *ledger.Service
+	fx            *fx.Service
+	payments      *payments.Service
+	hub           *realtime.Hub
+	notifications *notifications.Service
+	store         store
+	changeHooks   []ChangeHook
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:            dependencies.DB,
+		clock:         dependencies.Clock,
+		users:         dependencies.Users,
+		ledger:        dependencies.Ledger,
+		fx:            dependencies.FX,
+		payments:      dependencies.Payments,
+		hub:           dependencies.Hub,
+		notifications: dependencies.Notifications,
+		store:         store{dependencies.DB},
+	}
 }
 
 // AddChangeHook registers hook. Call it during wiring only.
@@ -75,7 +92,7 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (overview l
 	if err != nil {
 		return overview, err
 	}
-	rates, err := s.FX.GetRateTable(ctx)
+	rates, err := s.fx.GetRateTable(ctx)
 	if err != nil {
 		return overview, err
 	}
@@ -87,7 +104,7 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (overview l
 	if err != nil {
 		return overview, err
 	}
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	overview = loansapi.LoanOverview{Offers: []loansapi.LoanOffer{}, Loans: []loansapi.Loan{}}
 	for _, offer := range offers {
 		overview.Offers = append(overview.Offers, offer.toAPI(offer.getAvailableMinor(openLoans, rates, now)))
@@ -112,7 +129,7 @@ func (s *Service) ListUnpaidInstalments(ctx context.Context, userID uuid.UUID) (
 	}
 	var result []UnpaidInstalment
 	for _, loan := range openLoans {
-		today := loan.getLocalDate(s.Clock.Now())
+		today := loan.getLocalDate(s.clock.Now())
 		for _, instalment := range loan.Schedule.listUnpaid() {
 			result = append(result, UnpaidInstalment{
 				ID:        instalment.ID,
@@ -129,7 +146,7 @@ func (s *Service) ListUnpaidInstalments(ctx context.Context, userID uuid.UUID) (
 
 // lockLoan returns a loan that cannot change until the transaction in ctx ends.
 func (s *Service) lockLoan(ctx context.Context, userID, loanID uuid.UUID) (Loan, error) {
-	if err := s.Ledger.LockOwner(ctx, userID); err != nil {
+	if err := s.ledger.LockOwner(ctx, userID); err != nil {
 		return Loan{}, err
 	}
 	return s.store.getLoan(ctx, userID, loanID)
@@ -144,6 +161,6 @@ func (s *Service) saveLoan(ctx context.Context, loan Loan) error {
 			return err
 		}
 	}
-	s.Realtime.InvalidateQueries(ctx, loan.UserID, "loans")
+	s.hub.InvalidateQueries(ctx, loan.UserID, "loans")
 	return nil
 }

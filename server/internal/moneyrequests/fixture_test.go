@@ -48,6 +48,14 @@ func (f fixture) createRequest() moneyRequest {
 	return apptest.DecodeBody[moneyRequest](f.postDraft(newDraft(f.payer)))
 }
 
+func (f fixture) declineRequest(request moneyRequest) {
+	f.payer.Post(buildPath(request, "/decline"), nil).RequireStatus(http.StatusNoContent)
+}
+
+func (f fixture) cancelRequest(request moneyRequest) {
+	f.requester.Post(buildPath(request, "/cancel"), nil).RequireStatus(http.StatusNoContent)
+}
+
 func (f fixture) createGroup(members ...*apptest.User) *uuid.UUID {
 	var memberIDs []uuid.UUID
 	for _, member := range members {

@@ -109,30 +109,46 @@ func TestPayRequest_ExcludesConcurrentCancellation(t *testing.T) {
 	require.Equal(t, expectedBalanceMinor, f.requester.GetBalanceMinor(money.EUR))
 }
 
-func TestDeclineRequest_IsRepeatableAndPreventsPayment(t *testing.T) {
+func TestDeclineRequest_IsRepeatable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	request := f.createRequest()
+	f.declineRequest(request)
 
-	for range 2 {
-		f.payer.Post(buildPath(request, "/decline"), nil).RequireStatus(http.StatusNoContent)
-	}
+	f.declineRequest(request)
 
-	payRequest(f.payer, request).RequireProblem("money_request_closed")
 	f.requireCardStatus(request, "declined")
 }
 
-func TestCancelRequest_IsRepeatableAndPreventsPayment(t *testing.T) {
+func TestDeclineRequest_PreventsPayment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	request := f.createRequest()
 
-	for range 2 {
-		f.requester.Post(buildPath(request, "/cancel"), nil).RequireStatus(http.StatusNoContent)
-	}
+	f.declineRequest(request)
 
 	payRequest(f.payer, request).RequireProblem("money_request_closed")
+}
+
+func TestCancelRequest_IsRepeatable(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	request := f.createRequest()
+	f.cancelRequest(request)
+
+	f.cancelRequest(request)
+
 	f.requireCardStatus(request, "cancelled")
+}
+
+func TestCancelRequest_PreventsPayment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	request := f.createRequest()
+
+	f.cancelRequest(request)
+
+	payRequest(f.payer, request).RequireProblem("money_request_closed")
 }
 
 func TestDeclineRequest_SucceedsAfterBlockingRequester(t *testing.T) {
@@ -233,7 +249,7 @@ func TestSplit_KeepsPaidSharesWhenCancelled(t *testing.T) {
 	request := f.createSplit(f.payer, f.CreateUser("Omar"))
 	payRequest(f.payer, request)
 
-	f.requester.Post(buildPath(request, "/cancel"), nil).RequireStatus(http.StatusNoContent)
+	f.cancelRequest(request)
 
 	f.requireCardStatus(request, "partly_paid")
 }
@@ -272,7 +288,7 @@ func TestCancelRequest_KeepsTransferCardWithSameSubjectID(t *testing.T) {
 	draft.ID = transfer.ID
 	request := apptest.DecodeBody[moneyRequest](f.postDraft(draft))
 
-	f.requester.Post(buildPath(request, "/cancel"), nil).RequireStatus(http.StatusNoContent)
+	f.cancelRequest(request)
 
 	transferCard := apptest.DecodeBody[chatapi.ChatPage](f.payer.Get("/chats")).Items[0].LastMessage
 	require.Contains(t, string(transferCard.Payload), transfer.Reference)

@@ -103,7 +103,7 @@ func (s *Service) AuthorizeForwarding(ctx context.Context, userID uuid.UUID, aut
 		if err := s.store.updateAddress(ctx, address); err != nil {
 			return err
 		}
-		s.realtime.InvalidateQueries(ctx, userID, queryRoot)
+		s.hub.InvalidateQueries(ctx, userID, queryRoot)
 		return s.retryDispatches(ctx, userID)
 	})
 }

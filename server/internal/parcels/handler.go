@@ -20,7 +20,10 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 
 func (h handler) GetShippingAddress(ctx context.Context, _ parcelsapi.GetShippingAddressRequestObject) (parcelsapi.GetShippingAddressResponseObject, error) {
 	address, err := h.service.GetShippingAddress(ctx, requestctx.GetUserID(ctx))
-	return parcelsapi.GetShippingAddress200JSONResponse(address), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.GetShippingAddress200JSONResponse(address), nil
 }
 
 func (h handler) AuthorizeForwarding(ctx context.Context, request parcelsapi.AuthorizeForwardingRequestObject) (parcelsapi.AuthorizeForwardingResponseObject, error) {
@@ -29,12 +32,18 @@ func (h handler) AuthorizeForwarding(ctx context.Context, request parcelsapi.Aut
 		return nil, err
 	}
 	address, err := h.service.GetShippingAddress(ctx, userID)
-	return parcelsapi.AuthorizeForwarding200JSONResponse(address), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.AuthorizeForwarding200JSONResponse(address), nil
 }
 
 func (h handler) ListParcelTariffs(ctx context.Context, _ parcelsapi.ListParcelTariffsRequestObject) (parcelsapi.ListParcelTariffsResponseObject, error) {
 	tariffs, err := h.service.ListTariffs(ctx)
-	return parcelsapi.ListParcelTariffs200JSONResponse{Items: tariffs}, err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.ListParcelTariffs200JSONResponse{Items: tariffs}, nil
 }
 
 func (h handler) ListParcels(ctx context.Context, request parcelsapi.ListParcelsRequestObject) (parcelsapi.ListParcelsResponseObject, error) {
@@ -43,33 +52,54 @@ func (h handler) ListParcels(ctx context.Context, request parcelsapi.ListParcels
 		return nil, err
 	}
 	page, err := h.service.ListParcels(ctx, requestctx.GetUserID(ctx), request.Params.Status, pageRequest)
-	return parcelsapi.ListParcels200JSONResponse(page), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.ListParcels200JSONResponse(page), nil
 }
 
 func (h handler) AddParcel(ctx context.Context, request parcelsapi.AddParcelRequestObject) (parcelsapi.AddParcelResponseObject, error) {
 	parcel, err := h.service.AddParcel(ctx, requestctx.GetUserID(ctx), *request.Body)
-	return parcelsapi.AddParcel201JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.AddParcel201JSONResponse(parcel), nil
 }
 
 func (h handler) GetParcel(ctx context.Context, request parcelsapi.GetParcelRequestObject) (parcelsapi.GetParcelResponseObject, error) {
 	parcel, err := h.service.GetParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID)
-	return parcelsapi.GetParcel200JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.GetParcel200JSONResponse(parcel), nil
 }
 
 func (h handler) UpdateParcel(ctx context.Context, request parcelsapi.UpdateParcelRequestObject) (parcelsapi.UpdateParcelResponseObject, error) {
 	parcel, err := h.service.UpdateParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID, *request.Body)
-	return parcelsapi.UpdateParcel200JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.UpdateParcel200JSONResponse(parcel), nil
 }
 
 func (h handler) RemoveParcel(ctx context.Context, request parcelsapi.RemoveParcelRequestObject) (parcelsapi.RemoveParcelResponseObject, error) {
-	return parcelsapi.RemoveParcel204Response{}, h.service.RemoveParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID)
+	if err := h.service.RemoveParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID); err != nil {
+		return nil, err
+	}
+	return parcelsapi.RemoveParcel204Response{}, nil
 }
 
 func (h handler) AcceptParcel(ctx context.Context, request parcelsapi.AcceptParcelRequestObject) (parcelsapi.AcceptParcelResponseObject, error) {
 	parcel, err := h.service.AcceptParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID)
-	return parcelsapi.AcceptParcel200JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.AcceptParcel200JSONResponse(parcel), nil
 }
 
 func (h handler) DeclineParcel(ctx context.Context, request parcelsapi.DeclineParcelRequestObject) (parcelsapi.DeclineParcelResponseObject, error) {
-	return parcelsapi.DeclineParcel204Response{}, h.service.DeclineParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID)
+	if err := h.service.DeclineParcel(ctx, requestctx.GetUserID(ctx), request.ParcelID); err != nil {
+		return nil, err
+	}
+	return parcelsapi.DeclineParcel204Response{}, nil
 }

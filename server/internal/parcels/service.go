@@ -24,7 +24,7 @@ type Dependencies struct {
 	Clock         clock.Clock
 	Users         *users.Service
 	Ledger        *ledger.Service
-	Realtime      *realtime.Hub
+	Hub           *realtime.Hub
 	Notifications *notifications.Service
 }
 
@@ -35,7 +35,7 @@ type Service struct {
 	clock         clock.Clock
 	users         *users.Service
 	ledger        *ledger.Service
-	realtime      *realtime.Hub
+	hub           *realtime.Hub
 	notifications *notifications.Service
 }
 
@@ -51,7 +51,7 @@ func NewService(dependencies Dependencies) *Service {
 		clock:         dependencies.Clock,
 		users:         dependencies.Users,
 		ledger:        dependencies.Ledger,
-		realtime:      dependencies.Realtime,
+		hub:           dependencies.Hub,
 		notifications: dependencies.Notifications,
 	}
 }
@@ -91,11 +91,11 @@ func (s *Service) changeParcel(
 }
 
 func (s *Service) saveParcel(ctx context.Context, parcel *Parcel) error {
-	s.realtime.InvalidateQueries(ctx, parcel.UserID, queryRoot)
+	s.hub.InvalidateQueries(ctx, parcel.UserID, queryRoot)
 	return s.store.upsertParcel(ctx, parcel)
 }
 
 func (s *Service) deleteParcel(ctx context.Context, parcel *Parcel) error {
-	s.realtime.InvalidateQueries(ctx, parcel.UserID, queryRoot)
+	s.hub.InvalidateQueries(ctx, parcel.UserID, queryRoot)
 	return s.store.deleteParcel(ctx, parcel.ID)
 }

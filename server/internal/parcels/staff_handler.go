@@ -11,16 +11,25 @@ import (
 
 func (h handler) GetWarehouse(ctx context.Context, _ parcelsapi.GetWarehouseRequestObject) (parcelsapi.GetWarehouseResponseObject, error) {
 	warehouse, err := h.service.GetWarehouse(ctx)
-	return parcelsapi.GetWarehouse200JSONResponse(warehouse), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.GetWarehouse200JSONResponse(warehouse), nil
 }
 
 func (h handler) SetWarehouse(ctx context.Context, request parcelsapi.SetWarehouseRequestObject) (parcelsapi.SetWarehouseResponseObject, error) {
-	return parcelsapi.SetWarehouse204Response{}, h.service.SetWarehouse(ctx, *request.Body)
+	if err := h.service.SetWarehouse(ctx, *request.Body); err != nil {
+		return nil, err
+	}
+	return parcelsapi.SetWarehouse204Response{}, nil
 }
 
 func (h handler) ListStaffParcelTariffs(ctx context.Context, _ parcelsapi.ListStaffParcelTariffsRequestObject) (parcelsapi.ListStaffParcelTariffsResponseObject, error) {
 	tariffs, err := h.service.ListTariffs(ctx)
-	return parcelsapi.ListStaffParcelTariffs200JSONResponse{Items: tariffs}, err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.ListStaffParcelTariffs200JSONResponse{Items: tariffs}, nil
 }
 
 func (h handler) ListStaffParcels(ctx context.Context, request parcelsapi.ListStaffParcelsRequestObject) (parcelsapi.ListStaffParcelsResponseObject, error) {
@@ -31,19 +40,31 @@ func (h handler) ListStaffParcels(ctx context.Context, request parcelsapi.ListSt
 	}
 	filter := StaffFilter{Status: parameters.Status, HoldReason: parameters.Hold, SuiteCode: parameters.Suite, TrackingNumber: parameters.Tracking}
 	page, err := h.service.ListAllParcels(ctx, filter, pageRequest)
-	return parcelsapi.ListStaffParcels200JSONResponse(page), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.ListStaffParcels200JSONResponse(page), nil
 }
 
 func (h handler) ReceiveParcel(ctx context.Context, request parcelsapi.ReceiveParcelRequestObject) (parcelsapi.ReceiveParcelResponseObject, error) {
 	parcel, err := h.service.ReceiveParcel(ctx, *request.Body)
-	return parcelsapi.ReceiveParcel200JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.ReceiveParcel200JSONResponse(parcel), nil
 }
 
 func (h handler) UpdateParcelStatus(ctx context.Context, request parcelsapi.UpdateParcelStatusRequestObject) (parcelsapi.UpdateParcelStatusResponseObject, error) {
 	parcel, err := h.service.UpdateStatus(ctx, request.ParcelID, *request.Body)
-	return parcelsapi.UpdateParcelStatus200JSONResponse(parcel), err
+	if err != nil {
+		return nil, err
+	}
+	return parcelsapi.UpdateParcelStatus200JSONResponse(parcel), nil
 }
 
 func (h handler) ReturnParcel(ctx context.Context, request parcelsapi.ReturnParcelRequestObject) (parcelsapi.ReturnParcelResponseObject, error) {
-	return parcelsapi.ReturnParcel204Response{}, h.service.ReturnParcel(ctx, request.ParcelID)
+	if err := h.service.ReturnParcel(ctx, request.ParcelID); err != nil {
+		return nil, err
+	}
+	return parcelsapi.ReturnParcel204Response{}, nil
 }

@@ -21,7 +21,7 @@ const (
 
 // ListFacts returns the facts of userID.
 func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]remindersapi.Fact, error) {
-	_, now, err := s.Users.GetUserWithLocalTime(ctx, userID)
+	_, now, err := s.users.GetUserWithLocalTime(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
@@ -44,7 +44,7 @@ func (s *Service) SaveFact(ctx context.Context, userID, factID uuid.UUID, input 
 	}
 	_, err = s.applyChange(ctx, userID, func(ctx context.Context, now time.Time) error {
 		if fact.SavedBillerID != nil {
-			if _, err := s.Bills.GetSavedBiller(ctx, userID, *fact.SavedBillerID); err != nil {
+			if _, err := s.bills.GetSavedBiller(ctx, userID, *fact.SavedBillerID); err != nil {
 				return err
 			}
 		}

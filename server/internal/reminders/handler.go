@@ -19,16 +19,25 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 
 func (h handler) ListFacts(ctx context.Context, _ remindersapi.ListFactsRequestObject) (remindersapi.ListFactsResponseObject, error) {
 	facts, err := h.service.ListFacts(ctx, requestctx.GetUserID(ctx))
-	return remindersapi.ListFacts200JSONResponse{Items: facts}, err
+	if err != nil {
+		return nil, err
+	}
+	return remindersapi.ListFacts200JSONResponse{Items: facts}, nil
 }
 
 func (h handler) SaveFact(ctx context.Context, request remindersapi.SaveFactRequestObject) (remindersapi.SaveFactResponseObject, error) {
 	fact, err := h.service.SaveFact(ctx, requestctx.GetUserID(ctx), request.FactID, *request.Body)
-	return remindersapi.SaveFact200JSONResponse(fact), err
+	if err != nil {
+		return nil, err
+	}
+	return remindersapi.SaveFact200JSONResponse(fact), nil
 }
 
 func (h handler) DeleteFact(ctx context.Context, request remindersapi.DeleteFactRequestObject) (remindersapi.DeleteFactResponseObject, error) {
-	return remindersapi.DeleteFact204Response{}, h.service.DeleteFact(ctx, requestctx.GetUserID(ctx), request.FactID)
+	if err := h.service.DeleteFact(ctx, requestctx.GetUserID(ctx), request.FactID); err != nil {
+		return nil, err
+	}
+	return remindersapi.DeleteFact204Response{}, nil
 }
 
 func (h handler) ListReminders(ctx context.Context, _ remindersapi.ListRemindersRequestObject) (remindersapi.ListRemindersResponseObject, error) {
@@ -44,14 +53,22 @@ func (h handler) ListReminders(ctx context.Context, _ remindersapi.ListReminders
 }
 
 func (h handler) ConfirmDeviceSchedule(ctx context.Context, request remindersapi.ConfirmDeviceScheduleRequestObject) (remindersapi.ConfirmDeviceScheduleResponseObject, error) {
-	return remindersapi.ConfirmDeviceSchedule204Response{}, h.service.ConfirmDeviceSchedule(ctx, requestctx.GetUserID(ctx), request.Body.Items)
+	if err := h.service.ConfirmDeviceSchedule(ctx, requestctx.GetUserID(ctx), request.Body.Items); err != nil {
+		return nil, err
+	}
+	return remindersapi.ConfirmDeviceSchedule204Response{}, nil
 }
 
 func (h handler) SnoozeReminder(ctx context.Context, request remindersapi.SnoozeReminderRequestObject) (remindersapi.SnoozeReminderResponseObject, error) {
-	err := h.service.SnoozeReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID, request.Body.Duration)
-	return remindersapi.SnoozeReminder204Response{}, err
+	if err := h.service.SnoozeReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID, request.Body.Duration); err != nil {
+		return nil, err
+	}
+	return remindersapi.SnoozeReminder204Response{}, nil
 }
 
 func (h handler) DismissReminder(ctx context.Context, request remindersapi.DismissReminderRequestObject) (remindersapi.DismissReminderResponseObject, error) {
-	return remindersapi.DismissReminder204Response{}, h.service.DismissReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID)
+	if err := h.service.DismissReminder(ctx, requestctx.GetUserID(ctx), request.ReminderID); err != nil {
+		return nil, err
+	}
+	return remindersapi.DismissReminder204Response{}, nil
 }

@@ -22,8 +22,6 @@ import (
 	"tidewire/server/internal/users"
 )
 
-const runBatchSize = 500
-
 // DueHandler receives reminders of one user that fell due, in the transaction that marks them sent.
 type DueHandler func(ctx context.Context, userID uuid.UUID, reminders []Reminder) error
 
@@ -39,14 +37,27 @@ type Dependencies struct {
 
 // Service reads and writes facts and reminders.
 type Service struct {
-	Dependencies
+	db        *database.DB
+	clock     clock.Clock
+	users     *users.Service
+	bills     *bills.Service
+	loans     *loans.Service
+	hub       *realtime.Hub
 	store     store
 	handleDue DueHandler
 }
 
 // NewService returns a Service. Call SetDueHandler before using it.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, store: store{dependencies.DB}}
+	return &Service{
+		db:    dependencies.DB,
+		clock: dependencies.Clock,
+		users: dependencies.Users,
+		bills: dependencies.Bills,
+		loans: dependencies.Loans,
+		hub:   dependencies.Hub,
+		store: store{dependencies.DB},
+	}
 }
 
 // SetDueHandler sets the receiver of due reminders. Call it during wiring only.
@@ -92,28 +103,36 @@ func (s *Service) ConfirmDeviceSchedule(ctx context.Context, userID uuid.UUID, e
 	return err
 }
 
+// EraseUserData deletes the facts and reminders of userID in the transaction in ctx. Its lock keeps a
+// concurrent recomputation from storing them again.
+func (s *Service) EraseUserData(ctx context.Context, userID uuid.UUID) error {
+	if err := s.lockReminders(ctx, userID); err != nil {
+		return err
+	}
+	return s.store.deleteUserRows(ctx, userID)
+}
+
 // ListJobs returns this package's scheduled jobs.
 func (s *Service) ListJobs() []jobs.Job {
 	return []jobs.Job{{Name: "recompute_reminders", Schedule: "* * * * *", Run: s.recomputeDueUsers}}
 }
 
-// recomputeDueUsers continues after an error, so that one user cannot block the others.
 func (s *Service) recomputeDueUsers(ctx context.Context) error {
-	var (
-		lastUserID uuid.UUID
-		runErr     error
-	)
-	for {
-		userIDs, err := s.store.listDueUserIDs(ctx, s.Clock.Now(), lastUserID, runBatchSize)
-		if err != nil || len(userIDs) == 0 {
-			return errors.Join(runErr, err)
-		}
-		for _, lastUserID = range userIDs {
-			if _, err := s.RecomputeReminders(ctx, lastUserID); err != nil {
-				runErr = errors.Join(runErr, fmt.Errorf("recompute reminders user_id=%s: %w", lastUserID, err))
-			}
-		}
+	userIDs, err := s.store.listDueUserIDs(ctx, s.clock.Now())
+	if err != nil {
+		return err
 	}
+	return jobs.ProcessItems(ctx, userIDs, func(ctx context.Context, userID uuid.UUID) error {
+		// A user who is not found has closed the account since the query above.
+		if _, err := s.RecomputeReminders(ctx, userID); err != nil && !errors.Is(err, users.ErrUserNotFound) {
+			return fmt.Errorf("recompute reminders user_id=%s: %w", userID, err)
+		}
+		return nil
+	})
+}
+
+func (s *Service) lockReminders(ctx context.Context, userID uuid.UUID) error {
+	return s.db.AcquireLock(ctx, "reminders:"+userID.String())
 }
 
 func (s *Service) updateReminder(ctx context.Context, userID, reminderID uuid.UUID, modify func(*Reminder, time.Time) error) error {
@@ -134,11 +153,11 @@ func (s *Service) updateReminder(ctx context.Context, userID, reminderID uuid.UU
 // applyChange calls change with the user's local time and then recomputes, under the user's lock.
 func (s *Service) applyChange(ctx context.Context, userID uuid.UUID, change func(context.Context, time.Time) error) ([]Reminder, error) {
 	var reminders []Reminder
-	err := s.DB.RunTransaction(ctx, func(ctx context.Context) error {
-		if err := s.DB.AcquireLock(ctx, "reminders:"+userID.String()); err != nil {
+	err := s.db.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.lockReminders(ctx, userID); err != nil {
 			return err
 		}
-		_, now, err := s.Users.GetUserWithLocalTime(ctx, userID)
+		_, now, err := s.users.GetUserWithLocalTime(ctx, userID)
 		if err != nil {
 			return err
 		}
@@ -199,7 +218,7 @@ func (s *Service) saveDifferences(ctx context.Context, userID uuid.UUID, existin
 }
 
 func (s *Service) publishChange(ctx context.Context, userID uuid.UUID) {
-	s.Hub.InvalidateQueries(ctx, userID, "reminders")
+	s.hub.InvalidateQueries(ctx, userID, "reminders")
 }
 
 func markDueAsSent(reminders []Reminder, now time.Time) (due []Reminder) {
@@ -213,7 +232,7 @@ func markDueAsSent(reminders []Reminder, now time.Time) (due []Reminder) {
 }
 
 func calculateNextRunAt(reminders []Reminder, now time.Time) time.Time {
-	nextRunAt := civil.GetInstant(civil.GetDate(now).AddDate(0, 0, 1), 0, 0, now.Location())
+	nextRunAt := civil.GetStartOfDay(civil.GetDate(now).AddDate(0, 0, 1), now.Location())
 	for _, reminder := range reminders {
 		if reminder.Status == StatusScheduled && reminder.RemindAt.Before(nextRunAt) {
 			nextRunAt = reminder.RemindAt

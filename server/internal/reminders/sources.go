@@ -14,7 +14,7 @@ func (s *Service) listSources(ctx context.Context, userID uuid.UUID) ([]source, 
 	if err != nil {
 		return nil, err
 	}
-	instalments, err := s.Loans.ListUnpaidInstalments(ctx, userID)
+	instalments, err := s.loans.ListUnpaidInstalments(ctx, userID)
 	if err != nil {
 		return nil, err
 	}

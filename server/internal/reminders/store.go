@@ -96,9 +96,16 @@ func (s store) deleteRun(ctx context.Context, userID uuid.UUID) error {
 	return database.WrapError(err, "delete reminder run user_id=%s", userID)
 }
 
-func (s store) listDueUserIDs(ctx context.Context, now time.Time, afterUserID uuid.UUID, limit int) ([]uuid.UUID, error) {
+func (s store) listDueUserIDs(ctx context.Context, now time.Time) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := s.db.Conn(ctx).Table("reminder_runs").Where("next_run_at <= ? AND user_id > ?", now, afterUserID).
-		Order("user_id").Limit(limit).Pluck("user_id", &userIDs).Error
+	err := s.db.Conn(ctx).Table("reminder_runs").Where("next_run_at <= ?", now).Order("next_run_at").Pluck("user_id", &userIDs).Error
 	return userIDs, database.WrapError(err, "select due reminder runs")
+}
+
+func (s store) deleteUserRows(ctx context.Context, userID uuid.UUID) error {
+	_, err := s.db.SQL(ctx).ExecContext(ctx, `
+		WITH deleted_runs AS (DELETE FROM reminder_runs WHERE user_id = $1),
+		deleted_reminders AS (DELETE FROM reminders WHERE user_id = $1)
+		DELETE FROM personal_facts WHERE user_id = $1`, userID)
+	return database.WrapError(err, "delete facts and reminders user_id=%s", userID)
 }

@@ -106,7 +106,7 @@ func TestListLedgerViolations_ReportsAlteredBalance(t *testing.T) {
 	fixture := newReversalFixture(t)
 	alterBalance := func(deltaMinor int64) {
 		statement := "UPDATE balances SET amount_minor = amount_minor + ? WHERE user_id = ?"
-		require.NoError(t, fixture.server.App.DB.Conn(t.Context()).Exec(statement, deltaMinor, fixture.leo.ID).Error)
+		fixture.server.ExecuteSQL(statement, deltaMinor, fixture.leo.ID)
 	}
 	alterBalance(1)
 	defer alterBalance(-1)

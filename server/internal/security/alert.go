@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/notifications"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/users"
 )
@@ -37,8 +38,8 @@ func (s *Service) SendSignInAlert(ctx context.Context, user users.User, session 
 // sendAlert notifies the devices of user, and for some kinds the contacts, after the commit.
 func (s *Service) sendAlert(ctx context.Context, user users.User, alert alert) error {
 	message := alert.buildMessage(user)
-	s.Realtime.InvalidateQueries(ctx, user.ID, "security", "profile")
-	s.Notifications.Notify(ctx, notifications.Notification{
+	s.hub.InvalidateQueries(ctx, user.ID, "security", "profile")
+	s.notifications.Notify(ctx, notifications.Notification{
 		UserIDs:           []uuid.UUID{user.ID},
 		ExcludedSessionID: alert.origin.ID,
 		Kind:              notifications.KindSecurity,
@@ -50,7 +51,7 @@ func (s *Service) sendAlert(ctx context.Context, user users.User, alert alert) e
 		return nil
 	}
 	for _, contact := range auth.ListContacts(user) {
-		queued := contactAlert{ID: database.NewID(), UserID: user.ID, Contact: contact, Message: message, CreatedAt: s.Clock.Now()}
+		queued := contactAlert{ID: database.NewID(), UserID: user.ID, Contact: contact, Message: message, CreatedAt: s.clock.Now()}
 		if err := s.store.insertContactAlert(ctx, queued); err != nil {
 			return err
 		}
@@ -58,7 +59,7 @@ func (s *Service) sendAlert(ctx context.Context, user users.User, alert alert) e
 			ctx, cancel := context.WithTimeout(ctx, firstDeliveryTimeout)
 			defer cancel()
 			if err := s.deliverContactAlert(ctx, queued); err != nil {
-				s.Logger.WarnContext(ctx, "contact alert is queued for retry", "alert_id", queued.ID, "error", err)
+				s.logger.WarnContext(ctx, "contact alert is queued for retry", "alert_id", queued.ID, "error", err)
 			}
 		})
 	}
@@ -66,7 +67,7 @@ func (s *Service) sendAlert(ctx context.Context, user users.User, alert alert) e
 }
 
 func (s *Service) deliverContactAlert(ctx context.Context, queued contactAlert) error {
-	err := s.Auth.SendMessage(ctx, queued.Contact, queued.Message)
+	err := s.auth.SendMessage(ctx, queued.Contact, queued.Message)
 	if err != nil && !errors.Is(err, problem.ErrFeatureUnavailable) {
 		return err
 	}
@@ -74,13 +75,13 @@ func (s *Service) deliverContactAlert(ctx context.Context, queued contactAlert) 
 }
 
 func (s *Service) retryContactAlerts(ctx context.Context) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	if err := s.store.deleteContactAlertsBefore(ctx, now.Add(-alertRetryTTL)); err != nil {
 		return err
 	}
 	alerts, err := s.store.listContactAlertsBefore(ctx, now.Add(-alertRetryDelay))
-	for _, queued := range alerts {
-		err = errors.Join(err, s.deliverContactAlert(ctx, queued))
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, alerts, s.deliverContactAlert)
 }

@@ -22,14 +22,14 @@ func (s *Service) SendContactCode(ctx context.Context, userID uuid.UUID, change 
 	if err != nil {
 		return authapi.CodeChallenge{}, err
 	}
-	user, err := s.Users.GetUser(ctx, userID)
+	user, err := s.users.GetUser(ctx, userID)
 	if err != nil {
 		return authapi.CodeChallenge{}, err
 	}
 	if slices.Contains(auth.ListContacts(user), contact) {
 		return authapi.CodeChallenge{}, ErrContactUnchanged
 	}
-	return s.Auth.SendCode(ctx, auth.CodeScope{Purpose: purposeContactChange, UserID: userID}, contact, user.Language)
+	return s.auth.SendCode(ctx, auth.CodeScope{Purpose: purposeContactChange, UserID: userID}, contact, user.Language)
 }
 
 // ConfirmContactChange stores the contact that received the code. It ends every sign-in and PIN
@@ -37,23 +37,23 @@ func (s *Service) SendContactCode(ctx context.Context, userID uuid.UUID, change 
 func (s *Service) ConfirmContactChange(ctx context.Context, session auth.Session, confirmation securityapi.CodeConfirmation) (users.User, error) {
 	userID := *session.UserID
 	scope := auth.CodeScope{Purpose: purposeContactChange, UserID: userID}
-	contact, err := s.Auth.VerifyCode(ctx, scope, confirmation.ChallengeID, confirmation.Code)
+	contact, err := s.auth.VerifyCode(ctx, scope, confirmation.ChallengeID, confirmation.Code)
 	if err != nil {
 		return users.User{}, err
 	}
 	var updated users.User
 	err = s.runWithUserLock(ctx, userID, func(ctx context.Context, previous users.User) (err error) {
-		updated, err = s.Users.UpdateUser(ctx, userID, contact.AssignToUser)
+		updated, err = s.users.UpdateUser(ctx, userID, contact.AssignToUser)
 		if errors.Is(err, users.ErrAccountExists) {
 			return ErrContactTaken
 		}
 		if err != nil {
 			return err
 		}
-		if err := s.Auth.RevokePendingSessions(ctx, userID); err != nil {
+		if err := s.auth.RevokePendingSessions(ctx, userID); err != nil {
 			return err
 		}
-		if err := s.Auth.ClearPINLockouts(ctx, userID); err != nil {
+		if err := s.auth.ClearPINLockouts(ctx, userID); err != nil {
 			return err
 		}
 		if _, err := s.store.deleteUserResets(ctx, userID); err != nil {

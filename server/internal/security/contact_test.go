@@ -12,13 +12,21 @@ import (
 	"tidewire/server/internal/apptest"
 )
 
-func TestChangeContact_StoresNumberAndNotifiesPreviousContacts(t *testing.T) {
+func TestChangeContact_StoresNumber(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 
 	profile := apptest.DecodeBody[usersapi.Profile](maya.changePhone("+44 7400 123456"))
 
 	require.Equal(t, unusedPhone, *profile.Phone)
+}
+
+func TestChangeContact_NotifiesPreviousContacts(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+
+	maya.changePhone("+44 7400 123456").RequireStatus(http.StatusOK)
+
 	require.Contains(t, maya.getLatestText(*maya.Phone), "was changed")
 	require.Contains(t, maya.getLatestText(ownerEmail), "was changed")
 }

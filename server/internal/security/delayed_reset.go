@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/api/securityapi"
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/users"
@@ -32,7 +33,7 @@ func (s *Service) RequestReset(ctx context.Context, session auth.Session, newPIN
 			PINHash:         attempt.pinHash,
 			VerifiedContact: attempt.verifiedContact.Destination,
 			DeviceName:      session.DeviceName,
-			CreatedAt:       s.Clock.Now(),
+			CreatedAt:       s.clock.Now(),
 		})
 		if err != nil {
 			return err
@@ -73,7 +74,7 @@ func (s *Service) ListResets(ctx context.Context, request pagination.Request[pag
 	for index, reset := range page.Items {
 		userIDs[index] = reset.UserID
 	}
-	summaries, err := s.Users.GetSummaries(ctx, userIDs)
+	summaries, err := s.users.GetSummaries(ctx, userIDs)
 	if err != nil {
 		return result, err
 	}
@@ -91,7 +92,7 @@ func (s *Service) ApproveReset(ctx context.Context, reference auth.ReadableCode)
 			approved = reset.toStaffAPI(user.ToSummary())
 			return nil
 		}
-		reset.EffectiveAt = new(s.Clock.Now().Add(s.config.PINResetDelay))
+		reset.EffectiveAt = new(s.clock.Now().Add(s.config.PINResetDelay))
 		approved = reset.toStaffAPI(user.ToSummary())
 		if err := s.store.approveReset(ctx, reset); err != nil {
 			return err
@@ -112,26 +113,29 @@ func (s *Service) RejectReset(ctx context.Context, reference auth.ReadableCode) 
 }
 
 func (s *Service) applyDueResets(ctx context.Context) error {
-	references, err := s.store.listDueReferences(ctx, s.Clock.Now())
-	for _, reference := range references {
-		// A reset that is not found was cancelled after the query above.
-		if applyErr := s.runWithReset(ctx, reference, s.applyReset); !errors.Is(applyErr, problem.ErrNotFound) {
-			err = errors.Join(err, applyErr)
-		}
+	references, err := s.store.listDueReferences(ctx, s.clock.Now())
+	if err != nil {
+		return err
 	}
-	return err
+	return jobs.ProcessItems(ctx, references, func(ctx context.Context, reference auth.ReadableCode) error {
+		// A reset that is not found was cancelled after the query above.
+		if err := s.runWithReset(ctx, reference, s.applyReset); !errors.Is(err, problem.ErrNotFound) {
+			return err
+		}
+		return nil
+	})
 }
 
 // applyReset also deletes the recovery code, which the user has lost if there is one.
 func (s *Service) applyReset(ctx context.Context, user users.User, reset pinReset) error {
-	if err := s.Auth.DeleteRecoveryCode(ctx, user.ID); err != nil {
+	if err := s.auth.DeleteRecoveryCode(ctx, user.ID); err != nil {
 		return err
 	}
 	return s.replacePIN(ctx, user, reset.PINHash, alert{kind: alertResetApplied})
 }
 
 func (s *Service) deleteUnapprovedResets(ctx context.Context) error {
-	return s.store.deleteUnapprovedResets(ctx, s.Clock.Now().Add(-unapprovedResetTTL))
+	return s.store.deleteUnapprovedResets(ctx, s.clock.Now().Add(-unapprovedResetTTL))
 }
 
 // runWithReset calls run with the state that the reset has once its user is locked.

@@ -19,7 +19,7 @@ func (s *Service) FreezeOwnAccount(ctx context.Context, session auth.Session) er
 // UnfreezeOwnAccount removes the user's freeze. The caller has verified the PIN. It returns
 // ErrFrozenByStaff if the staff freeze is the only one.
 func (s *Service) UnfreezeOwnAccount(ctx context.Context, session auth.Session) error {
-	sources, err := s.Ledger.ListFreezeSources(ctx, *session.UserID)
+	sources, err := s.ledger.ListFreezeSources(ctx, *session.UserID)
 	if err != nil {
 		return err
 	}
@@ -31,7 +31,7 @@ func (s *Service) UnfreezeOwnAccount(ctx context.Context, session auth.Session) 
 
 // FreezeAccount adds the staff freeze, which the user cannot remove.
 func (s *Service) FreezeAccount(ctx context.Context, handle string) error {
-	user, err := s.Users.GetUserByHandle(ctx, handle)
+	user, err := s.users.GetUserByHandle(ctx, handle)
 	if err != nil {
 		return err
 	}
@@ -40,7 +40,7 @@ func (s *Service) FreezeAccount(ctx context.Context, handle string) error {
 
 // UnfreezeAccount removes the staff freeze.
 func (s *Service) UnfreezeAccount(ctx context.Context, handle string) error {
-	user, err := s.Users.GetUserByHandle(ctx, handle)
+	user, err := s.users.GetUserByHandle(ctx, handle)
 	if err != nil {
 		return err
 	}
@@ -49,11 +49,11 @@ func (s *Service) UnfreezeAccount(ctx context.Context, handle string) error {
 
 func (s *Service) addFreeze(ctx context.Context, userID uuid.UUID, source ledger.FreezeSource, changeAlert alert) error {
 	return s.runWithUserLock(ctx, userID, func(ctx context.Context, user users.User) error {
-		sources, err := s.Ledger.ListFreezeSources(ctx, userID)
+		sources, err := s.ledger.ListFreezeSources(ctx, userID)
 		if err != nil || slices.Contains(sources, source) {
 			return err
 		}
-		if err := s.Ledger.FreezeUser(ctx, userID, source); err != nil {
+		if err := s.ledger.FreezeUser(ctx, userID, source); err != nil {
 			return err
 		}
 		return s.sendAlert(ctx, user, changeAlert)
@@ -62,11 +62,11 @@ func (s *Service) addFreeze(ctx context.Context, userID uuid.UUID, source ledger
 
 func (s *Service) removeFreeze(ctx context.Context, userID uuid.UUID, source ledger.FreezeSource, changeAlert alert) error {
 	return s.runWithUserLock(ctx, userID, func(ctx context.Context, user users.User) error {
-		sources, err := s.Ledger.ListFreezeSources(ctx, userID)
+		sources, err := s.ledger.ListFreezeSources(ctx, userID)
 		if err != nil || !slices.Contains(sources, source) {
 			return err
 		}
-		if err := s.Ledger.UnfreezeUser(ctx, userID, source); err != nil {
+		if err := s.ledger.UnfreezeUser(ctx, userID, source); err != nil {
 			return err
 		}
 		return s.sendAlert(ctx, user, changeAlert)

@@ -28,7 +28,7 @@ func (h handler) GetSecurityStatus(ctx context.Context, _ securityapi.GetSecurit
 
 func (h handler) ListDeviceSessions(ctx context.Context, _ securityapi.ListDeviceSessionsRequestObject) (securityapi.ListDeviceSessionsResponseObject, error) {
 	current := auth.GetSession(ctx)
-	sessions, err := h.service.Auth.ListActiveSessions(ctx, current)
+	sessions, err := h.service.auth.ListActiveSessions(ctx, current)
 	if err != nil {
 		return nil, err
 	}
@@ -46,14 +46,14 @@ func (h handler) ListDeviceSessions(ctx context.Context, _ securityapi.ListDevic
 }
 
 func (h handler) RevokeOtherSessions(ctx context.Context, _ securityapi.RevokeOtherSessionsRequestObject) (securityapi.RevokeOtherSessionsResponseObject, error) {
-	if err := h.service.Auth.RevokeOtherSessions(ctx, requestctx.GetUserID(ctx), auth.GetSession(ctx).ID); err != nil {
+	if err := h.service.auth.RevokeOtherSessions(ctx, requestctx.GetUserID(ctx), auth.GetSession(ctx).ID); err != nil {
 		return nil, err
 	}
 	return securityapi.RevokeOtherSessions204Response{}, nil
 }
 
 func (h handler) RevokeDeviceSession(ctx context.Context, request securityapi.RevokeDeviceSessionRequestObject) (securityapi.RevokeDeviceSessionResponseObject, error) {
-	if err := h.service.Auth.RevokeUserSession(ctx, requestctx.GetUserID(ctx), request.SessionID); err != nil {
+	if err := h.service.auth.RevokeUserSession(ctx, requestctx.GetUserID(ctx), request.SessionID); err != nil {
 		return nil, err
 	}
 	return securityapi.RevokeDeviceSession204Response{}, nil

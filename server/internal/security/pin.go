@@ -25,12 +25,12 @@ var resetAttemptRule = ratelimit.Rule{Name: "pin_reset_attempt", Limit: 10, Wind
 
 // ChangePIN replaces the PIN. The caller has verified the current one.
 func (s *Service) ChangePIN(ctx context.Context, session auth.Session, newPIN string) error {
-	hash, err := s.Auth.HashNewPIN(ctx, newPIN)
+	hash, err := s.auth.HashNewPIN(ctx, newPIN)
 	if err != nil {
 		return err
 	}
 	return s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) error {
-		if err := s.Auth.RequireSession(ctx, session.ID); err != nil {
+		if err := s.auth.RequireSession(ctx, session.ID); err != nil {
 			return err
 		}
 		return s.replacePIN(ctx, user, hash, alert{kind: alertPINChanged, origin: session})
@@ -40,7 +40,7 @@ func (s *Service) ChangePIN(ctx context.Context, session auth.Session, newPIN st
 // CreateRecoveryCode replaces the recovery code. The caller has verified the PIN.
 func (s *Service) CreateRecoveryCode(ctx context.Context, session auth.Session) (code auth.ReadableCode, err error) {
 	err = s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) (err error) {
-		if code, err = s.Auth.CreateRecoveryCode(ctx, user.ID); err != nil {
+		if code, err = s.auth.CreateRecoveryCode(ctx, user.ID); err != nil {
 			return err
 		}
 		return s.sendAlert(ctx, user, alert{kind: alertRecoveryCodeCreated, origin: session})
@@ -50,13 +50,13 @@ func (s *Service) CreateRecoveryCode(ctx context.Context, session auth.Session) 
 
 // SendResetCode sends a one-time code to the user's contact of channel.
 func (s *Service) SendResetCode(ctx context.Context, userID uuid.UUID, channel authapi.ContactChannel) (authapi.CodeChallenge, error) {
-	user, err := s.Users.GetUser(ctx, userID)
+	user, err := s.users.GetUser(ctx, userID)
 	if err != nil {
 		return authapi.CodeChallenge{}, err
 	}
 	for _, contact := range auth.ListContacts(user) {
 		if contact.Channel == channel {
-			return s.Auth.SendCode(ctx, auth.CodeScope{Purpose: purposePINReset, UserID: userID}, contact, user.Language)
+			return s.auth.SendCode(ctx, auth.CodeScope{Purpose: purposePINReset, UserID: userID}, contact, user.Language)
 		}
 	}
 	return authapi.CodeChallenge{}, auth.ErrDestinationInvalid.WithDetail("account has no contact of channel=%s", channel)
@@ -65,12 +65,12 @@ func (s *Service) SendResetCode(ctx context.Context, userID uuid.UUID, channel a
 // VerifyResetCode records the first factor of a reset for an active session.
 func (s *Service) VerifyResetCode(ctx context.Context, session auth.Session, confirmation securityapi.CodeConfirmation) error {
 	scope := auth.CodeScope{Purpose: purposePINReset, UserID: *session.UserID}
-	contact, err := s.Auth.VerifyCode(ctx, scope, confirmation.ChallengeID, confirmation.Code)
+	contact, err := s.auth.VerifyCode(ctx, scope, confirmation.ChallengeID, confirmation.Code)
 	if err != nil {
 		return err
 	}
 	return s.store.upsertVerification(ctx,
-		pinResetVerification{SessionID: session.ID, Contact: contact, ExpiresAt: s.Clock.Now().Add(verificationTTL)})
+		pinResetVerification{SessionID: session.ID, Contact: contact, ExpiresAt: s.clock.Now().Add(verificationTTL)})
 }
 
 // ResetPINWithDeviceKey resets the PIN. The caller has verified the signature of the device key.
@@ -81,7 +81,7 @@ func (s *Service) ResetPINWithDeviceKey(ctx context.Context, session auth.Sessio
 // ResetPINWithRecoveryCode consumes the recovery code and resets the PIN.
 func (s *Service) ResetPINWithRecoveryCode(ctx context.Context, session auth.Session, reset securityapi.RecoveryCodeReset) (users.User, error) {
 	return s.runResetAttempt(ctx, session, reset.NewPin, func(ctx context.Context, attempt resetAttempt) error {
-		isConsumed, err := s.Auth.ConsumeRecoveryCode(ctx, attempt.user.ID, auth.ParseReadableCode(reset.RecoveryCode))
+		isConsumed, err := s.auth.ConsumeRecoveryCode(ctx, attempt.user.ID, auth.ParseReadableCode(reset.RecoveryCode))
 		if err != nil {
 			return err
 		}
@@ -108,10 +108,10 @@ func (s *Service) runResetAttempt(
 	if session.UserID == nil {
 		return users.User{}, problem.ErrForbidden.WithDetail("session has no account")
 	}
-	if err := s.Limiter.CountRequest(ctx, resetAttemptRule, session.ID.String()); err != nil {
+	if err := s.limiter.CountRequest(ctx, resetAttemptRule, session.ID.String()); err != nil {
 		return users.User{}, err
 	}
-	hash, err := s.Auth.HashNewPIN(ctx, newPIN)
+	hash, err := s.auth.HashNewPIN(ctx, newPIN)
 	if err != nil {
 		return users.User{}, err
 	}
@@ -133,16 +133,16 @@ func (s *Service) runResetAttempt(
 // that is the sign-in code.
 func (s *Service) consumeVerification(ctx context.Context, session auth.Session) (auth.Contact, error) {
 	if session.Status == auth.SessionPending {
-		return session.Contact, s.Auth.RequireSession(ctx, session.ID)
+		return session.Contact, s.auth.RequireSession(ctx, session.ID)
 	}
-	return s.store.deleteVerification(ctx, session.ID, s.Clock.Now())
+	return s.store.deleteVerification(ctx, session.ID, s.clock.Now())
 }
 
 func (s *Service) completeReset(ctx context.Context, attempt resetAttempt) error {
-	if err := s.Auth.ActivateSession(ctx, attempt.session.ID, attempt.user.ID); err != nil {
+	if err := s.auth.ActivateSession(ctx, attempt.session.ID, attempt.user.ID); err != nil {
 		return err
 	}
-	if err := s.Auth.RevokeDeviceKey(ctx, attempt.session.ID); err != nil {
+	if err := s.auth.RevokeDeviceKey(ctx, attempt.session.ID); err != nil {
 		return err
 	}
 	return s.replacePIN(ctx, attempt.user, attempt.pinHash, alert{kind: alertPINReset, origin: attempt.session})
@@ -151,16 +151,16 @@ func (s *Service) completeReset(ctx context.Context, attempt resetAttempt) error
 // replacePIN revokes every session except the origin of changeAlert, because a device unlocks with
 // its own hash of the PIN and would keep accepting the previous one.
 func (s *Service) replacePIN(ctx context.Context, user users.User, hash auth.PINHash, changeAlert alert) error {
-	if err := s.Auth.SetPINHash(ctx, user.ID, hash); err != nil {
+	if err := s.auth.SetPINHash(ctx, user.ID, hash); err != nil {
 		return err
 	}
-	if err := s.Auth.ClearPINLockouts(ctx, user.ID); err != nil {
+	if err := s.auth.ClearPINLockouts(ctx, user.ID); err != nil {
 		return err
 	}
 	if _, err := s.store.deleteUserResets(ctx, user.ID); err != nil {
 		return err
 	}
-	if err := s.Auth.RevokeOtherSessions(ctx, user.ID, changeAlert.origin.ID); err != nil {
+	if err := s.auth.RevokeOtherSessions(ctx, user.ID, changeAlert.origin.ID); err != nil {
 		return err
 	}
 	return s.sendAlert(ctx, user, changeAlert)

@@ -39,7 +39,7 @@ func TestChangePIN_RevokesOtherSessions(t *testing.T) {
 	tablet.Get("/me").RequireProblem("unauthenticated")
 }
 
-func TestRecoveryCodeReset_ActivatesNewDeviceAndRevokesOthers(t *testing.T) {
+func TestRecoveryCodeReset_ActivatesNewDevice(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 	newPhone := maya.startSignIn()
@@ -48,6 +48,15 @@ func TestRecoveryCodeReset_ActivatesNewDeviceAndRevokesOthers(t *testing.T) {
 
 	newPhone.Get("/wallet").RequireStatus(http.StatusOK)
 	verifyPIN(newPhone, newPIN).RequireStatus(http.StatusOK)
+}
+
+func TestRecoveryCodeReset_RevokesOtherDevices(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	newPhone := maya.startSignIn()
+
+	resetWithRecoveryCode(newPhone, maya.createRecoveryCode()).RequireStatus(http.StatusOK)
+
 	maya.Get("/wallet").RequireProblem("unauthenticated")
 }
 

@@ -40,15 +40,23 @@ type Dependencies struct {
 	Users         *users.Service
 	Auth          *auth.Service
 	Ledger        *ledger.Service
-	Realtime      *realtime.Hub
+	Hub           *realtime.Hub
 	Notifications *notifications.Service
 }
 
 // Service changes the credentials, contacts and freezes of accounts.
 type Service struct {
-	Dependencies
-	config Config
-	store  store
+	db            *database.DB
+	clock         clock.Clock
+	logger        *slog.Logger
+	limiter       *ratelimit.Limiter
+	users         *users.Service
+	auth          *auth.Service
+	ledger        *ledger.Service
+	hub           *realtime.Hub
+	notifications *notifications.Service
+	config        Config
+	store         store
 }
 
 // NewService validates config and returns a Service.
@@ -56,7 +64,19 @@ func NewService(config Config, dependencies Dependencies) (*Service, error) {
 	if config.PINResetDelay <= 0 {
 		return nil, fmt.Errorf("PIN_RESET_DELAY=%s must be positive", config.PINResetDelay)
 	}
-	return &Service{Dependencies: dependencies, config: config, store: store{dependencies.DB}}, nil
+	return &Service{
+		db:            dependencies.DB,
+		clock:         dependencies.Clock,
+		logger:        dependencies.Logger,
+		limiter:       dependencies.Limiter,
+		users:         dependencies.Users,
+		auth:          dependencies.Auth,
+		ledger:        dependencies.Ledger,
+		hub:           dependencies.Hub,
+		notifications: dependencies.Notifications,
+		config:        config,
+		store:         store{dependencies.DB},
+	}, nil
 }
 
 // ListJobs returns this package's scheduled jobs.
@@ -70,7 +90,7 @@ func (s *Service) ListJobs() []jobs.Job {
 
 // GetStatus returns the freezes, the recovery code state and the pending PIN reset of userID.
 func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (status securityapi.SecurityStatus, err error) {
-	sources, err := s.Ledger.ListFreezeSources(ctx, userID)
+	sources, err := s.ledger.ListFreezeSources(ctx, userID)
 	if err != nil {
 		return status, err
 	}
@@ -79,7 +99,7 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (status secur
 	}
 	status.IsFrozenByUser = slices.Contains(sources, ledger.FreezeSourceUser)
 	status.IsFrozenByStaff = slices.Contains(sources, ledger.FreezeSourceStaff)
-	if status.HasRecoveryCode, err = s.Auth.HasRecoveryCode(ctx, userID); err != nil {
+	if status.HasRecoveryCode, err = s.auth.HasRecoveryCode(ctx, userID); err != nil {
 		return status, err
 	}
 	status.PinReset, err = s.store.findPendingReset(ctx, userID)
@@ -88,20 +108,20 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (status secur
 
 // RevokeAccountSessions signs the user with handle out on every device.
 func (s *Service) RevokeAccountSessions(ctx context.Context, handle string) error {
-	user, err := s.Users.GetUserByHandle(ctx, handle)
+	user, err := s.users.GetUserByHandle(ctx, handle)
 	if err != nil {
 		return err
 	}
-	return s.Auth.RevokeAllSessions(ctx, user.ID)
+	return s.auth.RevokeAllSessions(ctx, user.ID)
 }
 
 // runWithUserLock serializes the security changes of one user, with each other and with closure.
 func (s *Service) runWithUserLock(ctx context.Context, userID uuid.UUID, run func(context.Context, users.User) error) error {
-	return s.DB.RunTransaction(ctx, func(ctx context.Context) error {
-		if err := s.Ledger.LockOwner(ctx, userID); err != nil {
+	return s.db.RunTransaction(ctx, func(ctx context.Context) error {
+		if err := s.ledger.LockOwner(ctx, userID); err != nil {
 			return err
 		}
-		user, err := s.Users.GetUser(ctx, userID)
+		user, err := s.users.GetUser(ctx, userID)
 		if err != nil {
 			return err
 		}

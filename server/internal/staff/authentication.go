@@ -32,15 +32,6 @@ func (s *Service) Authenticate(c fiber.Ctx) (context.Context, error) {
 	return context.WithValue(c.Context(), requestKey{}, current), nil
 }
 
-// GetToken returns the caller's token. It panics on a route without the `staff` scheme.
-func GetToken(ctx context.Context) Token {
-	current := findRequest(ctx)
-	if current == nil {
-		panic("ctx has no staff token: the operation must require the staff security scheme")
-	}
-	return current.token
-}
-
 func findRequest(ctx context.Context) *staffRequest {
 	current, _ := ctx.Value(requestKey{}).(*staffRequest)
 	return current

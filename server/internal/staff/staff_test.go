@@ -100,7 +100,7 @@ func TestAuditLog_FailureBlocksWrite(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	client := server.CreateStaff()
-	require.NoError(t, server.App.DB.Conn(t.Context()).Exec("ALTER TABLE audit_entries ADD CHECK (false)").Error)
+	server.ExecuteSQL("ALTER TABLE audit_entries ADD CHECK (false)")
 
 	createToken(client, "nina").RequireProblem("internal_error")
 

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/statementsapi"
+	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/problem"
@@ -16,6 +17,12 @@ const (
 	spendingMonthCount = 6
 	monthLayout        = "2006-01"
 )
+
+// ListNonSpendingTypes returns the types of debit that are not spending: an exchange keeps the money
+// in the wallet, and a chargeback undoes a top-up.
+func ListNonSpendingTypes() []walletapi.TransactionType {
+	return []walletapi.TransactionType{walletapi.TransactionTypeExchange, walletapi.TransactionTypeChargeback}
+}
 
 // GetSpending sums the debits in currency by type, for the months that end with lastMonth (YYYY-MM).
 func (s *Service) GetSpending(ctx context.Context, userID uuid.UUID, currency money.Currency, lastMonth string) (statementsapi.SpendingHistory, error) {

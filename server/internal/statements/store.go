@@ -91,17 +91,17 @@ type spendingTotal struct {
 	statementsapi.TypeSpending
 }
 
-// An exchange keeps the money in the wallet, and a chargeback undoes a top-up: neither is spending.
 const spendingSQL = `
 SELECT width_bucket(created_at, $3::timestamptz[]) - 1, type, sum(amount_minor + fee_minor)::bigint, count(*)
 FROM transactions
 WHERE user_id = $1 AND currency = $2 AND created_at >= $4 AND created_at < $5
-    AND direction = 'debit' AND status IN ('pending', 'completed') AND type NOT IN ('exchange', 'chargeback')
+    AND direction = 'debit' AND status IN ('pending', 'completed') AND type <> ALL ($6::text[])
 GROUP BY 1, 2 ORDER BY 3 DESC, 2`
 
 // listSpendingTotals groups by the intervals between monthStarts, and returns the largest total first.
 func (s store) listSpendingTotals(ctx context.Context, userID uuid.UUID, currency money.Currency, monthStarts []time.Time) ([]spendingTotal, error) {
-	rows, err := s.db.SQL(ctx).QueryContext(ctx, spendingSQL, userID, currency, monthStarts, monthStarts[0], monthStarts[len(monthStarts)-1])
+	rows, err := s.db.SQL(ctx).QueryContext(ctx, spendingSQL,
+		userID, currency, monthStarts, monthStarts[0], monthStarts[len(monthStarts)-1], ListNonSpendingTypes())
 	if err != nil {
 		return nil, database.WrapError(err, "select spending user_id=%s", userID)
 	}

@@ -6,7 +6,6 @@ import (
 	_ "time/tzdata" // Time zone validation must not depend on the host's zoneinfo files.
 
 	"github.com/google/uuid"
-	"golang.org/x/text/language"
 
 	"tidewire/server/internal/api/commonapi"
 	"tidewire/server/internal/api/usersapi"
@@ -72,7 +71,7 @@ func (u *User) normalizeProfile() error {
 	if err != nil {
 		return err
 	}
-	if region, err := language.ParseRegion(u.HomeCountry); err != nil || !region.IsCountry() {
+	if !usertext.IsCountryCode(u.HomeCountry) {
 		return problem.ErrInvalidRequest.WithDetail("homeCountry=%q is not an ISO 3166-1 country", u.HomeCountry)
 	}
 	if _, err := civil.LoadLocation(u.TimeZone); err != nil {

@@ -19,15 +19,23 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 
 func (h handler) GetWidgetLayout(ctx context.Context, _ widgetsapi.GetWidgetLayoutRequestObject) (widgetsapi.GetWidgetLayoutResponseObject, error) {
 	widgets, err := h.service.ListWidgets(ctx, requestctx.GetUserID(ctx))
-	return widgetsapi.GetWidgetLayout200JSONResponse{Widgets: widgets}, err
+	if err != nil {
+		return nil, err
+	}
+	return widgetsapi.GetWidgetLayout200JSONResponse{Widgets: widgets}, nil
 }
 
 func (h handler) SaveWidgetLayout(ctx context.Context, request widgetsapi.SaveWidgetLayoutRequestObject) (widgetsapi.SaveWidgetLayoutResponseObject, error) {
-	err := h.service.SaveWidgets(ctx, requestctx.GetUserID(ctx), request.Body.Widgets)
-	return widgetsapi.SaveWidgetLayout200JSONResponse(*request.Body), err
+	if err := h.service.SaveWidgets(ctx, requestctx.GetUserID(ctx), request.Body.Widgets); err != nil {
+		return nil, err
+	}
+	return widgetsapi.SaveWidgetLayout200JSONResponse(*request.Body), nil
 }
 
 func (h handler) GetBalanceHistory(ctx context.Context, _ widgetsapi.GetBalanceHistoryRequestObject) (widgetsapi.GetBalanceHistoryResponseObject, error) {
 	history, err := h.service.GetBalanceHistory(ctx, requestctx.GetUserID(ctx))
-	return widgetsapi.GetBalanceHistory200JSONResponse(history), err
+	if err != nil {
+		return nil, err
+	}
+	return widgetsapi.GetBalanceHistory200JSONResponse(history), nil
 }

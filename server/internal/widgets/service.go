@@ -64,7 +64,7 @@ func (s *Service) GetBalanceHistory(ctx context.Context, userID uuid.UUID) (widg
 	}
 	midnights := make([]time.Time, historyDayCount-1)
 	for index := range midnights {
-		midnights[index] = civil.GetInstant(civil.GetDate(now).AddDate(0, 0, index+1-len(midnights)), 0, 0, now.Location())
+		midnights[index] = civil.GetStartOfDay(civil.GetDate(now).AddDate(0, 0, index+1-len(midnights)), now.Location())
 	}
 	balancesByCurrency, err := s.ledger.GetWalletHistory(ctx, userID, midnights)
 	if err != nil {

@@ -64,7 +64,7 @@ func TestGetBalanceHistory_IsEmptyWithoutRate(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	maya := server.CreateUser("Maya", money.New(money.JPY, 1600))
-	require.NoError(t, server.App.DB.Conn(t.Context()).Exec("DELETE FROM exchange_rates").Error)
+	server.ExecuteSQL("DELETE FROM exchange_rates")
 
 	require.Empty(t, getTotalsMinor(maya))
 }
