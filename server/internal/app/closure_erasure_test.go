@@ -43,7 +43,7 @@ var retentionReasons = map[string]string{
 
 // unlinkedTables hold neither the ID nor personal data of a user who can close the account.
 var unlinkedTables = []string{
-	"account_freezes", "billers", "call_rates", "country_rules", "exchange_rates", "instalments", "loan_offers",
+	"account_freezes", "billers", "call_rates", "country_rules", "exchange_rates", "instalments", "job_schedules", "loan_offers",
 	"merchant_charges", "merchant_settlements", "merchants", "migrations", "parcel_tariffs", "postings", "retired_handles",
 	"staff_tokens", "warehouses",
 }
