@@ -33,9 +33,11 @@ func (s store) listBlockedIDs(ctx context.Context, blockerID uuid.UUID) ([]uuid.
 const listBlockerIDsSQL = `
 SELECT ARRAY(
     SELECT blocker_id FROM blocks
-    WHERE (blocker_id = $1 AND blocked_id = ANY ($2)) OR (blocker_id = ANY ($2) AND blocked_id = $1))`
+    WHERE (blocker_id = $1 AND blocked_id = ANY ($2)) OR (blocker_id = ANY ($2) AND blocked_id = $1)
+	UNION ALL SELECT id FROM users WHERE id = ANY ($2) AND closed_at IS NOT NULL)`
 
-// listBlockerIDs returns the blocker of each block between userID and one of otherIDs.
+// listBlockerIDs returns the blocker of each block between userID and one of otherIDs. A closed
+// account blocks everyone.
 func (s store) listBlockerIDs(ctx context.Context, userID uuid.UUID, otherIDs []uuid.UUID) ([]uuid.UUID, error) {
 	var blockerIDs idList
 	err := s.db.SQL(ctx).QueryRowContext(ctx, listBlockerIDsSQL, userID, otherIDs).Scan(&blockerIDs)

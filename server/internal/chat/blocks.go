@@ -10,7 +10,7 @@ import (
 )
 
 // RequireNotBlocked returns ErrUserBlocked if actorID has blocked one of otherIDs, and
-// ErrRecipientUnavailable if one of them has blocked actorID.
+// ErrRecipientUnavailable if one of them has blocked actorID or is closed.
 func (s *Service) RequireNotBlocked(ctx context.Context, actorID uuid.UUID, otherIDs ...uuid.UUID) error {
 	blockerIDs, err := s.store.listBlockerIDs(ctx, actorID, otherIDs)
 	switch {

@@ -100,14 +100,14 @@ func (s store) findDirectChatID(ctx context.Context, userID, peerID uuid.UUID) (
 const insertDirectChatSQL = `
 WITH chat AS (
     INSERT INTO chats (id, kind, title, direct_key, member_ids, created_by, created_at)
-    SELECT $1, 'direct', '', $2, ARRAY[$3::uuid, id], $3, $5 FROM users WHERE id = $4
+    SELECT $1, 'direct', '', $2, ARRAY[$3::uuid, id], $3, $5 FROM users WHERE id = $4 AND closed_at IS NULL
     ON CONFLICT (direct_key) DO NOTHING
     RETURNING id, member_ids
 )
 INSERT INTO chat_members (chat_id, user_id, role, first_sequence)
 SELECT id, unnest(member_ids), 'member', 1 FROM chat`
 
-// insertDirectChat reports false if the chat exists or peerID does not.
+// insertDirectChat reports false if the chat exists, or peerID is unknown or closed.
 func (s store) insertDirectChat(ctx context.Context, chatID, userID, peerID uuid.UUID, now time.Time) (bool, error) {
 	result, err := s.db.SQL(ctx).ExecContext(ctx, insertDirectChatSQL, chatID, buildDirectKey(userID, peerID), userID, peerID, now)
 	if err != nil {

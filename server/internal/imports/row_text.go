@@ -8,7 +8,6 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"golang.org/x/text/language"
 	"golang.org/x/text/unicode/norm"
 
 	"tidewire/server/internal/money"
@@ -63,8 +62,7 @@ func (r *Row) GetCurrency(column string) money.Currency {
 func (r *Row) GetCountry(column string) string {
 	return getValue(r, column, func(source cell) (string, error) {
 		code := strings.ToUpper(source.text)
-		region, err := language.ParseRegion(code)
-		if err != nil || !region.IsCountry() || region.Canonicalize().String() != code {
+		if !usertext.IsCountryCode(code) {
 			return "", errors.New("is not an ISO 3166-1 alpha-2 country code, such as GB")
 		}
 		return code, nil

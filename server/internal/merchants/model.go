@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/api/merchantsapi"
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/luhn"
 )
 
 const minCodeNumber = 1_000_000
@@ -65,17 +66,5 @@ type merchantSettlement struct {
 // generateCode returns a code that differs from every other in at least two digits, so one wrong
 // digit never names another merchant.
 func generateCode() string {
-	return appendLuhnDigit(strconv.Itoa(minCodeNumber + rand.IntN(9*minCodeNumber)))
-}
-
-func appendLuhnDigit(digits string) string {
-	sum := 0
-	for index := range digits {
-		value := int(digits[len(digits)-1-index] - '0')
-		if index%2 == 0 {
-			value = value*2%10 + value*2/10
-		}
-		sum += value
-	}
-	return digits + strconv.Itoa((10-sum%10)%10)
+	return luhn.AppendCheckDigit(strconv.Itoa(minCodeNumber + rand.IntN(9*minCodeNumber)))
 }

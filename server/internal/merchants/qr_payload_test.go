@@ -10,11 +10,6 @@ import (
 	"tidewire/server/internal/money"
 )
 
-func TestAppendLuhnDigit_MatchesKnownNumber(t *testing.T) {
-	t.Parallel()
-	require.Equal(t, "79927398713", appendLuhnDigit("7992739871"))
-}
-
 func TestEncodeQRPayload_WritesMandatoryObjectsInASCII(t *testing.T) {
 	t.Parallel()
 	merchant := Merchant{Code: "12345674", Name: "Café Müller an der Großen Brücke", City: "الكويت", Country: "KW", Currency: money.KWD, CategoryCode: "5812"}

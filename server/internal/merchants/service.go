@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/language"
 
 	"tidewire/server/internal/api/merchantsapi"
 	"tidewire/server/internal/ledger"
@@ -46,7 +45,7 @@ func (s *Service) CreateMerchant(ctx context.Context, registration merchantsapi.
 	if err != nil {
 		return Merchant{}, err
 	}
-	if region, err := language.ParseRegion(registration.Country); err != nil || !region.IsCountry() || region.Canonicalize() != region {
+	if !usertext.IsCountryCode(registration.Country) {
 		return Merchant{}, problem.ErrInvalidRequest.WithDetail("country=%q is not an ISO 3166-1 country", registration.Country)
 	}
 	merchant := Merchant{
