@@ -147,6 +147,20 @@ test('a payment succeeds after a wrong PIN', async ({ page, recipient }) => {
   await expect(getText(page, 'Sent to Leo')).toBeVisible();
 });
 
+test('a balance update during the request leaves the sheet unchanged', async ({
+  page,
+  recipient,
+}) => {
+  await page.route('**/transfers', (route) => route.fetch());
+  await fillTransfer(page, recipient, '100');
+
+  await confirmPayment(page);
+  await expect(getText(page, 'Balance €0.00')).toBeVisible();
+
+  await expect(page.getByRole('dialog')).toContainText('€100.00');
+  await expect(getButton(page.getByRole('dialog'), '1')).toBeDisabled();
+});
+
 test('a lost response is resolved to one transfer after a restart', async ({ page, recipient }) => {
   await page.route('**/transfers', async (route) => {
     await route.fetch();
