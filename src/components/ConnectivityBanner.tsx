@@ -11,11 +11,11 @@ type Props = {
   updatedAtMs?: number;
 };
 
-/** Renders nothing while the server is reachable. */
+/** Renders nothing while online, or for a query without data, whose `QueryView` explains it. */
 export function ConnectivityBanner({ updatedAtMs }: Props) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatter();
-  if (useIsOnline()) return null;
+  if (useIsOnline() || updatedAtMs === 0) return null;
 
   const message = updatedAtMs
     ? t('common.offlineAsOf', { time: formatTimestamp(updatedAtMs) })

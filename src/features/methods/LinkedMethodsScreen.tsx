@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { MethodActionsSheet } from './MethodActionsSheet';
 import { MethodListItem } from './MethodListItem';
@@ -22,6 +23,7 @@ import { type LinkedMethod, useAddCardMutation, useLinkedMethodsQuery } from './
 export function LinkedMethodsScreen() {
   const { t } = useTranslation();
   const query = useLinkedMethodsQuery();
+  const isOnline = useIsOnline();
   const cardSetup = useAddCardMutation();
   const [selection, setSelection] = useState<{ method: LinkedMethod; isOpen: boolean }>();
 
@@ -54,18 +56,20 @@ export function LinkedMethodsScreen() {
           </ScreenHeader>
         }
         footer={
-          <>
-            <Button
-              variant="secondary"
-              label={t('methods.linkWallet')}
-              onPress={() => router.push('/methods/link-wallet')}
-            />
-            <Button
-              label={t('methods.addCard')}
-              isLoading={cardSetup.isPending}
-              onPress={cardSetup.mutate}
-            />
-          </>
+          isOnline && (
+            <>
+              <Button
+                variant="secondary"
+                label={t('methods.linkWallet')}
+                onPress={() => router.push('/methods/link-wallet')}
+              />
+              <Button
+                label={t('methods.addCard')}
+                isLoading={cardSetup.isPending}
+                onPress={cardSetup.mutate}
+              />
+            </>
+          )
         }
       >
         <QueryView query={query} errorTitle={t('methods.loadFailed')}>

@@ -25,10 +25,11 @@ const [, BRAND_DARK_COLOR] = fixedColors.brandGradient;
 export function UsAddressCard() {
   const { t } = useTranslation();
   const { displayName } = useProfile();
-  const { data: shippingAddress, isFetching, refetch } = useQuery(shippingAddressQuery);
+  const { data: shippingAddress, isFetching, isPaused, refetch } = useQuery(shippingAddressQuery);
 
   if (!shippingAddress && isFetching)
     return <SkeletonBlock width="100%" height={SKELETON_HEIGHT} />;
+  if (!shippingAddress && isPaused) return null;
   if (!shippingAddress) {
     const retryAction = { label: t('common.tryAgain'), onPress: () => void refetch() };
     return <Banner message={t('parcels.usAddress.loadFailed')} action={retryAction} />;

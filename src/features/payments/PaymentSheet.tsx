@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Action } from '@/components/Action';
@@ -48,7 +47,6 @@ export type PaymentSheetProps = SheetState &
 /** The one payment flow: review, PIN or fingerprint, submit, then the receipt or a status check. */
 export function PaymentSheet(props: PaymentSheetProps) {
   const { isOpen, onClose, isPricing = false, recoveryAction, children } = props;
-  const { t } = useTranslation();
   const { formatError, formatMoney } = useFormatter();
   const isOnline = useIsOnline();
   const hasUnresolvedPayment = useUnresolvedPaymentStore((state) => state.payment !== undefined);

@@ -1,6 +1,7 @@
 import BookUserIcon from 'lucide-react-native/icons/book-user';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import UserSearchIcon from 'lucide-react-native/icons/user-search';
+import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ import { SearchField } from '@/components/SearchField';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
 import { UserListItem } from '@/components/UserListItem';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas, UserSummary } from '@/services/api';
 import { formatPhoneNumber } from '@/utils/phone';
@@ -43,6 +45,7 @@ export function UserPicker({
   const { t } = useTranslation();
   const profile = useProfile();
   const [searchText, setSearchText] = useState(initialHandle ?? '');
+  const isOnline = useIsOnline();
   const recentQuery = useRecentRecipientsQuery();
   const lookup = useUserLookupMutation();
   const { pickContactNumber, feedback } = useContactNumberPicker((phone) => findUser({ phone }));
@@ -84,7 +87,11 @@ export function UserPicker({
             : undefined
         }
       />
-      <ErrorBanner error={lookup.error} />
+      {isOnline ? (
+        <ErrorBanner error={lookup.error} />
+      ) : (
+        <Banner icon={WifiOffIcon} message={t('recipients.offline')} />
+      )}
       {lookup.data?.id === profile.id && <Banner message={t('recipients.self')} />}
       {feedback}
       <ListGroup>
@@ -120,6 +127,12 @@ export function UserPicker({
         )}
       </ListGroup>
       {recentQuery.isLoading && <ListSkeleton rowCount={3} />}
+      {recentQuery.isLoadingError && (
+        <Banner
+          message={t('recipients.loadFailed')}
+          action={{ label: t('common.tryAgain'), onPress: () => void recentQuery.refetch() }}
+        />
+      )}
       {recentUsers.length > 0 && (
         <Section title={t('recipients.recent')}>
           <ListGroup>

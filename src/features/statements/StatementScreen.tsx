@@ -21,6 +21,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatIsoDate } from '@/utils/isoDates';
 
 import { getPresetPeriod, type Period, PERIOD_PRESETS, type PeriodPreset } from './periods';
@@ -29,6 +30,7 @@ import { useReportCurrency } from './useReportCurrency';
 
 export function StatementScreen() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const currencyChip = useReportCurrency();
   const [today] = useState(() => new Date());
   const [selection, setSelection] = useState<PeriodPreset | Period>('thisMonth');
@@ -55,7 +57,8 @@ export function StatementScreen() {
           <ErrorBanner error={sharing.error} />
           <Button
             icon={ShareIcon}
-            label={t('statements.share')}
+            label={t(isOnline ? 'statements.share' : 'common.offlineTitle')}
+            isDisabled={!isOnline}
             isLoading={sharing.isPending}
             onPress={sharing.mutate}
           />

@@ -29,7 +29,7 @@ type Props = {
 
 export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
   const { t } = useTranslation();
-  const { formatMoney, formatRate, formatDecimal } = useFormatter();
+  const { formatMoney, formatRate, formatDecimal, formatError } = useFormatter();
   const {
     currencies: { source, target },
     fixedSide,
@@ -39,7 +39,8 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
   } = form;
   const isCompact = useIsCompactScreen();
   const balanceMinor = useBalanceMinor(source);
-  const { data: currentRate } = useExchangeRateQuery(source, target);
+  const { data: currentRate, error: rateError } = useExchangeRateQuery(source, target);
+  const rateErrorMessage = rateError && !price ? formatError(rateError) : undefined;
 
   function getDetails(): Detail[] {
     if (source === target) return [{ label: t('payments.fee'), value: t('payments.free') }];
@@ -64,7 +65,9 @@ export function ConversionCard({ form, labels, onChangeCurrencies }: Props) {
           onChangeText={amountInput.setText}
         />
         {side === fixedSide && (
-          <FieldError message={amountInput.errorMessage ?? form.quoteErrorMessage} />
+          <FieldError
+            message={amountInput.errorMessage ?? form.quoteErrorMessage ?? rateErrorMessage}
+          />
         )}
       </View>
     );

@@ -2,6 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const recipients = defineMessages({
   en: {
+    offline: 'You’re offline. Finding someone new needs a connection.',
+    loadFailed: 'We couldn’t load your recent people.',
     search: 'Name, @handle or phone',
     recent: 'Recent',
     find: 'Find {{query}}',
@@ -15,6 +17,8 @@ export const recipients = defineMessages({
     self: 'That’s you. Choose someone else.',
   },
   de: {
+    offline: 'Du bist offline. Neue Personen findest du nur online.',
+    loadFailed: 'Deine letzten Kontakte fehlen gerade.',
     search: 'Name, @Nutzer, Telefon',
     recent: 'Zuletzt',
     find: '{{query}} suchen',
