@@ -63,7 +63,7 @@ export const security = defineMessages({
     },
   },
   de: {
-    loadFailed: 'Deine Sicherheitseinstellungen konnten nicht geladen werden',
+    loadFailed: 'Deine Einstellungen konnten nicht geladen werden',
     confirmWithPin: 'Bestätige mit deiner PIN.',
     copy: 'Kopieren',
     support: 'Tidewire-Support',
