@@ -1,33 +1,39 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+type FuzzTarget = { name: string; program: string; programArguments: string[] };
 
 const FUZZ_SECONDS = process.env.FUZZ_SECONDS ?? '20';
-
-/** `go test -list` prints a package's matches, and then "ok" with its import path. */
-function listFuzzTargets(): { packagePath: string; name: string }[] {
-  const output = execFileSync('go', ['-C', 'server', 'test', '-list', '^Fuzz', './...'], {
-    encoding: 'utf8',
-  });
-  return [...output.matchAll(/^((?:Fuzz\w+\n)+)ok\s+(\S+)/gm)].flatMap(
-    ([, names = '', packagePath = '']) =>
-      names
-        .trim()
-        .split('\n')
-        .map((name) => ({ packagePath, name })),
-  );
-}
-
-function runFuzzer(name: string, program: string, programArguments: string[]): void {
-  console.log(`\n${name}`);
-  const { status } = spawnSync(program, programArguments, {
-    stdio: 'inherit',
-    env: { ...process.env, FUZZ_SECONDS },
-  });
-  if (status !== 0) process.exitCode = 1;
-}
+const APP_TARGET: FuzzTarget = {
+  name: 'FuzzAppParsers',
+  program: 'npx',
+  programArguments: ['jest', 'test/utils/parserFuzzing.test.ts'],
+};
 
 // Go fuzzes one target per invocation. By default it minimizes each new input for up to a minute.
-for (const { packagePath, name } of listFuzzTargets()) {
+function createGoTarget(directory: string, name: string): FuzzTarget {
   const flags = [`-fuzz=^${name}$`, `-fuzztime=${FUZZ_SECONDS}s`, '-fuzzminimizetime=100x'];
-  runFuzzer(name, 'go', ['-C', 'server', 'test', '-run=^$', ...flags, packagePath]);
+  return { name, program: 'go', programArguments: ['-C', directory, 'test', '-run=^$', ...flags] };
 }
-runFuzzer('Parsers of the app', 'npx', ['jest', 'test/utils/parserFuzzing.test.ts']);
+
+function listGoTargets(): FuzzTarget[] {
+  return readdirSync('server', { recursive: true, encoding: 'utf8' })
+    .filter((relativePath) => relativePath.endsWith('_test.go'))
+    .map((relativePath) => path.join('server', relativePath))
+    .flatMap((filePath) => {
+      const names = readFileSync(filePath, 'utf8').match(/(?<=^func )Fuzz\w+/gm) ?? [];
+      return names.map((name) => createGoTarget(path.dirname(filePath), name));
+    });
+}
+
+const namePattern = new RegExp(process.argv[2] ?? '');
+const targets = [...listGoTargets(), APP_TARGET].filter(({ name }) => namePattern.test(name));
+if (targets.length === 0) throw new Error(`No fuzz target matches pattern=${namePattern.source}`);
+
+for (const { name, program, programArguments } of targets) {
+  console.log(`\n${name}`);
+  const env = { ...process.env, FUZZ_SECONDS };
+  const { status } = spawnSync(program, programArguments, { stdio: 'inherit', env });
+  if (status !== 0) process.exitCode = 1;
+}
