@@ -54,11 +54,7 @@ export function CallHistoryList({ onSelectNumber }: Props) {
             />
           }
           isLoadingMore={historyQuery.isFetchingNextPage}
-          onEndReached={
-            historyQuery.hasNextPage
-              ? () => void historyQuery.fetchNextPage({ cancelRefetch: false })
-              : undefined
-          }
+          onEndReached={historyQuery.loadNextPage}
         />
       )}
     </QueryView>

@@ -91,11 +91,7 @@ export function CallRateList({ onSelectPrefix }: Props) {
               />
             }
             isLoadingMore={ratesQuery.isFetchingNextPage}
-            onEndReached={
-              ratesQuery.hasNextPage
-                ? () => void ratesQuery.fetchNextPage({ cancelRefetch: false })
-                : undefined
-            }
+            onEndReached={ratesQuery.loadNextPage}
           />
         )}
       </QueryView>

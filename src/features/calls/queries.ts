@@ -1,5 +1,6 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
+import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 import { callApi, hasErrorCode, type Money, type Schemas } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
@@ -40,16 +41,11 @@ export function useCallRateQuery(phoneNumber: string | undefined) {
 }
 
 export function useCallRateSearchQuery(query: string) {
-  return useInfiniteQuery({
-    queryKey: ['callRates', 'search', query],
-    queryFn: ({ pageParam: cursor }) =>
-      callApi((api) =>
-        api.GET('/call-rates', { params: { query: { query: query || undefined, cursor } } }),
-      ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePaginatedQuery(['callRates', 'search', query], (cursor) =>
+    callApi((api) =>
+      api.GET('/call-rates', { params: { query: { query: query || undefined, cursor } } }),
+    ),
+  );
 }
 
 function fetchCallPage(cursor?: string) {
@@ -67,14 +63,7 @@ export function useRecentCallsQuery() {
 }
 
 export function useCallHistoryQuery() {
-  return useInfiniteQuery({
-    queryKey: ['calls', 'history'],
-    queryFn: ({ pageParam }) => fetchCallPage(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    gcTime: 0,
-  });
+  return usePaginatedQuery(['calls', 'history'], fetchCallPage);
 }
 
 export function invalidateCallQueries(): void {

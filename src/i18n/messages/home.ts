@@ -66,7 +66,7 @@ export const home = defineMessages({
     greeting: { morning: 'Guten Morgen', afternoon: 'Guten Tag', evening: 'Guten Abend' },
     loadFailed: 'Wir konnten deine Widgets nicht laden',
     emptyTitle: 'Dein erstes Widget',
-    emptyMessage: 'Behalte Guthaben, Pakete und Termine im Blick und markiere Wichtiges farbig.',
+    emptyMessage: 'Alles Wichtige auf einen Blick.',
     chooseWidgets: 'Widgets auswählen',
     chart: 'Letzte 30 Tage: von {{start}} auf {{end}}',
     chartUnavailable: 'Das Diagramm ist gerade nicht verfügbar.',
