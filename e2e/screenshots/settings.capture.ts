@@ -103,6 +103,7 @@ test('pending PIN reset', async ({ openApp, server }) => {
   await captureScreen(newPhone, 'sign-in-pin');
   await pressButton(newPhone, 'Forgot PIN?');
   await chooseNewPin(newPhone);
+  await captureScreen(newPhone, 'sign-in-pin-reset');
   const reference = await requestStaffReset(newPhone);
   await createStaffClient(server).PUT('/staff/pin-resets/{reference}/approval', {
     params: { path: { reference } },
