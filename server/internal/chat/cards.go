@@ -1,11 +1,13 @@
 package chat
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/chatapi"
+	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/usertext"
 )
 
@@ -25,13 +27,40 @@ type Card struct {
 // PostCard appends card in one statement, without a push notification. It locks the chat until the
 // transaction ends, so call it after taking other locks. A problem leaves the transaction usable.
 func (s *Service) PostCard(ctx context.Context, card Card) error {
-	return s.postMessage(ctx, message{
-		ChatID:     card.ChatID,
-		SenderID:   card.SenderID,
-		Kind:       card.Kind,
-		SubjectID:  &card.SubjectID,
-		SearchText: usertext.FoldText(card.SearchText),
-	}, card.Payload)
+	return s.postMessage(ctx, card.toDraft(), card.Payload)
+}
+
+// PostDirectCard is PostCard for the sender's direct chat with the existing user peerID. The same
+// statement creates that chat if it is missing, so card.ChatID is ignored.
+func (s *Service) PostDirectCard(ctx context.Context, peerID uuid.UUID, card Card) error {
+	if peerID == card.SenderID {
+		return ErrSelfChat
+	}
+	draft := card.toDraft()
+	draft.ID, draft.ChatID, draft.SentAt = database.NewID(), database.NewID(), s.clock.Now()
+	if err := draft.encodePayload(card.Payload); err != nil {
+		return err
+	}
+	appended, err := s.store.appendDirectMessage(ctx, draft, peerID)
+	if database.IsNotFound(err) {
+		// Only a block rejects the card, and it may have ended since.
+		return cmp.Or(s.RequireNotBlocked(ctx, card.SenderID, peerID), error(ErrRecipientUnavailable))
+	}
+	if err != nil {
+		return err
+	}
+	_, err = s.publishMessage(ctx, appended, uuid.Nil)
+	return err
+}
+
+func (c Card) toDraft() message {
+	return message{
+		ChatID:     c.ChatID,
+		SenderID:   c.SenderID,
+		Kind:       c.Kind,
+		SubjectID:  &c.SubjectID,
+		SearchText: usertext.FoldText(c.SearchText),
+	}
 }
 
 // UpdateCard replaces the payload of the cards of subjectID, if there are any. Clients choose the

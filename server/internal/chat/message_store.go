@@ -9,56 +9,7 @@ import (
 
 	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/platform/database"
-	"tidewire/server/internal/users"
 )
-
-// appendedMessage is a stored message with what its delivery needs.
-type appendedMessage struct {
-	message
-	sender         users.Summary
-	groupTitle     string
-	memberIDs      idList
-	mutedMemberIDs idList
-	// isAcceptance is true if the sender accepted a direct chat by writing this message.
-	isAcceptance bool
-}
-
-// appendMessageSQL authorizes, numbers and stores a message in one round trip. The chat's row lock
-// orders concurrent sends, and a failed insert takes the sequence back with it.
-const appendMessageSQL = `
-WITH chat AS (
-    UPDATE chats
-    SET last_sequence = last_sequence + 1, revision = revision + 1, last_message_at = greatest(last_message_at, $10)
-    WHERE id = $1 AND $2 = ANY (member_ids) AND (kind = 'group' OR ` + isUnblockedSQL + `)
-      AND ($9::bigint IS NULL OR $9 BETWEEN 1 AND last_sequence)
-    RETURNING id, kind, title, member_ids, last_sequence, revision, last_message_at
-), message AS (
-    INSERT INTO messages (
-        chat_id, sequence, revision, sender_id, id, kind, body, search_text, payload, subject_id, reply_to_sequence, sent_at)
-    SELECT id, last_sequence, revision, $2, $3, $4, $5, $6, $7, $8, $9, last_message_at FROM chat
-), acceptance AS (
-    UPDATE chat_members SET is_accepted = true FROM chat
-    WHERE chat_id = $1 AND user_id = $2 AND NOT is_accepted AND chat.kind = 'direct'
-    RETURNING chat_id
-)
-SELECT last_sequence, revision, last_message_at, title, member_ids,
-    ARRAY(SELECT user_id FROM chat_members WHERE chat_id = $1 AND is_muted), EXISTS (SELECT FROM acceptance),
-    display_name, handle, home_country, avatar_file_id
-FROM chat JOIN users ON users.id = $2`
-
-// appendMessage returns a not-found error if the statement's conditions reject the message.
-func (s store) appendMessage(ctx context.Context, draft message) (appendedMessage, error) {
-	result := appendedMessage{message: draft, sender: users.Summary{ID: draft.SenderID}}
-	err := s.db.SQL(ctx).QueryRowContext(ctx, appendMessageSQL,
-		draft.ChatID, draft.SenderID, draft.ID, string(draft.Kind), draft.Body, draft.SearchText,
-		draft.Payload, draft.SubjectID, draft.ReplyToSequence, draft.SentAt,
-	).Scan(
-		&result.Sequence, &result.Revision, &result.SentAt, &result.groupTitle,
-		&result.memberIDs, &result.mutedMemberIDs, &result.isAcceptance,
-		&result.sender.DisplayName, &result.sender.Handle, &result.sender.HomeCountry, &result.sender.AvatarFileID,
-	)
-	return result, database.WrapError(err, "append message chat_id=%s", draft.ChatID)
-}
 
 const reviseMessageSQL = `
 WITH chat AS (UPDATE chats SET revision = revision + 1 WHERE id = $1 RETURNING revision)

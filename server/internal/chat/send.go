@@ -79,6 +79,12 @@ func (s *Service) appendText(ctx context.Context, draft message, text string) (a
 	if err := draft.setBody(text); err != nil {
 		return appendedMessage{}, err
 	}
+	if !database.HasTransaction(ctx) {
+		draft.SentAt = s.clock.Now()
+		if appended, isStored := s.textBatcher.tryAppend(ctx, draft); isStored {
+			return appended, nil
+		}
+	}
 	return s.appendMessage(ctx, draft)
 }
 
@@ -107,7 +113,7 @@ func (s *Service) appendMessage(ctx context.Context, draft message) (appendedMes
 	return appended, err
 }
 
-// explainRejection finds the condition of appendMessageSQL that draft failed.
+// explainRejection finds the condition of isAllowedSQL that draft failed.
 func (s *Service) explainRejection(ctx context.Context, draft message) error {
 	chat, err := s.store.getChat(ctx, draft.ChatID, draft.SenderID)
 	if err != nil {

@@ -39,6 +39,7 @@ type Dependencies struct {
 type Service struct {
 	db            *database.DB
 	store         store
+	textBatcher   *textBatcher
 	clock         clock.Clock
 	limiter       *ratelimit.Limiter
 	users         *users.Service
@@ -53,6 +54,7 @@ func NewService(config Config, dependencies Dependencies) *Service {
 	return &Service{
 		db:            dependencies.DB,
 		store:         store{dependencies.DB},
+		textBatcher:   &textBatcher{store: store{dependencies.DB}},
 		clock:         dependencies.Clock,
 		limiter:       dependencies.Limiter,
 		users:         dependencies.Users,

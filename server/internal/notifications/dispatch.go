@@ -16,6 +16,8 @@ import (
 const (
 	maxBatchSize     = 512
 	operationTimeout = 10 * time.Second
+	// batchInterval keeps a steady load from running the queries of a batch for every few notifications.
+	batchInterval = 25 * time.Millisecond
 )
 
 // audience holds what one batch needs to know about its users, by user ID.
@@ -38,6 +40,9 @@ func (s *Service) runDispatcher(ctx context.Context) {
 			}
 			if err := s.dispatchBatch(context.WithoutCancel(ctx), batch); err != nil {
 				s.logger.ErrorContext(ctx, "notifications dropped", "notification_count", len(batch), "error", err)
+			}
+			if len(batch) < maxBatchSize {
+				time.Sleep(batchInterval)
 			}
 		}
 	}

@@ -22,12 +22,7 @@ type Announcer struct {
 
 // PostCard is the Hook that adds a transfer to the direct chat. A block stops the card, not the money.
 func (a Announcer) PostCard(ctx context.Context, transfer Transfer, debit ledger.Transaction) error {
-	chatID, err := a.Chat.GetOrCreateDirectChat(ctx, transfer.SenderID, transfer.RecipientID)
-	if err != nil {
-		return err
-	}
-	err = a.Chat.PostCard(ctx, chat.Card{
-		ChatID:     chatID,
+	err := a.Chat.PostDirectCard(ctx, transfer.RecipientID, chat.Card{
 		SenderID:   transfer.SenderID,
 		Kind:       chatapi.MessageKindTransfer,
 		SubjectID:  debit.ID,

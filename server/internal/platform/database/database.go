@@ -43,7 +43,7 @@ func Open(ctx context.Context, config Config) (*DB, error) {
 	connectionConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any of this server's queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(config.MaxConnectionCount)
 	pool.SetMaxIdleConns(config.MaxConnectionCount)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -63,12 +63,13 @@ func Open(ctx context.Context, config Config) (*DB, error) {
 	return &DB{root: root, pool: pool}, nil
 }
 
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	registerUUIDCodec(connection.TypeMap())
 	return nil
 }
 

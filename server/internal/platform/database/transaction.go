@@ -19,10 +19,15 @@ func getTransaction(ctx context.Context) *transaction {
 	return current
 }
 
+// HasTransaction reports whether ctx carries a transaction.
+func HasTransaction(ctx context.Context) bool {
+	return getTransaction(ctx) != nil
+}
+
 // RunTransaction calls run in a transaction that commits if run returns nil. If ctx already has a
 // transaction, run joins it, and the outermost call commits or rolls back.
 func (db *DB) RunTransaction(ctx context.Context, run func(ctx context.Context) error) error {
-	if getTransaction(ctx) != nil {
+	if HasTransaction(ctx) {
 		return run(ctx)
 	}
 	return db.RunSavepoint(ctx, run)
@@ -57,7 +62,7 @@ func AfterCommit(ctx context.Context, callback func(ctx context.Context)) {
 
 // RequireTransaction guards code whose locks or writes must be part of the caller's transaction.
 func RequireTransaction(ctx context.Context) error {
-	if getTransaction(ctx) == nil {
+	if !HasTransaction(ctx) {
 		return errors.New("ctx must carry a database transaction")
 	}
 	return nil
@@ -65,7 +70,7 @@ func RequireTransaction(ctx context.Context) error {
 
 // RequireNoTransaction guards gateway calls, and writes that the caller must not roll back.
 func RequireNoTransaction(ctx context.Context) error {
-	if getTransaction(ctx) != nil {
+	if HasTransaction(ctx) {
 		return errors.New("ctx must not carry a database transaction")
 	}
 	return nil
