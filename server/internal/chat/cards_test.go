@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/apptest"
@@ -76,4 +77,21 @@ func TestDeleteMessage_RejectsACard(t *testing.T) {
 	require.NoError(t, f.App.Chat.PostCard(t.Context(), f.newCard()))
 
 	f.maya.Delete(f.getMessagePath(*f.maya.listChats()[0].LastMessage)).RequireProblem("message_not_editable")
+}
+
+func TestPostDirectCard_CreatesOneChatForConcurrentCardsInBothDirections(t *testing.T) {
+	f := newFixture(t)
+
+	var group errgroup.Group
+	for index := range 6 {
+		userIDs := []uuid.UUID{f.maya.ID, f.leo.ID}
+		card := chat.Card{SenderID: userIDs[index%2], Kind: chatapi.MessageKindTransfer, SubjectID: uuid.New(), Payload: map[string]int{"index": index}}
+		group.Go(func() error { return f.App.Chat.PostDirectCard(t.Context(), userIDs[1-index%2], card) })
+	}
+
+	require.NoError(t, group.Wait())
+	chats := f.leo.listChats()
+	require.Len(t, chats, 1)
+	f.chatID = chats[0].ID
+	require.Len(t, f.getSnapshot(f.maya).Items, 6)
 }

@@ -5,6 +5,7 @@ import (
 	"database/sql"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tidewire/server/internal/platform/database"
 )
@@ -26,15 +27,22 @@ const searchRecentMessagesSQL = `
 SELECT match.* FROM chat_members viewer JOIN chats ON chats.id = viewer.chat_id, LATERAL (
     SELECT * FROM messages
     WHERE chat_id = chats.id AND sequence > greatest(first_sequence - 1, last_sequence - @window_size)
-      AND search_text <> '' AND search_text LIKE @pattern
+      AND @index_condition AND search_text LIKE @pattern
     ORDER BY sequence DESC LIMIT @limit
 ) AS match
 WHERE viewer.user_id = @user_id
 ORDER BY sent_at DESC, sequence DESC LIMIT @limit`
 
+// searchRecentMessages states the condition of the partial trigram index only if pattern has a
+// trigram. For any other pattern, a generic plan would read that whole index once per chat.
 func (s store) searchRecentMessages(ctx context.Context, userID uuid.UUID, pattern string, limit int) ([]message, error) {
-	return findMessages(s.db.Conn(ctx).Raw(searchRecentMessagesSQL,
-		map[string]any{"user_id": userID, "pattern": pattern, "window_size": recentWindowSize, "limit": limit}))
+	indexCondition := gorm.Expr("true")
+	if trigramPattern.MatchString(pattern) {
+		indexCondition = gorm.Expr("search_text <> ''")
+	}
+	return findMessages(s.db.Conn(ctx).Raw(searchRecentMessagesSQL, map[string]any{
+		"user_id": userID, "pattern": pattern, "index_condition": indexCondition, "window_size": recentWindowSize, "limit": limit,
+	}))
 }
 
 // searchOlderMessages returns up to limit matches per chat from before the recent window. The best

@@ -31,6 +31,15 @@ UNION ALL
 SELECT format('transaction id=%s status=reversed has no reversal', id)
 FROM transactions
 WHERE status = 'reversed' AND NOT EXISTS (SELECT FROM postings WHERE reversed_posting_id = posting_id)
+UNION ALL
+SELECT format('daily totals of user_id=%s differ from the history', user_id) FROM daily_total_ranges
+WHERE EXISTS (
+    SELECT currency, sum(credit_minor), sum(debit_minor), sum(posting_count) FROM list_wallet_changes(user_id, '') GROUP BY 1
+    EXCEPT SELECT currency, sum(credit_minor), sum(debit_minor), sum(posting_count) FROM list_wallet_changes(user_id, time_zone) GROUP BY 1
+) OR EXISTS (
+    SELECT currency, type, sum(amount_minor), sum(payment_count) FROM list_debits(user_id, '') GROUP BY 1, 2
+    EXCEPT SELECT currency, type, sum(amount_minor), sum(payment_count) FROM list_debits(user_id, time_zone) GROUP BY 1, 2
+)
 LIMIT 100`
 
 // ListViolations checks the invariants of the whole ledger and describes up to 100 violations.

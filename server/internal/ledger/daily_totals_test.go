@@ -1,0 +1,148 @@
+package ledger_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/apptest"
+	"tidewire/server/internal/ledger"
+	"tidewire/server/internal/money"
+)
+
+var reportPaths = []string{
+	"/statement?currency=EUR&firstDate=2027-03-28&lastDate=2027-03-31",
+	"/statement?currency=EUR&firstDate=2027-01-01&lastDate=2027-12-31",
+	"/spending?currency=EUR&lastMonth=2027-04",
+	"/assistant/spending?from=2027-03-27&to=2027-03-28",
+	"/widgets/balance-history",
+}
+
+type reportFixture struct {
+	*apptest.Server
+	t         *testing.T
+	maya, leo *apptest.User
+	transfers []walletapi.Transaction
+}
+
+// newReportFixture has Maya pay every 7 hours across a daylight saving change and the end of a month.
+func newReportFixture(t *testing.T) *reportFixture {
+	t.Helper()
+	t.Parallel()
+	server := apptest.NewServer(t)
+	server.Clock.SetTime(time.Date(2027, time.March, 26, 23, 0, 0, 0, time.UTC))
+	f := &reportFixture{Server: server, t: t, maya: server.CreateUser("Maya", money.New(money.EUR, 100_000)), leo: server.CreateUser("Leo")}
+	f.maya.SendMoney(f.leo, money.New(money.EUR, 200_000))
+	f.sendTransfers(24)
+	return f
+}
+
+func (f *reportFixture) sendTransfers(transferCount int64) {
+	for index := range transferCount {
+		f.transfers = append(f.transfers, apptest.DecodeBody[walletapi.Transaction](f.maya.SendMoney(f.leo, money.New(money.EUR, 100+index))))
+		f.Clock.Advance(7 * time.Hour)
+	}
+}
+
+func (f *reportFixture) extendTotals() {
+	require.NoError(f.t, f.App.Ledger.ExtendDailyTotals(f.t.Context(), f.maya.ID))
+}
+
+func (f *reportFixture) readReports() (bodies []string) {
+	for _, path := range reportPaths {
+		response := f.maya.Get(path)
+		response.RequireStatus(http.StatusOK)
+		bodies = append(bodies, string(response.Body))
+	}
+	return bodies
+}
+
+func (f *reportFixture) countTotalledUsers() (userCount int64) {
+	require.NoError(f.t, f.App.DB.Conn(f.t.Context()).Table("daily_wallet_totals").Distinct("user_id").Count(&userCount).Error)
+	return userCount
+}
+
+func (f *reportFixture) requireSameReportsWithoutTotals() {
+	f.t.Helper()
+	require.EqualValues(f.t, 1, f.countTotalledUsers())
+	actual := f.readReports()
+	f.ExecuteSQL("DELETE FROM daily_total_ranges")
+	require.Equal(f.t, f.readReports(), actual)
+}
+
+func TestExtendDailyTotals_KeepsReportsAcrossRepeatedRuns(t *testing.T) {
+	f := newReportFixture(t)
+
+	f.extendTotals()
+	f.extendTotals()
+	f.sendTransfers(8)
+	f.extendTotals()
+
+	f.requireSameReportsWithoutTotals()
+}
+
+func TestExtendDailyTotals_KeepsReportsAfterReversalOfTotalledPayment(t *testing.T) {
+	f := newReportFixture(t)
+	f.extendTotals()
+	transfer, err := f.App.Ledger.GetTransaction(t.Context(), f.maya.ID, f.transfers[0].ID)
+	require.NoError(t, err)
+
+	require.NoError(t, f.App.Ledger.Reverse(t.Context(), *transfer.PostingID))
+
+	f.requireSameReportsWithoutTotals()
+}
+
+func TestReports_IgnoreTotalsOfAnotherTimeZone(t *testing.T) {
+	f := newReportFixture(t)
+	f.extendTotals()
+
+	f.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
+
+	f.requireSameReportsWithoutTotals()
+}
+
+func TestDailyTotalsJob_RebuildsAfterTimeZoneChange(t *testing.T) {
+	f := newReportFixture(t)
+	f.extendTotals()
+	f.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
+
+	f.RunJob("extend_daily_totals")
+
+	var timeZones []string
+	require.NoError(t, f.App.DB.Conn(t.Context()).Table("daily_total_ranges").Pluck("time_zone", &timeZones).Error)
+	require.Equal(t, []string{"Asia/Manila"}, timeZones)
+	f.requireSameReportsWithoutTotals()
+}
+
+func TestDailyTotalsJob_TotalsLongHistoriesOnly(t *testing.T) {
+	f := newReportFixture(t)
+	for range 500 {
+		f.maya.DepositMoney(money.New(money.EUR, 1))
+	}
+
+	f.RunJob("extend_daily_totals")
+
+	require.EqualValues(t, 1, f.countTotalledUsers())
+}
+
+func TestVerify_ReportsPostingDatedWithinTotalledDays(t *testing.T) {
+	f := newReportFixture(t)
+	f.extendTotals()
+	defer f.ExecuteSQL("DELETE FROM daily_total_ranges")
+
+	f.Clock.Advance(-72 * time.Hour)
+	f.maya.DepositMoney(money.New(money.EUR, 1))
+
+	require.ErrorContains(t, f.App.Ledger.Verify(t.Context()), "daily totals of user_id="+f.maya.ID.String())
+}
+
+func TestGetDayTimeZone_RequiresEveryBoundaryToStartADay(t *testing.T) {
+	t.Parallel()
+	midnight := time.Date(2027, time.March, 1, 0, 0, 0, 0, time.UTC)
+
+	require.Equal(t, "UTC", ledger.GetDayTimeZone(midnight, midnight.Add(24*time.Hour)))
+	require.Empty(t, ledger.GetDayTimeZone(midnight, midnight.Add(time.Hour)))
+}
