@@ -39,7 +39,7 @@ func GetDayTimeZone(boundaries ...time.Time) string {
 }
 
 func getDayStart(instant time.Time, dayOffset int) time.Time {
-	return civil.GetInstant(civil.GetDate(instant).AddDate(0, 0, dayOffset), 0, 0, instant.Location())
+	return civil.GetStartOfDay(civil.GetDate(instant).AddDate(0, 0, dayOffset), instant.Location())
 }
 
 func (s *Service) extendAllDailyTotals(ctx context.Context) error {

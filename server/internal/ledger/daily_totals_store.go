@@ -12,7 +12,7 @@ import (
 const usersToTotalSQL = `
 SELECT id FROM users LEFT JOIN daily_total_ranges totalled ON totalled.user_id = id
 WHERE totalled.time_zone <> users.time_zone OR (
-    (SELECT max(updated_at) FROM balances WHERE user_id = users.id) >= coalesce(end_at, ?)
+    closed_at IS NULL AND (SELECT max(updated_at) FROM balances WHERE user_id = users.id) >= coalesce(end_at, ?)
     AND EXISTS (SELECT FROM transactions WHERE user_id = users.id OFFSET ?))`
 
 func (s store) listUsersToTotal(ctx context.Context, activeSince time.Time, minTransactionCount int) ([]uuid.UUID, error) {
