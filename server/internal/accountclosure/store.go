@@ -77,6 +77,7 @@ var erasureStatements = []string{
 	"DELETE FROM calls WHERE caller_id = $1 AND kind = 'pstn'",
 	"DELETE FROM assistant_messages WHERE user_id = $1",
 	"DELETE FROM widget_layouts WHERE user_id = $1",
+	"DELETE FROM daily_total_ranges WHERE user_id = $1",
 	"DELETE FROM saved_billers WHERE user_id = $1",
 	"UPDATE chats SET photo_file_id = NULL FROM files WHERE uploader_id = $1 AND chats.id = subject_id AND photo_file_id = files.id",
 	// An expired file is unreadable at once. A job then deletes its content and its row.

@@ -18,7 +18,8 @@ const ownerEmail = "maya@example.com"
 
 // erasedTables hold no row of a user after closure and the cleanup jobs.
 var erasedTables = []string{
-	"assistant_messages", "contact_alerts", "disabled_notification_kinds", "files", "former_chat_members",
+	"assistant_messages", "contact_alerts", "daily_debit_totals", "daily_total_ranges", "daily_wallet_totals",
+	"disabled_notification_kinds", "files", "former_chat_members",
 	"linked_methods", "one_time_codes", "parcels", "payment_attempts", "personal_facts", "phone_links", "pin_counters",
 	"pin_credentials", "pin_reset_verifications", "pin_resets", "push_tokens", "quotes", "rate_limits", "recovery_codes",
 	"reminder_runs", "reminders", "saved_billers", "sessions", "shipping_addresses", "widget_layouts",
@@ -100,6 +101,9 @@ func newClosableAccount(t *testing.T) populatedAccount {
 	a.requireSuccess(a.owner.Delete("/chats/" + a.objectIDs["chatId"] + "/membership"))
 	a.requireSuccess(a.owner.Pay("/loans/"+a.objectIDs["loanId"]+"/repayments", jsonObject{"amountMinor": 90_00}))
 	a.sendWholeBalance()
+	a.ExecuteSQL("INSERT INTO daily_total_ranges VALUES ('" + a.owner.ID.String() + "', 'UTC', '2020-01-02Z')")
+	a.ExecuteSQL("INSERT INTO daily_wallet_totals SELECT user_id, 'EUR', '2020-01-01Z', 0, 0, 0 FROM daily_total_ranges")
+	a.ExecuteSQL("INSERT INTO daily_debit_totals SELECT user_id, '2020-01-01Z', 'EUR', 'purchase', 0, 0 FROM daily_total_ranges")
 	return a
 }
 

@@ -23,6 +23,7 @@ func (a *App) wireMoney() (err error) {
 	wallet.RegisterRoutes(a.router, a.Wallet)
 	transfers.RegisterRoutes(a.router, a.Transfers)
 	imports.Register(a.Imports, fx.NewRateImport(a.FX))
+	a.Jobs.AddJobs(a.Ledger.ListJobs()...)
 	a.Jobs.AddJobs(a.FX.ListJobs()...)
 	return nil
 }

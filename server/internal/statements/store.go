@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/statementsapi"
 	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/database"
 )
@@ -36,18 +37,20 @@ WITH movement AS (
     GROUP BY created_at, posting_id
 )`
 
-const summarySQL = movementSQL + `
+// summarySQL derives the opening balance from the current one, so it reads nothing before the period.
+const summarySQL = `
 SELECT
-    (SELECT coalesce(sum(amount_minor), 0)::bigint FROM entries
-     WHERE owner_id = $1 AND account_kind = 'wallet' AND currency = $2 AND created_at < $3),
-    coalesce(sum(amount_minor) FILTER (WHERE amount_minor > 0), 0)::bigint,
-    coalesce(-sum(amount_minor) FILTER (WHERE amount_minor < 0), 0)::bigint,
-    count(*)
-FROM movement`
+    coalesce((SELECT amount_minor FROM balances WHERE user_id = $1 AND account_kind = 'wallet' AND currency = $2), 0)
+        - coalesce(sum(credit_minor - debit_minor), 0)::bigint,
+    coalesce(sum(credit_minor) FILTER (WHERE created_at < $4), 0)::bigint,
+    coalesce(sum(debit_minor) FILTER (WHERE created_at < $4), 0)::bigint,
+    coalesce(sum(posting_count) FILTER (WHERE created_at < $4), 0)::bigint
+FROM list_wallet_changes($1, $5) WHERE currency = $2 AND created_at >= $3`
 
 func (s store) getSummary(ctx context.Context, period period) (statementsapi.StatementSummary, error) {
 	var summary statementsapi.StatementSummary
-	err := s.db.SQL(ctx).QueryRowContext(ctx, summarySQL, period.user.ID, period.currency, period.start, period.end).
+	dayTimeZone := ledger.GetDayTimeZone(period.start, period.end)
+	err := s.db.SQL(ctx).QueryRowContext(ctx, summarySQL, period.user.ID, period.currency, period.start, period.end, dayTimeZone).
 		Scan(&summary.OpeningBalanceMinor, &summary.CreditTotalMinor, &summary.DebitTotalMinor, &summary.RowCount)
 	summary.ClosingBalanceMinor = summary.OpeningBalanceMinor + summary.CreditTotalMinor - summary.DebitTotalMinor
 	return summary, database.WrapError(err, "select statement summary user_id=%s", period.user.ID)
@@ -92,16 +95,15 @@ type spendingTotal struct {
 }
 
 const spendingSQL = `
-SELECT width_bucket(created_at, $3::timestamptz[]) - 1, type, sum(amount_minor + fee_minor)::bigint, count(*)
-FROM transactions
-WHERE user_id = $1 AND currency = $2 AND created_at >= $4 AND created_at < $5
-    AND direction = 'debit' AND status IN ('pending', 'completed') AND type <> ALL ($6::text[])
-GROUP BY 1, 2 ORDER BY 3 DESC, 2`
+SELECT width_bucket(created_at, $3::timestamptz[]) - 1, type, sum(amount_minor)::bigint, sum(payment_count)::bigint
+FROM list_debits($1, $7)
+WHERE currency = $2 AND created_at >= $4 AND created_at < $5 AND type <> ALL ($6::text[])
+GROUP BY 1, 2 HAVING sum(payment_count) > 0 ORDER BY 3 DESC, 2`
 
 // listSpendingTotals groups by the intervals between monthStarts, and returns the largest total first.
 func (s store) listSpendingTotals(ctx context.Context, userID uuid.UUID, currency money.Currency, monthStarts []time.Time) ([]spendingTotal, error) {
 	rows, err := s.db.SQL(ctx).QueryContext(ctx, spendingSQL,
-		userID, currency, monthStarts, monthStarts[0], monthStarts[len(monthStarts)-1], ListNonSpendingTypes())
+		userID, currency, monthStarts, monthStarts[0], monthStarts[len(monthStarts)-1], ListNonSpendingTypes(), ledger.GetDayTimeZone(monthStarts...))
 	if err != nil {
 		return nil, database.WrapError(err, "select spending user_id=%s", userID)
 	}
