@@ -11,6 +11,22 @@ const microphonePermission = 'Tidewire uses the microphone for your calls.';
 const photosPermission = 'Tidewire opens your photos so that you can pick one.';
 const calendarPermission = 'Tidewire adds your reminders to your calendar and keeps them current.';
 
+const germanCalendarPermission =
+  'Tidewire trägt deine Erinnerungen in deinen Kalender ein und hält sie aktuell.';
+const germanPermissions = {
+  NSCalendarsUsageDescription: germanCalendarPermission,
+  NSCalendarsFullAccessUsageDescription: germanCalendarPermission,
+  NSCameraUsageDescription:
+    'Tidewire nutzt die Kamera, um QR-Codes zu scannen und Fotos für deine Chats aufzunehmen.',
+  NSContactsUsageDescription: 'Tidewire liest die Nummer eines Kontakts, den du auswählst.',
+  NSFaceIDUsageDescription:
+    'Tidewire nutzt Face ID, um die App zu entsperren und Zahlungen zu bestätigen.',
+  NSLocalNetworkUsageDescription:
+    'Tidewire verbindet einen Anruf direkt, wenn ihr beide im selben Netzwerk seid.',
+  NSMicrophoneUsageDescription: 'Tidewire nutzt das Mikrofon für deine Anrufe.',
+  NSPhotoLibraryUsageDescription: 'Tidewire öffnet deine Fotos, damit du eines auswählen kannst.',
+};
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Tidewire',
@@ -21,6 +37,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
+  locales: { de: { ios: germanPermissions } },
   ios: {
     bundleIdentifier: 'app.tidewire',
     infoPlist: {
@@ -33,11 +50,14 @@ module.exports = {
   android: {
     package: 'app.tidewire',
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       backgroundColor: '#0A7892',
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -46,8 +66,8 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
-    'expo-notifications',
+    ['expo-router', { sitemap: false }],
+    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#0A7892' }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [

@@ -30,6 +30,7 @@ function checkBundle(platform: string): void {
         `${platform} bytecode has ${byteCount} bytes, limit=${MAX_BYTECODE_BYTE_COUNT}`,
       );
     }
+    console.log(`${platform}: ${byteCount} bytes of bytecode, limit=${MAX_BYTECODE_BYTE_COUNT}`);
   }
   console.log(`${platform}: ${sources.length} modules, none from a dev directory`);
 }

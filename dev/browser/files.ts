@@ -1,4 +1,10 @@
-import type { FileAdapters, FilePicker, FileSharing, FileStorage } from '@/services/adapters/files';
+import type {
+  FileAdapters,
+  FilePicker,
+  FileSharing,
+  FileStorage,
+  SharedFile,
+} from '@/services/adapters/files';
 
 import { fakeDevice } from '../fakes/fakeDevice';
 
@@ -99,11 +105,11 @@ const storage: FileStorage = {
   },
 };
 
-/** Sharing saves the file, which Playwright receives as a `download` event. */
-const sharing: FileSharing = {
-  async shareFile({ uri, name }) {
-    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-  },
-};
+/** Playwright receives the file as a `download` event. */
+async function saveFile({ uri, name }: SharedFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
+
+const sharing: FileSharing = { openFile: saveFile, shareFile: saveFile };
 
 export const browserFiles: FileAdapters = { picker, storage, sharing };

@@ -20,6 +20,6 @@ export function createFakeFiles(): FileAdapters {
       writeCachedFile: async (_entry, content) => `data:,${encodeURIComponent(content)}`,
       eraseFiles: async () => importedUris.clear(),
     },
-    sharing: { shareFile: async () => undefined },
+    sharing: { openFile: async () => undefined, shareFile: async () => undefined },
   };
 }

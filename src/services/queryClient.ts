@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { hasErrorCode, isRejection } from './api';
+import { serializeQueryCache } from './serializeQueryCache';
 
 const STALE_TIME_MS = 10_000;
 
@@ -35,6 +36,7 @@ export async function startQueryPersistence(): Promise<void> {
       storage: AsyncStorage,
       key: 'tidewire.queries',
       throttleTime: 250,
+      serialize: serializeQueryCache,
     }),
     maxAge: Infinity,
     dehydrateOptions: {

@@ -10,8 +10,8 @@ import type {
 import type { DatePicker } from './datePicker';
 import type { FileAdapters } from './files';
 import type { PushGateway } from './push';
-import type { WebBrowser } from './webBrowser';
 import type { Calendar, LocalNotifications } from './reminders';
+import type { WebBrowser } from './webBrowser';
 
 /** The native capabilities that an entry point hands to the app. */
 export type Adapters = {

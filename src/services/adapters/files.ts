@@ -50,7 +50,9 @@ export interface FileStorage {
 export type SharedFile = Pick<LocalFile, 'uri' | 'name' | 'contentType'>;
 
 export interface FileSharing {
-  /** Offers a cached file to the apps that can open, save or send it. */
+  /** Shows a cached file in another app. Without a viewer, it acts as `shareFile`. */
+  openFile(file: SharedFile, dialogTitle: string): Promise<void>;
+  /** Offers a cached file to the apps that can save or send it. */
   shareFile(file: SharedFile, dialogTitle: string): Promise<void>;
 }
 

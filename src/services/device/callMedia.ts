@@ -1,10 +1,11 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, type MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 
 import type { AudioSession, CallMedia, PeerConnection } from '../adapters/calls';
 import { startOngoingCallService } from './ongoingCallService';
 
+const ANDROID_12_API_LEVEL = 31;
 const MAX_RING_SECONDS = 60;
 /** InCallManager plays a pattern once, so it alternates pause and pulse for the whole ring time. */
 const VIBRATION_PATTERN_MS = Array<number>(MAX_RING_SECONDS).fill(1000);
@@ -12,6 +13,14 @@ const VIBRATION_PATTERN_MS = Array<number>(MAX_RING_SECONDS).fill(1000);
 /** react-native-webrtc rejects with a MediaStreamError, which does not extend Error. */
 function isPermissionDenial(error: unknown): boolean {
   return (error as { name?: string } | undefined)?.name === 'SecurityError';
+}
+
+/** From Android 12, InCallManager ignores Bluetooth headsets without this. A denial is harmless. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT').catch((error: unknown) =>
+    console.warn('BLUETOOTH_CONNECT request failed', error),
+  );
 }
 
 function createAudioSession(stream: MediaStream): AudioSession {
@@ -48,7 +57,9 @@ function createAudioSession(stream: MediaStream): AudioSession {
 export const callMedia: CallMedia = {
   async openAudioSession() {
     try {
-      return createAudioSession(await mediaDevices.getUserMedia({ audio: true }));
+      const stream = await mediaDevices.getUserMedia({ audio: true });
+      await requestBluetoothPermission();
+      return createAudioSession(stream);
     } catch (error) {
       if (isPermissionDenial(error)) return undefined;
       throw error;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Appearance, Linking, Platform, Share } from 'react-native';
 
@@ -15,9 +16,10 @@ export const systemUi: SystemUi = {
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 
-  // Android blanks the preview through FLAG_SECURE, which also blocks screenshots.
+  // Android blanks the preview through FLAG_SECURE, which also blocks screenshots. The library sets
+  // it once per key, so a recreated activity needs a new key.
   hideAppSwitcherPreview: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync(randomUUID()),
 };

@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, type MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 
@@ -19,9 +19,13 @@ function grantMicrophone() {
   return { track, stream };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+});
 
-it('reports a denied microphone without taking the audio route', async () => {
+test('reports a denied microphone without taking the audio route', async () => {
   jest.mocked(mediaDevices.getUserMedia).mockRejectedValue({ name: 'SecurityError' });
 
   await expect(callMedia.openAudioSession()).resolves.toBeUndefined();
@@ -29,13 +33,13 @@ it('reports a denied microphone without taking the audio route', async () => {
   expect(InCallManager.start).not.toHaveBeenCalled();
 });
 
-it('rejects if the microphone fails', async () => {
+test('rejects if the microphone fails', async () => {
   jest.mocked(mediaDevices.getUserMedia).mockRejectedValue(new Error('device busy'));
 
   await expect(callMedia.openAudioSession()).rejects.toThrow('device busy');
 });
 
-it('sends the microphone track, which mute disables', async () => {
+test('sends the microphone track, which mute disables', async () => {
   const { track, stream } = grantMicrophone();
   const addTrack = jest.fn();
   jest.mocked(RTCPeerConnection).mockReturnValue({ addTrack } as unknown as RTCPeerConnection);
@@ -48,7 +52,7 @@ it('sends the microphone track, which mute disables', async () => {
   expect(track.enabled).toBe(false);
 });
 
-it('restores the default route when the speaker is turned off', async () => {
+test('restores the default route when the speaker is turned off', async () => {
   grantMicrophone();
   const session = await callMedia.openAudioSession();
 
@@ -58,7 +62,7 @@ it('restores the default route when the speaker is turned off', async () => {
   expect(jest.mocked(InCallManager.setForceSpeakerphoneOn).mock.calls).toEqual([[true], [null]]);
 });
 
-it('plays the ringback tone on Android only', async () => {
+test('plays the ringback tone on Android only', async () => {
   grantMicrophone();
 
   (await callMedia.openAudioSession())?.setRingbackPlaying(true);
@@ -66,7 +70,7 @@ it('plays the ringback tone on Android only', async () => {
   expect(InCallManager.startRingback).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
-it('releases the microphone and the audio route on close', async () => {
+test('releases the microphone and the audio route on close', async () => {
   const { stream } = grantMicrophone();
 
   (await callMedia.openAudioSession())?.close();
@@ -75,7 +79,7 @@ it('releases the microphone and the audio route on close', async () => {
   expect(InCallManager.stop).toHaveBeenCalled();
 });
 
-it('opens the session even if the foreground service is refused', async () => {
+test('opens the session even if the foreground service is refused', async () => {
   grantMicrophone();
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const startService = jest.fn().mockRejectedValue(new Error('not allowed'));
@@ -86,10 +90,26 @@ it('opens the session even if the foreground service is refused', async () => {
   expect(startService).toHaveBeenCalledWith('Call in progress');
 });
 
-it('rejects if the device has no dialler', async () => {
+test('rejects if the device has no dialler', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no handler'));
 
   await expect(callMedia.openSystemDialler('112')).rejects.toThrow('no handler');
 
   expect(openUrl).toHaveBeenCalledWith('tel:112');
+});
+
+test('asks for Bluetooth access on Android only', async () => {
+  grantMicrophone();
+
+  await callMedia.openAudioSession();
+
+  const expectedCalls = Platform.OS === 'android' ? [['android.permission.BLUETOOTH_CONNECT']] : [];
+  expect(jest.mocked(PermissionsAndroid.request).mock.calls).toEqual(expectedCalls);
+});
+
+test('opens the session even if Bluetooth access is denied', async () => {
+  grantMicrophone();
+  jest.mocked(PermissionsAndroid.request).mockResolvedValue('denied');
+
+  expect(await callMedia.openAudioSession()).toBeDefined();
 });

@@ -33,3 +33,11 @@ test('skips phone entries without a number', async () => {
     phoneNumbers: ['020 7946 0123'],
   });
 });
+
+test('rejects when the picked contact cannot be read', async () => {
+  (Contact.presentPicker as jest.Mock).mockResolvedValue({
+    getPhones: () => Promise.reject(new Error('contact not found')),
+  });
+
+  await expect(contactPicker.pickContact()).rejects.toThrow('contact not found');
+});

@@ -20,3 +20,9 @@ test('throws when the keychain refuses a write', async () => {
 
   await expect(credentialStorage.writeCredentials('{}')).rejects.toThrow('keychain write failed');
 });
+
+test('does not report an unreadable keychain as empty', async () => {
+  jest.mocked(Keychain.getGenericPassword).mockRejectedValue(new Error('E_STORAGE_ACCESS_ERROR'));
+
+  await expect(credentialStorage.readCredentials()).rejects.toThrow('E_STORAGE_ACCESS_ERROR');
+});

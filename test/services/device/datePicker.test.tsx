@@ -57,3 +57,13 @@ test('reports no date after a cancellation', () => {
 
   expect(onClose.mock.calls).toEqual([[]]);
 });
+
+if (isAndroid) {
+  test('reports no date when the dialog fails to open', () => {
+    const { onClose } = openDialog();
+
+    jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onError?.(new Error('no activity'));
+
+    expect(onClose.mock.calls).toEqual([[]]);
+  });
+}
