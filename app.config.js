@@ -37,6 +37,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
+  updates: { enabled: false },
   locales: { de: { ios: germanPermissions } },
   ios: {
     bundleIdentifier: 'app.tidewire',

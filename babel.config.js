@@ -1,4 +1,1 @@
-module.exports = (api) => ({
-  // With lazy imports, Jest transforms and loads only the modules that a test uses.
-  presets: [['babel-preset-expo', api.env('test') ? { lazyImports: true } : {}]],
-});
+module.exports = { presets: ['babel-preset-expo'] };

@@ -5,11 +5,13 @@ import { createBrowserDependencies } from './browser/dependencies';
 import { InboxBanner } from './InboxBanner';
 
 // Loaded lazily, so that a browser never evaluates the phone's native modules.
-function loadPhoneModule() {
-  return require('./phoneDependencies') as typeof import('./phoneDependencies');
+function loadPhoneDependencies() {
+  const {
+    createPhoneDependencies,
+  }: typeof import('./phoneDependencies') = require('./phoneDependencies');
+  return createPhoneDependencies();
 }
 
-const dependencies =
-  Platform.OS === 'web' ? createBrowserDependencies() : loadPhoneModule().createPhoneDependencies();
+const dependencies = Platform.OS === 'web' ? createBrowserDependencies() : loadPhoneDependencies();
 
 registerApp(dependencies, <InboxBanner serverUrl={dependencies.serverUrl} />);
