@@ -56,7 +56,8 @@ describe('navigation', () => {
     await launchUnlockedApp();
 
     for (const title of ['Wallet', 'Chats', 'Calls', 'Parcels']) {
-      await pressControl(new RegExp(`^${title}`));
+      fireEvent.press(screen.getByText(title));
+      await flushUpdates();
       expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     }
   });

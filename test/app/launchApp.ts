@@ -24,7 +24,7 @@ export async function launchApp(initialUrl = '/'): Promise<void> {
   await flushUpdates();
 }
 
-export async function pressControl(label: string | RegExp): Promise<void> {
+export async function pressControl(label: string): Promise<void> {
   fireEvent.press(screen.getByLabelText(label));
   await flushUpdates();
 }

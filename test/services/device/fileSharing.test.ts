@@ -5,7 +5,10 @@ import { Platform } from 'react-native';
 
 import { fileSharing } from '@/services/device/fileSharing';
 
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({
+  ResultCode: { Canceled: 0 },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const file = { uri: 'file:///cache/Rent.pdf', name: 'Rent.pdf', contentType: 'application/pdf' };
