@@ -20,10 +20,9 @@ export function AmountKeypad({ input }: { input: AmountInput }) {
         decimalSeparator && (
           <KeypadKey
             label={t('common.decimalSeparator')}
+            character={decimalSeparator}
             onPress={() => appendCharacter(decimalSeparator)}
-          >
-            {decimalSeparator}
-          </KeypadKey>
+          />
         )
       }
     />

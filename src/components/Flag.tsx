@@ -1,4 +1,5 @@
 import * as flagModule from 'country-flag-icons/string/1x1';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -8,7 +9,7 @@ import { createThemedStyles, radius, size } from '@/theme';
 
 const FLAGS: Record<string, unknown> = flagModule;
 
-export function Flag({
+export const Flag = memo(function Flag({
   countryCode,
   diameter = size.tile,
 }: {
@@ -23,7 +24,7 @@ export function Flag({
       <View style={[StyleSheet.absoluteFill, styles.outline]} />
     </View>
   );
-}
+});
 
 export function CurrencyFlag({
   currency,

@@ -1,9 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
 import DeleteIcon from 'lucide-react-native/icons/delete';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { size, useTheme } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 
@@ -12,9 +14,24 @@ import { Touchable } from './Touchable';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
-type KeyProps = { label: string; onPress: () => void; isDisabled?: boolean; children: ReactNode };
+type KeyProps = {
+  label: string;
+  /** The key's text, unless it has an icon. */
+  character?: string;
+  icon?: LucideIcon;
+  iconColor?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+};
 
-export function KeypadKey({ label, onPress, isDisabled, children }: KeyProps) {
+const KeyButton = memo(function KeyButton({
+  label,
+  character,
+  icon: Icon,
+  iconColor,
+  isDisabled,
+  onPress,
+}: KeyProps) {
   const height = useIsCompactScreen() ? size.minTouchTarget : size.button;
   return (
     <Touchable
@@ -26,15 +43,21 @@ export function KeypadKey({ label, onPress, isDisabled, children }: KeyProps) {
       }}
       style={[styles.key, { height }]}
     >
-      {typeof children === 'string' ? (
-        <Text variant="key" color={isDisabled ? 'textMuted' : 'text'} maxFontSizeMultiplier={1.3}>
-          {children}
-        </Text>
+      {Icon ? (
+        <Icon size={size.iconLarge} color={iconColor} />
       ) : (
-        children
+        <Text variant="key" color={isDisabled ? 'textMuted' : 'text'} maxFontSizeMultiplier={1.3}>
+          {character}
+        </Text>
       )}
     </Touchable>
   );
+});
+
+/** A new `onPress` alone does not render the button again. */
+export function KeypadKey({ onPress, ...buttonProps }: KeyProps) {
+  const handlePress = useStableCallback(onPress);
+  return <KeyButton {...buttonProps} onPress={handlePress} />;
 }
 
 type Props = {
@@ -49,9 +72,13 @@ export function Keypad({ onDigit, onDelete, extraKey, isDisabled }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const renderDigit = (digit: string) => (
-    <KeypadKey key={digit} label={digit} isDisabled={isDisabled} onPress={() => onDigit(digit)}>
-      {digit}
-    </KeypadKey>
+    <KeypadKey
+      key={digit}
+      label={digit}
+      character={digit}
+      isDisabled={isDisabled}
+      onPress={() => onDigit(digit)}
+    />
   );
   return (
     <View>
@@ -63,9 +90,13 @@ export function Keypad({ onDigit, onDelete, extraKey, isDisabled }: Props) {
       <View style={styles.row}>
         {extraKey ?? <View style={styles.key} />}
         {renderDigit('0')}
-        <KeypadKey label={t('common.deleteDigit')} isDisabled={isDisabled} onPress={onDelete}>
-          <DeleteIcon size={size.iconLarge} color={colors.text} />
-        </KeypadKey>
+        <KeypadKey
+          label={t('common.deleteDigit')}
+          icon={DeleteIcon}
+          iconColor={colors.text}
+          isDisabled={isDisabled}
+          onPress={onDelete}
+        />
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, size, spacing, useTheme } from '@/theme';
+import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
 import { PIN_LENGTH } from '@/utils/pin';
 
 import { FieldError } from './FieldError';
@@ -71,11 +71,11 @@ export function PinPad({
           onUseBiometrics && (
             <KeypadKey
               label={t('common.useFingerprint')}
+              icon={FingerprintPatternIcon}
+              iconColor={colors.primary}
               isDisabled={isInactive}
               onPress={onUseBiometrics}
-            >
-              <FingerprintPatternIcon size={size.iconLarge} color={colors.primary} />
-            </KeypadKey>
+            />
           )
         }
       />

@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { size, spacing } from '@/theme';
 import { navigateBack } from '@/utils/navigation';
 
@@ -11,6 +13,7 @@ import { Text } from './Text';
 
 type Props = {
   title?: string;
+  /** Replaces leaving the route, for the header's button and Android's back button. */
   onBack?: () => void;
   hasBackButton?: boolean;
   actions?: ReactNode;
@@ -18,20 +21,18 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ScreenHeader({
-  title,
-  onBack = navigateBack,
-  hasBackButton = true,
-  actions,
-  children,
-}: Props) {
+export function ScreenHeader({ title, onBack, hasBackButton = true, actions, children }: Props) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const handleBack = onBack ?? navigateBack;
+  useHardwareBack(isFocused && onBack !== undefined, handleBack);
+
   return (
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.side}>
           {hasBackButton && (
-            <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onBack} />
+            <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={handleBack} />
           )}
         </View>
         <View style={styles.title}>

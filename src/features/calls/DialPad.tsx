@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { createThemedStyles, fontFamily, radius, size, spacing } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 
@@ -22,6 +23,33 @@ export function useDialKeySize() {
   return { width: diameter, height: diameter };
 }
 
+type KeyProps = { character: string; onKey: (character: string) => void; onLongPress?: () => void };
+
+const DialKey = memo(function DialKey({ character, onKey, onLongPress }: KeyProps) {
+  const styles = useStyles();
+  const isCompact = useIsCompactScreen();
+  const keySize = useDialKeySize();
+  const hasCaption = character === '0' ? onLongPress !== undefined : !isCompact;
+  return (
+    <Touchable
+      aria-label={character}
+      onPressIn={playKeyHaptic}
+      onPress={() => onKey(character)}
+      onLongPress={onLongPress}
+      style={[styles.cell, styles.key, isCompact && styles.compactKey, keySize]}
+    >
+      <Text variant="key" allowFontScaling={false}>
+        {character}
+      </Text>
+      {hasCaption && (
+        <Text variant="overline" color="textMuted" allowFontScaling={false} style={styles.caption}>
+          {CAPTIONS_BY_DIGIT[Number(character)]}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
 type Props = {
   onKey: (character: string) => void;
   /** Called on a long press of zero. */
@@ -34,34 +62,17 @@ export function DialPad({ onKey, onPlus, bottomRow }: Props) {
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
   const keySize = useDialKeySize();
+  const handleKey = useStableCallback(onKey);
+  const handlePlus = useStableCallback(onPlus);
 
-  function renderKey(character: string) {
-    const hasCaption = character === '0' ? onPlus !== undefined : !isCompact;
-    return (
-      <Touchable
-        key={character}
-        aria-label={character}
-        onPressIn={playKeyHaptic}
-        onPress={() => onKey(character)}
-        onLongPress={character === '0' ? onPlus : undefined}
-        style={[styles.cell, styles.key, isCompact && styles.compactKey, keySize]}
-      >
-        <Text variant="key" allowFontScaling={false}>
-          {character}
-        </Text>
-        {hasCaption && (
-          <Text
-            variant="overline"
-            color="textMuted"
-            allowFontScaling={false}
-            style={styles.caption}
-          >
-            {CAPTIONS_BY_DIGIT[Number(character)]}
-          </Text>
-        )}
-      </Touchable>
-    );
-  }
+  const renderKey = (character: string) => (
+    <DialKey
+      key={character}
+      character={character}
+      onKey={handleKey}
+      onLongPress={onPlus && character === '0' ? handlePlus : undefined}
+    />
+  );
 
   return (
     <View style={isCompact ? styles.compactPad : styles.pad}>

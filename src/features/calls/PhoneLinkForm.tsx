@@ -10,7 +10,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useProfile } from '@/hooks/useProfile';
 import { callApi } from '@/services/api';
 import { type CodeChallenge, requestCodeChallenge } from '@/services/api/codeChallenge';
@@ -89,7 +88,6 @@ type CodeStepProps = {
 function CodeStep({ challenge, onChallengeChange }: CodeStepProps) {
   const { t } = useTranslation();
   const returnToNumber = () => onChallengeChange(undefined);
-  useHardwareBack(true, returnToNumber);
 
   async function verifyCode(code: string) {
     const body = { challengeId: challenge.id, code };

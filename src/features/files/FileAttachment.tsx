@@ -8,7 +8,7 @@ import { queryClient } from '@/services/queryClient';
 import { DocumentRow } from './DocumentRow';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { createFileQuery } from './queries';
-import { useShareFile } from './share';
+import { useOpenFile } from './share';
 import { TransferStatus } from './TransferStatus';
 import { isStoredFile, type LocalFile, type StoredFile } from './types';
 
@@ -27,12 +27,12 @@ function openPhotoViewer(file: StoredFile): void {
 /** A photo that opens the viewer, or a document that opens in another app. */
 export function FileAttachment({ file, onCancel, onLongPress }: Props) {
   const { t } = useTranslation();
-  const shareRequest = useShareFile(t('files.openWith'));
+  const openRequest = useOpenFile();
 
   function openFile() {
-    if (!isStoredFile(file) || shareRequest.isPending) return;
+    if (!isStoredFile(file) || openRequest.isPending) return;
     if (file.image) openPhotoViewer(file);
-    else shareRequest.mutate(file);
+    else openRequest.mutate(file);
   }
 
   const actionLabel = t(file.image ? 'files.viewPhoto' : 'files.openFile', { name: file.name });

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormatter } from '@/hooks/useFormatter';
 import { i18n } from '@/i18n';
 import { getAdapters } from '@/services/adapters';
+import type { SharedFile } from '@/services/adapters/files';
 import { getFileUrl } from '@/services/api/fileUrl';
 import { showToast } from '@/store/toastStore';
 
@@ -31,27 +32,38 @@ async function downloadFile(file: StoredFile): Promise<string> {
   });
 }
 
-export async function shareFile(
-  file: StoredFile,
-  dialogTitle: string = i18n.t('common.share'),
-): Promise<void> {
-  const sharedFile = {
-    uri: await downloadFile(file),
-    name: file.name,
-    contentType: file.contentType,
-  };
-  await getAdapters().files.sharing.shareFile(sharedFile, dialogTitle);
+async function createSharedFile(file: StoredFile): Promise<SharedFile> {
+  return { uri: await downloadFile(file), name: file.name, contentType: file.contentType };
 }
 
-/** `shareFile` as a mutation that shows a failure as a toast. */
-export function useShareFile(dialogTitle?: string) {
+export async function shareFile(file: StoredFile): Promise<void> {
+  await getAdapters().files.sharing.shareFile(await createSharedFile(file), i18n.t('common.share'));
+}
+
+async function openFile(file: StoredFile): Promise<void> {
+  await getAdapters().files.sharing.openFile(
+    await createSharedFile(file),
+    i18n.t('files.openWith'),
+  );
+}
+
+/** `mutationFn` as a mutation that shows a failure as a toast. */
+function useFileMutation(mutationFn: (file: StoredFile) => Promise<void>) {
   const { formatError } = useFormatter();
   return useMutation({
-    mutationFn: (file: StoredFile) => shareFile(file, dialogTitle),
+    mutationFn,
     onError(error) {
       if (!isTransferCancelled(error)) showToast(formatError(error));
     },
   });
+}
+
+export function useShareFile() {
+  return useFileMutation(shareFile);
+}
+
+export function useOpenFile() {
+  return useFileMutation(openFile);
 }
 
 /** Shares text as a file, such as a statement. */

@@ -8,7 +8,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { PaymentScreen } from '@/features/payments';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas } from '@/services/api';
 import { createPersistedUserStore } from '@/store/userStores';
@@ -47,7 +46,6 @@ export function BeneficiaryStep({ form, onBack }: { form: FundingForm; onBack: (
     useBeneficiaryStore.setState({ [storeKey]: getValues() });
     onBack();
   }
-  useHardwareBack(!isReviewOpen, leaveStep);
 
   const openReview = () =>
     void handleSubmit((values) => {

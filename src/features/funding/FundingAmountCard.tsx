@@ -47,6 +47,7 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
   const chips = (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.chipRow}
       contentContainerStyle={styles.chips}

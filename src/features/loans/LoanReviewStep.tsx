@@ -7,7 +7,6 @@ import { DetailList } from '@/components/DetailList';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { PaymentScreen } from '@/features/payments';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import type { Schemas } from '@/services/api';
 
 import { ApplicationSheet } from './ApplicationSheet';
@@ -27,7 +26,6 @@ export function LoanReviewStep({
   const { currency, principalMinor } = terms;
   const { formatMinor, formatPercent } = useLoanFormatter(currency);
   const [isConfirming, setIsConfirming] = useState(false);
-  useHardwareBack(!isConfirming, onBack);
   const termDetail = {
     label: t('loans.term'),
     value: t('loans.months', { count: terms.termMonths }),

@@ -8,7 +8,6 @@ import { parseCurrencyCode } from '@/config/currencies';
 import { type Chat, useChatQuery } from '@/features/chat';
 import { UserPicker } from '@/features/recipients';
 import { useAmountInput } from '@/hooks/useAmountInput';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useProfile } from '@/hooks/useProfile';
 import { navigateBack } from '@/utils/navigation';
 import { parseAmountMinorParam } from '@/utils/routeParams';
@@ -56,7 +55,6 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
   const amountInput = useAmountInput(currency, parseAmountMinorParam(params.amountMinor));
   const isOpenedFromChat = chat !== undefined && !params.isSplit;
   const returnToForm = () => setIsChangingPayers(false);
-  useHardwareBack(isChangingPayers, returnToForm);
 
   function applySelection(nextSelection: PayerSelection) {
     setSelection(nextSelection);

@@ -9,7 +9,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ContactField, normalizeContact } from '@/features/onboarding';
 import { PinConfirmationSheet } from '@/features/security';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import { useProfile } from '@/hooks/useProfile';
 import { showToast } from '@/store/toastStore';
@@ -33,7 +32,6 @@ export function ChangeContactScreen() {
   const title = t(`settings.contact.${channel}.${profile[channel] ? 'change' : 'add'}`);
 
   const returnToContact = () => setChallenge(undefined);
-  useHardwareBack(challenge !== undefined, returnToContact);
 
   function submitDestination() {
     if (!destination) setErrorMessage(t(`onboarding.welcome.invalid.${channel}`));

@@ -7,7 +7,7 @@ import type { Adapters } from '@/services/adapters/Adapters';
 import { configureApi } from '@/services/api';
 import { startQueryPersistence } from '@/services/queryClient';
 import { eraseLocalData, restoreCredentials } from '@/services/session';
-import { getAccessToken } from '@/store/sessionStore';
+import { getAccessToken, lockSession } from '@/store/sessionStore';
 import { showToast } from '@/store/toastStore';
 import { waitForStoreHydration } from '@/store/userStores';
 
@@ -37,6 +37,8 @@ export function configureApp({ adapters, serverUrl }: AppDependencies): void {
 
 /** Reads the state on the device. It never waits for the network. */
 export async function restoreAppState(): Promise<void> {
+  // Android can create a new activity on a JavaScript context whose session is still unlocked.
+  lockSession();
   await Promise.all([
     restoreCredentials(),
     waitForStoreHydration(),
