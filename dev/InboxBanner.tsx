@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useSessionStore } from '@/store/sessionStore';
 import { fixedColors, radius, spacing } from '@/theme';
 
 const POLL_INTERVAL_MS = 1000;
@@ -15,7 +16,7 @@ async function fetchLatestMessage(serverUrl: string): Promise<InboxMessage | und
   return messages.filter(({ sentAt }) => Date.parse(sentAt) >= LAUNCH_TIME_MS).at(-1);
 }
 
-/** Shows the dev server's latest SMS or e-mail over the app, until it is tapped. */
+/** Shows the dev server's latest SMS or e-mail over the app, until a tap or a sign-in. */
 export function InboxBanner({ serverUrl }: { serverUrl: string }) {
   const [message, setMessage] = useState<InboxMessage>();
   const [dismissedId, setDismissedId] = useState<number>();
@@ -27,6 +28,14 @@ export function InboxBanner({ serverUrl }: { serverUrl: string }) {
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [serverUrl]);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session, previousSession) => {
+        if (session.hasUnlocked && !previousSession.hasUnlocked) setDismissedId(message?.id);
+      }),
+    [message?.id],
+  );
 
   if (!message || message.id === dismissedId) return null;
   return (

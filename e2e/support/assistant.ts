@@ -19,12 +19,10 @@ export async function createFact(
   user: TestUser,
   fact: Omit<Schemas['FactInput'], 'recurrence'>,
 ): Promise<void> {
-  const { error } = await server
-    .createApiClient(user)
-    .PUT('/facts/{factId}', {
-      params: { path: { factId: randomUUID() } },
-      body: { ...fact, recurrence: 'none' },
-    });
+  const { error } = await server.createApiClient(user).PUT('/facts/{factId}', {
+    params: { path: { factId: randomUUID() } },
+    body: { ...fact, recurrence: 'none' },
+  });
   expect(error).toBeUndefined();
 }
 

@@ -9,6 +9,7 @@ CREATE TABLE external_payments (
     request               jsonb       NOT NULL,
     fee_minor             bigint      NOT NULL,
     -- What the payment counts against the daily limit, in the country's currency.
+    limit_currency        text        NOT NULL DEFAULT '',
     limit_usage_minor     bigint      NOT NULL,
     biller_id             uuid,
     instructions          jsonb,
@@ -18,6 +19,6 @@ CREATE TABLE external_payments (
     next_lookup_at        timestamptz NOT NULL,
     created_at            timestamptz NOT NULL
 );
-CREATE INDEX external_payments_user_idx ON external_payments (user_id, type, country, created_at);
+CREATE INDEX external_payments_user_idx ON external_payments (user_id, type, created_at);
 CREATE INDEX external_payments_pending_idx ON external_payments (next_lookup_at) WHERE status = 'pending';
 CREATE INDEX external_payments_chargeback_idx ON external_payments (created_at, id) WHERE status = 'charged_back';

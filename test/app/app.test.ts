@@ -1,6 +1,6 @@
 // One file holds these tests, because each test file would load every screen again.
 import {
-  enterPin,
+  typePin,
   flushUpdates,
   launchApp,
   pressControl,
@@ -28,7 +28,7 @@ const wallet = {
 async function launchUnlockedApp(initialUrl?: string): Promise<void> {
   await storeSession();
   await launchApp(initialUrl);
-  await enterPin();
+  await typePin();
 }
 
 /** Returns the labels of the controls that `action` renders again, which replaces their props. */

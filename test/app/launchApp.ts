@@ -29,7 +29,7 @@ export async function pressControl(label: string): Promise<void> {
   await flushUpdates();
 }
 
-export async function enterPin(): Promise<void> {
+export async function typePin(): Promise<void> {
   for (const digit of PIN) fireEvent.press(screen.getByLabelText(digit));
   await flushUpdates();
 }

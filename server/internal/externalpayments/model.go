@@ -31,8 +31,9 @@ type Payment struct {
 	Country       string
 	Request       provider.PaymentRequest `gorm:"serializer:json"`
 	FeeMinor      int64
-	// LimitUsageMinor is what counts against the daily limit, in the currency of Country.
+	// LimitUsageMinor is what counts against the daily limit, in LimitCurrency.
 	LimitUsageMinor int64
+	LimitCurrency   money.Currency
 	BillerID        *uuid.UUID
 	Instructions    *provider.Instructions `gorm:"serializer:json"`
 	// SettlementPostingID is the posting that moved a payout from clearing to settlement.

@@ -78,9 +78,9 @@ type Order struct {
 	// Order needs no Payee, IsPending or SubjectID.
 	payments.Order
 	// Request needs no Direction, Amount or Language.
-	Request         provider.PaymentRequest
-	LimitUsageMinor int64
-	BillerID        *uuid.UUID
+	Request    provider.PaymentRequest
+	LimitUsage money.Money
+	BillerID   *uuid.UUID
 }
 
 // ExecutePayment commits the order that buildOrder returns, once per idempotency key, and then
@@ -146,7 +146,8 @@ func (s *Service) createPayment(ctx context.Context, order Order) (payment Payme
 		Country:         request.Country,
 		Request:         request,
 		FeeMinor:        order.FeeMinor,
-		LimitUsageMinor: order.LimitUsageMinor,
+		LimitUsageMinor: order.LimitUsage.AmountMinor,
+		LimitCurrency:   order.LimitUsage.Currency,
 		BillerID:        order.BillerID,
 		NextLookupAt:    transaction.CreatedAt.Add(minLookupInterval),
 		CreatedAt:       transaction.CreatedAt,
@@ -183,11 +184,11 @@ func (s *Service) GetPayment(ctx context.Context, userID, paymentID uuid.UUID) (
 	return s.store.getPayment(ctx, userID, paymentID)
 }
 
-// SumLimitUsage adds up the pending and successful payments of one type and country from startTime.
+// SumLimitUsage adds up the pending and successful payments of one type from startTime, per currency.
 func (s *Service) SumLimitUsage(
-	ctx context.Context, userID uuid.UUID, paymentType walletapi.TransactionType, country string, startTime time.Time,
-) (int64, error) {
-	return s.store.sumLimitUsage(ctx, userID, paymentType, country, startTime)
+	ctx context.Context, userID uuid.UUID, paymentType walletapi.TransactionType, startTime time.Time,
+) ([]money.Money, error) {
+	return s.store.sumLimitUsage(ctx, userID, paymentType, startTime)
 }
 
 // CancelPayment asks the provider to cancel a pickup, a cash deposit or a bank transfer. It succeeds

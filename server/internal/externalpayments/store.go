@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tidewire/server/internal/api/walletapi"
+	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
 )
@@ -49,14 +50,14 @@ func (s store) updatePayment(ctx context.Context, payment Payment) error {
 }
 
 func (s store) sumLimitUsage(
-	ctx context.Context, userID uuid.UUID, paymentType walletapi.TransactionType, country string, startTime time.Time,
-) (usageMinor int64, err error) {
-	err = s.db.SQL(ctx).QueryRowContext(ctx, `
-		SELECT coalesce(sum(limit_usage_minor), 0)::bigint FROM external_payments
-		WHERE user_id = $1 AND type = $2 AND country = $3 AND created_at >= $4
-			AND status IN ('pending', 'succeeded', 'charged_back')`,
-		userID, paymentType, country, startTime).Scan(&usageMinor)
-	return usageMinor, database.WrapError(err, "sum limit usage user_id=%s", userID)
+	ctx context.Context, userID uuid.UUID, paymentType walletapi.TransactionType, startTime time.Time,
+) (usages []money.Money, err error) {
+	err = s.db.Conn(ctx).Raw(`
+		SELECT limit_currency AS currency, sum(limit_usage_minor)::bigint AS amount_minor FROM external_payments
+		WHERE user_id = ? AND type = ? AND created_at >= ? AND status IN ('pending', 'succeeded', 'charged_back')
+		GROUP BY limit_currency`,
+		userID, paymentType, startTime).Scan(&usages).Error
+	return usages, database.WrapError(err, "sum limit usage user_id=%s", userID)
 }
 
 func (s store) listDuePayments(ctx context.Context, now time.Time, limit int) ([]Payment, error) {

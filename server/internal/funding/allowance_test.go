@@ -84,3 +84,14 @@ func TestDailyLimit_CountsOtherCurrencyRoundedUp(t *testing.T) {
 	require.EqualValues(t, 1899_99, getRemainingMinor(f.maya, "topup", "EUR"))
 	require.EqualValues(t, 303_998, getRemainingMinor(f.maya, "topup", "JPY"))
 }
+
+func TestDailyLimit_CountsPaymentsThroughOtherCountries(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.maya.Pay("/top-ups", f.buildCardRequest(1800_00, 9_00)).RequireStatus(http.StatusCreated)
+
+	response := f.maya.Get("/funding-allowance?country=US&direction=topup&currency=USD")
+
+	// EUR 1,800.00 at 1.082 is USD 1,947.60.
+	require.EqualValues(t, 2500_00-1947_60, apptest.DecodeBody[fundingapi.FundingAllowance](response).Remaining.AmountMinor)
+}

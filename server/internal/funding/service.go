@@ -91,7 +91,7 @@ func (s *Service) CreatePayment(
 		if err := s.setExternalParty(ctx, &order, request); err != nil {
 			return order, err
 		}
-		order.LimitUsageMinor, err = s.reserveAllowance(ctx, direction, rule, order.Order)
+		order.LimitUsage, err = s.reserveAllowance(ctx, direction, rule, order.Order)
 		return order, err
 	})
 }
@@ -150,16 +150,16 @@ func (s *Service) setLinkedMethod(ctx context.Context, order *externalpayments.O
 }
 
 // reserveAllowance returns the limit usage of order. The owner lock holds until order is stored.
-func (s *Service) reserveAllowance(ctx context.Context, direction fundingapi.FundingDirection, rule CountryRule, order payments.Order) (int64, error) {
+func (s *Service) reserveAllowance(ctx context.Context, direction fundingapi.FundingDirection, rule CountryRule, order payments.Order) (money.Money, error) {
 	if err := s.ledger.LockOwner(ctx, order.PayerID); err != nil {
-		return 0, err
+		return money.Money{}, err
 	}
 	available, err := s.calculateAllowance(ctx, order.PayerID, direction, rule, order.Amount.Currency)
 	if err != nil {
-		return 0, err
+		return money.Money{}, err
 	}
 	if order.Amount.AmountMinor > available.remaining.AmountMinor {
-		return 0, ErrDailyLimitExceeded.WithParameter("remaining", available.remaining)
+		return money.Money{}, ErrDailyLimitExceeded.WithParameter("remaining", available.remaining)
 	}
-	return available.calculateUsageMinor(order.Amount.AmountMinor), nil
+	return money.New(rule.Currency, calculateUsageMinor(order.Amount, available.minorUnitRate)), nil
 }
