@@ -465,6 +465,7 @@ components:
         chatKind: { $ref: '#/components/schemas/ChatKind' }
         chatTitle: { type: string }
         chatPhotoFileId: { type: string, format: uuid }
+        peer: { $ref: './common.yaml#/components/schemas/UserSummary' }
     ChatSearchResults:
       type: object
       required: [chats, messages]

@@ -78,7 +78,7 @@ func (s *Service) presentSearchResults(ctx context.Context, userID uuid.UUID, me
 		}
 		chat := chats[index].toAPI(peers)
 		results = append(results, chatapi.MessageSearchResult{
-			Message: item, ChatKind: chat.Kind, ChatTitle: chat.Title, ChatPhotoFileID: chat.PhotoFileID,
+			Message: item, ChatKind: chat.Kind, ChatTitle: chat.Title, ChatPhotoFileID: chat.PhotoFileID, Peer: chat.Peer,
 		})
 	}
 	return results, nil

@@ -10,6 +10,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { GroupedList } from '@/components/GroupedList';
 import type { Schemas } from '@/services/api';
 import { foldText } from '@/utils/text';
+import { getUserName } from '@/utils/userNames';
 
 import { useChatSearchQuery } from '../queries';
 import type { Chat } from '../types';
@@ -37,11 +38,12 @@ function MessageResult({
   result: Schemas['MessageSearchResult'];
   search: string;
 }) {
-  const { message, chatKind, chatTitle, chatPhotoFileId } = result;
+  const { t } = useTranslation();
+  const { message, chatKind, chatTitle, chatPhotoFileId, peer } = result;
   const { text } = useMessagePreview(message);
   return (
     <ChatListRow
-      title={chatTitle}
+      title={peer ? getUserName(peer, t) : chatTitle}
       preview={useSenderPrefix(message, chatKind) + createSnippet(text, search)}
       leading={<Avatar name={chatTitle} fileId={chatPhotoFileId} diameter={CHAT_AVATAR_DIAMETER} />}
       time={message.sentAt}

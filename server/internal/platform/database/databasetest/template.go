@@ -14,15 +14,17 @@ import (
 	"tidewire/server/migrations"
 )
 
-const (
-	templatePrefix         = "tidewire_template_"
-	incompleteTemplateName = templatePrefix + "incomplete"
-)
-
 // prepareTemplate creates the template for the current migrations and drops outdated templates.
 // A process holds a shared lock on its template, so that another checkout's tests do not drop it.
 func (s *server) prepareTemplate(ctx context.Context) (err error) {
-	if s.templateName, err = buildTemplateName(); err != nil {
+	// Only its owner can copy or drop a database, so each role has its own templates.
+	var templatePrefix string
+	err = s.connection.QueryRow(ctx,
+		"SELECT 'tidewire_template_' || oid || '_' FROM pg_roles WHERE rolname = current_user").Scan(&templatePrefix)
+	if err != nil {
+		return fmt.Errorf("select template prefix: %w", err)
+	}
+	if s.templateName, err = buildTemplateName(templatePrefix); err != nil {
 		return err
 	}
 	if err := s.execute(ctx, "SELECT pg_advisory_lock(hashtext($1))", templatePrefix); err != nil {
@@ -49,7 +51,7 @@ func (s *server) prepareTemplate(ctx context.Context) (err error) {
 	if slices.Contains(names, s.templateName) {
 		return nil
 	}
-	return s.createTemplate(ctx)
+	return s.createTemplate(ctx, templatePrefix+"incomplete")
 }
 
 func (s *server) dropUnusedTemplate(ctx context.Context, name string) error {
@@ -64,7 +66,7 @@ func (s *server) dropUnusedTemplate(ctx context.Context, name string) error {
 	return s.execute(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
 }
 
-func (s *server) createTemplate(ctx context.Context) error {
+func (s *server) createTemplate(ctx context.Context, incompleteTemplateName string) error {
 	if err := s.execute(ctx, "CREATE DATABASE "+incompleteTemplateName+" TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
 		return err
 	}
@@ -82,7 +84,7 @@ func (s *server) createTemplate(ctx context.Context) error {
 	return s.execute(ctx, "ALTER DATABASE "+incompleteTemplateName+" RENAME TO "+s.templateName)
 }
 
-func buildTemplateName() (string, error) {
+func buildTemplateName(templatePrefix string) (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", fmt.Errorf("list migrations: %w", err)
