@@ -1,11 +1,14 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, size, spacing, useTheme } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// From this text size on, a title and its trailing value no longer fit side by side.
+const STACKED_FONT_SCALE = 1.5;
 
 type Props = {
   title: string;
@@ -27,6 +30,7 @@ export function ListItem({
   onPress,
 }: Props) {
   const { colors } = useTheme();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -39,8 +43,9 @@ export function ListItem({
             {subtitle}
           </Text>
         ) : null}
+        {trailing && isStacked ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <ChevronRightIcon size={size.icon} color={colors.textMuted} />}
     </>
   );
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   trailing: { maxWidth: '55%', alignItems: 'flex-end' },
 });

@@ -11,13 +11,18 @@ import {
   PaymentInstructionsCard,
 } from '@/features/funding';
 import { ReceiptView } from '@/features/transactions';
-import type { Transaction } from '@/services/api';
-import { persistedQueryOptions } from '@/services/queryClient';
+import type { Money, Transaction } from '@/services/api';
+import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
 type Props = { transaction: Transaction };
 
 export function isExternalPayment({ type, subjectId }: Transaction): boolean {
   return subjectId !== undefined && ['topup', 'cashout', 'bill'].includes(type);
+}
+
+/** Returns the amount without the fee, which a converted transaction's target includes. */
+export function getLoadedPaymentAmount({ subjectId }: Transaction): Money | undefined {
+  return queryClient.getQueryData(createExternalPaymentQuery(subjectId).queryKey)?.amount;
 }
 
 function usePaymentQuery({ subjectId, status }: Transaction) {

@@ -17,6 +17,7 @@ import { navigateBack } from '@/utils/navigation';
 
 import {
   ExternalPaymentReceipt,
+  getLoadedPaymentAmount,
   isExternalPayment,
   RepeatPaymentButton,
 } from './ExternalPaymentReceipt';
@@ -35,7 +36,8 @@ export function ReceiptScreen() {
   const counterparty = query.data?.counterparty;
 
   function shareReceipt(transaction: Transaction) {
-    void getAdapters().systemUi.shareText(formatReceiptText(transaction, t, formatter));
+    const text = formatReceiptText(transaction, t, formatter, getLoadedPaymentAmount(transaction));
+    void getAdapters().systemUi.shareText(text);
   }
 
   return (

@@ -96,6 +96,7 @@ export function formatReceiptText(
   transaction: Transaction,
   t: TFunction,
   formatter: Formatter,
+  headlineAmount?: Money,
 ): string {
   const { headline, amount, priceDetails, summaryDetails } = describeReceipt(
     transaction,
@@ -113,7 +114,7 @@ export function formatReceiptText(
   ];
   return [
     t('transactions.receipt.shareHeading'),
-    `${headline}: ${formatter.formatMoney(amount)}`,
+    `${headline}: ${formatter.formatMoney(headlineAmount ?? amount)}`,
     ...details.map(({ label, value }) => `${label}: ${value}`),
   ].join('\n');
 }
