@@ -30,6 +30,8 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         // WebRTC lists no interfaces; calls use the dev server's relay on loopback.
         '--webrtc-ip-handling-policy=default_public_interface_only',
+        // The same policy under the headless shell's name for it.
+        '--force-webrtc-ip-handling-policy=default_public_interface_only',
         // Turns mDNS off. This replaces Playwright's own list, so it repeats the entries that matter.
         '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,OptimizationHints,PaintHolding',
       ],
