@@ -112,11 +112,8 @@ test('a phone call survives a lost socket and an ICE restart', async ({ openApp,
   await expect(getCallScreen(page)).toContainText(/Call ended.*Cost€0\.12/);
 });
 
-test('a new user links a number and buys credit from another currency', async ({
-  openApp,
-  server,
-}) => {
-  const user = await server.createUser({ balances: [{ currency: 'USD', amountMinor: 5000 }] });
+test('dialling without a linked number leads to linking one', async ({ openApp, server }) => {
+  const user = await server.createUser();
   await prepareCallAccount(server, user, { isLinked: false, creditMinor: 0 });
   const page = await openApp({ user, path: '/calls' });
 
@@ -125,8 +122,17 @@ test('a new user links a number and buys credit from another currency', async ({
   await pressButton(page, 'Send me a code');
   await typeOneTimeCode(page, server);
   await expect(getText(page, 'They’ll see your number +44 20 7946 0123')).toBeVisible();
+});
 
-  await pressButton(page, 'Call');
+test('dialling without credit leads to buying it, also from another currency', async ({
+  openApp,
+  server,
+}) => {
+  const user = await server.createUser({ balances: [{ currency: 'USD', amountMinor: 5000 }] });
+  await prepareCallAccount(server, user, { isLinked: true, creditMinor: 0 });
+  const page = await openApp({ user, path: '/calls' });
+
+  await dialNumber(page, ANSWERING_NUMBER);
   await expect(getText(page, 'You need credit for at least one minute.')).toBeVisible();
   await pressButton(page, '€10.00');
   await pressButton(page, 'Review');

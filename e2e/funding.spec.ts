@@ -79,29 +79,40 @@ test('a declined top-up shows the provider’s reason and leaves the limit unuse
   await expect(getButton(page, 'Over today’s limit')).toBeDisabled();
 });
 
-test('a declined card shows its reason, and a wallet takes over as the default', async ({
-  server,
-  openApp,
-}) => {
+test('a declined card shows its reason', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/methods' });
+
+  await submitCardForm(page, DECLINED_CARD);
+
+  await expect(getText(page, /Your bank declined this card\./)).toBeVisible();
+});
+
+test('a confirmed wallet can become the default', async ({ server, openApp }) => {
   const user = await server.createUser();
   await linkCard(server, user, VISA_CARD);
   const page = await openApp({ user, path: '/methods' });
-  await submitCardForm(page, DECLINED_CARD);
-  await expect(getText(page, /Your bank declined this card\./)).toBeVisible();
-
   await pressButton(page, 'Link a wallet');
   await fillField(page, 'Wallet ID', 'maya@wallet.example');
   await pressButton(page, 'Continue');
   await expect(getText(page, 'Waiting')).toBeVisible();
+
   await server.advanceClock(10);
   await pressButton(page, /^maya@wallet\.example.*Outside wallet/);
   await pressButton(page, 'Make default');
+
+  await expect(getButton(page, /^maya@wallet\.example.*Default/)).toBeVisible();
+});
+
+test('a removed card leaves the list', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  await linkCard(server, user, VISA_CARD);
+  const page = await openApp({ user, path: '/methods' });
+
   await pressButton(page, /^Visa/);
   await pressButton(page, 'Remove');
   await pressButton(page, 'Remove card');
 
   await expect(getButton(page, /^Visa/)).toBeHidden();
-  await expect(getButton(page, /^maya@wallet\.example.*Default/)).toBeVisible();
 });
 
 test('a cash pickup gives a shareable code and completes live', async ({ server, openApp }) => {

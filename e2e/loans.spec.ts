@@ -21,7 +21,7 @@ async function reviewLoan(page: Page, amount: string) {
   await pressButton(page, 'Review');
 }
 
-test('a small loan shows its cost, and is paid out once although the first response is lost', async ({
+test('a loan shows its schedule and total cost before the application', async ({
   openApp,
   user,
 }) => {
@@ -30,6 +30,12 @@ test('a small loan shows its cost, and is paid out once although the first respo
   await reviewLoan(page, '1000');
   await expect(getText(page, '€1,020.07')).toBeVisible();
   await expect(getText(page, /^€340\.0\d$/)).toHaveText(['€340.02', '€340.02', '€340.03']);
+});
+
+test('a loan is paid out once although the first response is lost', async ({ openApp, user }) => {
+  const page = await openApp({ user, path: '/wallet' });
+  await pressButton(page, 'Loans');
+  await reviewLoan(page, '1000');
   await page.route('**/loans', (route) =>
     route.request().method() === 'POST'
       ? route.fetch().then(() => route.abort())
