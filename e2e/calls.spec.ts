@@ -132,7 +132,9 @@ test('dialling without credit leads to buying it, also from another currency', a
   await prepareCallAccount(server, user, { isLinked: true, creditMinor: 0 });
   const page = await openApp({ user, path: '/calls' });
 
-  await dialNumber(page, ANSWERING_NUMBER);
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(ANSWERING_NUMBER);
+  await expect(getText(page, 'Philippines · €0.12/min · 0 min')).toBeVisible();
+  await pressButton(page, 'Call');
   await expect(getText(page, 'You need credit for at least one minute.')).toBeVisible();
   await pressButton(page, '€10.00');
   await pressButton(page, 'Review');

@@ -25,7 +25,7 @@ func Create(t testing.TB) database.Config {
 	name := "tidewire_test_" + strings.ToLower(rand.Text())
 	require.NoError(t, server.execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+server.templateName))
 	t.Cleanup(func() {
-		require.NoError(t, server.execute(context.Background(), "DROP DATABASE "+name+" WITH (FORCE)"))
+		require.NoError(t, server.dropDatabase(context.Background(), name))
 	})
 
 	config, err := server.buildConfig(name)

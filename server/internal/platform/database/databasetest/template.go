@@ -8,8 +8,6 @@ import (
 	"io/fs"
 	"slices"
 
-	"github.com/jackc/pgx/v5"
-
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/migrations"
 )
@@ -63,7 +61,7 @@ func (s *server) dropUnusedTemplate(ctx context.Context, name string) error {
 	if err != nil || !isUnused {
 		return database.WrapError(err, "check usage of template name=%s", name)
 	}
-	return s.execute(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+	return s.dropDatabase(ctx, name)
 }
 
 func (s *server) createTemplate(ctx context.Context, incompleteTemplateName string) error {
