@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,8 +16,6 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    // VoiceOver and TalkBack do not announce a view because of its role.
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => useToastStore.setState({ toast: undefined }),
       VISIBLE_DURATION_MS,

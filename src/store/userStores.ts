@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
 type Store<State> = UseBoundStore<StoreApi<State>>;
 
@@ -18,11 +18,12 @@ export function createUserStore<State extends object>(initialState: State): Stor
 export function createPersistedUserStore<State extends object>(
   name: string,
   initialState: State,
+  schema: Pick<PersistOptions<State>, 'version' | 'migrate'> = { version: 1 },
 ): Store<State> {
   const store = create<State>()(
     persist(() => initialState, {
       name: `tidewire.${name}`,
-      version: 1,
+      ...schema,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
     }),
