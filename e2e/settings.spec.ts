@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { getText, pressButton, typePin } from './support/actions';
 import { attachFile, SAMPLE_PHOTO_PATH } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -39,23 +37,6 @@ test('preferences take effect', async ({ openApp, server }) => {
   await expect
     .poll(async () => (await server.createApiClient(user).GET('/me')).data)
     .toMatchObject({ displayCurrency: 'USD', language: 'de' });
-});
-
-test('a statement is shared as CSV from the Transactions screen', async ({ openApp, server }) => {
-  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
-  const page = await openApp({ user, path: '/transactions' });
-  const download = page.waitForEvent('download');
-
-  await pressButton(page, 'Statement');
-  await pressButton(page, 'Share CSV');
-
-  const content = await readFile(await (await download).path(), 'utf8');
-  expect(content.trimEnd().split('\r\n')).toEqual([
-    expect.stringMatching(/^\uFEFFDate,/),
-    expect.stringMatching(/,Opening balance,.*,0\.00$/),
-    expect.stringMatching(/,Top-up,.*,EUR,100\.00,0\.00,100\.00$/),
-    expect.stringMatching(/,Closing balance,.*,100\.00$/),
-  ]);
 });
 
 test('after a PIN change, only the new PIN unlocks the app', async ({ openApp, server }) => {

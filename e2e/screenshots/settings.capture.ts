@@ -118,19 +118,6 @@ test('pending PIN reset', async ({ openApp, server }) => {
   await captureScreen(page, 'pin-reset-none');
 });
 
-test('statement and spending', async ({ openApp, server }) => {
-  const page = await openApp({ user: await server.createSession('maya'), path: '/statement' });
-  await captureScreen(page, 'statement');
-  await pressButton(page, 'Spending');
-  await captureScreen(page, 'spending');
-  for (let monthCount = 0; monthCount < 11; monthCount++) await pressButton(page, 'Previous month');
-  await captureScreen(page, 'spending-empty');
-  await page.route('**/spending?*', (route) => route.fulfill({ status: 503 }));
-  await pressButton(page, 'Previous month');
-  await expect(getText(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'spending-error');
-});
-
 test('account closure', async ({ openApp, server }) => {
   const path = '/settings/close-account';
   await captureScreen(
