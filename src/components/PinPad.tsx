@@ -1,5 +1,5 @@
 import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,6 +19,8 @@ type Props = {
   isLoading?: boolean;
   isDisabled?: boolean;
   onUseBiometrics?: () => void;
+  /** Takes the key left of zero, unless `onUseBiometrics` does. */
+  extraKey?: ReactNode;
 };
 
 export function PinPad({
@@ -28,6 +30,7 @@ export function PinPad({
   isLoading = false,
   isDisabled = false,
   onUseBiometrics,
+  extraKey,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -68,7 +71,7 @@ export function PinPad({
         onDigit={appendDigit}
         onDelete={() => setDigits(digits.slice(0, -1))}
         extraKey={
-          onUseBiometrics && (
+          onUseBiometrics ? (
             <KeypadKey
               label={t('common.useFingerprint')}
               icon={FingerprintPatternIcon}
@@ -76,6 +79,8 @@ export function PinPad({
               isDisabled={isInactive}
               onPress={onUseBiometrics}
             />
+          ) : (
+            extraKey
           )
         }
       />

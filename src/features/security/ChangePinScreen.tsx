@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NewPinPad } from '@/components/NewPinPad';
@@ -15,27 +15,27 @@ import { showToast } from '@/store/toastStore';
 import { playErrorHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
 
-import { ForgotPinFlow } from './ForgotPinFlow';
 import { invalidateSecurityQueries } from './queries';
 import { createPinOptions } from './requests';
 
 export function ChangePinScreen() {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const [isResetting, setIsResetting] = useState(false);
   const verification = useMutation({
     mutationFn: (pin: string) => callApi((api) => api.POST('/auth/pin/verify', { body: { pin } })),
     onError: playErrorHaptic,
   });
 
-  if (isResetting) {
-    return <ForgotPinFlow onComplete={navigateBack} onExit={() => setIsResetting(false)} />;
-  }
   if (verification.isSuccess) return <NewPinStep currentPin={verification.variables} />;
   return (
     <Screen
       header={<ScreenHeader title={t('security.changePin.title')} />}
-      footer={<TextButton label={t('pinReset.forgot')} onPress={() => setIsResetting(true)} />}
+      footer={
+        <TextButton
+          label={t('pinReset.forgot')}
+          onPress={() => router.replace('/settings/forgot-pin')}
+        />
+      }
     >
       <PinPrompt
         title={t('security.changePin.currentTitle')}

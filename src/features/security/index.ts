@@ -1,6 +1,7 @@
 export { ChangePinScreen } from './ChangePinScreen';
 export { DeviceListScreen } from './DeviceListScreen';
 export { ForgotPinFlow } from './ForgotPinFlow';
+export { ForgotPinScreen } from './ForgotPinScreen';
 export { FreezeScreen } from './FreezeScreen';
 export { PendingPinResetScreen } from './PendingPinResetScreen';
 export { PinConfirmationSheet } from './PinConfirmationSheet';

@@ -1,0 +1,7 @@
+import { navigateBack } from '@/utils/navigation';
+
+import { ForgotPinFlow } from './ForgotPinFlow';
+
+export function ForgotPinScreen() {
+  return <ForgotPinFlow onComplete={navigateBack} onExit={navigateBack} />;
+}
