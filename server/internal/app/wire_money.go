@@ -11,10 +11,10 @@ import (
 
 func (a *App) wireMoney() (err error) {
 	a.Ledger = ledger.NewService(a.DB, a.clock, a.Users)
-	if a.FX, err = fx.NewService(a.Config.FX, a.DB, a.clock); err != nil {
+	if a.FX, err = fx.NewService(a.Config.FX, a.DB, a.clock, a.Limiter); err != nil {
 		return err
 	}
-	a.Payments = payments.NewService(a.DB, a.clock, a.Ledger, a.FX)
+	a.Payments = payments.NewService(a.DB, a.clock, a.Limiter, a.Ledger, a.FX)
 	a.Wallet = wallet.NewService(a.Users, a.Ledger, a.FX)
 	a.Transfers = transfers.NewService(a.Users, a.Ledger, a.FX, a.Payments)
 

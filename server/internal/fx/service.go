@@ -17,6 +17,7 @@ import (
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/ratelimit"
 )
 
 const (
@@ -24,7 +25,11 @@ const (
 	quoteRetention = 48 * time.Hour
 )
 
-var maxRateDeviation = decimal.RequireFromString("0.005")
+var (
+	maxRateDeviation = decimal.RequireFromString("0.005")
+	// quoteRule allows for the app, which requests up to one quote per typed digit.
+	quoteRule = ratelimit.Rule{Name: "quote", Limit: 300, Window: 10 * time.Minute}
+)
 
 // Config holds this package's settings.
 type Config struct {
@@ -34,17 +39,18 @@ type Config struct {
 
 // Service prices conversions.
 type Service struct {
-	config Config
-	store  store
-	clock  clock.Clock
+	config  Config
+	store   store
+	clock   clock.Clock
+	limiter *ratelimit.Limiter
 }
 
 // NewService validates config and returns a Service.
-func NewService(config Config, db *database.DB, clock clock.Clock) (*Service, error) {
+func NewService(config Config, db *database.DB, clock clock.Clock, limiter *ratelimit.Limiter) (*Service, error) {
 	if config.FeePercent.IsNegative() || config.FeePercent.GreaterThan(decimal.NewFromInt(100)) {
 		return nil, fmt.Errorf("FX_FEE_PERCENT=%s must be between 0 and 100", config.FeePercent)
 	}
-	return &Service{config: config, store: store{db}, clock: clock}, nil
+	return &Service{config: config, store: store{db}, clock: clock, limiter: limiter}, nil
 }
 
 // SetRates stores all of the given prices of one euro, or none. Other currencies keep their rates.
@@ -112,6 +118,9 @@ func (s *Service) CreateQuote(ctx context.Context, userID uuid.UUID, request fxa
 	}
 	quote, err := calculateQuote(rate, request.FixedSide, request.AmountMinor, s.config.FeePercent)
 	if err != nil {
+		return Quote{}, err
+	}
+	if err := s.limiter.CountRequest(ctx, quoteRule, userID.String()); err != nil {
 		return Quote{}, err
 	}
 	quote.ID = database.NewID()

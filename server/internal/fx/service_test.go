@@ -56,6 +56,19 @@ func TestCreateQuote_RejectsUnconvertibleRequests(t *testing.T) {
 	}
 }
 
+func TestCreateQuote_IsLimitedTo300PerUser(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	maya, leo := server.CreateUser("Maya"), server.CreateUser("Leo")
+	request := newQuoteRequest(money.EUR, money.JPY, "source", 10_00)
+	for range 300 {
+		maya.Post("/quotes", request).RequireStatus(http.StatusCreated)
+	}
+
+	maya.Post("/quotes", request).RequireProblem("rate_limited")
+	leo.Post("/quotes", request).RequireStatus(http.StatusCreated)
+}
+
 func TestGetExchangeRate_RejectsOutdatedRate(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t, apptest.WithEnvironment("FX_MAX_RATE_AGE", "1h"))

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -16,8 +17,12 @@ import (
 	"tidewire/server/internal/platform/clock"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/ratelimit"
 	"tidewire/server/internal/platform/requestctx"
 )
+
+// cancellationRule has a short window, because the app allows no payment until its key is resolved.
+var cancellationRule = ratelimit.Rule{Name: "payment_cancellation", Limit: 10, Window: time.Minute}
 
 // Operation applies a domain's rules and writes, and returns the payer's transaction. It may run
 // and be rolled back, so every effect outside the database belongs in database.AfterCommit.
@@ -32,16 +37,17 @@ type Resolution struct {
 
 // Service executes and resolves payments.
 type Service struct {
-	db     *database.DB
-	store  store
-	clock  clock.Clock
-	ledger *ledger.Service
-	fx     *fx.Service
+	db      *database.DB
+	store   store
+	clock   clock.Clock
+	limiter *ratelimit.Limiter
+	ledger  *ledger.Service
+	fx      *fx.Service
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, clock clock.Clock, ledger *ledger.Service, fx *fx.Service) *Service {
-	return &Service{db: db, store: store{db}, clock: clock, ledger: ledger, fx: fx}
+func NewService(db *database.DB, clock clock.Clock, limiter *ratelimit.Limiter, ledger *ledger.Service, fx *fx.Service) *Service {
+	return &Service{db: db, store: store{db}, clock: clock, limiter: limiter, ledger: ledger, fx: fx}
 }
 
 // WithNewKey prepares ctx for one call of Execute that does not come from an HTTP request.
@@ -84,8 +90,24 @@ func (s *Service) Execute(ctx context.Context, payerID uuid.UUID, operation Oper
 }
 
 // ResolvePayment returns the outcome of key. A key without one is cancelled, so that a request that
-// is delayed or still running can no longer commit.
+// is delayed or still running can no longer commit. Only cancellation is rate-limited.
 func (s *Service) ResolvePayment(ctx context.Context, userID, key uuid.UUID) (Resolution, error) {
+	attempt, err := s.store.getAttempt(ctx, userID, key)
+	if errors.Is(err, errKeyNotFound) {
+		attempt, err = s.cancelKey(ctx, userID, key)
+	}
+	if err != nil || attempt.TransactionID == nil {
+		return Resolution{Outcome: attempt.Outcome, Problem: attempt.Problem}, err
+	}
+	transaction, err := s.ledger.GetTransaction(ctx, userID, *attempt.TransactionID)
+	return Resolution{Outcome: attempt.Outcome, Transaction: &transaction}, err
+}
+
+// cancelKey returns the stored attempt, which is the payment's own if that commits first.
+func (s *Service) cancelKey(ctx context.Context, userID, key uuid.UUID) (paymentAttempt, error) {
+	if err := s.limiter.CountRequest(ctx, cancellationRule, userID.String()); err != nil {
+		return paymentAttempt{}, err
+	}
 	err := s.store.insertAttempt(ctx, paymentAttempt{
 		UserID:         userID,
 		IdempotencyKey: key,
@@ -93,14 +115,9 @@ func (s *Service) ResolvePayment(ctx context.Context, userID, key uuid.UUID) (Re
 		CreatedAt:      s.clock.Now(),
 	})
 	if err != nil && !errors.Is(err, errKeyExists) {
-		return Resolution{}, err
+		return paymentAttempt{}, err
 	}
-	attempt, err := s.store.getAttempt(ctx, userID, key)
-	if err != nil || attempt.TransactionID == nil {
-		return Resolution{Outcome: attempt.Outcome, Problem: attempt.Problem}, err
-	}
-	transaction, err := s.ledger.GetTransaction(ctx, userID, *attempt.TransactionID)
-	return Resolution{Outcome: attempt.Outcome, Transaction: &transaction}, err
+	return s.store.getAttempt(ctx, userID, key)
 }
 
 func (s *Service) commitOperation(ctx context.Context, attempt paymentAttempt, operation Operation) (ledger.Transaction, error) {

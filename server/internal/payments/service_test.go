@@ -43,8 +43,18 @@ func (f *transferFixture) sendTransfer() *apptest.Response {
 	return f.sender.PayWithKey(f.key, "/transfers", f.request)
 }
 
+func requestResolution(user *apptest.User, key uuid.UUID) *apptest.Response {
+	return user.Post("/payments/"+key.String()+"/resolve", nil)
+}
+
 func resolveKey(user *apptest.User, key uuid.UUID) paymentsapi.PaymentResolution {
-	return apptest.DecodeBody[paymentsapi.PaymentResolution](user.Post("/payments/"+key.String()+"/resolve", nil))
+	return apptest.DecodeBody[paymentsapi.PaymentResolution](requestResolution(user, key))
+}
+
+func exhaustCancellationLimit(user *apptest.User) {
+	for range 10 {
+		resolveKey(user, uuid.New())
+	}
 }
 
 func TestExecute_ReturnsFirstReceiptThreeHoursLater(t *testing.T) {
@@ -170,4 +180,34 @@ func TestResolvePayment_DoesNotAffectKeyOfAnotherUser(t *testing.T) {
 	resolveKey(fixture.server.CreateUser("Omar"), fixture.key)
 
 	fixture.sendTransfer().RequireStatus(http.StatusCreated)
+}
+
+func TestResolvePayment_RejectsEleventhCancellationInOneMinute(t *testing.T) {
+	t.Parallel()
+	fixture := newTransferFixture(t)
+	exhaustCancellationLimit(fixture.sender)
+
+	requestResolution(fixture.sender, fixture.key).RequireProblem("rate_limited")
+}
+
+func TestResolvePayment_ReturnsStoredOutcomeAboveRateLimit(t *testing.T) {
+	t.Parallel()
+	fixture := newTransferFixture(t)
+	exhaustCancellationLimit(fixture.sender)
+	fixture.sendTransfer()
+
+	require.EqualValues(t, "accepted", resolveKey(fixture.sender, fixture.key).Outcome)
+}
+
+func TestResolvePayment_CancelsAfterRateLimitWindowDespiteRetries(t *testing.T) {
+	t.Parallel()
+	fixture := newTransferFixture(t)
+	exhaustCancellationLimit(fixture.sender)
+
+	for range 3 {
+		requestResolution(fixture.sender, fixture.key).RequireProblem("rate_limited")
+		fixture.server.Clock.Advance(20 * time.Second)
+	}
+
+	require.EqualValues(t, "cancelled", resolveKey(fixture.sender, fixture.key).Outcome)
 }

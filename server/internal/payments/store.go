@@ -13,7 +13,10 @@ import (
 	"tidewire/server/internal/platform/problem"
 )
 
-var errKeyExists = errors.New("idempotency key already has an outcome")
+var (
+	errKeyExists   = errors.New("idempotency key already has an outcome")
+	errKeyNotFound = errors.New("idempotency key has no outcome")
+)
 
 // paymentAttempt is the immutable outcome of one idempotency key.
 type paymentAttempt struct {
@@ -50,5 +53,8 @@ func (s store) insertAttempt(ctx context.Context, attempt paymentAttempt) error 
 func (s store) getAttempt(ctx context.Context, userID, key uuid.UUID) (paymentAttempt, error) {
 	var attempt paymentAttempt
 	err := s.db.Conn(ctx).Where("user_id = ? AND idempotency_key = ?", userID, key).Take(&attempt).Error
+	if database.IsNotFound(err) {
+		return paymentAttempt{}, errKeyNotFound
+	}
 	return attempt, database.WrapError(err, "select payment attempt key=%s", key)
 }
