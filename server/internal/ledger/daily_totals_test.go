@@ -31,7 +31,6 @@ type reportFixture struct {
 // newReportFixture has Maya pay every 7 hours across a daylight saving change and the end of a month.
 func newReportFixture(t *testing.T) *reportFixture {
 	t.Helper()
-	t.Parallel()
 	server := apptest.NewServer(t)
 	server.Clock.SetTime(time.Date(2027, time.March, 26, 23, 0, 0, 0, time.UTC))
 	f := &reportFixture{Server: server, t: t, maya: server.CreateUser("Maya", money.New(money.EUR, 100_000)), leo: server.CreateUser("Leo")}
@@ -74,69 +73,75 @@ func (f *reportFixture) requireSameReportsWithoutTotals() {
 }
 
 func TestExtendDailyTotals_KeepsReportsAcrossRepeatedRuns(t *testing.T) {
-	f := newReportFixture(t)
+	t.Parallel()
+	fixture := newReportFixture(t)
 
-	f.extendTotals()
-	f.extendTotals()
-	f.sendTransfers(8)
-	f.extendTotals()
+	fixture.extendTotals()
+	fixture.extendTotals()
+	fixture.sendTransfers(8)
+	fixture.extendTotals()
 
-	f.requireSameReportsWithoutTotals()
+	fixture.requireSameReportsWithoutTotals()
 }
 
 func TestExtendDailyTotals_KeepsReportsAfterReversalOfTotalledPayment(t *testing.T) {
-	f := newReportFixture(t)
-	f.extendTotals()
-	transfer, err := f.App.Ledger.GetTransaction(t.Context(), f.maya.ID, f.transfers[0].ID)
+	t.Parallel()
+	fixture := newReportFixture(t)
+	fixture.extendTotals()
+	transfer, err := fixture.App.Ledger.GetTransaction(t.Context(), fixture.maya.ID, fixture.transfers[0].ID)
 	require.NoError(t, err)
 
-	require.NoError(t, f.App.Ledger.Reverse(t.Context(), *transfer.PostingID))
+	require.NoError(t, fixture.App.Ledger.Reverse(t.Context(), *transfer.PostingID))
 
-	f.requireSameReportsWithoutTotals()
+	fixture.requireSameReportsWithoutTotals()
 }
 
 func TestReports_IgnoreTotalsOfAnotherTimeZone(t *testing.T) {
-	f := newReportFixture(t)
-	f.extendTotals()
+	t.Parallel()
+	fixture := newReportFixture(t)
+	fixture.extendTotals()
 
-	f.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
+	fixture.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
 
-	f.requireSameReportsWithoutTotals()
+	fixture.requireSameReportsWithoutTotals()
 }
 
 func TestDailyTotalsJob_RebuildsAfterTimeZoneChange(t *testing.T) {
-	f := newReportFixture(t)
-	f.extendTotals()
-	f.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
+	t.Parallel()
+	fixture := newReportFixture(t)
+	fixture.extendTotals()
+	fixture.maya.Patch("/me", map[string]string{"timeZone": "Asia/Manila"}).RequireStatus(http.StatusOK)
 
-	f.RunJob("extend_daily_totals")
+	fixture.RunJob("extend_daily_totals")
 
 	var timeZones []string
-	require.NoError(t, f.App.DB.Conn(t.Context()).Table("daily_total_ranges").Pluck("time_zone", &timeZones).Error)
+	require.NoError(t, fixture.App.DB.Conn(t.Context()).Table("daily_total_ranges").Pluck("time_zone", &timeZones).Error)
 	require.Equal(t, []string{"Asia/Manila"}, timeZones)
-	f.requireSameReportsWithoutTotals()
+	fixture.requireSameReportsWithoutTotals()
 }
 
 func TestDailyTotalsJob_TotalsLongHistoriesOnly(t *testing.T) {
-	f := newReportFixture(t)
+	t.Parallel()
+	fixture := newReportFixture(t)
 	for range 500 {
-		f.maya.DepositMoney(money.New(money.EUR, 1))
+		fixture.maya.DepositMoney(money.New(money.EUR, 1))
 	}
 
-	f.RunJob("extend_daily_totals")
+	fixture.RunJob("extend_daily_totals")
 
-	require.EqualValues(t, 1, f.countTotalledUsers())
+	require.EqualValues(t, 1, fixture.countTotalledUsers())
 }
 
 func TestVerify_ReportsPostingDatedWithinTotalledDays(t *testing.T) {
-	f := newReportFixture(t)
-	f.extendTotals()
-	defer f.ExecuteSQL("DELETE FROM daily_total_ranges")
+	t.Parallel()
+	fixture := newReportFixture(t)
+	fixture.extendTotals()
+	defer fixture.ExecuteSQL("DELETE FROM daily_total_ranges")
 
-	f.Clock.Advance(-72 * time.Hour)
-	f.maya.DepositMoney(money.New(money.EUR, 1))
+	fixture.Clock.Advance(-72 * time.Hour)
+	fixture.maya.DepositMoney(money.New(money.EUR, 1))
 
-	require.ErrorContains(t, f.App.Ledger.Verify(t.Context()), "daily totals of user_id="+f.maya.ID.String())
+	require.ErrorContains(t, fixture.App.Ledger.Verify(t.Context()), "daily totals of user_id="+fixture.maya.ID.String())
 }
 
 func TestGetDayTimeZone_RequiresEveryBoundaryToStartADay(t *testing.T) {

@@ -81,13 +81,21 @@ func TestPost_AllowsContinuingAfterShortfallInSavepoint(t *testing.T) {
 	require.Zero(t, fixture.sender.GetBalanceMinor(money.EUR))
 }
 
-func TestFreezeUser_RejectsDebitsButNotCredits(t *testing.T) {
+func TestFreezeUser_RejectsDebit(t *testing.T) {
 	t.Parallel()
 	fixture := newLedgerFixture(t)
 
 	require.NoError(t, fixture.ledger.FreezeUser(t.Context(), fixture.sender.ID, ledger.FreezeSourceUser))
 
 	fixture.sender.SendMoney(fixture.recipient, money.New(money.EUR, 5_00)).RequireProblem("account_frozen")
+}
+
+func TestFreezeUser_AllowsCredit(t *testing.T) {
+	t.Parallel()
+	fixture := newLedgerFixture(t)
+
+	require.NoError(t, fixture.ledger.FreezeUser(t.Context(), fixture.sender.ID, ledger.FreezeSourceUser))
+
 	fixture.recipient.SendMoney(fixture.sender, money.New(money.EUR, 1_00)).RequireStatus(http.StatusCreated)
 	require.EqualValues(t, 71_00, fixture.sender.GetBalanceMinor(money.EUR))
 }

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
 )
 
@@ -36,10 +35,4 @@ func (s *Service) FindTransactionsByReference(ctx context.Context, reference str
 		return nil, err
 	}
 	return transactions, s.loadCounterparties(ctx, transactions)
-}
-
-func (s store) findTransactions(ctx context.Context, condition string, value any) ([]Transaction, error) {
-	var transactions []Transaction
-	err := s.db.Conn(ctx).Where(condition, value).Order("created_at DESC, id").Find(&transactions).Error
-	return transactions, database.WrapError(err, "select transactions where %s", condition)
 }

@@ -38,3 +38,9 @@ func (s store) markTransactionsReversed(ctx context.Context, postingID uuid.UUID
 		WHERE posting_id = ? AND status IN ('pending', 'completed') RETURNING *`, postingID).Find(&transactions).Error
 	return transactions, database.WrapError(err, "mark transactions reversed posting_id=%s", postingID)
 }
+
+func (s store) findTransactions(ctx context.Context, condition string, value any) ([]Transaction, error) {
+	var transactions []Transaction
+	err := s.db.Conn(ctx).Where(condition, value).Order("created_at DESC, id").Find(&transactions).Error
+	return transactions, database.WrapError(err, "select transactions where %s", condition)
+}

@@ -16,7 +16,7 @@ import (
 	"tidewire/server/internal/money"
 )
 
-type shopFixture struct {
+type merchantFixture struct {
 	t      *testing.T
 	server *apptest.Server
 	staff  apptest.Staff
@@ -24,33 +24,34 @@ type shopFixture struct {
 	code   string
 }
 
-func newShopFixture(t *testing.T) shopFixture {
+func newMerchantFixture(t *testing.T) merchantFixture {
+	t.Helper()
 	server := apptest.NewServer(t)
-	fixture := shopFixture{t: t, server: server, staff: server.CreateStaff(), maya: server.CreateUser("Maya", money.New(money.EUR, 100_00))}
+	fixture := merchantFixture{t: t, server: server, staff: server.CreateStaff(), maya: server.CreateUser("Maya", money.New(money.EUR, 100_00))}
 	fixture.code = fixture.createMerchant("Café Müller")
 	return fixture
 }
 
-func (f shopFixture) createMerchant(name string) string {
+func (f merchantFixture) createMerchant(name string) string {
 	registration := merchantsapi.MerchantRegistration{Name: name, City: "Berlin", Country: "DE", Currency: money.EUR, CategoryCode: "5812"}
 	return apptest.DecodeBody[merchantsapi.Merchant](f.staff.Post("/staff/merchants", registration)).Code
 }
 
-func (f shopFixture) createPayload(request merchantsapi.MerchantQRCodeRequest) string {
+func (f merchantFixture) createPayload(request merchantsapi.MerchantQRCodeRequest) string {
 	return apptest.DecodeBody[merchantsapi.MerchantQRCode](f.staff.Post("/staff/merchants/"+f.code+"/qr-codes", request)).Payload
 }
 
-func (f shopFixture) createStaticPayload() string {
+func (f merchantFixture) createStaticPayload() string {
 	return f.createPayload(merchantsapi.MerchantQRCodeRequest{})
 }
 
-func (f shopFixture) createDynamicPayload() string {
+func (f merchantFixture) createDynamicPayload() string {
 	return f.createPayload(merchantsapi.MerchantQRCodeRequest{
 		AmountMinor: new(int64(12_50)), SingleUse: &merchantsapi.SingleUseOptions{TTLSeconds: 60, Note: "Table 4"},
 	})
 }
 
-func (f shopFixture) replaceObjects(payload string, replacements emvqr.Objects) string {
+func (f merchantFixture) replaceObjects(payload string, replacements emvqr.Objects) string {
 	objects, err := emvqr.DecodePayload(payload)
 	require.NoError(f.t, err)
 	maps.Copy(objects, replacements)
@@ -59,30 +60,30 @@ func (f shopFixture) replaceObjects(payload string, replacements emvqr.Objects) 
 	return payload
 }
 
-func (f shopFixture) scanPayload(payload string) *apptest.Response {
+func (f merchantFixture) scanPayload(payload string) *apptest.Response {
 	return f.maya.Post("/merchants/lookup", merchantsapi.MerchantLookup{Payload: &payload})
 }
 
-func (f shopFixture) buildPurchase(payload string) merchantsapi.PurchaseRequest {
+func (f merchantFixture) buildPurchase(payload string) merchantsapi.PurchaseRequest {
 	checkout := apptest.DecodeBody[merchantsapi.Checkout](f.scanPayload(payload))
 	return merchantsapi.PurchaseRequest{MerchantCode: checkout.Merchant.Code, AmountMinor: *checkout.AmountMinor, ChargeID: checkout.ChargeID}
 }
 
-func (f shopFixture) payMerchant(user *apptest.User, amountMinor int64) *apptest.Response {
+func (f merchantFixture) payMerchant(user *apptest.User, amountMinor int64) *apptest.Response {
 	return user.Pay("/purchases", merchantsapi.PurchaseRequest{MerchantCode: f.code, AmountMinor: amountMinor})
 }
 
-func (f shopFixture) settleMerchant(reference string) *apptest.Response {
+func (f merchantFixture) settleMerchant(reference string) *apptest.Response {
 	return f.staff.Post("/staff/merchants/"+f.code+"/settlements", merchantsapi.MerchantSettlementRequest{Reference: reference})
 }
 
-func (f shopFixture) getUnsettledMinor() int64 {
+func (f merchantFixture) getUnsettledMinor() int64 {
 	return apptest.DecodeBody[merchantsapi.MerchantAccountPage](f.staff.Get("/staff/merchants?search=cafe+MULLER")).Items[0].UnsettledMinor
 }
 
 func TestLookUpMerchant_IgnoresNameInPayload(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	payload := fixture.replaceObjects(fixture.createStaticPayload(), emvqr.Objects{emvqr.IDMerchantName: "CITY HOSPITAL"})
 
 	actual := apptest.DecodeBody[merchantsapi.Checkout](fixture.scanPayload(payload))
@@ -93,7 +94,7 @@ func TestLookUpMerchant_IgnoresNameInPayload(t *testing.T) {
 
 func TestLookUpMerchant_FindsAccountAmongOtherNetworks(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	accounts := emvqr.Objects{"26": "0011com.example010242", "41": "0012APP.TIDEWIRE0108" + fixture.code}
 
 	fixture.scanPayload(fixture.replaceObjects(fixture.createStaticPayload(), accounts) + "\n").RequireStatus(http.StatusOK)
@@ -101,7 +102,7 @@ func TestLookUpMerchant_FindsAccountAmongOtherNetworks(t *testing.T) {
 
 func TestLookUpMerchant_NamesCauseOfRejection(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	static, dynamic := fixture.createStaticPayload(), fixture.createDynamicPayload()
 
 	for payload, expectedCode := range map[string]string{
@@ -116,9 +117,18 @@ func TestLookUpMerchant_NamesCauseOfRejection(t *testing.T) {
 	}
 }
 
+func TestLookUpMerchant_RejectsPaidDynamicCode(t *testing.T) {
+	t.Parallel()
+	fixture := newMerchantFixture(t)
+	payload := fixture.createDynamicPayload()
+	fixture.maya.Pay("/purchases", fixture.buildPurchase(payload)).RequireStatus(http.StatusCreated)
+
+	fixture.scanPayload(payload).RequireProblem("qr_code_already_paid")
+}
+
 func TestCreatePurchase_CompletesForTwentyConcurrentUsers(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	payers := make([]*apptest.User, 20)
 	for index := range payers {
 		payers[index] = fixture.server.CreateUser("Payer", money.New(money.EUR, 10_00))
@@ -132,7 +142,7 @@ func TestCreatePurchase_CompletesForTwentyConcurrentUsers(t *testing.T) {
 
 func TestCreatePurchase_PaysStaticCodeWithAmountRepeatedly(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	purchase := fixture.buildPurchase(fixture.createPayload(merchantsapi.MerchantQRCodeRequest{AmountMinor: new(int64(3_20))}))
 
 	fixture.maya.Pay("/purchases", purchase)
@@ -143,7 +153,7 @@ func TestCreatePurchase_PaysStaticCodeWithAmountRepeatedly(t *testing.T) {
 
 func TestCreatePurchase_PaysDynamicCodeOnce(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
 
 	responses := apptest.RunConcurrently(5, func(int) *apptest.Response { return fixture.maya.Pay("/purchases", purchase) })
@@ -154,29 +164,44 @@ func TestCreatePurchase_PaysDynamicCodeOnce(t *testing.T) {
 
 func TestCreatePurchase_FailureLeavesDynamicCodePayable(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
 	fixture.server.CreateUser("Leo").Pay("/purchases", purchase).RequireProblem("insufficient_funds")
+
+	fixture.maya.Pay("/purchases", purchase).RequireStatus(http.StatusCreated)
+}
+
+func TestCreatePurchase_RecordsMerchantNameAndChargeNote(t *testing.T) {
+	t.Parallel()
+	fixture := newMerchantFixture(t)
+	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
 
 	actual := apptest.DecodeBody[walletapi.Transaction](fixture.maya.Pay("/purchases", purchase))
 
 	require.Equal(t, []string{"Café Müller", "Table 4"}, []string{*actual.Title, *actual.Note})
 }
 
-func TestCreatePurchase_RejectsDynamicCodeWithAnotherAmountOrMerchant(t *testing.T) {
+func TestCreatePurchase_RejectsDynamicCodeWithAnotherAmount(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
-	smallerAmount := fixture.buildPurchase(fixture.createDynamicPayload())
-	otherMerchant := smallerAmount
-	smallerAmount.AmountMinor, otherMerchant.MerchantCode = 1, fixture.createMerchant("Kiosk")
+	fixture := newMerchantFixture(t)
+	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
+	purchase.AmountMinor = 1
 
-	fixture.maya.Pay("/purchases", smallerAmount).RequireProblem("qr_code_malformed")
-	fixture.maya.Pay("/purchases", otherMerchant).RequireProblem("qr_code_malformed")
+	fixture.maya.Pay("/purchases", purchase).RequireProblem("qr_code_malformed")
+}
+
+func TestCreatePurchase_RejectsDynamicCodeOfAnotherMerchant(t *testing.T) {
+	t.Parallel()
+	fixture := newMerchantFixture(t)
+	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
+	purchase.MerchantCode = fixture.createMerchant("Kiosk")
+
+	fixture.maya.Pay("/purchases", purchase).RequireProblem("qr_code_malformed")
 }
 
 func TestCreatePurchase_RejectsExpiredDynamicCode(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	purchase := fixture.buildPurchase(fixture.createDynamicPayload())
 
 	fixture.server.Clock.Advance(time.Minute)
@@ -186,7 +211,7 @@ func TestCreatePurchase_RejectsExpiredDynamicCode(t *testing.T) {
 
 func TestCreatePurchase_RejectsSuspendedMerchant(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 
 	fixture.staff.Patch("/staff/merchants/"+fixture.code, merchantsapi.MerchantUpdate{IsSuspended: true}).RequireStatus(http.StatusOK)
 
@@ -195,7 +220,7 @@ func TestCreatePurchase_RejectsSuspendedMerchant(t *testing.T) {
 
 func TestSettleMerchant_PaysBalanceOnceUnderConcurrency(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	fixture.payMerchant(fixture.maya, 6_40)
 
 	responses := apptest.RunConcurrently(4, func(index int) *apptest.Response { return fixture.settleMerchant(fmt.Sprint("W", index)) })
@@ -206,7 +231,7 @@ func TestSettleMerchant_PaysBalanceOnceUnderConcurrency(t *testing.T) {
 
 func TestSettleMerchant_RepeatedReferenceNamesFirstAmount(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	fixture.payMerchant(fixture.maya, 6_40)
 	fixture.settleMerchant("W1")
 	fixture.payMerchant(fixture.maya, 2_00)
@@ -219,7 +244,7 @@ func TestSettleMerchant_RepeatedReferenceNamesFirstAmount(t *testing.T) {
 
 func TestSettleMerchant_DeductsPurchaseReversedAfterSettlement(t *testing.T) {
 	t.Parallel()
-	fixture := newShopFixture(t)
+	fixture := newMerchantFixture(t)
 	purchase := apptest.DecodeBody[walletapi.Transaction](fixture.payMerchant(fixture.maya, 6_40))
 	fixture.settleMerchant("W1")
 	fixture.staff.ReverseTransaction(purchase.ID)

@@ -25,6 +25,7 @@ type reversalFixture struct {
 }
 
 func newReversalFixture(t *testing.T) reversalFixture {
+	t.Helper()
 	server := apptest.NewServer(t)
 	maya, leo := server.CreateUser("Maya", money.New(money.EUR, 100_00)), server.CreateUser("Leo")
 	transfer := apptest.DecodeBody[walletapi.Transaction](maya.SendMoney(leo, money.New(money.EUR, 30_00)))

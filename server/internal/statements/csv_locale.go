@@ -52,7 +52,7 @@ var csvLocales = map[commonapi.Language]csvLocale{
 		reversal:         "Storno",
 		adjustment:       "Korrektur",
 		typeLabels: map[walletapi.TransactionType]string{
-			walletapi.TransactionTypePurchase:      "Im Geschäft bezahlt",
+			walletapi.TransactionTypePurchase:      "Einkauf",
 			walletapi.TransactionTypeTransferOut:   "Gesendet",
 			walletapi.TransactionTypeTransferIn:    "Erhalten",
 			walletapi.TransactionTypeExchange:      "Umtausch",
@@ -62,7 +62,7 @@ var csvLocales = map[commonapi.Language]csvLocale{
 			walletapi.TransactionTypeLoanDisbursal: "Kreditauszahlung",
 			walletapi.TransactionTypeLoanRepayment: "Kreditrückzahlung",
 			walletapi.TransactionTypeCallCredit:    "Telefonguthaben",
-			walletapi.TransactionTypeForwardingFee: "Weiterleitungsgebühr",
+			walletapi.TransactionTypeForwardingFee: "Versandgebühr",
 			walletapi.TransactionTypeRefund:        "Erstattung",
 			walletapi.TransactionTypeChargeback:    "Rückbuchung",
 		},

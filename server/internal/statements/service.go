@@ -1,4 +1,4 @@
-// Package statements reports on a wallet's past: statements and monthly spending.
+// Package statements builds statements and monthly spending totals from the ledger.
 package statements
 
 import (

@@ -29,14 +29,6 @@ type row struct {
 	reference       string
 }
 
-// movementSQL nets the entries of each posting, such as an amount and its fee.
-const movementSQL = `
-WITH movement AS (
-    SELECT created_at, posting_id, sum(amount_minor)::bigint AS amount_minor FROM entries
-    WHERE owner_id = $1 AND account_kind = 'wallet' AND currency = $2 AND created_at >= $3 AND created_at < $4
-    GROUP BY created_at, posting_id
-)`
-
 // summarySQL derives the opening balance from the current one, so it reads nothing before the period.
 const summarySQL = `
 SELECT
@@ -56,8 +48,14 @@ func (s store) getSummary(ctx context.Context, period period) (statementsapi.Sta
 	return summary, database.WrapError(err, "select statement summary user_id=%s", period.user.ID)
 }
 
-// rowsSQL describes a reversal with the transaction of the posting that it reverses.
-const rowsSQL = movementSQL + `
+// rowsSQL nets the entries of each posting, such as an amount and its fee. It describes a reversal
+// with the transaction of the posting that it reverses.
+const rowsSQL = `
+WITH movement AS (
+    SELECT created_at, posting_id, sum(amount_minor)::bigint AS amount_minor FROM entries
+    WHERE owner_id = $1 AND account_kind = 'wallet' AND currency = $2 AND created_at >= $3 AND created_at < $4
+    GROUP BY created_at, posting_id
+)
 SELECT movement.created_at, movement.amount_minor, postings.reversed_posting_id IS NOT NULL,
     coalesce(source.type, ''), coalesce(source.fee_minor, 0), coalesce(users.display_name, source.title, ''),
     coalesce(source.note, ''), coalesce(source.reference, '')

@@ -16,17 +16,11 @@ import (
 	"tidewire/server/internal/money"
 )
 
-func createSenderAndRecipient(t *testing.T) (sender, recipient *apptest.User) {
-	t.Helper()
-	server := apptest.NewServer(t)
-	return server.CreateUser("Maya", money.New(money.EUR, 100_00)), server.CreateUser("Rosa")
-}
-
 func TestCreateTransfer_PostsOneCardPerIdempotencyKey(t *testing.T) {
 	t.Parallel()
-	maya, rosa := createSenderAndRecipient(t)
-	socket := rosa.ConnectSocket()
-	key, body := uuid.New(), apptest.NewTransferRequest(rosa, money.New(money.EUR, 30_00))
+	_, maya, leo := createUsers(t)
+	socket := leo.ConnectSocket()
+	key, body := uuid.New(), apptest.NewTransferRequest(leo, money.New(money.EUR, 30_00))
 	body.Note = new("Rent")
 
 	debit := apptest.DecodeBody[walletapi.Transaction](maya.PayWithKey(key, "/transfers", body))
@@ -40,38 +34,37 @@ func TestCreateTransfer_PostsOneCardPerIdempotencyKey(t *testing.T) {
 
 func TestCreateTransfer_PaysWithoutCardWhenBlocked(t *testing.T) {
 	t.Parallel()
-	maya, rosa := createSenderAndRecipient(t)
-	rosa.Put("/blocked-users/"+maya.ID.String(), nil).RequireStatus(http.StatusNoContent)
-	socket := rosa.ConnectSocket()
+	_, maya, leo := createUsers(t)
+	leo.Put("/blocked-users/"+maya.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	socket := leo.ConnectSocket()
 
-	maya.SendMoney(rosa, money.New(money.EUR, 30_00))
+	maya.SendMoney(leo, money.New(money.EUR, 30_00))
 
-	require.Equal(t, int64(30_00), rosa.GetBalanceMinor(money.EUR))
+	require.EqualValues(t, 30_00, leo.GetBalanceMinor(money.EUR))
 	socket.RequireNoEvent("message:new")
 }
 
 func TestCreateTransfer_NotifiesRecipientWithOwnReceipt(t *testing.T) {
 	t.Parallel()
-	maya, rosa := createSenderAndRecipient(t)
-	socket := rosa.ConnectSocket()
+	_, maya, leo := createUsers(t)
+	socket := leo.ConnectSocket()
 
-	maya.SendMoney(rosa, money.New(money.EUR, 30_00))
+	maya.SendMoney(leo, money.New(money.EUR, 30_00))
 
 	actual := apptest.WaitForEvent[notificationsapi.UserNotification](socket, "notification:new")
-	require.Equal(t, "/transactions/"+rosa.ListTransactions()[0].ID.String(), actual.Route)
+	require.Equal(t, "/transactions/"+leo.ListTransactions()[0].ID.String(), actual.Route)
 }
 
 func TestReverseTransaction_MarksTransferCard(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t)
-	maya, rosa := server.CreateUser("Maya", money.New(money.EUR, 100_00)), server.CreateUser("Rosa")
-	body := apptest.NewTransferRequest(rosa, money.New(money.JPY, 1600))
+	server, maya, leo := createUsers(t)
+	body := apptest.NewTransferRequest(leo, money.New(money.JPY, 1600))
 	body.Note, body.QuoteID = new("Rent"), new(maya.CreateQuote(money.EUR, money.New(money.JPY, 1600)).ID)
 	debit := apptest.DecodeBody[walletapi.Transaction](maya.Pay("/transfers", body))
 
 	server.CreateStaff().ReverseTransaction(debit.ID).RequireStatus(http.StatusOK)
 
-	card := apptest.DecodeBody[chatapi.ChatPage](rosa.Get("/chats")).Items[0].LastMessage
+	card := apptest.DecodeBody[chatapi.ChatPage](leo.Get("/chats")).Items[0].LastMessage
 	expected := fmt.Sprintf(`{"amount":{"currency":"JPY","amountMinor":1600},"note":"Rent","reference":%q,"isReversed":true}`, debit.Reference)
 	require.JSONEq(t, expected, string(card.Payload))
 }

@@ -69,6 +69,14 @@ func TestCreateTransfer_RecordsInsufficientFundsAsFailed(t *testing.T) {
 	failed := maya.ListTransactions()[0]
 	require.Equal(t, ledger.StatusFailed, failed.Status)
 	require.Equal(t, new("insufficient_funds"), failed.FailureCode)
+}
+
+func TestCreateTransfer_ChangesNeitherWalletOnInsufficientFunds(t *testing.T) {
+	t.Parallel()
+	_, maya, leo := createUsers(t)
+
+	maya.SendMoney(leo, money.New(money.EUR, 100_01)).RequireProblem("insufficient_funds")
+
 	require.EqualValues(t, 100_00, maya.GetBalanceMinor(money.EUR))
 	require.Empty(t, leo.ListTransactions())
 	require.Empty(t, apptest.DecodeBody[walletapi.Wallet](leo.Get("/wallet")).Balances)

@@ -30,12 +30,20 @@ func TestEncodePayload_PadsChecksum(t *testing.T) {
 	require.Equal(t, leadingZeroPayload, actual)
 }
 
-func TestDecodePayload_CountsCharactersAndAcceptsAnyOrder(t *testing.T) {
+func TestDecodePayload_CountsLengthInCharacters(t *testing.T) {
 	t.Parallel()
 	actual, err := DecodePayload(multibytePayload)
 
 	require.NoError(t, err)
 	require.Equal(t, Objects{IDMerchantName: "東京食堂", IDCountry: "JP"}, actual)
+}
+
+func TestDecodePayload_AcceptsObjectsInAnyOrder(t *testing.T) {
+	t.Parallel()
+	actual, err := DecodePayload(appendChecksum("0002015802DE54014"))
+
+	require.NoError(t, err)
+	require.Equal(t, Objects{IDCountry: "DE", IDAmount: "4"}, actual)
 }
 
 func TestDecodePayload_AcceptsLowerCaseChecksum(t *testing.T) {
