@@ -47,9 +47,9 @@ CREATE TABLE parcels (
 );
 
 -- Carriers reuse tracking numbers, so a delivered parcel does not reserve its number.
-CREATE UNIQUE INDEX parcels_undelivered_tracking_index ON parcels (user_id, tracking_number) WHERE status <> 'delivered';
-CREATE INDEX parcels_user_index ON parcels (user_id, sort_rank, id);
-CREATE INDEX parcels_user_status_index ON parcels (user_id, status, sort_rank, id);
-CREATE INDEX parcels_status_index ON parcels (status, id);
-CREATE INDEX parcels_suite_index ON parcels (suite_code, id);
-CREATE INDEX parcels_tracking_index ON parcels (tracking_number);
+CREATE UNIQUE INDEX parcels_undelivered_tracking_idx ON parcels (user_id, tracking_number) WHERE status <> 'delivered';
+CREATE INDEX parcels_user_idx ON parcels (user_id, sort_rank, id);
+CREATE INDEX parcels_user_status_idx ON parcels (user_id, status, sort_rank, id);
+CREATE INDEX parcels_status_idx ON parcels (status, id);
+CREATE INDEX parcels_suite_idx ON parcels (suite_code, id);
+CREATE INDEX parcels_tracking_idx ON parcels (tracking_number);

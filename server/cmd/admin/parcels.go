@@ -14,7 +14,7 @@ import (
 	"tidewire/server/internal/api/parcelsapi"
 )
 
-// No parcel weighs a tonne, so a comma can only be the decimal separator.
+// Weights are below 100 kg, so a comma can only be the decimal separator.
 var weightPattern = regexp.MustCompile(`^\d{1,2}([.,]\d{1,3})?$`)
 
 func init() {

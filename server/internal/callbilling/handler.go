@@ -8,6 +8,7 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -80,9 +81,5 @@ func (h handler) SearchCallRates(ctx context.Context, request callbillingapi.Sea
 	if err != nil {
 		return nil, err
 	}
-	items := make([]callbillingapi.CallRate, len(page.Items))
-	for index, rate := range page.Items {
-		items[index] = rate.ToAPI()
-	}
-	return callbillingapi.SearchCallRates200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+	return callbillingapi.SearchCallRates200JSONResponse{Items: sliceutil.Map(page.Items, Rate.ToAPI), NextCursor: page.NextCursor}, nil
 }

@@ -25,11 +25,20 @@ func TestAppCall_RingsEveryDeviceOfCallee(t *testing.T) {
 	maya, phone := server.createDevice("Maya"), server.createDevice("Leo")
 	tablet := server.connectDevice(phone.CreateSession())
 
-	callID := server.startRingingCall(maya, phone)
-	tablet.socket.Emit("call:ring", callsapi.CallReference{CallID: callID})
+	server.startRingingCall(maya, phone)
 
 	require.Equal(t, "Maya", phone.waitForCall("call:invite").Peer.DisplayName)
 	require.Equal(t, callsapi.CallDirectionIncoming, tablet.waitForCall("call:invite").Direction)
+}
+
+func TestAppCall_ReportsRingingToCaller(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
+	callID := server.startRingingCall(maya, leo)
+
+	leo.socket.Emit("call:ring", callsapi.CallReference{CallID: callID})
+
 	require.Equal(t, calls.StatusRinging, maya.waitForCall("call:update").Status)
 }
 
@@ -78,7 +87,7 @@ func TestAcceptCall_RejectsCancelledCall(t *testing.T) {
 	leo.acceptCall(callID).RequireProblem("call_not_ringing")
 }
 
-func TestAppCall_LeavesOneReadCallLog(t *testing.T) {
+func TestEndCall_PostsOneCallLogForConcurrentEnds(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
@@ -92,10 +101,19 @@ func TestAppCall_LeavesOneReadCallLog(t *testing.T) {
 	require.NoError(t, err)
 	require.JSONEq(t, `{"status": "completed", "durationSeconds": 134}`, string(payload))
 	require.EqualValues(t, 1, chat.LastMessage.Sequence)
-	require.Zero(t, chat.UnreadCount)
 }
 
-func TestAppCall_IsBusyAndUnreadWhileCalleeHasAnotherCall(t *testing.T) {
+func TestEndCall_MarksLogOfAnsweredCallRead(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
+
+	maya.endCall(server.startConnectedCall(maya, leo))
+
+	require.Zero(t, getDirectChat(leo, maya).UnreadCount)
+}
+
+func TestAppCall_IsBusyWhileCalleeHasAnotherCall(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	omar, leo := server.createDevice("Omar"), server.createDevice("Leo")
@@ -104,6 +122,16 @@ func TestAppCall_IsBusyAndUnreadWhileCalleeHasAnotherCall(t *testing.T) {
 	call := decodeAdmittedCall(server.inviteUser(omar, leo))
 
 	require.Equal(t, calls.StatusBusy, call.Status)
+}
+
+func TestAppCall_LeavesUnreadLogForBusyCallee(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	omar, leo := server.createDevice("Omar"), server.createDevice("Leo")
+	server.startConnectedCall(server.createDevice("Maya"), leo)
+
+	server.inviteUser(omar, leo)
+
 	require.Equal(t, 1, getDirectChat(leo, omar).UnreadCount)
 }
 
@@ -141,7 +169,13 @@ func TestInvite_RequiresTwoMembersOfChat(t *testing.T) {
 	omar.inviteMember(chatID, leo).RequireProblem("not_found")
 	maya.inviteMember(chatID, omar).RequireProblem("not_found")
 	maya.inviteMember(chatID, maya).RequireProblem("not_found")
-	maya.socket.EmitWithAck("call:invite", callsapi.CallInvitation{CallID: uuid.New(), ChatID: &chatID}).RequireProblem("invalid_request")
+}
+
+func TestInvite_RejectsChatWithoutCallee(t *testing.T) {
+	t.Parallel()
+	maya := newCallServer(t).createDevice("Maya")
+
+	maya.socket.EmitWithAck("call:invite", callsapi.CallInvitation{CallID: uuid.New(), ChatID: new(uuid.New())}).RequireProblem("invalid_request")
 }
 
 func TestInvite_RejectsBlockedCaller(t *testing.T) {
@@ -181,14 +215,20 @@ func TestInvite_IsRateLimited(t *testing.T) {
 	server.inviteUser(maya, leo).RequireProblem("rate_limited")
 }
 
-func TestSignal_ReachesOnlyAnsweringDeviceAfterAnswer(t *testing.T) {
+func TestSignal_IsRejectedBeforeAnswer(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
+
+	maya.sendSignal(server.startRingingCall(maya, leo), "offer").RequireProblem("invalid_request")
+}
+
+func TestSignal_ReachesOnlyDevicesOfCall(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya, phone := server.createDevice("Maya"), server.createDevice("Leo")
 	tablet := server.connectDevice(phone.CreateSession())
-	callID := server.startRingingCall(maya, phone)
-	maya.sendSignal(callID, "early offer").RequireProblem("invalid_request")
-	phone.acceptCall(callID)
+	callID := server.startConnectedCall(maya, phone)
 
 	maya.sendSignal(callID, "offer").RequireStatus(http.StatusOK)
 	phone.sendSignal(callID, "answer").RequireStatus(http.StatusOK)

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tidewire/server/internal/calls"
+	"tidewire/server/internal/gateways/telephony/telephonytest"
 	"tidewire/server/internal/ledger"
 )
 
@@ -14,25 +15,25 @@ func TestPhoneCall_AcceptanceCheck8_CutsAtCreditExhaustion(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya := server.createPhoneCaller(20)
-	_, network := server.startAnsweredPhoneCall(maya)
+	_, phoneSession := server.startAnsweredPhoneCall(maya)
 
 	server.Clock.Advance(130 * time.Second)
 
 	require.Equal(t, outcome{calls.StatusCreditExhausted, 120, 20}, maya.waitForOutcome())
 	require.Zero(t, server.getCreditMinor(maya))
-	receiveValue(t, network.HungUp)
+	telephonytest.ReceiveValue(t, phoneSession.HungUp)
 }
 
 func TestPhoneCall_IgnoresRepeatedEnd(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya := server.createPhoneCaller(20)
-	call, network := server.startAnsweredPhoneCall(maya)
+	call, phoneSession := server.startAnsweredPhoneCall(maya)
 	server.Clock.Advance(120 * time.Second)
 	maya.waitForOutcome()
 	expected := outcome{calls.StatusCreditExhausted, 120, 20}
 
-	network.EndCall(calls.StatusCompleted)
+	phoneSession.EndCall(calls.StatusCompleted)
 	require.Equal(t, expected, getOutcome(maya.endCall(call.ID)))
 	require.Equal(t, expected, getOutcome(maya.endCall(call.ID)))
 
@@ -45,13 +46,13 @@ func TestPhoneCall_StartsBillingAtAnswer(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya := server.createPhoneCaller(1_00)
-	_, network := server.startPhoneCall(maya)
+	_, phoneSession := server.startPhoneCall(maya)
 	server.Clock.Advance(40 * time.Second)
-	network.ReportProgress(calls.StatusConnected)
+	phoneSession.ReportProgress(calls.StatusConnected)
 	maya.waitForCall("call:accept")
 
 	server.Clock.Advance(59 * time.Second)
-	network.EndCall(calls.StatusCompleted)
+	phoneSession.EndCall(calls.StatusCompleted)
 
 	require.Equal(t, outcome{calls.StatusCompleted, 59, 10}, maya.waitForOutcome())
 	require.EqualValues(t, 90, server.getCreditMinor(maya))
@@ -77,8 +78,8 @@ func TestPhoneCall_IsFreeUnlessAnswered(t *testing.T) {
 	maya := server.createPhoneCaller(20)
 
 	for _, status := range []calls.Status{calls.StatusBusy, calls.StatusDeclined, calls.StatusMissed, calls.StatusFailed} {
-		_, network := server.startPhoneCall(maya)
-		network.EndCall(status)
+		_, phoneSession := server.startPhoneCall(maya)
+		phoneSession.EndCall(status)
 		require.Equal(t, outcome{Status: status}, maya.waitForOutcome())
 	}
 
@@ -129,13 +130,13 @@ func TestPhoneCall_EndsAtAnswerIfParallelCallSpentCredit(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	phone := server.createPhoneCaller(10)
-	_, network := server.startPhoneCall(phone)
+	_, phoneSession := server.startPhoneCall(phone)
 	server.startAnsweredPhoneCall(server.connectDevice(phone.CreateSession()))
 
-	network.ReportProgress(calls.StatusConnected)
+	phoneSession.ReportProgress(calls.StatusConnected)
 
 	require.Equal(t, outcome{Status: calls.StatusCreditExhausted}, phone.waitForOutcome())
-	receiveValue(t, network.HungUp)
+	telephonytest.ReceiveValue(t, phoneSession.HungUp)
 }
 
 func TestPhoneCall_EndsAtNextMinuteAfterFreeze(t *testing.T) {

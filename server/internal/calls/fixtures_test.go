@@ -14,6 +14,7 @@ import (
 	"tidewire/server/internal/apptest/natstest"
 	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/calls"
+	"tidewire/server/internal/gateways/telephony/telephonytest"
 	"tidewire/server/internal/money"
 )
 
@@ -104,15 +105,15 @@ func (s callServer) startConnectedCall(caller, callee device) uuid.UUID {
 
 func (s callServer) startPhoneCall(caller device) (uuid.UUID, *fakes.PhoneSession) {
 	callID := decodeAdmittedCall(caller.dialNumber(dialledNumber)).ID
-	return callID, receiveValue(s.t, s.gateway.Dialled)
+	return callID, telephonytest.ReceiveValue(s.t, s.gateway.Dialled)
 }
 
 func (s callServer) startAnsweredPhoneCall(caller device) (callsapi.Call, *fakes.PhoneSession) {
-	callID, network := s.startPhoneCall(caller)
-	network.ReportProgress(calls.StatusConnected)
+	callID, phoneSession := s.startPhoneCall(caller)
+	phoneSession.ReportProgress(calls.StatusConnected)
 	for {
 		if answered := caller.waitForCall("call:accept"); answered.ID == callID {
-			return answered, network
+			return answered, phoneSession
 		}
 	}
 }
@@ -179,14 +180,4 @@ func (d device) listOutcomes() []outcome {
 
 func decodeAdmittedCall(response *apptest.Response) callsapi.Call {
 	return apptest.DecodeBody[callsapi.CallAdmission](response).Call
-}
-
-func receiveValue[Value any](t *testing.T, channel <-chan Value) (value Value) {
-	t.Helper()
-	select {
-	case value = <-channel:
-	case <-time.After(20 * time.Second):
-		require.FailNow(t, "timeout while receiving from the fake gateway")
-	}
-	return value
 }

@@ -24,7 +24,7 @@ func (s *Service) StartCall(ctx context.Context, client realtime.Client, invitat
 	if err := s.limiter.CountRequest(ctx, s.invitationRule, client.UserID.String()); err != nil {
 		return callsapi.CallAdmission{}, err
 	}
-	if _, err := s.endAbandonedCalls(ctx, client, &invitation.CallID); err != nil {
+	if _, err := s.endOrphanedCalls(ctx, client, &invitation.CallID); err != nil {
 		return callsapi.CallAdmission{}, err
 	}
 
@@ -99,7 +99,7 @@ func (s *Service) startAppCall(ctx context.Context, created *call, chatID, calle
 			return err
 		}
 		if isCalleeBusy {
-			return s.announceEnd(ctx, *created)
+			return s.publishEnd(ctx, *created)
 		}
 		s.notifications.Notify(ctx, notifications.Notification{
 			UserIDs:    []uuid.UUID{calleeID},

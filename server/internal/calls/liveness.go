@@ -41,7 +41,7 @@ func (s *Service) EndSessionCalls(ctx context.Context, sessionID uuid.UUID) {
 // syncDevice records a heartbeat for the device's current call, and returns what the device may
 // have missed while it was disconnected.
 func (s *Service) syncDevice(ctx context.Context, client realtime.Client, request callsapi.CallSyncRequest) (result callsapi.CallSyncResult, err error) {
-	activeCalls, err := s.endAbandonedCalls(ctx, client, request.CallID)
+	activeCalls, err := s.endOrphanedCalls(ctx, client, request.CallID)
 	if err != nil {
 		return result, err
 	}
@@ -81,9 +81,9 @@ func (s *Service) recordHeartbeat(ctx context.Context, client realtime.Client, c
 	})
 }
 
-// endAbandonedCalls ends the calls of the client's device other than currentCallID, which a crash
+// endOrphanedCalls ends the calls of the client's device other than currentCallID, which a crash
 // or a lost hang-up leaves behind. It returns the user's remaining active calls.
-func (s *Service) endAbandonedCalls(ctx context.Context, client realtime.Client, currentCallID *uuid.UUID) ([]call, error) {
+func (s *Service) endOrphanedCalls(ctx context.Context, client realtime.Client, currentCallID *uuid.UUID) ([]call, error) {
 	activeCalls, err := s.store.listActiveCallsOfUser(ctx, client.UserID)
 	if err != nil {
 		return nil, err

@@ -12,7 +12,7 @@ import (
 	"tidewire/server/internal/calls"
 )
 
-// runProbes lets roundCount probe intervals pass, in which only responders answer.
+// runProbes advances the clock by roundCount probe intervals, in which only responders answer.
 func (s callServer) runProbes(roundCount int, responders ...device) {
 	for range roundCount {
 		s.advanceAndExpire(15 * time.Second)
@@ -36,7 +36,7 @@ func TestExpireCalls_MarksUnansweredCallAsMissed(t *testing.T) {
 	require.Equal(t, outcome{Status: calls.StatusMissed}, leo.waitForOutcome())
 }
 
-func TestExpireCalls_EndsCallAtLastHeartbeatOfSilentDevice(t *testing.T) {
+func TestExpireCalls_EndsCallAtLastHeartbeatOfUnresponsiveDevice(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
@@ -78,11 +78,20 @@ func TestSync_EndsCallThatRestartedDeviceNoLongerHas(t *testing.T) {
 	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
 	server.startConnectedCall(maya, leo)
 
-	server.connectDevice(leo.CreateSession()).syncCalls(nil)
-	maya.socket.RequireNoEvent("call:end")
 	leo.syncCalls(nil)
 
 	require.Equal(t, calls.StatusCompleted, maya.waitForOutcome().Status)
+}
+
+func TestSync_KeepsCallOfAnotherDevice(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya, leo := server.createDevice("Maya"), server.createDevice("Leo")
+	server.startConnectedCall(maya, leo)
+
+	server.connectDevice(leo.CreateSession()).syncCalls(nil)
+
+	maya.socket.RequireNoEvent("call:end")
 }
 
 func TestSync_OmitsUnknownAndForeignCalls(t *testing.T) {

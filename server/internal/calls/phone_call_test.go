@@ -7,8 +7,10 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"tidewire/server/internal/api/callbillingapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/calls"
+	"tidewire/server/internal/gateways/telephony/telephonytest"
 	"tidewire/server/internal/ledger"
 )
 
@@ -16,9 +18,9 @@ func TestDialNumber_PassesLinkedNumberAsCallerID(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 
-	_, network := server.startPhoneCall(server.createPhoneCaller(10))
+	_, phoneSession := server.startPhoneCall(server.createPhoneCaller(10))
 
-	require.Equal(t, []string{callerNumber, dialledNumber}, []string{network.CallerNumber, network.PhoneNumber})
+	require.Equal(t, []string{callerNumber, dialledNumber}, []string{phoneSession.CallerNumber, phoneSession.PhoneNumber})
 }
 
 func TestDialNumber_RequiresPhoneLink(t *testing.T) {
@@ -62,18 +64,40 @@ func TestDialNumber_IsUnavailableWithoutGateway(t *testing.T) {
 	server.createPhoneCaller(1_00).dialNumber(dialledNumber).RequireProblem("feature_unavailable")
 }
 
+func TestGetCallAccount_ReturnsRateOfLastDialledNumber(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya := server.createPhoneCaller(10)
+	server.startPhoneCall(maya)
+
+	account := apptest.DecodeBody[callbillingapi.CallAccount](maya.Get("/call-account"))
+
+	require.Equal(t, "Philippines", account.RecentRate.Destination)
+}
+
+func TestPhoneCall_ReportsRingingToCaller(t *testing.T) {
+	t.Parallel()
+	server := newCallServer(t)
+	maya := server.createPhoneCaller(10)
+	_, phoneSession := server.startPhoneCall(maya)
+
+	phoneSession.ReportProgress(calls.StatusRinging)
+
+	require.Equal(t, calls.StatusRinging, maya.waitForCall("call:update").Status)
+}
+
 func TestPhoneCall_IsMissedAfterRingTimeout(t *testing.T) {
 	t.Parallel()
 	server := newCallServer(t)
 	maya := server.createPhoneCaller(10)
-	_, network := server.startPhoneCall(maya)
-	network.ReportProgress(calls.StatusRinging)
-	require.Equal(t, calls.StatusRinging, maya.waitForCall("call:update").Status)
+	_, phoneSession := server.startPhoneCall(maya)
+	phoneSession.ReportProgress(calls.StatusRinging)
+	maya.waitForCall("call:update")
 
 	server.Clock.Advance(90 * time.Second)
 
 	require.Equal(t, outcome{Status: calls.StatusMissed}, maya.waitForOutcome())
-	receiveValue(t, network.HungUp)
+	telephonytest.ReceiveValue(t, phoneSession.HungUp)
 }
 
 func TestPhoneCall_EndsWhenSessionIsRevoked(t *testing.T) {
@@ -81,10 +105,10 @@ func TestPhoneCall_EndsWhenSessionIsRevoked(t *testing.T) {
 	server := newCallServer(t)
 	phone := server.createPhoneCaller(1_00)
 	tablet := server.connectDevice(phone.CreateSession())
-	_, network := server.startAnsweredPhoneCall(phone)
+	_, phoneSession := server.startAnsweredPhoneCall(phone)
 
 	phone.Delete("/auth/session").RequireStatus(http.StatusNoContent)
 
 	require.Equal(t, outcome{calls.StatusCompleted, 0, 10}, tablet.waitForOutcome())
-	receiveValue(t, network.HungUp)
+	telephonytest.ReceiveValue(t, phoneSession.HungUp)
 }

@@ -19,6 +19,7 @@ import (
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/ratelimit"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/users"
 )
@@ -110,25 +111,14 @@ func (s *Service) ListCalls(
 	if err != nil {
 		return pagination.Page[callsapi.Call]{}, err
 	}
-	views, err := s.buildViews(ctx, userID, rows...)
+	summaries, err := s.getPartySummaries(ctx, rows...)
 	if err != nil {
 		return pagination.Page[callsapi.Call]{}, err
 	}
+	views := sliceutil.Map(rows, func(row call) callsapi.Call { return row.toAPI(userID, summaries, s.clock.Now()) })
 	return pagination.BuildPage(request, views, func(view callsapi.Call) pagination.TimeKey {
 		return pagination.TimeKey{Time: view.StartedAt, ID: view.ID}
 	})
-}
-
-func (s *Service) buildViews(ctx context.Context, viewerID uuid.UUID, rows ...call) ([]callsapi.Call, error) {
-	summaries, err := s.getPartySummaries(ctx, rows...)
-	if err != nil {
-		return nil, err
-	}
-	views := make([]callsapi.Call, len(rows))
-	for index, row := range rows {
-		views[index] = row.toAPI(viewerID, summaries, s.clock.Now())
-	}
-	return views, nil
 }
 
 func (s *Service) buildView(ctx context.Context, viewerID uuid.UUID, row call) (callsapi.Call, error) {

@@ -20,7 +20,7 @@ const (
 )
 
 // modifyCall is the only writer of an existing call. It locks the row, applies modify, stores the
-// result and announces it. An ended call never changes, so a repeated end has no effect.
+// result and publishes it. An ended call never changes, so a repeated end has no effect.
 func (s *Service) modifyCall(ctx context.Context, callID uuid.UUID, modify func(ctx context.Context, current *call) error) (call, error) {
 	var current call
 	err := s.db.RunTransaction(ctx, func(ctx context.Context) (err error) {
@@ -34,7 +34,7 @@ func (s *Service) modifyCall(ctx context.Context, callID uuid.UUID, modify func(
 		if err := s.store.updateCall(ctx, current); err != nil {
 			return err
 		}
-		return s.announceChange(ctx, previous, current)
+		return s.publishChange(ctx, previous, current)
 	})
 	return current, err
 }
@@ -47,10 +47,10 @@ func (s *Service) terminateCall(ctx context.Context, callID uuid.UUID, status St
 	return err
 }
 
-func (s *Service) announceChange(ctx context.Context, previous, current call) error {
+func (s *Service) publishChange(ctx context.Context, previous, current call) error {
 	switch {
 	case current.isEnded():
-		return s.announceEnd(ctx, current)
+		return s.publishEnd(ctx, current)
 	case current.isAnswered() && !previous.isAnswered():
 		return s.publishCall(ctx, eventAccept, current, current.listPartyIDs()...)
 	case current.Status != previous.Status,
@@ -62,7 +62,7 @@ func (s *Service) announceChange(ctx context.Context, previous, current call) er
 	}
 }
 
-func (s *Service) announceEnd(ctx context.Context, ended call) error {
+func (s *Service) publishEnd(ctx context.Context, ended call) error {
 	if err := s.publishCall(ctx, eventEnd, ended, ended.listPartyIDs()...); err != nil {
 		return err
 	}

@@ -24,9 +24,14 @@ func TestIssueConfiguration_SignsExpiryAndUser(t *testing.T) {
 	require.Equal(t, []callsapi.IceServer{expected}, actual.IceServers)
 }
 
-func TestValidateSettings_RejectsSTUNURLAndMissingSecret(t *testing.T) {
+func TestValidateSettings_RejectsSTUNURL(t *testing.T) {
 	t.Parallel()
 
-	require.ErrorContains(t, TURNConfig{URLs: []string{"stun:127.0.0.1"}}.validateSettings(), "TURN_URLS")
-	require.ErrorContains(t, TURNConfig{URLs: []string{"turn:127.0.0.1"}}.validateSettings(), "TURN_SECRET")
+	require.ErrorContains(t, TURNConfig{URLs: []string{"stun:127.0.0.1"}}.validateSettings(), "scheme turn or turns")
+}
+
+func TestValidateSettings_RequiresSecret(t *testing.T) {
+	t.Parallel()
+
+	require.ErrorContains(t, TURNConfig{URLs: []string{"turn:127.0.0.1"}, CredentialTTL: time.Hour}.validateSettings(), "TURN_SECRET")
 }

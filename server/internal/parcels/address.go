@@ -34,7 +34,7 @@ func (s *Service) GetWarehouse(ctx context.Context) (parcelsapi.Warehouse, error
 
 // SetWarehouse sets the address that all users share.
 func (s *Service) SetWarehouse(ctx context.Context, warehouse parcelsapi.Warehouse) error {
-	err := cleanFields(textField{name: "street", value: &warehouse.Street}, textField{name: "city", value: &warehouse.City})
+	err := normalizeFields(textField{name: "street", value: &warehouse.Street}, textField{name: "city", value: &warehouse.City})
 	if err != nil {
 		return err
 	}
@@ -56,25 +56,25 @@ func (s *Service) GetShippingAddress(ctx context.Context, userID uuid.UUID) (par
 	}, err
 }
 
-// getOrCreateAddress retries a taken suite code with one more digit, so codes grow with the user count.
+// getOrCreateAddress retries a suite code collision with one more digit, so codes grow with the user count.
 func (s *Service) getOrCreateAddress(ctx context.Context, userID uuid.UUID) (*shippingAddress, error) {
 	for digitCount := minSuiteCodeDigitCount; digitCount <= maxSuiteCodeDigitCount; digitCount++ {
 		if address, err := s.store.findAddress(ctx, userID); address != nil || err != nil {
 			return address, err
 		}
-		err := s.store.insertAddressUnlessTaken(ctx, shippingAddress{UserID: userID, SuiteCode: generateSuiteCode(digitCount)})
+		err := s.store.insertAddressIfAbsent(ctx, shippingAddress{UserID: userID, SuiteCode: generateSuiteCode(digitCount)})
 		if err != nil {
 			return nil, err
 		}
 	}
-	return nil, fmt.Errorf("no free suite code for user_id=%s", userID)
+	return nil, fmt.Errorf("generate unique suite code user_id=%s: every attempt collided", userID)
 }
 
 // AuthorizeForwarding stores the home address with the tariff that the user saw, which must be the
 // current one, and dispatches the parcels that waited for either.
 func (s *Service) AuthorizeForwarding(ctx context.Context, userID uuid.UUID, authorization parcelsapi.ForwardingAuthorization) error {
 	home := &authorization.HomeAddress
-	err := cleanFields(
+	err := normalizeFields(
 		textField{name: "recipientName", value: &home.RecipientName},
 		textField{name: "street", value: &home.Street},
 		textField{name: "apartment", value: &home.Apartment, isOptional: true},

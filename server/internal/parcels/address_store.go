@@ -82,7 +82,7 @@ func (s store) getAddressBySuite(ctx context.Context, suiteCode string) (*shippi
 	return address, database.WrapError(err, "select shipping address suite_code=%s", suiteCode)
 }
 
-func (s store) insertAddressUnlessTaken(ctx context.Context, address shippingAddress) error {
+func (s store) insertAddressIfAbsent(ctx context.Context, address shippingAddress) error {
 	err := s.db.Conn(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&address).Error
 	return database.WrapError(err, "insert shipping address user_id=%s", address.UserID)
 }

@@ -13,20 +13,31 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 )
 
-func TestGetShippingAddress_AssignsOneSuiteCodePerUser(t *testing.T) {
+func TestGetShippingAddress_AssignsOneSuiteCodeForConcurrentRequests(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
 	suiteCodes := apptest.RunConcurrently(8, func(int) string { return getShippingAddress(f.maya).SuiteCode })
 
 	require.Subset(t, suiteCodes[:1], suiteCodes)
-	require.NotEqual(t, suiteCodes[0], getShippingAddress(f.server.CreateUser("Leo")).SuiteCode)
+}
+
+func TestGetShippingAddress_AssignsDistinctSuiteCodes(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	require.NotEqual(t, getShippingAddress(f.maya).SuiteCode, getShippingAddress(f.server.CreateUser("Leo")).SuiteCode)
+}
+
+func TestGetShippingAddress_OmitsUnsetWarehouse(t *testing.T) {
+	t.Parallel()
+
+	require.Nil(t, getShippingAddress(newFixture(t).maya).Warehouse)
 }
 
 func TestGetShippingAddress_ShowsLatestWarehouse(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	require.Nil(t, getShippingAddress(f.maya).Warehouse)
 	earlier := parcelsapi.Warehouse{Street: "1 Dock Road", City: "Salem", State: "OR", PostalCode: "97301", Phone: "+15035550100"}
 	expected := parcelsapi.Warehouse{Street: "100 Sample Way", City: "Wilmington", State: "DE", PostalCode: "19801"}
 
@@ -67,14 +78,20 @@ func TestAuthorizeForwarding_RejectsOutdatedTariff(t *testing.T) {
 	f.authorizeForwarding(berlinAddress, germanTariff).RequireProblem("parcel_tariff_changed")
 }
 
-func TestAuthorizeForwarding_RejectsInvalidAddress(t *testing.T) {
+func TestAuthorizeForwarding_RejectsBlankStreet(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t)
-	blankStreet, unsupportedCountry := berlinAddress, berlinAddress
-	blankStreet.Street, unsupportedCountry.Country = "  ", "BR"
+	address := berlinAddress
+	address.Street = "  "
 
-	f.authorizeForwarding(blankStreet, germanTariff).RequireProblem("invalid_request")
-	f.authorizeForwarding(unsupportedCountry, germanTariff).RequireProblem("parcel_destination_unsupported")
+	newFixture(t).authorizeForwarding(address, germanTariff).RequireProblem("invalid_request")
+}
+
+func TestAuthorizeForwarding_RejectsCountryWithoutTariff(t *testing.T) {
+	t.Parallel()
+	address := berlinAddress
+	address.Country = "BR"
+
+	newFixture(t).authorizeForwarding(address, germanTariff).RequireProblem("parcel_destination_unsupported")
 }
 
 func TestImportTariffs_KeepsTableIfRowIsInvalid(t *testing.T) {

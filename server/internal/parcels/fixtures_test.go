@@ -82,6 +82,10 @@ func (f fixture) addParcel(trackingNumber string) parcelsapi.Parcel {
 	return decodeParcel(f.maya.Post("/parcels", newDetails(trackingNumber)))
 }
 
+func (f fixture) declineParcel(parcel parcelsapi.Parcel) {
+	f.maya.Post(getParcelPath(parcel)+"/decline", nil).RequireStatus(http.StatusNoContent)
+}
+
 func (f fixture) postIntake(suiteCode, trackingNumber string, weightGrams int) *apptest.Response {
 	return f.staff.Post("/staff/parcels", parcelsapi.ParcelIntake{SuiteCode: suiteCode, TrackingNumber: trackingNumber, WeightGrams: weightGrams})
 }

@@ -30,7 +30,7 @@ const (
 	holdInsufficientFunds                                  = parcelsapi.ParcelHoldReasonInsufficientFunds
 )
 
-// Parcel is one shipment on its way through the warehouse.
+// Parcel is a row of the parcels table.
 type Parcel struct {
 	ID             uuid.UUID
 	UserID         uuid.UUID
@@ -103,8 +103,8 @@ type textField struct {
 	isOptional bool
 }
 
-// cleanFields replaces each value with its single trimmed line.
-func cleanFields(fields ...textField) (err error) {
+// normalizeFields replaces each value with its single trimmed line.
+func normalizeFields(fields ...textField) (err error) {
 	for _, field := range fields {
 		if field.isOptional && strings.TrimSpace(*field.value) == "" {
 			*field.value = ""

@@ -11,11 +11,11 @@ import (
 
 const maxExpectedParcelCount = 100
 
-func cleanDetails(details *parcelsapi.ParcelDetails) (err error) {
+func normalizeDetails(details *parcelsapi.ParcelDetails) (err error) {
 	if details.TrackingNumber, err = ParseTrackingNumber(details.TrackingNumber); err != nil {
 		return err
 	}
-	return cleanFields(
+	return normalizeFields(
 		textField{name: "store", value: &details.Store},
 		textField{name: "description", value: &details.Description, isOptional: true},
 	)
@@ -24,10 +24,10 @@ func cleanDetails(details *parcelsapi.ParcelDetails) (err error) {
 // AddParcel adds an expected parcel, or accepts the one that arrived under its tracking number.
 // A repeat with the same details returns the same parcel.
 func (s *Service) AddParcel(ctx context.Context, userID uuid.UUID, details parcelsapi.ParcelDetails) (parcelsapi.Parcel, error) {
-	if err := cleanDetails(&details); err != nil {
+	if err := normalizeDetails(&details); err != nil {
 		return parcelsapi.Parcel{}, err
 	}
-	return s.changeParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
+	return s.modifyParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
 		existing, err := s.store.findUndeliveredParcel(ctx, userID, details.TrackingNumber)
 		switch {
 		case err != nil:
@@ -71,10 +71,10 @@ func (s *Service) applyAcceptance(ctx context.Context, parcel *Parcel, details p
 // UpdateParcel edits an expected parcel. If the corrected number is that of a parcel that awaits
 // acceptance, both are one shipment: the arrived parcel replaces the expected one.
 func (s *Service) UpdateParcel(ctx context.Context, userID, parcelID uuid.UUID, details parcelsapi.ParcelDetails) (parcelsapi.Parcel, error) {
-	if err := cleanDetails(&details); err != nil {
+	if err := normalizeDetails(&details); err != nil {
 		return parcelsapi.Parcel{}, err
 	}
-	return s.changeParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
+	return s.modifyParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
 		parcel, err := s.getExpectedParcel(ctx, userID, parcelID)
 		if err != nil {
 			return nil, err
@@ -109,7 +109,7 @@ func (s *Service) RemoveParcel(ctx context.Context, userID, parcelID uuid.UUID) 
 
 // AcceptParcel ends the hold of a parcel that userID never added.
 func (s *Service) AcceptParcel(ctx context.Context, userID, parcelID uuid.UUID) (parcelsapi.Parcel, error) {
-	return s.changeParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
+	return s.modifyParcel(ctx, userID, func(ctx context.Context) (*Parcel, error) {
 		parcel, err := s.store.getVisibleParcel(ctx, userID, parcelID)
 		if err != nil || parcel.isAccepted() {
 			return parcel, err
@@ -129,7 +129,7 @@ func (s *Service) DeclineParcel(ctx context.Context, userID, parcelID uuid.UUID)
 			return ErrAlreadyAccepted
 		}
 		parcel.HoldReason = holdDeclined
-		// Staff may have set the parcel aside, so a later acceptance needs a new request from them.
+		// Staff may have started the return, so a later acceptance needs a new dispatch request.
 		parcel.IsDispatchRequested = false
 		return s.saveParcel(ctx, parcel)
 	})

@@ -93,15 +93,26 @@ func TestRemoveParcel_DeletesExpectedParcel(t *testing.T) {
 	require.Empty(t, decodeParcels(f.maya.Get("/parcels")))
 }
 
-func TestReceivedParcel_CannotBeEditedRemovedOrDeclined(t *testing.T) {
+func TestUpdateParcel_RejectsReceivedParcel(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.maya.Put(getParcelPath(f.receiveParcel(upsNumber)), newDetails(fedExNumber)).RequireProblem("parcel_already_arrived")
+}
+
+func TestRemoveParcel_RejectsReceivedParcel(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.maya.Delete(getParcelPath(f.receiveParcel(upsNumber))).RequireProblem("parcel_already_arrived")
+}
+
+func TestDeclineParcel_RejectsParcelThatOwnerAdded(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.addParcel(upsNumber)
-	path := getParcelPath(f.receiveParcel(upsNumber))
 
-	f.maya.Put(path, newDetails(fedExNumber)).RequireProblem("parcel_already_arrived")
-	f.maya.Delete(path).RequireProblem("parcel_already_arrived")
-	f.maya.Post(path+"/decline", nil).RequireProblem("parcel_already_accepted")
+	f.maya.Post(getParcelPath(f.receiveParcel(upsNumber))+"/decline", nil).RequireProblem("parcel_already_accepted")
 }
 
 func TestParcel_IsNotFoundForAnotherUser(t *testing.T) {
@@ -140,23 +151,23 @@ func TestListParcels_FiltersByStatus(t *testing.T) {
 	require.Equal(t, []parcelsapi.Parcel{expected}, decodeParcels(f.maya.Get("/parcels?status=expected")))
 }
 
-func TestHasParcelUnderWay_IsTrueFromArrivalUntilDelivery(t *testing.T) {
+func TestHasActiveShipment_IsTrueFromArrivalUntilDelivery(t *testing.T) {
 	t.Parallel()
 	f := newAuthorizedFixture(t, 100_00)
-	isUnderWay := func() bool {
-		result, err := f.server.App.Parcels.HasParcelUnderWay(t.Context(), f.maya.ID)
+	hasActiveShipment := func() bool {
+		result, err := f.server.App.Parcels.HasActiveShipment(t.Context(), f.maya.ID)
 		require.NoError(t, err)
 		return result
 	}
 
 	parcel := f.addParcel(upsNumber)
-	require.False(t, isUnderWay())
+	require.False(t, hasActiveShipment())
 	f.receiveParcel(upsNumber)
-	require.True(t, isUnderWay())
+	require.True(t, hasActiveShipment())
 	f.updateStatus(parcel, parcels.StatusInTransit)
-	require.True(t, isUnderWay())
+	require.True(t, hasActiveShipment())
 	f.updateStatus(parcel, parcels.StatusDelivered)
-	require.False(t, isUnderWay())
+	require.False(t, hasActiveShipment())
 }
 
 func TestEraseUserData_DeletesParcelsAndSuite(t *testing.T) {

@@ -13,6 +13,10 @@ import (
 	"tidewire/server/internal/platform/problem"
 )
 
+type store struct {
+	db *database.DB
+}
+
 func (s store) upsertParcel(ctx context.Context, parcel *Parcel) error {
 	err := s.db.Conn(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(parcel).Error
 	return database.WrapError(err, "upsert parcel id=%s", parcel.ID)

@@ -24,7 +24,7 @@ func (s *Service) GetParcel(ctx context.Context, userID, parcelID uuid.UUID) (pa
 	if err != nil {
 		return parcelsapi.Parcel{}, err
 	}
-	return s.presentParcel(ctx, parcel)
+	return s.buildView(ctx, parcel)
 }
 
 // ListParcels returns held parcels first and delivered parcels last, each group newest first.
@@ -41,7 +41,7 @@ func (s *Service) ListParcels(
 	if err != nil {
 		return parcelsapi.ParcelPage{}, err
 	}
-	return s.presentPage(ctx, page)
+	return s.buildPageView(ctx, page)
 }
 
 // ListAllParcels returns the parcels of all users, newest first.
@@ -64,7 +64,7 @@ func (s *Service) ListAllParcels(ctx context.Context, filter StaffFilter, reques
 	if err != nil {
 		return parcelsapi.ParcelPage{}, err
 	}
-	return s.presentPage(ctx, page)
+	return s.buildPageView(ctx, page)
 }
 
 // ListHeldParcels returns the parcels that wait for an action of userID, oldest first.
@@ -73,30 +73,35 @@ func (s *Service) ListHeldParcels(ctx context.Context, userID uuid.UUID) ([]parc
 	if err != nil {
 		return nil, err
 	}
-	return s.presentParcels(ctx, parcels)
+	return s.buildViews(ctx, parcels)
 }
 
-// HasParcelUnderWay reports whether a parcel of userID has reached the warehouse but not its owner.
-func (s *Service) HasParcelUnderWay(ctx context.Context, userID uuid.UUID) (bool, error) {
+// HasActiveShipment reports whether userID has a parcel that is received but not delivered.
+func (s *Service) HasActiveShipment(ctx context.Context, userID uuid.UUID) (bool, error) {
 	parcelCount, err := s.store.countVisibleParcels(ctx, userID, StatusReceived, StatusInTransit, StatusCustoms)
 	return parcelCount > 0, err
 }
 
-func (s *Service) presentPage(ctx context.Context, page pagination.Page[*Parcel]) (parcelsapi.ParcelPage, error) {
-	items, err := s.presentParcels(ctx, page.Items)
+// HasParcelUnderWay is an alias of HasActiveShipment.
+func (s *Service) HasParcelUnderWay(ctx context.Context, userID uuid.UUID) (bool, error) {
+	return s.HasActiveShipment(ctx, userID)
+}
+
+func (s *Service) buildPageView(ctx context.Context, page pagination.Page[*Parcel]) (parcelsapi.ParcelPage, error) {
+	items, err := s.buildViews(ctx, page.Items)
 	return parcelsapi.ParcelPage{Items: items, NextCursor: page.NextCursor}, err
 }
 
-func (s *Service) presentParcel(ctx context.Context, parcel *Parcel) (parcelsapi.Parcel, error) {
-	results, err := s.presentParcels(ctx, []*Parcel{parcel})
+func (s *Service) buildView(ctx context.Context, parcel *Parcel) (parcelsapi.Parcel, error) {
+	results, err := s.buildViews(ctx, []*Parcel{parcel})
 	if err != nil {
 		return parcelsapi.Parcel{}, err
 	}
 	return results[0], nil
 }
 
-// presentParcels adds what is not stored: the fee at the current tariff, and the balance's shortfall.
-func (s *Service) presentParcels(ctx context.Context, parcels []*Parcel) ([]parcelsapi.Parcel, error) {
+// buildViews adds what is not stored: the fee at the current tariff, and the balance's shortfall.
+func (s *Service) buildViews(ctx context.Context, parcels []*Parcel) ([]parcelsapi.Parcel, error) {
 	var ownerIDs []uuid.UUID
 	for _, parcel := range parcels {
 		if parcel.Status == StatusReceived {

@@ -39,10 +39,6 @@ type Service struct {
 	notifications *notifications.Service
 }
 
-type store struct {
-	db *database.DB
-}
-
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
@@ -72,19 +68,19 @@ func (s *Service) runLocked(ctx context.Context, userID uuid.UUID, run func(ctx 
 	})
 }
 
-// changeParcel stores and returns the parcel that change returns under the owner lock of userID.
-func (s *Service) changeParcel(
-	ctx context.Context, userID uuid.UUID, change func(ctx context.Context) (*Parcel, error),
+// modifyParcel stores and returns the parcel that modify returns under the owner lock of userID.
+func (s *Service) modifyParcel(
+	ctx context.Context, userID uuid.UUID, modify func(ctx context.Context) (*Parcel, error),
 ) (result parcelsapi.Parcel, err error) {
 	err = s.runLocked(ctx, userID, func(ctx context.Context) error {
-		parcel, err := change(ctx)
+		parcel, err := modify(ctx)
 		if err != nil {
 			return err
 		}
 		if err := s.saveParcel(ctx, parcel); err != nil {
 			return err
 		}
-		result, err = s.presentParcel(ctx, parcel)
+		result, err = s.buildView(ctx, parcel)
 		return err
 	})
 	return result, err

@@ -23,14 +23,14 @@ func (s *Service) ReceiveParcel(ctx context.Context, intake parcelsapi.ParcelInt
 	if intake.TrackingNumber, err = ParseTrackingNumber(intake.TrackingNumber); err != nil {
 		return result, err
 	}
-	if err := cleanFields(textField{name: "store", value: &intake.Store, isOptional: true}); err != nil {
+	if err := normalizeFields(textField{name: "store", value: &intake.Store, isOptional: true}); err != nil {
 		return result, err
 	}
 	address, err := s.store.getAddressBySuite(ctx, normalizeSuiteCode(intake.SuiteCode))
 	if err != nil {
 		return result, err
 	}
-	return s.changeParcel(ctx, address.UserID, func(ctx context.Context) (*Parcel, error) {
+	return s.modifyParcel(ctx, address.UserID, func(ctx context.Context) (*Parcel, error) {
 		// An account closure can have erased the suite before the lock was acquired.
 		if _, err := s.store.getAddressBySuite(ctx, address.SuiteCode); err != nil {
 			return nil, err
@@ -67,14 +67,14 @@ func (s *Service) recordArrival(ctx context.Context, address *shippingAddress, i
 // UpdateStatus moves a parcel forwards. Repeating the current status changes nothing. If a hold
 // prevents StatusInTransit, the parcel stays received and is dispatched once the hold ends.
 func (s *Service) UpdateStatus(ctx context.Context, parcelID uuid.UUID, update parcelsapi.ParcelStatusUpdate) (parcelsapi.Parcel, error) {
-	if err := cleanFields(textField{name: "note", value: &update.Note, isOptional: true}); err != nil {
+	if err := normalizeFields(textField{name: "note", value: &update.Note, isOptional: true}); err != nil {
 		return parcelsapi.Parcel{}, err
 	}
 	unlocked, err := s.store.getParcel(ctx, parcelID)
 	if err != nil {
 		return parcelsapi.Parcel{}, err
 	}
-	return s.changeParcel(ctx, unlocked.UserID, func(ctx context.Context) (*Parcel, error) {
+	return s.modifyParcel(ctx, unlocked.UserID, func(ctx context.Context) (*Parcel, error) {
 		parcel, err := s.store.getParcel(ctx, parcelID)
 		if err != nil {
 			return nil, err

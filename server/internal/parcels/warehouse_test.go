@@ -49,7 +49,7 @@ func TestReceiveParcel_RejectsInvalidIntake(t *testing.T) {
 	f.postIntake(suiteCode, upsNumber, 70_001).RequireProblem("invalid_request")
 }
 
-func TestReceiveParcel_CorrectsWeightUntilDispatch(t *testing.T) {
+func TestReceiveParcel_CorrectsWeightOnRepeat(t *testing.T) {
 	t.Parallel()
 	f := newAuthorizedFixture(t, 100_00)
 	f.addParcel(upsNumber)
@@ -59,7 +59,13 @@ func TestReceiveParcel_CorrectsWeightUntilDispatch(t *testing.T) {
 
 	require.Equal(t, new(int64(16_50)), corrected.FeeMinor)
 	require.Len(t, corrected.Events, 2)
-	f.updateStatus(parcel, parcels.StatusInTransit).RequireStatus(http.StatusOK)
+}
+
+func TestReceiveParcel_RejectsRepeatAfterDispatch(t *testing.T) {
+	t.Parallel()
+	f := newAuthorizedFixture(t, 100_00)
+	parcel := f.dispatchParcel(upsNumber)
+
 	f.postIntake(parcel.SuiteCode, upsNumber, 900).RequireProblem("parcel_status_conflict")
 }
 
@@ -89,14 +95,21 @@ func TestUpdateStatus_NeverMovesBackwards(t *testing.T) {
 	}
 }
 
-func TestUpdateStatus_CannotSkipIntakeOrFee(t *testing.T) {
+func TestUpdateStatus_CannotSkipIntake(t *testing.T) {
 	t.Parallel()
 	f := newAuthorizedFixture(t, 100_00)
 	parcel := f.addParcel(upsNumber)
 
 	f.updateStatus(parcel, parcels.StatusReceived).RequireProblem("parcel_status_conflict")
 	f.updateStatus(parcel, parcels.StatusInTransit).RequireProblem("parcel_status_conflict")
-	f.receiveParcel(upsNumber)
+}
+
+func TestUpdateStatus_CannotSkipFee(t *testing.T) {
+	t.Parallel()
+	f := newAuthorizedFixture(t, 100_00)
+	f.addParcel(upsNumber)
+	parcel := f.receiveParcel(upsNumber)
+
 	f.updateStatus(parcel, parcels.StatusCustoms).RequireProblem("parcel_status_conflict")
 	f.updateStatus(parcel, parcels.StatusDelivered).RequireProblem("parcel_status_conflict")
 }
@@ -124,28 +137,51 @@ func TestUpdateStatus_NotifiesOwnerOfEachStep(t *testing.T) {
 	requireNotification("Delivered to your address.")
 }
 
-func TestDeclineParcel_LeavesParcelToStaffWithoutFee(t *testing.T) {
+func TestDeclineParcel_KeepsParcelVisibleToStaffOnly(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.declineParcel(f.receiveParcel(upsNumber))
+
+	require.Empty(t, decodeParcels(f.maya.Get("/parcels")))
+	require.Len(t, decodeParcels(f.staff.Get("/staff/parcels?hold=declined")), 1)
+}
+
+func TestDeclineParcel_PreventsDispatch(t *testing.T) {
 	t.Parallel()
 	f := newAuthorizedFixture(t, 100_00)
 	parcel := f.receiveParcel(upsNumber)
 
-	f.maya.Post(getParcelPath(parcel)+"/decline", nil).RequireStatus(http.StatusNoContent)
+	f.declineParcel(parcel)
 
-	require.Empty(t, decodeParcels(f.maya.Get("/parcels")))
-	require.Len(t, decodeParcels(f.staff.Get("/staff/parcels?hold=declined")), 1)
 	f.requireHold(decodeParcel(f.updateStatus(parcel, parcels.StatusInTransit)), "declined")
 	f.requireBalance(100_00)
 }
 
-func TestReturnParcel_RemovesHeldParcelOnly(t *testing.T) {
+func TestDeclineParcel_CancelsDispatchRequest(t *testing.T) {
 	t.Parallel()
 	f := newAuthorizedFixture(t, 100_00)
-	held, dispatched := f.receiveParcel(fedExNumber), f.dispatchParcel(upsNumber)
+	parcel := decodeParcel(f.updateStatus(f.receiveParcel(upsNumber), parcels.StatusInTransit))
 
-	f.staff.Delete("/staff" + getParcelPath(held)).RequireStatus(http.StatusNoContent)
-	f.staff.Delete("/staff" + getParcelPath(dispatched)).RequireProblem("parcel_status_conflict")
+	f.declineParcel(parcel)
 
-	require.Equal(t, []parcelsapi.Parcel{dispatched}, decodeParcels(f.staff.Get("/staff/parcels")))
+	require.Equal(t, parcels.StatusReceived, f.addParcel(upsNumber).Status)
+}
+
+func TestReturnParcel_DeletesHeldParcel(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.staff.Delete("/staff" + getParcelPath(f.receiveParcel(upsNumber))).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, decodeParcels(f.staff.Get("/staff/parcels")))
+}
+
+func TestReturnParcel_RejectsParcelWithoutHold(t *testing.T) {
+	t.Parallel()
+	f := newAuthorizedFixture(t, 100_00)
+
+	f.staff.Delete("/staff" + getParcelPath(f.dispatchParcel(upsNumber))).RequireProblem("parcel_status_conflict")
 }
 
 func TestListStaffParcels_FindsScannedBarcodeInSuite(t *testing.T) {

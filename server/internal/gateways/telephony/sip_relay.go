@@ -19,7 +19,7 @@ import (
 const (
 	// digitGapFrameCount separates two DTMF digits by 100 ms of audio.
 	digitGapFrameCount = 5
-	// maxReadErrorCount lets a call survive malformed packets, but not a broken socket.
+	// maxReadErrorCount bounds consecutive read errors: malformed packets are skipped, a failed socket ends the reader.
 	maxReadErrorCount = 100
 	// rtpReadDirection selects the read deadline in StartRTP and StopRTP.
 	rtpReadDirection = 1
