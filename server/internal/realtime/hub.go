@@ -53,9 +53,6 @@ type Client struct {
 // SessionVerifier returns the user and session that token names, or problem.ErrUnauthenticated.
 type SessionVerifier func(ctx context.Context, token string) (Client, error)
 
-// ClientHook runs on the instance that holds the socket of client. Its error is logged.
-type ClientHook func(ctx context.Context, client Client) error
-
 // PresenceHook runs on at least one instance after userID has come online or gone offline. Calls
 // can overlap, so it reads the current state with IsOnline.
 type PresenceHook func(ctx context.Context, userID uuid.UUID) error
@@ -72,10 +69,9 @@ type Hub struct {
 	logger        *slog.Logger
 	registry      *registry
 	presence      *presence
+	crashDetector *crashDetector
 
-	eventHandlers   map[string]eventHandler
-	connectHooks    []ClientHook
-	disconnectHooks []ClientHook
+	eventHandlers map[string]eventHandler
 	// The heartbeat goroutine reads presenceHooks while wiring may still add to it.
 	presenceHookMutex sync.RWMutex
 	presenceHooks     []PresenceHook
@@ -104,6 +100,7 @@ func NewHub(config Config, bus *eventbus.Bus, verifySession SessionVerifier, log
 		logger:        logger,
 		registry:      newRegistry(),
 		presence:      newPresence(bus),
+		crashDetector: newCrashDetector(bus),
 		eventHandlers: map[string]eventHandler{},
 		stopHeartbeat: make(chan struct{}),
 	}
@@ -111,18 +108,8 @@ func NewHub(config Config, bus *eventbus.Bus, verifySession SessionVerifier, log
 	bus.Subscribe(subjectRevocation, h.handleRevocation)
 	// Clients reconnect, which checks their sessions again and makes them read what they missed.
 	bus.Subscribe(eventbus.SubjectMessagesLost, func([]byte) { h.registry.abortSockets() })
-	h.heartbeatGroup.Go(h.runPresenceHeartbeat)
+	h.heartbeatGroup.Go(h.runHeartbeat)
 	return h, nil
-}
-
-// AddConnectHook registers a hook that runs before the socket's first event. Call it during wiring only.
-func (h *Hub) AddConnectHook(hook ClientHook) {
-	h.connectHooks = append(h.connectHooks, hook)
-}
-
-// AddDisconnectHook registers a hook that runs after the socket's last event. Call it during wiring only.
-func (h *Hub) AddDisconnectHook(hook ClientHook) {
-	h.disconnectHooks = append(h.disconnectHooks, hook)
 }
 
 // AddPresenceHook registers hook.
@@ -147,12 +134,12 @@ func (h *Hub) Close() {
 	close(h.stopHeartbeat)
 	h.heartbeatGroup.Wait()
 	h.registry.close()
+	h.crashDetector.publishShutdown()
 }
 
 func (h *Hub) connectSocket(s *socket) {
 	wasOffline := h.presence.addClient(s.client)
 	h.registry.joinRooms(s)
-	runHooks(h, "connect hook", h.connectHooks, s.client)
 	if wasOffline {
 		h.runPresenceHooks(s.client.UserID)
 	}
@@ -160,14 +147,12 @@ func (h *Hub) connectSocket(s *socket) {
 
 func (h *Hub) disconnectSocket(s *socket) {
 	h.registry.leaveRooms(s)
-	isOffline := h.presence.removeClient(s.client)
-	runHooks(h, "disconnect hook", h.disconnectHooks, s.client)
-	if isOffline {
+	if isOffline := h.presence.removeClient(s.client); isOffline {
 		h.runPresenceHooks(s.client.UserID)
 	}
 }
 
-func (h *Hub) runPresenceHeartbeat() {
+func (h *Hub) runHeartbeat() {
 	ticker := time.NewTicker(h.config.PresenceInterval)
 	defer ticker.Stop()
 	for {
@@ -175,6 +160,8 @@ func (h *Hub) runPresenceHeartbeat() {
 		case <-h.stopHeartbeat:
 			return
 		case <-ticker.C:
+			h.crashDetector.publishHeartbeat()
+			h.abortSocketsAfterCrash()
 			h.presence.renewLeases()
 			// Hooks query the database, which must not delay the next renewal.
 			userIDs := h.presence.expireLeases()
@@ -183,19 +170,27 @@ func (h *Hub) runPresenceHeartbeat() {
 	}
 }
 
+// abortSocketsAfterCrash makes clients reconnect and read what another instance committed but did not
+// publish. While the bus is down, a missing heartbeat indicates no crash.
+func (h *Hub) abortSocketsAfterCrash() {
+	if !h.bus.IsConnected() {
+		return
+	}
+	if instanceCount := h.crashDetector.expireInstances(); instanceCount > 0 {
+		h.logger.Warn("closing sockets after missed instance heartbeats", "instance_count", instanceCount)
+		h.registry.abortSockets()
+	}
+}
+
 func (h *Hub) runPresenceHooks(userIDs ...uuid.UUID) {
 	h.presenceHookMutex.RLock()
 	hooks := h.presenceHooks
 	h.presenceHookMutex.RUnlock()
 	for _, userID := range userIDs {
-		runHooks(h, "presence hook", hooks, userID)
-	}
-}
-
-func runHooks[Argument any, Hook ~func(context.Context, Argument) error](h *Hub, name string, hooks []Hook, argument Argument) {
-	for _, hook := range hooks {
-		// runOperation has logged the error, and a hook has no caller to return it to.
-		_ = h.runOperation(name, func(ctx context.Context) error { return hook(ctx, argument) })
+		for _, hook := range hooks {
+			// runOperation has logged the error, and a hook has no caller to return it to.
+			_ = h.runOperation("presence hook", func(ctx context.Context) error { return hook(ctx, userID) })
+		}
 	}
 }
 

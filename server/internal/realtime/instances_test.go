@@ -3,6 +3,7 @@ package realtime_test
 import (
 	"net/http"
 	"strconv"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -64,6 +65,29 @@ func TestTwoInstances_CloseTransportsAfterBusOutage(t *testing.T) {
 	for _, socket := range sockets {
 		require.NotContains(t, socket.WaitForClose(), "41")
 	}
+}
+
+func TestTwoInstances_CloseTransportsAfterOtherInstanceCrashes(t *testing.T) {
+	t.Parallel()
+	first, second := apptest.NewServerPair(t, natstest.StartServer(t).ClientURL(),
+		apptest.WithEnvironment("REALTIME_PRESENCE_INTERVAL", "500ms"))
+	socket := second.ConnectSocket(first.CreateUser("Maya").Token)
+
+	// To other instances, a crash is a bus connection that ends without a shutdown message.
+	first.App.EventBus.Close()
+
+	require.NotContains(t, socket.WaitForClose(), "41")
+}
+
+func TestTwoInstances_AnnounceShutdown(t *testing.T) {
+	t.Parallel()
+	first, second := apptest.NewServerPair(t, natstest.StartServer(t).ClientURL())
+	var isAnnounced atomic.Bool
+	first.App.EventBus.Subscribe("realtime.instance_shutdown", func([]byte) { isAnnounced.Store(true) })
+
+	require.NoError(t, second.App.Shutdown(t.Context()))
+
+	waitUntil(t, isAnnounced.Load)
 }
 
 func TestTwoInstances_ExchangeBusMessagesAfterOutage(t *testing.T) {

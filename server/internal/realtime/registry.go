@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// maxSessionSocketCount leaves room for connections that a device has lost without closing them.
+// maxSessionSocketCount allows for connections that a device has lost without closing them.
 const maxSessionSocketCount = 8
 
 // registry holds this instance's sockets. A room, as in Socket.IO, is a set of sockets: each
@@ -47,6 +47,18 @@ func (r *registry) countSockets() int {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
 	return len(r.sockets)
+}
+
+func (r *registry) listSessionIDs() []uuid.UUID {
+	r.mutex.RLock()
+	defer r.mutex.RUnlock()
+	sessionIDs := make([]uuid.UUID, 0, len(r.sockets))
+	for roomID, members := range r.rooms {
+		if members[0].client.SessionID == roomID {
+			sessionIDs = append(sessionIDs, roomID)
+		}
+	}
+	return sessionIDs
 }
 
 // joinRooms confirms the connection under the lock, so the client receives exactly the events that

@@ -43,15 +43,3 @@ func (h *Hub) closeRevokedSockets(ctx context.Context, filterRevoked RevokedSess
 	}
 	return nil
 }
-
-func (r *registry) listSessionIDs() []uuid.UUID {
-	r.mutex.RLock()
-	defer r.mutex.RUnlock()
-	sessionIDs := make([]uuid.UUID, 0, len(r.sockets))
-	for roomID, members := range r.rooms {
-		if members[0].client.SessionID == roomID {
-			sessionIDs = append(sessionIDs, roomID)
-		}
-	}
-	return sessionIDs
-}

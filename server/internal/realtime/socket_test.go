@@ -15,7 +15,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tidewire/server/internal/apptest"
-	"tidewire/server/internal/realtime"
 )
 
 const waitTimeout = 20 * time.Second
@@ -167,12 +166,10 @@ func TestShutdown_ClosesTransportWithoutDisconnectPacket(t *testing.T) {
 	require.NotContains(t, socket.WaitForClose(), "41")
 }
 
-func TestHooks_ReportEachSocketAndOnlyFirstAndLastPresenceChange(t *testing.T) {
+func TestPresenceHook_RunsForFirstAndLastSocketOnly(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	hub, calls := server.App.Realtime, make(chan string, 10)
-	hub.AddConnectHook(func(context.Context, realtime.Client) error { calls <- "connect"; return nil })
-	hub.AddDisconnectHook(func(context.Context, realtime.Client) error { calls <- "disconnect"; return nil })
 	hub.AddPresenceHook(func(_ context.Context, userID uuid.UUID) error {
 		calls <- fmt.Sprint("online=", hub.IsOnline(userID))
 		return nil
@@ -188,13 +185,13 @@ func TestHooks_ReportEachSocketAndOnlyFirstAndLastPresenceChange(t *testing.T) {
 	for len(calls) > 0 {
 		actual = append(actual, <-calls)
 	}
-	require.Equal(t, []string{"connect", "online=true", "connect", "disconnect", "disconnect", "online=false"}, actual)
+	require.Equal(t, []string{"online=true", "online=false"}, actual)
 }
 
-func TestSocket_SurvivesPanicInHook(t *testing.T) {
+func TestSocket_StaysOpenAfterPanicInPresenceHook(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	server.App.Realtime.AddConnectHook(func(context.Context, realtime.Client) error { panic(io.EOF) })
+	server.App.Realtime.AddPresenceHook(func(context.Context, uuid.UUID) error { panic(io.EOF) })
 
 	requireOpenSocket(server.CreateUser("Maya").ConnectSocket())
 }
