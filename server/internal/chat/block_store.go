@@ -34,7 +34,7 @@ const listBlockerIDsSQL = `
 SELECT ARRAY(
     SELECT blocker_id FROM blocks
     WHERE (blocker_id = $1 AND blocked_id = ANY ($2)) OR (blocker_id = ANY ($2) AND blocked_id = $1)
-	UNION ALL SELECT id FROM users WHERE id = ANY ($2) AND closed_at IS NOT NULL)`
+    UNION ALL SELECT id FROM users WHERE id = ANY ($2) AND closed_at IS NOT NULL)`
 
 // listBlockerIDs returns the blocker of each block between userID and one of otherIDs. A closed
 // account blocks everyone.

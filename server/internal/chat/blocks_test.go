@@ -20,13 +20,20 @@ func TestBlockUser_StopsMessagesInBothDirections(t *testing.T) {
 	f.leo.emitMessage(f.newTextEvent("Hello")).RequireProblem("recipient_unavailable")
 }
 
-func TestBlockUser_StopsEditsAndTyping(t *testing.T) {
+func TestBlockUser_StopsEdits(t *testing.T) {
 	f := newDirectChat(t)
 	sent := f.sendText(f.leo, "Hello")
 
 	f.maya.blockUser(f.leo.ID)
 
 	f.leo.Patch(f.getMessagePath(sent), chatapi.ChatMessageEdit{Body: "changed"}).RequireProblem("recipient_unavailable")
+}
+
+func TestBlockUser_StopsTyping(t *testing.T) {
+	f := newDirectChat(t)
+
+	f.maya.blockUser(f.leo.ID)
+
 	f.leo.socket.EmitWithAck("typing", chatapi.ChatEvent{ChatID: f.chatID}).RequireProblem("recipient_unavailable")
 }
 

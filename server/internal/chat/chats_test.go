@@ -25,10 +25,15 @@ func TestGetOrCreateDirectChat_ReturnsOneChatToConcurrentCallers(t *testing.T) {
 	}
 }
 
-func TestGetOrCreateDirectChat_RejectsAnInvalidPeer(t *testing.T) {
+func TestGetOrCreateDirectChat_RejectsTheCaller(t *testing.T) {
 	f := newFixture(t)
 
 	f.maya.Post("/direct-chats", chatapi.DirectChatRequest{UserID: f.maya.ID}).RequireProblem("self_chat")
+}
+
+func TestGetOrCreateDirectChat_RejectsAnUnknownUser(t *testing.T) {
+	f := newFixture(t)
+
 	f.maya.Post("/direct-chats", chatapi.DirectChatRequest{UserID: uuid.New()}).RequireProblem("user_not_found")
 }
 

@@ -82,12 +82,19 @@ func TestAttachFile_RejectsAnotherUsersFile(t *testing.T) {
 	require.ErrorIs(t, f.attachPhoto(f.leo, kindSingleReader, f.leo.ID), files.ErrFileNotFound)
 }
 
-func TestAttachFile_AcceptsOneSubjectIdempotently(t *testing.T) {
+func TestAttachFile_IsIdempotent(t *testing.T) {
 	t.Parallel()
 	f := newAccessFixture(t)
 	require.NoError(t, f.attachPhoto(f.maya, kindSingleReader, f.leo.ID))
 
 	require.NoError(t, f.attachPhoto(f.maya, kindSingleReader, f.leo.ID))
+}
+
+func TestAttachFile_RejectsSecondSubject(t *testing.T) {
+	t.Parallel()
+	f := newAccessFixture(t)
+	require.NoError(t, f.attachPhoto(f.maya, kindSingleReader, f.leo.ID))
+
 	require.ErrorIs(t, f.attachPhoto(f.maya, files.KindAvatar, f.maya.ID), files.ErrFileNotFound)
 }
 

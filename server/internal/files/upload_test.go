@@ -137,15 +137,23 @@ func TestUploadFile_EnforcesQuotaUnderConcurrency(t *testing.T) {
 	require.Equal(t, map[string]int{"ok": 3, "file_quota_exceeded": 7}, apptest.CountOutcomes(responses))
 }
 
-func TestUploadFile_CountsQuotaPerUserOver24Hours(t *testing.T) {
+func TestUploadFile_CountsQuotaPerUser(t *testing.T) {
+	t.Parallel()
+	server, content := newQuotaServer(t), make([]byte, 150_000)
+	uploadFile(server.CreateUser("Maya"), "a.bin", content)
+
+	postFile(server.CreateUser("Leo"), "b.bin", content).RequireStatus(http.StatusCreated)
+}
+
+func TestUploadFile_ReleasesQuotaAfter24Hours(t *testing.T) {
 	t.Parallel()
 	server := newQuotaServer(t)
 	maya, content := server.CreateUser("Maya"), make([]byte, 150_000)
 	uploadFile(maya, "a.bin", content)
-
 	postFile(maya, "b.bin", content).RequireProblem("file_quota_exceeded")
-	postFile(server.CreateUser("Leo"), "b.bin", content).RequireStatus(http.StatusCreated)
+
 	server.Clock.Advance(24 * time.Hour)
+
 	postFile(maya, "b.bin", content).RequireStatus(http.StatusCreated)
 }
 
