@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { fontFamily, radius, size, spacing, type Tone, tones, useTheme } from '@/theme';
 
@@ -30,7 +31,9 @@ export function Banner({ message, tone = 'warning', icon: Icon = CircleAlertIcon
 /** Shows why a request failed. Renders nothing without an error. */
 export function ErrorBanner({ error }: { error: unknown }) {
   const { formatError } = useFormatter();
-  return error ? <Banner tone="error" message={formatError(error)} /> : null;
+  const message = error ? formatError(error) : undefined;
+  useAnnouncement(message);
+  return message ? <Banner tone="error" message={message} /> : null;
 }
 
 const styles = StyleSheet.create({

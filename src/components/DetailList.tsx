@@ -30,8 +30,8 @@ export function DetailList({ details, isInset }: Props) {
   if (details.length === 0) return null;
   return (
     <View style={[styles.list, isInset && styles.inset]}>
-      {details.map(({ label, value }) => (
-        <DetailRow key={label} label={label}>
+      {details.map(({ label, value }, index) => (
+        <DetailRow key={index} label={label}>
           <Text variant="label" align="right">
             {value}
           </Text>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToastStore } from '@/store/toastStore';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
@@ -13,6 +14,7 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;

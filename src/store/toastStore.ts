@@ -1,5 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { createUserStore } from './userStores';
 
 export const useToastStore = createUserStore<{ toast?: { message: string } }>({});
@@ -7,6 +5,4 @@ export const useToastStore = createUserStore<{ toast?: { message: string } }>({}
 /** Shows a short confirmation that disappears by itself. */
 export function showToast(message: string): void {
   useToastStore.setState({ toast: { message } });
-  // VoiceOver and TalkBack do not announce a view because of its role.
-  AccessibilityInfo.announceForAccessibility(message);
 }
