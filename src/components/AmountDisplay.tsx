@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Money } from '@/services/api';
-import { spacing, textVariants } from '@/theme';
+import { getMaxFontScale, spacing, textVariants } from '@/theme';
 import { formatMoneyParts } from '@/utils/money';
 
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function AmountDisplay({ money, isHidden }: Props) {
   const widthEm =
     (integer.length + (prefix + fraction + suffix).length * AFFIX_SCALE) * GLYPH_WIDTH_EM;
   const fontSize = Math.min(
-    textVariants.amount.fontSize * fontScale,
+    textVariants.amount.fontSize * Math.min(fontScale, getMaxFontScale('amount')),
     (width - 2 * spacing.section) / widthEm,
   );
   const lineHeight = fontSize * 1.22;

@@ -3,7 +3,8 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamily, size, type TextVariant, textVariants, useTheme } from '@/theme';
 
-const GLYPH_WIDTH_EM = 0.64;
+const GLYPH_WIDTH_EM = 0.66;
+const SEPARATOR_WIDTH_EM = 0.3;
 
 type Props = TextInputProps & {
   label: string;
@@ -11,6 +12,11 @@ type Props = TextInputProps & {
   variant?: TextVariant;
   align?: 'center';
 };
+
+function estimateWidthEm(text: string): number {
+  const glyphCount = text.replace(/[.,\s]/g, '').length;
+  return glyphCount * GLYPH_WIDTH_EM + (text.length - glyphCount) * SEPARATOR_WIDTH_EM;
+}
 
 /** A large amount that an `AmountKeypad` types into. It also accepts pasted text. */
 export function AmountField({
@@ -22,10 +28,7 @@ export function AmountField({
 }: Props) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.min(
-    textVariants[variant].fontSize,
-    width / (value.length * GLYPH_WIDTH_EM),
-  );
+  const fontSize = Math.min(textVariants[variant].fontSize, width / estimateWidthEm(value));
   return (
     <TextInput
       aria-label={label}

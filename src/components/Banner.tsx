@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -10,20 +10,34 @@ import type { Action } from './Action';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
+/** The action moves below the message rather than leave it less than this. */
+const MIN_MESSAGE_WIDTH = 180;
+
 type Props = { message: string; tone?: Tone; icon?: LucideIcon; action?: Action };
 
 export function Banner({ message, tone = 'warning', icon: Icon = CircleAlertIcon, action }: Props) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = tones[tone];
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View>
         <Icon size={size.icon} color={colors[foreground]} />
       </View>
-      <Text variant="detail" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={foreground} />}
+      <View style={styles.content}>
+        <Text
+          variant="detail"
+          color={foreground}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={foreground} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -41,8 +55,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.tile,
   },
-  message: { flex: 1, paddingVertical: spacing.md, fontFamily: fontFamily.medium },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, fontFamily: fontFamily.medium },
+  // The touch target extends into the banner's padding.
+  action: { marginVertical: -spacing.md, marginLeft: spacing.xs },
 });

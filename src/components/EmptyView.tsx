@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { spacing, type Tone } from '@/theme';
 
 import type { Action } from './Action';
@@ -21,8 +22,9 @@ type Props = {
 };
 
 export function EmptyView({ icon, title, message, tone, action, children }: Props) {
+  const paddingVertical = useIsCompactScreen() ? 0 : spacing.xl;
   return (
-    <View style={styles.view}>
+    <View style={[styles.view, { paddingVertical }]}>
       <HaloIcon icon={icon} tone={tone} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -37,7 +39,7 @@ export function EmptyView({ icon, title, message, tone, action, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  view: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl },
   title: { marginTop: spacing.sm },
   action: { alignSelf: 'center', minWidth: ACTION_MIN_WIDTH, marginTop: spacing.md },
 });

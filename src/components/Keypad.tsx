@@ -46,7 +46,7 @@ const KeyButton = memo(function KeyButton({
       {Icon ? (
         <Icon size={size.iconLarge} color={iconColor} />
       ) : (
-        <Text variant="key" color={isDisabled ? 'textMuted' : 'text'} maxFontSizeMultiplier={1.3}>
+        <Text variant="key" color={isDisabled ? 'textMuted' : 'text'}>
           {character}
         </Text>
       )}

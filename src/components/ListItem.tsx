@@ -1,21 +1,30 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type ColorName, size, spacing, useTheme } from '@/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { type ColorName, size, spacing, type Tone, useTheme } from '@/theme';
 
+import { StatusBadge } from './StatusBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// From this text size on, a title and its trailing value no longer fit side by side.
-const STACKED_FONT_SCALE = 1.5;
+const NARROW_SCREEN_WIDTH = 360;
 
 type Props = {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** Text beside the title. With large text, it moves below the subtitle. */
   trailing?: ReactNode;
+  /** A status beside the title. It also moves below the subtitle on a narrow phone. */
+  badge?: { label: string; tone: Tone };
+  /** An icon, flag or switch, which always stays at the end of the row. */
+  accessory?: ReactNode;
+  /** Set on each row of a choice. The selected row gets a check mark. */
+  isSelected?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
 };
@@ -26,31 +35,44 @@ export function ListItem({
   titleColor,
   leading,
   trailing,
+  badge,
+  accessory,
+  isSelected,
   hasChevron,
   onPress,
 }: Props) {
   const { colors } = useTheme();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const isBadgeStacked = useWindowDimensions().width < NARROW_SCREEN_WIDTH || isLargeText;
+  const maxLineCount = isLargeText ? 4 : 2;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
-        {trailing && isStacked ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        {trailing && isLargeText ? <View style={styles.stacked}>{trailing}</View> : null}
+        {badge && isBadgeStacked && (
+          <View style={styles.stacked}>
+            <StatusBadge {...badge} />
+          </View>
+        )}
       </View>
-      {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
+      {badge && !isBadgeStacked && <StatusBadge {...badge} />}
+      {accessory}
+      {isSelected && <CheckIcon size={size.icon} color={colors.primary} />}
       {hasChevron && <ChevronRightIcon size={size.icon} color={colors.textMuted} />}
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (
@@ -67,6 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
+  stacked: { alignItems: 'flex-start', marginTop: spacing.xs },
   trailing: { maxWidth: '55%', alignItems: 'flex-end' },
 });

@@ -1,11 +1,10 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import CheckIcon from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, spacing, useTheme } from '@/theme';
+import { size, spacing } from '@/theme';
 import { foldText } from '@/utils/text';
 
 import { ListItem } from './ListItem';
@@ -35,7 +34,6 @@ export function PickerSheet<Value extends string>({
   onClose,
 }: Props<Value>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
 
@@ -48,7 +46,7 @@ export function PickerSheet<Value extends string>({
     <ListItem
       key={optionValue}
       {...itemProps}
-      trailing={optionValue === value && <CheckIcon size={size.icon} color={colors.primary} />}
+      isSelected={optionValue === value}
       onPress={() => {
         closeSheet();
         onSelect(optionValue);
@@ -66,7 +64,10 @@ export function PickerSheet<Value extends string>({
 
   const matchingOptions = searchText
     ? options.filter((option) => foldText(option.title).includes(foldText(searchText)))
-    : options;
+    : [
+        ...options.filter((option) => option.value === value),
+        ...options.filter((option) => option.value !== value),
+      ];
   return (
     <SheetModal isFullHeight isOpen={isOpen} onClose={closeSheet}>
       <View role="dialog" aria-modal aria-label={title} style={styles.content}>

@@ -3,7 +3,7 @@ import CameraOffIcon from 'lucide-react-native/icons/camera-off';
 import FlashlightIcon from 'lucide-react-native/icons/flashlight';
 import FlashlightOffIcon from 'lucide-react-native/icons/flashlight-off';
 import ScanIcon from 'lucide-react-native/icons/scan';
-import { useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,8 @@ import { IconButton } from './IconButton';
 type Props = {
   /** Called once for each code, however long it stays in view. */
   onScan: (text: string) => void;
+  /** Shown below the preview, unless the camera is denied. */
+  children?: ReactNode;
 };
 
 function useCameraPermission(): boolean | undefined {
@@ -38,7 +40,7 @@ function useCameraPermission(): boolean | undefined {
   return data;
 }
 
-export function QrCodeScanner({ onScan }: Props) {
+export function QrCodeScanner({ onScan, children }: Props) {
   const { t } = useTranslation();
   const { camera, systemUi } = getAdapters();
   const isVisible = useIsScreenVisible();
@@ -68,19 +70,22 @@ export function QrCodeScanner({ onScan }: Props) {
     );
   }
   return (
-    <View style={styles.preview}>
-      {hasPermission && isVisible && <camera.Preview isTorchOn={isTorchOn} onScan={handleScan} />}
-      <View style={styles.viewfinder}>
-        <ScanIcon size="100%" strokeWidth={0.35} color={fixedColors.white} />
+    <>
+      <View style={styles.preview}>
+        {hasPermission && isVisible && <camera.Preview isTorchOn={isTorchOn} onScan={handleScan} />}
+        <View style={styles.viewfinder}>
+          <ScanIcon size="100%" strokeWidth={0.35} color={fixedColors.white} />
+        </View>
+        <View style={styles.torch}>
+          <IconButton
+            icon={isTorchOn ? FlashlightOffIcon : FlashlightIcon}
+            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
       </View>
-      <View style={styles.torch}>
-        <IconButton
-          icon={isTorchOn ? FlashlightOffIcon : FlashlightIcon}
-          label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
-    </View>
+      {children}
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,11 +37,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const bottomInset = isTab ? 0 : insets.bottom;
 
   const footerView = footer ? (
     <View
-      style={styles.footer}
+      style={[styles.footer, isKeyboardOpen && styles.raisedFooter]}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}
@@ -88,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: size.screenInset,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
-    backgroundColor: colors.background,
   },
+  // Above the keyboard, the footer overlaps the content.
+  raisedFooter: { backgroundColor: colors.background },
 }));

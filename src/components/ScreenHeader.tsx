@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { size, spacing } from '@/theme';
+import { MAX_BAR_FONT_SCALE, size, spacing } from '@/theme';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
@@ -37,7 +37,13 @@ export function ScreenHeader({ title, onBack, hasBackButton = true, actions, chi
         </View>
         <View style={styles.title}>
           {title ? (
-            <Text role="heading" variant="headerTitle" align="center" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="headerTitle"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, size, spacing } from '@/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radius, size, spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,7 +26,12 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -38,8 +43,8 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.surfaceMuted },
+  track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.track },
   target: { flex: 1, minHeight: size.minTouchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.tile },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selectedSegment: { backgroundColor: colors.thumb, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

@@ -37,7 +37,7 @@ export function SwitchListItem({ value, isDisabled, onValueChange, ...rowProps }
     >
       <ListItem
         {...rowProps}
-        trailing={
+        accessory={
           <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
             <Animated.View style={[styles.thumb, thumbStyle]} />
           </View>

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, textVariants, useTheme } from '@/theme';
+import { type ColorName, getMaxFontScale, type TextVariant, textVariants, useTheme } from '@/theme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -21,7 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         textVariants[variant],
         { color: colors[color], textAlign: align },

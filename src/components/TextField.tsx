@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import {
   createThemedStyles,
   fontFamily,
+  getMaxFontScale,
   radius,
   size,
   spacing,
@@ -60,7 +61,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={getMaxFontScale('input')}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

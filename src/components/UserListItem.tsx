@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import type { UserSummary } from '@/services/api';
@@ -6,7 +6,7 @@ import type { UserSummary } from '@/services/api';
 import { UserAvatar } from './Avatar';
 import { ListItem } from './ListItem';
 
-type Props = { user: UserSummary; trailing?: ReactNode; onPress?: () => void };
+type Props = Omit<ComponentProps<typeof ListItem>, 'title'> & { user: UserSummary };
 
 export function UserListItem({ user, ...itemProps }: Props) {
   const { formatCountry } = useFormatter();

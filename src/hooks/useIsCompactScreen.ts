@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from './useIsLargeText';
+
 const COMPACT_HEIGHT = 700;
 
-/** Reports whether the phone is short enough that keypads and illustrations must shrink. */
+/** Reports whether keypads and illustrations must shrink: on a short phone, or with large text. */
 export function useIsCompactScreen(): boolean {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  return useWindowDimensions().height < COMPACT_HEIGHT || isLargeText;
 }
