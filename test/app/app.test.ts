@@ -11,7 +11,7 @@ import {
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { stubServer, transaction } from '../support/fixtures';
+import { createProblemResponse, stubServer, transaction } from '../support/fixtures';
 
 jest.mock('@/services/realtime/connection');
 // With a cold cache, Jest transforms React Native's lazily loaded components inside the first tests.
@@ -29,6 +29,13 @@ async function launchUnlockedApp(initialUrl?: string): Promise<void> {
   await storeSession();
   await launchApp(initialUrl);
   await typePin();
+}
+
+/** Answers requests for `path`, and leaves all others pending. */
+function stubRoute(path: string, createResponse: () => Response): void {
+  stubServer(({ url }) =>
+    new URL(url).pathname === path ? createResponse() : new Promise(() => undefined),
+  );
 }
 
 /** Returns the labels of the controls that `action` renders again, which replaces their props. */
@@ -77,6 +84,15 @@ describe('navigation', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
+  test('a deep link to a removed object offers a way back, not a retry', async () => {
+    stubRoute(`/loans/${transaction.id}`, () => createProblemResponse(404, 'not_found'));
+
+    await launchUnlockedApp(`/loans/${transaction.id}`);
+
+    expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+    expect(screen.queryByText('Try again')).toBeNull();
+  });
+
   test('a new root view on a running JavaScript context starts locked', async () => {
     await launchUnlockedApp();
     screen.unmount();
@@ -117,11 +133,7 @@ describe('rendering cost', () => {
       id: String(index),
       note: `Note ${index}`,
     }));
-    stubServer(({ url }) =>
-      new URL(url).pathname === '/transactions'
-        ? Response.json({ items })
-        : new Promise(() => undefined),
-    );
+    stubRoute('/transactions', () => Response.json({ items }));
 
     await launchUnlockedApp('/transactions');
     await flushUpdates();

@@ -17,6 +17,8 @@ const colorPairs: [ColorName, ColorName][] = [
   ['onPrimary', 'primary'],
   ['text', 'sky'],
   ['textMuted', 'sky'],
+  ['textMuted', 'track'],
+  ['text', 'thumb'],
   ...Object.values(tones).flatMap(({ foreground, background }): [ColorName, ColorName][] => [
     [foreground, background],
     [foreground, 'surface'],
