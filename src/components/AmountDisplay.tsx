@@ -13,24 +13,29 @@ export const HIDDEN_AMOUNT = '••••';
 const GLYPH_WIDTH_EM = 0.6;
 const AFFIX_SCALE = 0.58;
 
-type Props = { money: Money; isHidden?: boolean };
+type Props = {
+  money: Money;
+  variant?: 'amount' | 'amountInput';
+  isHidden?: boolean;
+  isFractionHidden?: boolean;
+};
 
 /** A large centred amount with a small symbol and decimals. It shrinks to fit one line. */
-export function AmountDisplay({ money, isHidden }: Props) {
+export function AmountDisplay({ money, variant = 'amount', isHidden, isFractionHidden }: Props) {
   const { locale } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   if (isHidden)
     return (
-      <Text variant="amount" align="center">
+      <Text variant={variant} align="center">
         {HIDDEN_AMOUNT}
       </Text>
     );
 
   const { prefix, integer, fraction, suffix } = formatMoneyParts(money, locale);
-  const widthEm =
-    (integer.length + (prefix + fraction + suffix).length * AFFIX_SCALE) * GLYPH_WIDTH_EM;
+  const trailingText = isFractionHidden ? suffix : fraction + suffix;
+  const widthEm = (integer.length + (prefix + trailingText).length * AFFIX_SCALE) * GLYPH_WIDTH_EM;
   const fontSize = Math.min(
-    textVariants.amount.fontSize * Math.min(fontScale, getMaxFontScale('amount')),
+    textVariants[variant].fontSize * Math.min(fontScale, getMaxFontScale(variant)),
     (width - 2 * spacing.section) / widthEm,
   );
   const lineHeight = fontSize * 1.22;
@@ -46,14 +51,14 @@ export function AmountDisplay({ money, isHidden }: Props) {
   );
   return (
     <Text
-      variant="amount"
+      variant={variant}
       align="center"
       allowFontScaling={false}
       style={{ fontSize, lineHeight, letterSpacing: -fontSize / 30 }}
     >
       {renderAffix(prefix)}
       {integer}
-      {renderAffix(fraction + suffix)}
+      {renderAffix(trailingText)}
     </Text>
   );
 }

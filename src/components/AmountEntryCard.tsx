@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { AmountInput } from '@/hooks/useAmountInput';
-import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 
-import { AmountField } from './AmountField';
 import { Card } from './Card';
+import { CenteredAmountField } from './CenteredAmountField';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
@@ -20,21 +19,13 @@ type Props = {
 
 /** A card with one centred amount, which the screen's `AmountKeypad` types into. */
 export function AmountEntryCard({ label, input, errorMessage, children }: Props) {
-  const isCompact = useIsCompactScreen();
   return (
     <Card>
       <View>
         <Text variant="caption" color="textMuted" align="center">
           {label}
         </Text>
-        <AmountField
-          autoFocus
-          variant={isCompact ? 'amountInput' : 'amount'}
-          align="center"
-          label={label}
-          value={input.text}
-          onChangeText={input.setText}
-        />
+        <CenteredAmountField label={label} input={input} />
         <FieldError align="center" message={input.errorMessage ?? errorMessage} />
       </View>
       {children}

@@ -24,6 +24,7 @@ export function AmountField({
   value,
   variant = 'amountInput',
   align,
+  style,
   ...inputProps
 }: Props) {
   const { colors } = useTheme();
@@ -40,7 +41,7 @@ export function AmountField({
       showSoftInputOnFocus={false}
       allowFontScaling={false}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}
-      style={[styles.input, { fontSize, color: colors.text, textAlign: align }]}
+      style={[styles.input, { fontSize, color: colors.text, textAlign: align }, style]}
       {...inputProps}
     />
   );

@@ -4,12 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToastStore } from '@/store/toastStore';
-import { createThemedStyles, radius, size, spacing } from '@/theme';
+import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { Text } from './Text';
 
 const VISIBLE_DURATION_MS = 2500;
-const HEADER_HEIGHT = size.minTouchTarget + 2 * spacing.sm;
 
 export function ToastHost() {
   const styles = useStyles();
@@ -32,7 +31,7 @@ export function ToastHost() {
       role="status"
       entering={FadeIn}
       exiting={FadeOut}
-      style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}
+      style={[styles.toast, { top: insets.top + spacing.sm }]}
     >
       <Text variant="label" color="background" align="center">
         {toast.message}
