@@ -11,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const NARROW_SCREEN_WIDTH = 360;
+/** A long `trailing` moves below the text rather than leave it less than this. */
+const MIN_TEXT_WIDTH = 84;
 
 type Props = {
   title: string;
@@ -48,23 +50,25 @@ export function ListItem({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={maxLineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={maxLineCount}>
+            {title}
           </Text>
-        ) : null}
-        {trailing && isLargeText ? <View style={styles.stacked}>{trailing}</View> : null}
-        {badge && isBadgeStacked && (
-          <View style={styles.stacked}>
-            <StatusBadge {...badge} />
-          </View>
-        )}
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {trailing && isLargeText ? <View style={styles.stacked}>{trailing}</View> : null}
+          {badge && isBadgeStacked && (
+            <View style={styles.stacked}>
+              <StatusBadge {...badge} />
+            </View>
+          )}
+        </View>
+        {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
       {badge && !isBadgeStacked && <StatusBadge {...badge} />}
       {accessory}
       {isSelected && <CheckIcon size={size.icon} color={colors.primary} />}
@@ -88,7 +92,15 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   stacked: { alignItems: 'flex-start', marginTop: spacing.xs },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end' },
+  trailing: { flexShrink: 1, alignItems: 'flex-end' },
 });
