@@ -1,7 +1,7 @@
 CREATE TABLE users (
     id               uuid PRIMARY KEY,
     display_name     text        NOT NULL,
-    handle           text        NOT NULL CONSTRAINT users_handle_key UNIQUE,
+    handle           text        NOT NULL,
     phone            text CONSTRAINT users_phone_key UNIQUE,
     email            text CONSTRAINT users_email_key UNIQUE,
     avatar_file_id   uuid,
@@ -12,5 +12,8 @@ CREATE TABLE users (
     -- The folded display name and handle.
     search_text      text        NOT NULL,
     created_at       timestamptz NOT NULL,
-    CONSTRAINT users_contact_required CHECK (phone IS NOT NULL OR email IS NOT NULL)
+    -- A closed user keeps an anonymous row, which the ledger and other users' history refer to.
+    closed_at        timestamptz,
+    CONSTRAINT users_contact_required CHECK (num_nonnulls(phone, email, closed_at) > 0)
 );
+CREATE UNIQUE INDEX users_handle_key ON users (handle) WHERE closed_at IS NULL;

@@ -20,7 +20,7 @@ func (s *Service) ListBlockers(ctx context.Context, userID uuid.UUID) ([]Blocker
 	}{
 		{accountclosureapi.ClosureBlockerKindFreeze, s.isFrozen},
 		{accountclosureapi.ClosureBlockerKindLoan, s.loans.HasOpenLoan},
-		{accountclosureapi.ClosureBlockerKindParcel, s.parcels.HasParcelUnderWay},
+		{accountclosureapi.ClosureBlockerKindParcel, s.parcels.HasActiveShipment},
 		{accountclosureapi.ClosureBlockerKindCall, s.store.hasActiveCall},
 	} {
 		isPresent, err := condition.isPresent(ctx, userID)

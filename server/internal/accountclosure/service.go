@@ -4,11 +4,9 @@ package accountclosure
 import (
 	"context"
 	"errors"
-	"net/http"
 
 	"github.com/google/uuid"
 
-	"tidewire/server/internal/api/accountclosureapi"
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/callbilling"
 	"tidewire/server/internal/chat"
@@ -19,13 +17,9 @@ import (
 	"tidewire/server/internal/moneyrequests"
 	"tidewire/server/internal/parcels"
 	"tidewire/server/internal/platform/database"
-	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/reminders"
 	"tidewire/server/internal/users"
 )
-
-// ErrClosureBlocked reports that ListBlockers is not empty.
-var ErrClosureBlocked = problem.New(http.StatusConflict, accountclosureapi.AccountClosureErrorCodeClosureBlocked, "GET /me/closure lists what remains")
 
 // Dependencies are the collaborators of a Service.
 type Dependencies struct {

@@ -8,10 +8,21 @@ import (
 	"tidewire/server/internal/api/accountclosureapi"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type store struct {
 	db *database.DB
+}
+
+type amountBlocker struct {
+	Kind          accountclosureapi.ClosureBlockerKind
+	Amount        money.Money `gorm:"embedded"`
+	TransactionID *uuid.UUID
+}
+
+func (b amountBlocker) toAPI() Blocker {
+	return Blocker{Kind: b.Kind, Amount: &b.Amount, TransactionID: b.TransactionID}
 }
 
 const amountBlockersSQL = `
@@ -27,17 +38,9 @@ ORDER BY kind DESC, currency`
 
 // listAmountBlockers returns pending payments, debts, call credit and balances, in that order.
 func (s store) listAmountBlockers(ctx context.Context, userID uuid.UUID) ([]Blocker, error) {
-	var rows []struct {
-		Kind          accountclosureapi.ClosureBlockerKind
-		Amount        money.Money `gorm:"embedded"`
-		TransactionID *uuid.UUID
-	}
+	var rows []amountBlocker
 	err := s.db.Conn(ctx).Raw(amountBlockersSQL, map[string]any{"user_id": userID}).Find(&rows).Error
-	blockers := make([]Blocker, len(rows))
-	for index, row := range rows {
-		blockers[index] = Blocker{Kind: row.Kind, Amount: &row.Amount, TransactionID: row.TransactionID}
-	}
-	return blockers, database.WrapError(err, "select closure blockers user_id=%s", userID)
+	return sliceutil.Map(rows, amountBlocker.toAPI), database.WrapError(err, "select closure blockers user_id=%s", userID)
 }
 
 func (s store) hasActiveCall(ctx context.Context, userID uuid.UUID) (bool, error) {

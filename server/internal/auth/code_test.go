@@ -29,7 +29,7 @@ func receiveCode(server *apptest.Server, destination string) authapi.CodeVerific
 	return authapi.CodeVerification{ChallengeID: challenge.ChallengeID, Code: server.GetLatestCode(), DeviceName: "Phone"}
 }
 
-func withIncorrectCode(verification authapi.CodeVerification) authapi.CodeVerification {
+func replaceWithIncorrectCode(verification authapi.CodeVerification) authapi.CodeVerification {
 	if verification.Code == "000000" {
 		verification.Code = "000001"
 	} else {
@@ -75,7 +75,15 @@ func TestRequestCode_LimitsDestinationPerHour(t *testing.T) {
 	rejection := requestCode(server.Client, "MAYA@example.com").RequireProblem("rate_limited")
 
 	require.EqualValues(t, 2400, rejection.Parameters["retryAfterSeconds"])
-	server.Clock.Advance(40 * time.Minute)
+}
+
+func TestRequestCode_ResetsDestinationLimitAfterOneHour(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t, apptest.WithEnvironment("CODES_PER_DESTINATION_PER_HOUR", "1"))
+	requestCode(server.Client, "maya@example.com").RequireStatus(http.StatusAccepted)
+
+	server.Clock.Advance(time.Hour)
+
 	requestCode(server.Client, "maya@example.com").RequireStatus(http.StatusAccepted)
 }
 
@@ -134,7 +142,7 @@ func TestVerifyCode_ReportsRemainingAttempts(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 
-	rejection := server.Post("/auth/verify", withIncorrectCode(receiveCode(server, unregisteredPhone))).RequireProblem("code_incorrect")
+	rejection := server.Post("/auth/verify", replaceWithIncorrectCode(receiveCode(server, unregisteredPhone))).RequireProblem("code_incorrect")
 
 	require.EqualValues(t, 4, rejection.Parameters["remainingAttemptCount"])
 }
@@ -145,7 +153,7 @@ func TestVerifyCode_AllowsFiveParallelAttempts(t *testing.T) {
 	verification := receiveCode(server, unregisteredPhone)
 
 	responses := apptest.RunConcurrently(12, func(int) *apptest.Response {
-		return server.Post("/auth/verify", withIncorrectCode(verification))
+		return server.Post("/auth/verify", replaceWithIncorrectCode(verification))
 	})
 
 	require.Equal(t, map[string]int{"code_incorrect": 5, "code_expired": 7}, apptest.CountOutcomes(responses))

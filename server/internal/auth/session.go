@@ -16,7 +16,8 @@ import (
 )
 
 const (
-	pendingSessionTTL = time.Hour
+	pendingSessionTTL     = time.Hour
+	maxListedSessionCount = 100
 	// activityUpdateInterval keeps most requests from writing to the session row.
 	activityUpdateInterval = 5 * time.Minute
 )
@@ -98,6 +99,11 @@ func (s *Service) VerifyToken(ctx context.Context, token string) (Session, error
 		})
 	}
 	return session, err
+}
+
+// ListActiveSessions returns current, then its user's other active sessions by last activity.
+func (s *Service) ListActiveSessions(ctx context.Context, current Session) ([]Session, error) {
+	return s.store.listActiveSessions(ctx, current, s.clock.Now())
 }
 
 // RequireSession returns problem.ErrUnauthenticated if sessionID was revoked or has expired. Call it

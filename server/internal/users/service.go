@@ -79,6 +79,15 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 	return s.store.getUser(ctx, "id", userID)
 }
 
+// GetUserWithLocalTime returns the user with userID, and the current time in that user's time zone.
+func (s *Service) GetUserWithLocalTime(ctx context.Context, userID uuid.UUID) (User, time.Time, error) {
+	user, err := s.GetUser(ctx, userID)
+	if err != nil {
+		return User{}, time.Time{}, err
+	}
+	return user, s.clock.Now().In(user.GetLocation()), nil
+}
+
 // GetUserByHandle returns the user with handle, or ErrUserNotFound.
 func (s *Service) GetUserByHandle(ctx context.Context, handle string) (User, error) {
 	return s.store.getUser(ctx, "handle", handle)

@@ -9,19 +9,12 @@ import (
 	"tidewire/server/internal/platform/problem"
 )
 
-const maxListedSessionCount = 100
-
 // RevocationSubscriber is called after the revocation of sessionID has committed.
 type RevocationSubscriber func(ctx context.Context, sessionID uuid.UUID)
 
 // AddRevocationSubscriber registers subscriber. Call it during wiring only.
 func (s *Service) AddRevocationSubscriber(subscriber RevocationSubscriber) {
 	s.revocationSubscribers = append(s.revocationSubscribers, subscriber)
-}
-
-// ListActiveSessions returns current, then its user's other active sessions by last activity.
-func (s *Service) ListActiveSessions(ctx context.Context, current Session) ([]Session, error) {
-	return s.store.listActiveSessions(ctx, current, s.clock.Now())
 }
 
 // RevokeSession ends the session's access at once.
@@ -60,6 +53,12 @@ func (s *Service) RevokePendingSessions(ctx context.Context, userID uuid.UUID) e
 	sessionIDs, err := s.store.deletePendingSessions(ctx, userID)
 	s.publishRevocations(ctx, sessionIDs...)
 	return err
+}
+
+// FilterRevokedSessions returns those of sessionIDs that were revoked or have expired.
+func (s *Service) FilterRevokedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	revokedIDs, err := s.store.filterRevokedSessions(ctx, sessionIDs, s.clock.Now())
+	return revokedIDs, database.WrapError(err, "select revoked sessions session_count=%d", len(sessionIDs))
 }
 
 func (s *Service) publishRevocations(ctx context.Context, sessionIDs ...uuid.UUID) {
