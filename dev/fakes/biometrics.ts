@@ -9,6 +9,8 @@ const STORAGE_KEY = 'fake.deviceKey';
 export const fakeBiometrics: Biometrics = {
   isAvailable: () => Promise.resolve(fakeDevice.hasBiometrics),
 
+  getMethod: () => Promise.resolve(fakeDevice.biometricMethod),
+
   async storeDeviceKey(secretKey) {
     await AsyncStorage.setItem(STORAGE_KEY, secretKey);
     return true;

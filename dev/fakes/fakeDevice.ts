@@ -1,4 +1,4 @@
-import type { DeviceKeyResult } from '@/services/adapters/core';
+import type { BiometricMethod, DeviceKeyResult } from '@/services/adapters/core';
 import type { PushPermission } from '@/services/adapters/push';
 import type { CalendarEvent, LocalNotification } from '@/services/adapters/reminders';
 
@@ -8,6 +8,7 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 export function createFakeDevice() {
   return {
     hasBiometrics: true,
+    biometricMethod: 'fingerprint' as BiometricMethod,
     /** The results of the next fingerprint scans. Later scans succeed. */
     scanResults: [] as DeviceKeyResult['status'][],
     isCameraAllowed: true,

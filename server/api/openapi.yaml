@@ -549,6 +549,8 @@ components:
       $ref: ./domains/reversals.yaml#/components/schemas/LedgerViolationList
     SecurityErrorCode:
       $ref: ./domains/security.yaml#/components/schemas/SecurityErrorCode
+    Support:
+      $ref: ./domains/security.yaml#/components/schemas/Support
     SecurityStatus:
       $ref: ./domains/security.yaml#/components/schemas/SecurityStatus
     PendingPinReset:
@@ -903,6 +905,8 @@ paths:
     $ref: ./domains/reversals.yaml#/paths/~1staff~1transactions~1{transactionId}~1reversal
   /staff/ledger/violations:
     $ref: ./domains/reversals.yaml#/paths/~1staff~1ledger~1violations
+  /support:
+    $ref: ./domains/security.yaml#/paths/~1support
   /me/security:
     $ref: ./domains/security.yaml#/paths/~1me~1security
   /me/sessions:

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 
-import { createThemedStyles, radius, spacing, textVariants, useTheme } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  spacing,
+  textVariants,
+  useTheme,
+} from '@/theme';
 
 import { FieldError } from './FieldError';
 
@@ -20,7 +27,7 @@ export function CodeField({ onComplete, isDisabled, errorMessage }: Props) {
         disabled={isDisabled}
         focusColor={colors.primary}
         textInputProps={{ 'aria-label': t('common.oneTimeCode') }}
-        textProps={{ maxFontSizeMultiplier: 1.4 }}
+        textProps={{ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }}
         theme={{
           containerStyle: styles.field,
           pinCodeContainerStyle: styles.box,

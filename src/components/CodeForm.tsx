@@ -10,7 +10,7 @@ import { playErrorHaptic } from '@/utils/haptics';
 import { ErrorBanner } from './Banner';
 import { CodeField } from './CodeField';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
+import { StepHeading } from './StepHeading';
 import { TextButton } from './TextButton';
 
 type Props = {
@@ -44,10 +44,10 @@ export function CodeForm({ destination, resendAtMs, verifyCode, resendCode }: Pr
 
   return (
     <>
-      <Text role="heading" variant="screenTitle">
-        {t('onboarding.code.title')}
-      </Text>
-      <Text color="textMuted">{t('onboarding.code.sentTo', { destination })}</Text>
+      <StepHeading
+        title={t('onboarding.code.title')}
+        message={t('onboarding.code.sentTo', { destination })}
+      />
       <CodeField
         key={attemptIndex}
         onComplete={(code) => verification.mutate(code)}

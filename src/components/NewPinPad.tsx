@@ -8,10 +8,16 @@ import { isWeakPin } from '@/utils/pin';
 import { PinPad } from './PinPad';
 import { PinPrompt } from './PinPrompt';
 
-type Props = { onComplete: (pin: string) => void; errorMessage?: string; isLoading?: boolean };
+type Props = {
+  /** The heading of the first entry. */
+  title: string;
+  onComplete: (pin: string) => void;
+  errorMessage?: string;
+  isLoading?: boolean;
+};
 
 /** Asks for a new PIN twice, and refuses a weak one. It fills a screen's content. */
-export function NewPinPad({ onComplete, errorMessage, isLoading }: Props) {
+export function NewPinPad({ title, onComplete, errorMessage, isLoading }: Props) {
   const { t } = useTranslation();
   const { formatErrorCode } = useFormatter();
   const [firstPin, setFirstPin] = useState<string>();
@@ -31,16 +37,16 @@ export function NewPinPad({ onComplete, errorMessage, isLoading }: Props) {
     else setFirstPin(pin);
   }
 
-  const step = firstPin || isLoading ? 'repeat' : 'create';
+  const isRepeating = firstPin !== undefined || isLoading;
   return (
     <>
       <PinPrompt
-        title={t(`onboarding.pin.${step}Title`)}
-        message={t(`onboarding.pin.${step}Message`)}
+        title={isRepeating ? t('onboarding.pin.repeatTitle') : title}
+        message={t(isRepeating ? 'onboarding.pin.repeatMessage' : 'onboarding.pin.createMessage')}
       />
       <PinPad
         onComplete={handlePin}
-        errorMessage={validationMessage ?? errorMessage}
+        errorMessage={isRepeating ? undefined : (validationMessage ?? errorMessage)}
         isLoading={isLoading}
       />
     </>

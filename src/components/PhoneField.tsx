@@ -1,4 +1,8 @@
-import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +22,19 @@ type Props = Omit<ComponentProps<typeof TextField>, 'label'> & {
   onChangeCountry: (countryCode: string) => void;
 };
 
-export function PhoneField({ countryCode, onChangeCountry, ...fieldProps }: Props) {
+export function PhoneField({
+  countryCode: selectedCountryCode,
+  onChangeCountry,
+  ...fieldProps
+}: Props) {
   const { t } = useTranslation();
   const { formatCountry } = useFormatter();
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A pasted or autofilled number has its own calling code, which replaces the selected one.
+  const text = fieldProps.value ?? '';
+  const hasCallingCode = text.includes('+');
+  const countryCode = parsePhoneNumberFromString(text)?.country ?? selectedCountryCode;
   return (
     <>
       <TextField
@@ -37,9 +49,9 @@ export function PhoneField({ countryCode, onChangeCountry, ...fieldProps }: Prop
             style={styles.country}
           >
             <Flag countryCode={countryCode} diameter={size.iconLarge} />
-            <Text variant="input">
-              +{isSupportedCountry(countryCode) && getCountryCallingCode(countryCode)}
-            </Text>
+            {!hasCallingCode && isSupportedCountry(countryCode) && (
+              <Text variant="input">+{getCountryCallingCode(countryCode)}</Text>
+            )}
             <ChevronDownIcon size={size.iconSmall} color={colors.text} />
           </Touchable>
         }

@@ -1,8 +1,9 @@
-import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBiometricMethod } from '@/hooks/useBiometricMethod';
 import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
 import { PIN_LENGTH } from '@/utils/pin';
 
@@ -33,10 +34,13 @@ export function PinPad({
   extraKey,
 }: Props) {
   const { t } = useTranslation();
+  const { context, icon: biometricIcon } = useBiometricMethod();
   const { colors } = useTheme();
   const styles = useStyles();
   const [digits, setDigits] = useState('');
   const isInactive = isLoading || isDisabled;
+  const progressLabel = t('common.pinProgress', { digitCount: digits.length });
+  useAnnouncement(digits ? progressLabel : undefined);
 
   function appendDigit(digit: string) {
     const pin = digits + digit;
@@ -51,12 +55,7 @@ export function PinPad({
           {title}
         </Text>
       ) : null}
-      <View
-        accessible
-        aria-live="polite"
-        aria-label={t('common.pinProgress', { digitCount: digits.length })}
-        style={styles.dots}
-      >
+      <View accessible aria-label={progressLabel} style={styles.dots}>
         {isLoading ? (
           <Spinner />
         ) : (
@@ -66,30 +65,33 @@ export function PinPad({
         )}
       </View>
       <FieldError message={errorMessage} align="center" />
-      <Keypad
-        isDisabled={isInactive}
-        onDigit={appendDigit}
-        onDelete={() => setDigits(digits.slice(0, -1))}
-        extraKey={
-          onUseBiometrics ? (
-            <KeypadKey
-              label={t('common.useFingerprint')}
-              icon={FingerprintPatternIcon}
-              iconColor={colors.primary}
-              isDisabled={isInactive}
-              onPress={onUseBiometrics}
-            />
-          ) : (
-            extraKey
-          )
-        }
-      />
+      <View style={styles.keypad}>
+        <Keypad
+          isDisabled={isInactive}
+          onDigit={appendDigit}
+          onDelete={() => setDigits(digits.slice(0, -1))}
+          extraKey={
+            onUseBiometrics ? (
+              <KeypadKey
+                label={t('common.useFingerprint', { context })}
+                icon={biometricIcon}
+                iconColor={colors.primary}
+                isDisabled={isInactive}
+                onPress={onUseBiometrics}
+              />
+            ) : (
+              extraKey
+            )
+          }
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pad: { gap: spacing.xs },
+  pad: { flexGrow: 1, gap: spacing.xs },
+  keypad: { marginTop: 'auto' },
   dots: {
     height: spacing.xxxl,
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { Logo } from './Logo';
 import { Text } from './Text';
 
 /** The heading above a full-screen `PinPad`. */
-export function PinPrompt({ title, message }: { title: string; message?: string }) {
+export function PinPrompt({ title, message }: { title: string; message: string }) {
   const isCompact = useIsCompactScreen();
   return (
     <View style={styles.prompt}>
@@ -20,11 +20,9 @@ export function PinPrompt({ title, message }: { title: string; message?: string 
       >
         {title}
       </Text>
-      {message ? (
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
-      ) : null}
+      <Text color="textMuted" align="center">
+        {message}
+      </Text>
     </View>
   );
 }
@@ -33,7 +31,7 @@ const styles = StyleSheet.create({
   prompt: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.sm,
   },

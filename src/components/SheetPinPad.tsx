@@ -4,6 +4,8 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme';
+
 import { PinPad } from './PinPad';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +30,7 @@ export function SheetPinPad(padProps: Omit<ComponentProps<typeof PinPad>, 'extra
             variant="label"
             color={isInactive ? 'textMuted' : 'primary'}
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {t('pinReset.forgot')}
           </Text>

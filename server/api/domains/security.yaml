@@ -1,6 +1,18 @@
 openapi: 3.0.3
 info: { title: 'Devices, PIN reset, contacts and freezes', version: 1.0.0 }
 paths:
+  /support:
+    get:
+      operationId: getSupport
+      summary: Needs no session, because a user who has lost the phone cannot sign in.
+      security: []
+      responses:
+        '200':
+          description: How users reach staff.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Support' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
   /me/security:
     get:
       operationId: getSecurityStatus
@@ -276,6 +288,10 @@ components:
         - frozen_by_staff
         - recovery_code_incorrect
         - reset_code_required
+    Support:
+      type: object
+      properties:
+        contact: { type: string, description: Absent if the operator has configured none. }
     SecurityStatus:
       type: object
       required: [isFrozenByUser, isFrozenByStaff, hasRecoveryCode]
@@ -283,7 +299,6 @@ components:
         isFrozenByUser: { type: boolean }
         isFrozenByStaff: { type: boolean }
         hasRecoveryCode: { type: boolean }
-        supportContact: { type: string, description: How the user reaches staff. }
         pinReset: { $ref: '#/components/schemas/PendingPinReset' }
     PendingPinReset:
       type: object
@@ -345,7 +360,6 @@ components:
       properties:
         reference: { type: string, example: 7K2M-94QD }
         delaySeconds: { type: integer }
-        supportContact: { type: string, description: How the user reaches staff. }
     StaffPinReset:
       type: object
       required: [reference, user, verifiedContact, deviceName, createdAt]

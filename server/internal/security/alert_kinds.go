@@ -19,43 +19,43 @@ type alertKind struct {
 var (
 	alertNewSignIn = alertKind{
 		route:   "/settings/devices",
-		english: auth.Message{Subject: "New sign-in", Text: "Not you? Sign out this device and change your PIN: {device}"},
-		german:  auth.Message{Subject: "Neue Anmeldung", Text: "Nicht du? Melde dieses Gerät ab und ändere deine PIN: {device}"},
+		english: auth.Message{Subject: "New sign-in", Text: "Is {device} yours? If not, sign it out and change your PIN."},
+		german:  auth.Message{Subject: "Neue Anmeldung", Text: "Gehört {device} dir? Wenn nicht, melde es ab und ändere deine PIN."},
 	}
 	alertContactChanged = alertKind{
 		route: "/settings/profile", notifiesContacts: true,
 		english: auth.Message{Subject: "Contact details changed", Text: "The phone number or e-mail address of your Tidewire account was changed. Not you? Contact Tidewire support now."},
-		german:  auth.Message{Subject: "Kontaktdaten geändert", Text: "Die Telefonnummer oder E-Mail-Adresse deines Tidewire-Kontos wurde geändert. Nicht du? Wende dich sofort an den Tidewire-Support."},
+		german:  auth.Message{Subject: "Kontaktdaten geändert", Text: "Die Telefonnummer oder E-Mail-Adresse deines Tidewire-Kontos wurde geändert. Warst du das nicht? Wende dich sofort an den Tidewire-Support."},
 	}
 	alertPINChanged = alertKind{
 		route: "/settings", notifiesContacts: true,
 		english: auth.Message{Subject: "PIN changed", Text: "Your Tidewire PIN was changed. Not you? Contact Tidewire support now."},
-		german:  auth.Message{Subject: "PIN geändert", Text: "Deine Tidewire-PIN wurde geändert. Nicht du? Wende dich sofort an den Tidewire-Support."},
+		german:  auth.Message{Subject: "PIN geändert", Text: "Deine Tidewire-PIN wurde geändert. Warst du das nicht? Wende dich sofort an den Tidewire-Support."},
 	}
 	alertPINReset = alertKind{
 		route: "/settings", notifiesContacts: true,
 		english: auth.Message{Subject: "PIN reset", Text: "Your Tidewire PIN was reset. Not you? Contact Tidewire support now."},
-		german:  auth.Message{Subject: "PIN zurückgesetzt", Text: "Deine Tidewire-PIN wurde zurückgesetzt. Nicht du? Wende dich sofort an den Tidewire-Support."},
+		german:  auth.Message{Subject: "PIN zurückgesetzt", Text: "Deine Tidewire-PIN wurde zurückgesetzt. Warst du das nicht? Wende dich sofort an den Tidewire-Support."},
 	}
 	alertRecoveryCodeCreated = alertKind{
 		route:   "/settings/recovery-code",
-		english: auth.Message{Subject: "New recovery code", Text: "Any earlier code no longer works. Created on: {device}"},
-		german:  auth.Message{Subject: "Neuer Notfallcode", Text: "Ein früherer Code gilt nicht mehr. Erstellt auf: {device}"},
+		english: auth.Message{Subject: "New recovery code", Text: "Any earlier code no longer works. Device: {device}"},
+		german:  auth.Message{Subject: "Neuer Notfallcode", Text: "Ein früherer Code gilt nicht mehr. Gerät: {device}"},
 	}
 	alertResetRequested = alertKind{
 		route: "/settings/pin-reset", notifiesContacts: true,
 		english: auth.Message{Subject: "PIN reset requested", Text: "We were asked to reset your Tidewire PIN. Not you? Cancel it in the app."},
-		german:  auth.Message{Subject: "Neue PIN beantragt", Text: "Für dein Tidewire-Konto wurde eine neue PIN beantragt. Nicht du? Brich es in der App ab."},
+		german:  auth.Message{Subject: "Neue PIN beantragt", Text: "Für dein Tidewire-Konto wurde eine neue PIN beantragt. Warst du das nicht? Storniere den Antrag in der App."},
 	}
 	alertResetApproved = alertKind{
 		route: "/settings/pin-reset", notifiesContacts: true,
 		english: auth.Message{Subject: "PIN reset approved", Text: "Your Tidewire PIN will be reset on {time}. Not you? Cancel it in the app."},
-		german:  auth.Message{Subject: "Neue PIN genehmigt", Text: "Deine Tidewire-PIN wird am {time} zurückgesetzt. Nicht du? Brich es in der App ab."},
+		german:  auth.Message{Subject: "Neue PIN genehmigt", Text: "Deine Tidewire-PIN wird am {time} zurückgesetzt. Warst du das nicht? Storniere den Antrag in der App."},
 	}
 	alertResetCancelled = alertKind{
 		route:   "/settings/devices",
-		english: auth.Message{Subject: "PIN reset cancelled", Text: "Your PIN stays the same. Cancelled on: {device}"},
-		german:  auth.Message{Subject: "Neue PIN abgebrochen", Text: "Deine PIN bleibt gleich. Abgebrochen auf: {device}"},
+		english: auth.Message{Subject: "PIN reset cancelled", Text: "Your PIN stays the same. Device: {device}"},
+		german:  auth.Message{Subject: "PIN-Antrag storniert", Text: "Deine PIN bleibt gleich. Gerät: {device}"},
 	}
 	alertResetRejected = alertKind{
 		route: "/settings", notifiesContacts: true,
@@ -69,18 +69,18 @@ var (
 	}
 	alertFrozenByUser = alertKind{
 		route:   "/settings/freeze",
-		english: auth.Message{Subject: "Account frozen", Text: "Outgoing payments are stopped. Frozen on: {device}"},
-		german:  auth.Message{Subject: "Konto gesperrt", Text: "Ausgehende Zahlungen sind gestoppt. Gesperrt auf: {device}"},
+		english: auth.Message{Subject: "Account frozen", Text: "Outgoing payments are stopped. Device: {device}"},
+		german:  auth.Message{Subject: "Konto gesperrt", Text: "Ausgehende Zahlungen sind gestoppt. Gerät: {device}"},
 	}
 	alertUnfrozenByUser = alertKind{
 		route:   "/settings/freeze",
-		english: auth.Message{Subject: "Freeze removed", Text: "Your freeze was removed on: {device}"},
-		german:  auth.Message{Subject: "Sperre aufgehoben", Text: "Deine Sperre wurde aufgehoben auf: {device}"},
+		english: auth.Message{Subject: "Freeze removed", Text: "Your freeze was removed. Device: {device}"},
+		german:  auth.Message{Subject: "Sperre aufgehoben", Text: "Deine Sperre wurde aufgehoben. Gerät: {device}"},
 	}
 	alertFrozenByStaff = alertKind{
 		route:   "/settings/freeze",
-		english: auth.Message{Subject: "Account frozen", Text: "Tidewire has stopped your outgoing payments. Contact support to unfreeze them."},
-		german:  auth.Message{Subject: "Konto gesperrt", Text: "Tidewire hat deine ausgehenden Zahlungen gestoppt. Wende dich an den Support."},
+		english: auth.Message{Subject: "Account frozen", Text: "We’ve stopped your outgoing payments. Contact support."},
+		german:  auth.Message{Subject: "Konto gesperrt", Text: "Wir haben deine Zahlungen gestoppt. Wende dich an den Support."},
 	}
 	alertUnfrozenByStaff = alertKind{
 		route:   "/settings/freeze",

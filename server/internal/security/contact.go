@@ -42,7 +42,7 @@ func (s *Service) ConfirmContactChange(ctx context.Context, session auth.Session
 		return users.User{}, err
 	}
 	var updated users.User
-	err = s.runWithUserLock(ctx, userID, func(ctx context.Context, previous users.User) (err error) {
+	err = s.runAsSession(ctx, session, func(ctx context.Context, previous users.User) (err error) {
 		updated, err = s.users.UpdateUser(ctx, userID, contact.AssignToUser)
 		if errors.Is(err, users.ErrAccountExists) {
 			return ErrContactTaken

@@ -63,16 +63,32 @@ func TestChangeContact_RejectsCurrentContact(t *testing.T) {
 	newAccount(t).withPIN(apptest.PIN).Post("/me/contact/code", change).RequireProblem("contact_unchanged")
 }
 
-func TestChangeContact_EndsAccessOfPreviousNumber(t *testing.T) {
+func TestChangeContact_CancelsPINResets(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 	reference := maya.requestReset()
-	pendingDevice := maya.startSignIn()
 
 	maya.changePhone(unusedPhone).RequireStatus(http.StatusOK)
 
 	maya.approveReset(reference).RequireProblem("not_found")
+}
+
+func TestChangeContact_RevokesPendingSessions(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	pendingDevice := maya.startSignIn()
+
+	maya.changePhone(unusedPhone).RequireStatus(http.StatusOK)
+
 	verifyPIN(pendingDevice, apptest.PIN).RequireProblem("unauthenticated")
+}
+
+func TestChangeContact_EndsSignInWithPreviousNumber(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+
+	maya.changePhone(unusedPhone).RequireStatus(http.StatusOK)
+
 	verifyPIN(maya.startSignIn(), apptest.PIN).RequireProblem("forbidden")
 }
 

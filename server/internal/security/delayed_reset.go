@@ -13,6 +13,7 @@ import (
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/users"
 )
 
@@ -40,16 +41,12 @@ func (s *Service) RequestReset(ctx context.Context, session auth.Session, newPIN
 		}
 		return s.sendAlert(ctx, attempt.user, alert{kind: alertResetRequested, origin: session})
 	})
-	receipt := securityapi.PinResetReceipt{Reference: reference.FormatGroups(), DelaySeconds: int(s.config.PINResetDelay.Seconds())}
-	if s.config.SupportContact != "" {
-		receipt.SupportContact = &s.config.SupportContact
-	}
-	return receipt, err
+	return securityapi.PinResetReceipt{Reference: reference.FormatGroups(), DelaySeconds: int(s.config.PINResetDelay.Seconds())}, err
 }
 
 // CancelResets deletes the requested and approved resets of the session's user.
 func (s *Service) CancelResets(ctx context.Context, session auth.Session) error {
-	return s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) error {
+	return s.runAsSession(ctx, session, func(ctx context.Context, user users.User) error {
 		deletedCount, err := s.store.deleteUserResets(ctx, user.ID)
 		if err != nil || deletedCount == 0 {
 			return err
@@ -70,19 +67,13 @@ func (s *Service) ListResets(ctx context.Context, request pagination.Request[pag
 	if err != nil {
 		return result, err
 	}
-	userIDs := make([]uuid.UUID, len(page.Items))
-	for index, reset := range page.Items {
-		userIDs[index] = reset.UserID
-	}
+	userIDs := sliceutil.Map(page.Items, func(reset pinReset) uuid.UUID { return reset.UserID })
 	summaries, err := s.users.GetSummaries(ctx, userIDs)
 	if err != nil {
 		return result, err
 	}
-	result = securityapi.StaffPinResetPage{Items: []securityapi.StaffPinReset{}, NextCursor: page.NextCursor}
-	for _, reset := range page.Items {
-		result.Items = append(result.Items, reset.toStaffAPI(summaries[reset.UserID]))
-	}
-	return result, nil
+	items := sliceutil.Map(page.Items, func(reset pinReset) securityapi.StaffPinReset { return reset.toStaffAPI(summaries[reset.UserID]) })
+	return securityapi.StaffPinResetPage{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // ApproveReset starts the delay and deletes the user's other resets. A repeat changes nothing.

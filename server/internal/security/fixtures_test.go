@@ -3,6 +3,7 @@ package security_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -92,6 +93,17 @@ func (a account) getLatestText(destination string) (text string) {
 		}
 	}
 	return text
+}
+
+// waitForBlockedQuery returns once a request waits for a database lock.
+func (a account) waitForBlockedQuery(t *testing.T) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		var blockedCount int64
+		err := a.server.App.DB.Conn(t.Context()).Table("pg_stat_activity").
+			Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount).Error
+		return err == nil && blockedCount > 0
+	}, 10*time.Second, 10*time.Millisecond)
 }
 
 func verifyPIN(client apptest.Client, pin string) *apptest.Response {

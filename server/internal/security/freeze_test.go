@@ -21,13 +21,20 @@ func (a account) sendStaffFreezeRequest(method string) {
 	a.server.CreateStaff().SendRequest(method, "/staff/accounts/"+a.Handle+"/freeze", nil).RequireStatus(http.StatusNoContent)
 }
 
-func TestFreeze_StopsOutgoingPaymentsOnly(t *testing.T) {
+func TestFreeze_StopsOutgoingPayments(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 
 	maya.CreateSession().Put("/me/freeze", nil).RequireStatus(http.StatusNoContent)
 
 	maya.sendOneEuro().RequireProblem("account_frozen")
+}
+
+func TestFreeze_AllowsIncomingPayments(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	maya.Put("/me/freeze", nil).RequireStatus(http.StatusNoContent)
+
 	maya.server.CreateUser("Rosa", oneEuro).SendMoney(maya.User, oneEuro).RequireStatus(http.StatusCreated)
 }
 
@@ -37,21 +44,37 @@ func TestUnfreeze_RequiresPIN(t *testing.T) {
 	maya.Put("/me/freeze", nil).RequireStatus(http.StatusNoContent)
 
 	maya.withPIN(apptest.IncorrectPIN).Delete("/me/freeze").RequireProblem("pin_incorrect")
+
 	maya.sendOneEuro().RequireProblem("account_frozen")
+}
+
+func TestUnfreeze_AllowsOutgoingPayments(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	maya.Put("/me/freeze", nil).RequireStatus(http.StatusNoContent)
 
 	maya.withPIN(apptest.PIN).Delete("/me/freeze").RequireStatus(http.StatusNoContent)
+
 	maya.sendOneEuro().RequireStatus(http.StatusCreated)
 }
 
-func TestStaffFreeze_IsRemovedByStaffOnly(t *testing.T) {
+func TestUnfreeze_KeepsStaffFreeze(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 	maya.sendStaffFreezeRequest(http.MethodPut)
 
 	maya.withPIN(apptest.PIN).Delete("/me/freeze").RequireProblem("frozen_by_staff")
+
 	maya.sendOneEuro().RequireProblem("account_frozen")
+}
+
+func TestStaffUnfreeze_AllowsOutgoingPayments(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	maya.sendStaffFreezeRequest(http.MethodPut)
 
 	maya.sendStaffFreezeRequest(http.MethodDelete)
+
 	maya.sendOneEuro().RequireStatus(http.StatusCreated)
 }
 

@@ -7,6 +7,7 @@ import (
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -16,6 +17,14 @@ type handler struct {
 // RegisterRoutes adds the operations of security.yaml.
 func RegisterRoutes(router *httpapi.Router, service *Service) {
 	securityapi.RegisterHandlers(router, securityapi.NewStrictHandler(handler{service}, nil))
+}
+
+func (h handler) GetSupport(context.Context, securityapi.GetSupportRequestObject) (securityapi.GetSupportResponseObject, error) {
+	var support securityapi.GetSupport200JSONResponse
+	if contact := h.service.config.SupportContact; contact != "" {
+		support.Contact = &contact
+	}
+	return support, nil
 }
 
 func (h handler) GetSecurityStatus(ctx context.Context, _ securityapi.GetSecurityStatusRequestObject) (securityapi.GetSecurityStatusResponseObject, error) {
@@ -32,16 +41,15 @@ func (h handler) ListDeviceSessions(ctx context.Context, _ securityapi.ListDevic
 	if err != nil {
 		return nil, err
 	}
-	items := make([]securityapi.DeviceSession, len(sessions))
-	for index, session := range sessions {
-		items[index] = securityapi.DeviceSession{
+	items := sliceutil.Map(sessions, func(session auth.Session) securityapi.DeviceSession {
+		return securityapi.DeviceSession{
 			ID:           session.ID,
 			DeviceName:   session.DeviceName,
 			IsCurrent:    session.ID == current.ID,
 			CreatedAt:    session.CreatedAt,
 			LastActiveAt: session.LastActiveAt,
 		}
-	}
+	})
 	return securityapi.ListDeviceSessions200JSONResponse{Items: items}, nil
 }
 

@@ -1,6 +1,7 @@
 package security_test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
@@ -159,6 +160,25 @@ func TestRecoveryCode_ReplacesPreviousCode(t *testing.T) {
 	resetWithRecoveryCode(maya.startSignIn(), previousCode).RequireProblem("recovery_code_incorrect")
 }
 
+func TestCreateRecoveryCode_RejectsSessionRevokedAfterAuthentication(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+	lostPhone := maya.CreateSession()
+	session, err := maya.server.App.Auth.VerifyToken(t.Context(), lostPhone.Token)
+	require.NoError(t, err)
+	responses := make(chan *apptest.Response, 1)
+
+	err = maya.server.App.DB.RunTransaction(t.Context(), func(ctx context.Context) error {
+		require.NoError(t, maya.server.App.Ledger.LockOwner(ctx, maya.ID))
+		go func() { responses <- lostPhone.WithHeader("X-Payment-Pin", apptest.PIN).Post("/me/recovery-code", nil) }()
+		maya.waitForBlockedQuery(t)
+		return maya.server.App.Auth.RevokeSession(ctx, session.ID)
+	})
+
+	require.NoError(t, err)
+	(<-responses).RequireProblem("unauthenticated")
+}
+
 func TestRecoveryCode_IsStoredHashed(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
@@ -172,17 +192,37 @@ func TestRecoveryCode_IsStoredHashed(t *testing.T) {
 	require.NotContains(t, string(stored), recoveryCode[:4])
 }
 
-func TestDeviceKeyReset_ReplacesPINAndRevokesKeys(t *testing.T) {
+// resetWithDeviceKey resets the PIN, and returns the client that signs this request.
+func (a account) resetWithDeviceKey() apptest.Client {
+	signed := a.SignPayment(a.EnrollDeviceKey(), deviceKeyResetPath, newPINBody)
+	a.verifyResetCode()
+	signed.Post(deviceKeyResetPath, newPINBody).RequireStatus(http.StatusOK)
+	return signed
+}
+
+func TestDeviceKeyReset_ReplacesPIN(t *testing.T) {
+	t.Parallel()
+	maya := newAccount(t)
+
+	maya.resetWithDeviceKey()
+
+	verifyPIN(maya.Client, newPIN).RequireStatus(http.StatusOK)
+}
+
+func TestDeviceKeyReset_RevokesOtherSessions(t *testing.T) {
 	t.Parallel()
 	maya := newAccount(t)
 	tablet := maya.CreateSession()
-	signed := maya.SignPayment(maya.EnrollDeviceKey(), deviceKeyResetPath, newPINBody)
-	maya.verifyResetCode()
 
-	signed.Post(deviceKeyResetPath, newPINBody).RequireStatus(http.StatusOK)
+	maya.resetWithDeviceKey()
 
-	verifyPIN(maya.Client, newPIN).RequireStatus(http.StatusOK)
 	tablet.Get("/me").RequireProblem("unauthenticated")
+}
+
+func TestDeviceKeyReset_RevokesDeviceKey(t *testing.T) {
+	t.Parallel()
+	signed := newAccount(t).resetWithDeviceKey()
+
 	signed.Post(deviceKeyResetPath, newPINBody).RequireProblem("signature_invalid")
 }
 

@@ -27,7 +27,7 @@ import (
 type Config struct {
 	// PINResetDelay is the time between staff approval and the reset, in which a device can cancel it.
 	PINResetDelay time.Duration `env:"PIN_RESET_DELAY" envDefault:"24h"`
-	// SupportContact tells users how to reach staff, as after a PIN reset request or a staff freeze.
+	// SupportContact is the address or number at which users reach staff.
 	SupportContact string `env:"SUPPORT_CONTACT"`
 }
 
@@ -94,9 +94,6 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (status secur
 	if err != nil {
 		return status, err
 	}
-	if s.config.SupportContact != "" {
-		status.SupportContact = &s.config.SupportContact
-	}
 	status.IsFrozenByUser = slices.Contains(sources, ledger.FreezeSourceUser)
 	status.IsFrozenByStaff = slices.Contains(sources, ledger.FreezeSourceStaff)
 	if status.HasRecoveryCode, err = s.auth.HasRecoveryCode(ctx, userID); err != nil {
@@ -123,6 +120,17 @@ func (s *Service) runWithUserLock(ctx context.Context, userID uuid.UUID, run fun
 		}
 		user, err := s.users.GetUser(ctx, userID)
 		if err != nil {
+			return err
+		}
+		return run(ctx, user)
+	})
+}
+
+// runAsSession is runWithUserLock for a change that session requests. It returns
+// problem.ErrUnauthenticated if the session was revoked after the request was authenticated.
+func (s *Service) runAsSession(ctx context.Context, session auth.Session, run func(context.Context, users.User) error) error {
+	return s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) error {
+		if err := s.auth.RequireSession(ctx, session.ID); err != nil {
 			return err
 		}
 		return run(ctx, user)

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,18 +11,23 @@ import { Screen } from '@/components/Screen';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { TextButton } from '@/components/TextButton';
 import { ForgotPinFlow } from '@/features/security';
+import { useBiometricMethod } from '@/hooks/useBiometricMethod';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
-import { enableBiometrics, unlockDeviceKey } from '@/services/session';
+import { unlockDeviceKey } from '@/services/session';
 import { type Credentials, unlockSession } from '@/store/sessionStore';
 import { playErrorHaptic } from '@/utils/haptics';
 import { getFirstName } from '@/utils/text';
 
 import { getRemainingAttemptCount, isInFinalAttempts, unlockWithPin } from './unlockWithPin';
 
+// A longer name would wrap in the middle of the word.
+const MAX_TITLE_NAME_LENGTH = 16;
+
 export function LockScreen({ credentials }: { credentials: Credentials }) {
   const { t } = useTranslation();
+  const { context, icon: biometricIcon } = useBiometricMethod();
   const { formatErrorCode } = useFormatter();
   const { displayName } = useProfile();
   const { biometricStatus, failedPinCount, pinLockedUntilMs } = credentials;
@@ -42,10 +46,7 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
 
   const pinCheck = useMutation({
     mutationFn: async (pin: string) => {
-      if (!(await unlockWithPin(pin, Date.now()))) return playErrorHaptic();
-      if (biometricStatus === 'invalidated') {
-        await enableBiometrics(pin, t('onboarding.fingerprint.title'));
-      }
+      if (!(await unlockWithPin(pin, Date.now()))) playErrorHaptic();
     },
   });
 
@@ -63,7 +64,9 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
   if (isResettingPin) {
     return <ForgotPinFlow onComplete={unlockSession} onExit={() => setIsResettingPin(false)} />;
   }
-  const title = t('lock.title', { name: getFirstName(displayName) });
+  const name = getFirstName(displayName);
+  const title =
+    name.length > MAX_TITLE_NAME_LENGTH ? t('lock.titleWithoutName') : t('lock.title', { name });
   if (isScanning) {
     return (
       <Screen
@@ -75,7 +78,11 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
           />
         }
       >
-        <EmptyView icon={FingerprintPatternIcon} title={title} message={t('lock.touchSensor')} />
+        <EmptyView
+          icon={biometricIcon}
+          title={title}
+          message={t('lock.biometricUnlock', { context })}
+        />
       </Screen>
     );
   }
@@ -90,9 +97,11 @@ export function LockScreen({ credentials }: { credentials: Credentials }) {
     >
       <PinPrompt
         title={title}
-        message={t(
-          biometricStatus === 'invalidated' ? 'lock.fingerprintsChanged' : 'common.enterPin',
-        )}
+        message={
+          biometricStatus === 'invalidated'
+            ? t('lock.fingerprintsChanged', { context })
+            : t('common.enterPin')
+        }
       />
       <PinPad
         onComplete={(pin) => pinCheck.mutate(pin)}

@@ -1,5 +1,12 @@
 import { i18n } from '@/i18n';
-import { getCredentials, reconcilePinChange, signOut, updateCredentials } from '@/services/session';
+import {
+  disableBiometrics,
+  enableBiometrics,
+  getCredentials,
+  reconcilePinChange,
+  signOut,
+  updateCredentials,
+} from '@/services/session';
 import { unlockSession } from '@/store/sessionStore';
 import { showToast } from '@/store/toastStore';
 import { derivePinHash } from '@/utils/pin';
@@ -19,6 +26,12 @@ export function isInFinalAttempts(failedPinCount: number): boolean {
   return failedPinCount >= MAX_FAILED_ATTEMPT_COUNT - ATTEMPTS_PER_LOCKOUT;
 }
 
+/** A declined prompt turns fingerprint unlock off, so that the next unlock does not ask again. */
+async function renewDeviceKey(pin: string): Promise<void> {
+  const isEnabled = await enableBiometrics(pin);
+  if (!isEnabled) await disableBiometrics();
+}
+
 /** Checks `pin` against the keychain's hash, so it also works offline. */
 export async function unlockWithPin(pin: string, nowMs: number): Promise<boolean> {
   if (nowMs < getCredentials().pinLockedUntilMs) return false;
@@ -28,6 +41,7 @@ export async function unlockWithPin(pin: string, nowMs: number): Promise<boolean
   if (derivePinHash(pin, credentials.pinSalt) === credentials.pinHash) {
     await updateCredentials({ failedPinCount: 0, pinLockedUntilMs: 0 });
     unlockSession();
+    if (credentials.biometricStatus === 'invalidated') await renewDeviceKey(pin);
     return true;
   }
 

@@ -3,8 +3,9 @@ import { Redirect } from 'expo-router';
 import { CodeForm } from '@/components/CodeForm';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { formatPhoneNumber } from '@/utils/phone';
 
+import { CodeHelpButton } from './CodeHelpButton';
+import { formatContact } from './contacts';
 import { useOnboardingStore } from './onboardingStore';
 import { requestSignInCode, verifySignInCode } from './signIn';
 
@@ -16,11 +17,12 @@ export function CodeEntryScreen() {
   return (
     <Screen header={<ScreenHeader />}>
       <CodeForm
-        destination={channel === 'phone' ? formatPhoneNumber(destination) : destination}
+        destination={formatContact(channel, destination)}
         resendAtMs={challenge.resendAtMs}
         verifyCode={(code) => verifySignInCode(challenge.id, code)}
         resendCode={() => requestSignInCode(channel, destination)}
       />
+      <CodeHelpButton channel={channel} />
     </Screen>
   );
 }

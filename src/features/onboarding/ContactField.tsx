@@ -1,34 +1,48 @@
 import MailIcon from 'lucide-react-native/icons/mail';
 import type { ComponentProps } from 'react';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhoneField } from '@/components/PhoneField';
 import { TextField } from '@/components/TextField';
 import type { Schemas } from '@/services/api';
-import { normalizeEmailAddress } from '@/utils/email';
-import { normalizePhoneNumber } from '@/utils/phone';
+
+import { type ContactFormValues, normalizeContact } from './contacts';
 
 const MAX_EMAIL_LENGTH = 254;
 
-type Channel = Schemas['ContactChannel'];
-type Props = ComponentProps<typeof PhoneField> & { channel: Channel };
+type Props = Omit<ComponentProps<typeof TextField>, 'label'> & {
+  control: Control<ContactFormValues>;
+  /** A change of channel needs a new `key`. */
+  channel: Schemas['ContactChannel'];
+};
 
-/** Returns the stored form of a `ContactField`'s text, or null if it is invalid. */
-export function normalizeContact(
-  channel: Channel,
-  text: string,
-  countryCode: string,
-): string | null {
-  return channel === 'phone'
-    ? normalizePhoneNumber(text, countryCode)
-    : normalizeEmailAddress(text);
-}
-
-export function ContactField({ channel, countryCode, onChangeCountry, ...fieldProps }: Props) {
+export function ContactField({ control, channel, ...inputProps }: Props) {
   const { t } = useTranslation();
+  const { field: countryField } = useController({ control, name: 'countryCode' });
+  const { field, fieldState } = useController({
+    control,
+    name: channel,
+    rules: {
+      validate: (_text, values) =>
+        normalizeContact(channel, values) ? undefined : t(`onboarding.welcome.invalid.${channel}`),
+    },
+  });
+  const fieldProps = {
+    ...inputProps,
+    ref: field.ref,
+    value: field.value,
+    onChangeText: field.onChange,
+    errorMessage: fieldState.error?.message,
+  };
+
   if (channel === 'phone') {
     return (
-      <PhoneField {...fieldProps} countryCode={countryCode} onChangeCountry={onChangeCountry} />
+      <PhoneField
+        {...fieldProps}
+        countryCode={countryField.value}
+        onChangeCountry={countryField.onChange}
+      />
     );
   }
   return (

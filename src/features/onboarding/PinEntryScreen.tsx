@@ -45,7 +45,7 @@ function PinEntry({ session }: { session: Schemas['PendingSession'] }) {
       }
     >
       {isNewAccount ? (
-        <NewPinPad {...padProps} />
+        <NewPinPad {...padProps} title={t('onboarding.pin.createTitle')} />
       ) : (
         <>
           <PinPrompt title={t('common.enterPin')} message={t('onboarding.pin.verifyMessage')} />

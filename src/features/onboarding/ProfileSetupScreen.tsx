@@ -9,13 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CountryPickerSheet } from '@/components/CountryPickerSheet';
-import { Flag } from '@/components/Flag';
 import { FormTextField } from '@/components/FormTextField';
-import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
+import { SelectField } from '@/components/SelectField';
+import { StepHeading } from '@/components/StepHeading';
 import { DEFAULT_COUNTRY_CODE } from '@/config/device';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
@@ -73,10 +71,10 @@ export function ProfileSetupScreen() {
         />
       }
     >
-      <Text role="heading" variant="screenTitle">
-        {t('onboarding.profile.title')}
-      </Text>
-      <Text color="textMuted">{t('onboarding.profile.message')}</Text>
+      <StepHeading
+        title={t('onboarding.profile.title')}
+        message={t('onboarding.profile.message')}
+      />
       <FormTextField
         control={control}
         name="displayName"
@@ -107,15 +105,11 @@ export function ProfileSetupScreen() {
         name="homeCountry"
         render={({ field }) => (
           <>
-            <ListGroup>
-              <ListItem
-                hasChevron
-                title={formatCountry(field.value)}
-                subtitle={t('onboarding.profile.country')}
-                leading={<Flag countryCode={field.value} />}
-                onPress={() => setIsCountryPickerOpen(true)}
-              />
-            </ListGroup>
+            <SelectField
+              label={t('onboarding.profile.country')}
+              valueText={formatCountry(field.value)}
+              onPress={() => setIsCountryPickerOpen(true)}
+            />
             <CountryPickerSheet
               isOpen={isCountryPickerOpen}
               onClose={() => setIsCountryPickerOpen(false)}

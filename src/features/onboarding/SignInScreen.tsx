@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,8 @@ import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import type { Schemas } from '@/services/api';
 import { size, spacing } from '@/theme';
 
-import { ContactField, normalizeContact } from './ContactField';
+import { ContactField } from './ContactField';
+import { normalizeContact } from './contacts';
 import { requestSignInCode } from './signIn';
 
 const CHANNELS = ['phone', 'email'] as const;
@@ -26,33 +28,21 @@ export function SignInScreen() {
   const { formatError } = useFormatter();
   const isCompact = useIsCompactScreen();
   const [channel, setChannel] = useState<Schemas['ContactChannel']>('phone');
-  const [countryCode, setCountryCode] = useState(DEFAULT_COUNTRY_CODE);
-  const [texts, setTexts] = useState({ phone: '', email: '' });
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { phone: '', email: '', countryCode: DEFAULT_COUNTRY_CODE },
+  });
   const isAvailable = useIsFeatureAvailable(channel === 'phone' ? 'sms' : 'email');
 
   const codeRequest = useMutation({
     mutationFn: (destination: string) => requestSignInCode(channel, destination),
     onSuccess: () => router.push('/enter-code'),
-    onError: (error) => setErrorMessage(formatError(error)),
+    onError: (error) => setError(channel, { message: formatError(error) }),
   });
-
-  function submitDestination() {
-    const destination = normalizeContact(channel, texts[channel], countryCode);
-    setErrorMessage(destination ? undefined : t(`onboarding.welcome.invalid.${channel}`));
-    if (destination) codeRequest.mutate(destination);
-  }
-
-  const fieldProps = {
-    isLabelHidden: true,
-    value: texts[channel],
-    errorMessage,
-    onChangeText: (text: string) => {
-      setTexts({ ...texts, [channel]: text });
-      setErrorMessage(undefined);
-    },
-    onSubmitEditing: submitDestination,
-  };
+  const submitDestination = () =>
+    void handleSubmit((values) => {
+      const destination = normalizeContact(channel, values);
+      if (destination && !codeRequest.isPending) codeRequest.mutate(destination);
+    })();
 
   return (
     <Screen
@@ -81,20 +71,18 @@ export function SignInScreen() {
       </View>
       <SegmentedControl
         value={channel}
-        onChange={(value) => {
-          setChannel(value);
-          setErrorMessage(undefined);
-        }}
+        onChange={setChannel}
         options={CHANNELS.map((value) => ({
           value,
           label: t(`onboarding.welcome.channel.${value}`),
         }))}
       />
       <ContactField
-        {...fieldProps}
+        isLabelHidden
+        key={channel}
+        control={control}
         channel={channel}
-        countryCode={countryCode}
-        onChangeCountry={setCountryCode}
+        onSubmitEditing={submitDestination}
       />
     </Screen>
   );

@@ -41,7 +41,20 @@ export function restartExpiredSignIn(): void {
   showToast(i18n.t('onboarding.welcome.expired'));
 }
 
-/** Calls the API with the token of a pending session, and returns to Welcome if it has expired. */
+/** Returns to the step at which the user can correct `error`, if that is an earlier one. */
+function returnToFailedStep(error: unknown): void {
+  if (hasErrorCode(error, 'unauthenticated')) {
+    restartExpiredSignIn();
+  } else if (hasErrorCode(error, 'account_exists')) {
+    router.dismissTo('/welcome');
+    showToast(i18n.t('account_exists', { ns: 'errors' }));
+  } else if (hasErrorCode(error, 'handle_taken')) {
+    router.dismissTo('/create-profile');
+    showToast(i18n.t('handle_taken', { ns: 'errors' }));
+  }
+}
+
+/** Calls the API with the token of a pending session. */
 async function callPendingApi<Data>(
   accessToken: string,
   sendRequest: (api: ApiClient) => Promise<ApiResult<Data>>,
@@ -49,7 +62,7 @@ async function callPendingApi<Data>(
   try {
     return await callApi(sendRequest, { accessToken });
   } catch (error) {
-    if (hasErrorCode(error, 'unauthenticated')) restartExpiredSignIn();
+    returnToFailedStep(error);
     throw error;
   }
 }

@@ -68,6 +68,7 @@ function NewPinStep({ currentPin }: { currentPin: string }) {
   return (
     <Screen header={<ScreenHeader title={t('security.changePin.title')} />}>
       <NewPinPad
+        title={t('security.changePin.newTitle')}
         onComplete={(newPin) => mutate(newPin, { onSuccess: navigateBack })}
         errorMessage={error ? formatError(error) : undefined}
         isLoading={isPending}

@@ -49,7 +49,11 @@ export function DeviceListScreen() {
     onSuccess: async () => {
       await invalidateSecurityQueries();
       setIsConfirming(false);
-      showToast(t('security.devices.done'));
+      showToast(
+        selectedSession
+          ? t('security.devices.doneOne', { name: selectedSession.deviceName })
+          : t('security.devices.doneOthers'),
+      );
     },
   });
 
@@ -142,7 +146,7 @@ function DeviceListItem({ session, onSignOut }: { session: DeviceSession; onSign
         isCurrent ? t('security.devices.activeNow') : t('security.devices.lastActive', lastActivity)
       }
       leading={<IconBadge icon={SmartphoneIcon} tone={isCurrent ? 'success' : 'primary'} />}
-      trailing={
+      accessory={
         !isCurrent && (
           <IconButton
             isPlain

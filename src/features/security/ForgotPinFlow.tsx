@@ -26,9 +26,7 @@ export function ForgotPinFlow({ onComplete, onExit }: Props) {
 
   async function finishReset({ pin, hasUsedRecoveryCode }: PinResetResult) {
     showToast(t('security.changePin.done'));
-    await replaceDeviceKey(pin, t('onboarding.fingerprint.title')).catch((error: unknown) =>
-      showToast(formatError(error)),
-    );
+    await replaceDeviceKey(pin).catch((error: unknown) => showToast(formatError(error)));
     void invalidateSecurityQueries();
     if (hasUsedRecoveryCode) setStep({ name: 'recoveryOffer', pin });
     else onComplete();

@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
-import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextButton } from '@/components/TextButton';
@@ -17,14 +15,17 @@ import { callApi, type Schemas } from '@/services/api';
 import { PinConfirmationSheet } from './PinConfirmationSheet';
 import { invalidateSecurityQueries, useSecurityStatusQuery } from './queries';
 import { createPinOptions } from './requests';
+import { SecurityStatusView } from './SecurityStatusView';
 import { SupportContact } from './SupportContact';
 
 const STATE_TONES = { none: 'primary', user: 'warning', staff: 'error' } as const;
 
+type FreezeState = keyof typeof STATE_TONES;
+
 function getFreezeState({
   isFrozenByStaff,
   isFrozenByUser,
-}: Schemas['SecurityStatus']): keyof typeof STATE_TONES {
+}: Schemas['SecurityStatus']): FreezeState {
   if (isFrozenByStaff) return 'staff';
   return isFrozenByUser ? 'user' : 'none';
 }
@@ -68,18 +69,10 @@ export function FreezeScreen() {
         </>
       }
     >
-      <ConnectivityBanner updatedAtMs={statusQuery.dataUpdatedAt} />
-      <QueryView query={{ ...statusQuery, data: state }} errorTitle={t('security.loadFailed')}>
-        {(loadedState) => (
-          <EmptyView
-            icon={SnowflakeIcon}
-            tone={STATE_TONES[loadedState]}
-            title={t(`security.freeze.${loadedState}Title`)}
-            message={t(`security.freeze.${loadedState}Message`)}
-          />
-        )}
-      </QueryView>
-      {state === 'staff' && <SupportContact contact={statusQuery.data?.supportContact} />}
+      <SecurityStatusView query={statusQuery}>
+        {(status) => <FreezeExplanation state={getFreezeState(status)} />}
+      </SecurityStatusView>
+      {state === 'staff' && <SupportContact />}
       <ErrorBanner error={freeze.error} />
       <PinConfirmationSheet
         title={t('security.freeze.unfreeze')}
@@ -88,5 +81,17 @@ export function FreezeScreen() {
         submitPin={unfreezeAccount}
       />
     </Screen>
+  );
+}
+
+function FreezeExplanation({ state }: { state: FreezeState }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyView
+      icon={SnowflakeIcon}
+      tone={STATE_TONES[state]}
+      title={t(`security.freeze.${state}Title`)}
+      message={t(`security.freeze.${state}Message`)}
+    />
   );
 }

@@ -7,16 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { DetailList } from '@/components/DetailList';
 import { EmptyView } from '@/components/EmptyView';
-import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFormatter } from '@/hooks/useFormatter';
 import { callApi, type Schemas } from '@/services/api';
 
 import { invalidateSecurityQueries, useSecurityStatusQuery } from './queries';
+import { SecurityStatusView } from './SecurityStatusView';
 
 export function PendingPinResetScreen() {
   const { t } = useTranslation();
@@ -40,9 +39,8 @@ export function PendingPinResetScreen() {
         )
       }
     >
-      <ConnectivityBanner updatedAtMs={statusQuery.dataUpdatedAt} />
       <ErrorBanner error={cancellation.error} />
-      <QueryView query={statusQuery} errorTitle={t('security.loadFailed')}>
+      <SecurityStatusView query={statusQuery}>
         {({ pinReset }) =>
           pinReset ? (
             <PinResetDetails pinReset={pinReset} />
@@ -59,7 +57,7 @@ export function PendingPinResetScreen() {
             />
           )
         }
-      </QueryView>
+      </SecurityStatusView>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { PinPad } from '@/components/PinPad';
 import { Sheet } from '@/components/Sheet';
 import type { SheetState } from '@/components/SheetModal';
+import { SheetPinPad } from '@/components/SheetPinPad';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -34,7 +34,7 @@ export function PinConfirmationSheet({ title, message, submitPin, isOpen, onClos
       <Text color="textMuted" align="center">
         {message ?? t('security.confirmWithPin')}
       </Text>
-      <PinPad
+      <SheetPinPad
         onComplete={(pin) => mutate(pin)}
         errorMessage={error ? formatError(error) : undefined}
         isLoading={isPending}

@@ -73,6 +73,7 @@ export function PinResetFlow({ accessToken, onReset, onCodeExpired, onExit }: Pr
       return (
         <ResetStepScreen onBack={onExit}>
           <NewPinPad
+            title={t('security.changePin.newTitle')}
             onComplete={(pin) => {
               setNewPin(pin);
               showMethods();

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 
 import { CodeCard } from './CodeCard';
 
@@ -17,10 +17,10 @@ export function RecoveryCodeDisplay({ code, onDone }: { code: string; onDone: ()
       header={<ScreenHeader hasBackButton={false} />}
       footer={<Button label={t('security.recovery.saved')} onPress={onDone} />}
     >
-      <Text role="heading" variant="screenTitle">
-        {t('security.recovery.displayTitle')}
-      </Text>
-      <Text color="textMuted">{t('security.recovery.displayMessage')}</Text>
+      <StepHeading
+        title={t('security.recovery.displayTitle')}
+        message={t('security.recovery.displayMessage')}
+      />
       <CodeCard label={t('security.recovery.title')} code={code} />
       <Banner icon={ShieldAlertIcon} message={t('security.recovery.warning')} />
     </Screen>

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
-import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { navigateBack } from '@/utils/navigation';
@@ -14,6 +12,7 @@ import { PinConfirmationSheet } from './PinConfirmationSheet';
 import { useSecurityStatusQuery } from './queries';
 import { RecoveryCodeDisplay } from './RecoveryCodeDisplay';
 import { createRecoveryCode } from './requests';
+import { SecurityStatusView } from './SecurityStatusView';
 
 export function RecoveryCodeScreen() {
   const { t } = useTranslation();
@@ -41,8 +40,7 @@ export function RecoveryCodeScreen() {
             )
           }
         >
-          <ConnectivityBanner updatedAtMs={statusQuery.dataUpdatedAt} />
-          <QueryView query={statusQuery} errorTitle={t('security.loadFailed')}>
+          <SecurityStatusView query={statusQuery}>
             {() => (
               <EmptyView
                 icon={LifeBuoyIcon}
@@ -51,7 +49,7 @@ export function RecoveryCodeScreen() {
                 message={t(`security.recovery.${state}Message`)}
               />
             )}
-          </QueryView>
+          </SecurityStatusView>
         </Screen>
       )}
       <PinConfirmationSheet

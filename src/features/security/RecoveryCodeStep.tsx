@@ -1,10 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { FormTextField } from '@/components/FormTextField';
+import { StepHeading } from '@/components/StepHeading';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ResetStepScreen } from './ResetStepScreen';
@@ -14,18 +14,22 @@ const MAX_INPUT_LENGTH = 64;
 
 type Props = { submission: UseMutationResult<void, unknown, string>; onBack: () => void };
 
+function removeSeparators(text: string): string {
+  return text.replace(/[^a-z0-9]/gi, '');
+}
+
 export function RecoveryCodeStep({ submission, onBack }: Props) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { code: '' } });
 
-  function submitCode() {
-    if (submission.isPending) return;
-    const code = text.replace(/[^a-z0-9]/gi, '');
-    if (code.length !== CODE_LENGTH) return setErrorMessage(t('pinReset.recoveryCode.invalid'));
-    submission.mutate(code, { onError: (error) => setErrorMessage(formatError(error)) });
-  }
+  const submitCode = () =>
+    void handleSubmit(({ code }) => {
+      if (submission.isPending) return;
+      submission.mutate(removeSeparators(code), {
+        onError: (error) => setError('code', { message: formatError(error) }),
+      });
+    })();
 
   return (
     <ResetStepScreen
@@ -34,20 +38,21 @@ export function RecoveryCodeStep({ submission, onBack }: Props) {
         <Button label={t('pinReset.title')} isLoading={submission.isPending} onPress={submitCode} />
       }
     >
-      <Text role="heading" variant="screenTitle">
-        {t('pinReset.recoveryCode.title')}
-      </Text>
-      <TextField
+      <StepHeading
+        title={t('pinReset.recoveryCode.title')}
+        message={t('pinReset.recoveryCode.message')}
+      />
+      <FormTextField
+        control={control}
+        name="code"
         label={t('security.recovery.title')}
-        hint={t('pinReset.recoveryCode.hint')}
         placeholder="XXXX-XXXX-XXXX-XXXX"
-        value={text}
-        onChangeText={(value) => {
-          setText(value);
-          setErrorMessage(undefined);
-        }}
+        validate={(text) =>
+          removeSeparators(text).length === CODE_LENGTH
+            ? undefined
+            : t('pinReset.recoveryCode.invalid')
+        }
         onSubmitEditing={submitCode}
-        errorMessage={errorMessage}
         maxLength={MAX_INPUT_LENGTH}
         autoFocus
         autoCapitalize="characters"

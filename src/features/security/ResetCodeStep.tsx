@@ -74,7 +74,7 @@ export function ResetCodeStep({ onVerified, onBack }: Props) {
             title={t(`pinReset.code.${contact.channel}`)}
             subtitle={contact.label}
             leading={<IconBadge icon={CHANNEL_ICONS[contact.channel]} />}
-            trailing={pendingChannel === contact.channel && <Spinner />}
+            accessory={pendingChannel === contact.channel && <Spinner />}
             hasChevron={!pendingChannel}
             onPress={pendingChannel ? undefined : () => codeRequest.mutate(contact)}
           />

@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
 import HeadsetIcon from 'lucide-react-native/icons/headset';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,8 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Spinner } from '@/components/Spinner';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
+import { useBiometricMethod } from '@/hooks/useBiometricMethod';
 import { useBiometricStatus } from '@/store/sessionStore';
 
 import { ResetStepScreen } from './ResetStepScreen';
@@ -22,14 +22,12 @@ type Props = {
 
 export function ResetMethodStep({ fingerprintReset, onSelect, onBack }: Props) {
   const { t } = useTranslation();
+  const { context, icon: biometricIcon } = useBiometricMethod();
   const hasFingerprint = useBiometricStatus() === 'enabled';
   const { mutate, isPending, error } = fingerprintReset;
   return (
     <ResetStepScreen onBack={onBack}>
-      <Text role="heading" variant="screenTitle">
-        {t('pinReset.method.title')}
-      </Text>
-      <Text color="textMuted">{t('pinReset.method.message')}</Text>
+      <StepHeading title={t('pinReset.method.title')} message={t('pinReset.method.message')} />
       <ErrorBanner error={error} />
       {isPending ? (
         <Spinner />
@@ -38,9 +36,9 @@ export function ResetMethodStep({ fingerprintReset, onSelect, onBack }: Props) {
           {hasFingerprint && (
             <ListItem
               hasChevron
-              title={t('common.useFingerprint')}
+              title={t('common.useFingerprint', { context })}
               subtitle={t('pinReset.method.immediate')}
-              leading={<IconBadge icon={FingerprintPatternIcon} />}
+              leading={<IconBadge icon={biometricIcon} />}
               onPress={mutate}
             />
           )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 
@@ -48,15 +48,15 @@ export function StaffResetStep({ request, onBack, onDone }: Props) {
 function ResetReceipt({ receipt, onDone }: { receipt: Receipt; onDone: () => void }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const { reference, delaySeconds, supportContact } = receipt;
+  const { reference, delaySeconds } = receipt;
   return (
     <ResetStepScreen onBack={onDone} footer={<Button label={t('common.done')} onPress={onDone} />}>
-      <Text role="heading" variant="screenTitle">
-        {t('pinReset.staff.sentTitle')}
-      </Text>
-      <Text color="textMuted">{t('pinReset.staff.sentMessage')}</Text>
+      <StepHeading
+        title={t('pinReset.staff.sentTitle')}
+        message={t('pinReset.staff.sentMessage')}
+      />
       <CodeCard label={t('pinReset.staff.reference')} code={reference} />
-      <SupportContact contact={supportContact} />
+      <SupportContact />
       <Banner
         icon={ClockIcon}
         message={t('pinReset.staff.delay', { duration: formatDuration(delaySeconds) })}

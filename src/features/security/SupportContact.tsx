@@ -8,18 +8,21 @@ import { ListItem } from '@/components/ListItem';
 import { useCopyText } from '@/hooks/useCopyText';
 import { size, useTheme } from '@/theme';
 
+import { useSupportQuery } from './queries';
+
 /** Renders nothing if the operator has configured no contact. */
-export function SupportContact({ contact }: { contact: string | undefined }) {
+export function SupportContact() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const copyText = useCopyText();
+  const contact = useSupportQuery().data?.contact;
   if (!contact) return null;
   return (
     <ListGroup>
       <ListItem
         title={t('security.support')}
         subtitle={contact}
-        trailing={<CopyIcon size={size.iconSmall} color={colors.primary} />}
+        accessory={<CopyIcon size={size.iconSmall} color={colors.primary} />}
         leading={<IconBadge icon={HeadsetIcon} />}
         onPress={() => copyText(contact)}
       />

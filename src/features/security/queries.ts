@@ -20,6 +20,14 @@ export function useDeviceSessionsQuery() {
   });
 }
 
+export function useSupportQuery() {
+  return useQuery({
+    queryKey: ['support'],
+    queryFn: () => callApi((api) => api.GET('/support')),
+    ...persistedQueryOptions,
+  });
+}
+
 export function invalidateSecurityQueries(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['security'] });
 }

@@ -16,27 +16,22 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Text } from '@/components/Text';
-import { SupportContact, useSecurityStatusQuery } from '@/features/security';
+import { formatContact } from '@/features/onboarding';
+import { SupportContact } from '@/features/security';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
-import { formatPhoneNumber } from '@/utils/phone';
 
 import { PreferenceSection } from './PreferenceSection';
 import { SecuritySection } from './SecuritySection';
 import { SettingListItem } from './SettingListItem';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export function AccountSettingsScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
-  const { data: securityStatus } = useSecurityStatusQuery();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const separator = useIsCompactScreen() ? '\n' : ' · ';
-  const contact = profile.phone
-    ? formatPhoneNumber(profile.phone).replaceAll(' ', NO_BREAK_SPACE)
-    : profile.email;
+  const contact = profile.phone ? formatContact('phone', profile.phone) : profile.email;
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <ListGroup>
@@ -69,7 +64,7 @@ export function AccountSettingsScreen() {
           />
         </ListGroup>
       </Section>
-      <SupportContact contact={securityStatus?.supportContact} />
+      <SupportContact />
       <ListGroup>
         <ListItem
           title={t('settings.signOut')}

@@ -1,19 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { CodeForm } from '@/components/CodeForm';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ContactField, normalizeContact } from '@/features/onboarding';
+import { ContactField, formatContact, normalizeContact } from '@/features/onboarding';
 import { PinConfirmationSheet } from '@/features/security';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import { useProfile } from '@/hooks/useProfile';
+import { hasErrorCode } from '@/services/api';
 import { showToast } from '@/store/toastStore';
 import { navigateBack } from '@/utils/navigation';
-import { formatPhoneNumber } from '@/utils/phone';
 
 import { confirmContactChange, type ContactChallenge, requestContactCode } from './contactChange';
 
@@ -23,28 +24,37 @@ export function ChangeContactScreen() {
   const profile = useProfile();
   const channel = useLocalSearchParams().channel === 'email' ? 'email' : 'phone';
   const isAvailable = useIsFeatureAvailable(channel === 'phone' ? 'sms' : 'email');
-  const [countryCode, setCountryCode] = useState(profile.homeCountry);
-  const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { phone: '', email: '', countryCode: profile.homeCountry },
+  });
+  const [destination, setDestination] = useState('');
   const [isPinOpen, setIsPinOpen] = useState(false);
   const [challenge, setChallenge] = useState<ContactChallenge>();
-  const destination = normalizeContact(channel, text, countryCode) ?? '';
   const title = t(`settings.contact.${channel}.${profile[channel] ? 'change' : 'add'}`);
 
   const returnToContact = () => setChallenge(undefined);
 
-  function submitDestination() {
-    if (!destination) setErrorMessage(t(`onboarding.welcome.invalid.${channel}`));
-    else if (destination === profile[channel])
-      setErrorMessage(formatErrorCode('contact_unchanged'));
-    else setIsPinOpen(true);
-  }
+  const submitDestination = () =>
+    void handleSubmit((values) => {
+      const contact = normalizeContact(channel, values) ?? '';
+      if (contact === profile[channel]) {
+        return setError(channel, { message: formatErrorCode('contact_unchanged') });
+      }
+      setDestination(contact);
+      setIsPinOpen(true);
+    })();
 
   const sendCode = (pin: string) =>
     requestContactCode({ channel, destination }, pin).then(setChallenge);
 
   async function verifyCode(challengeId: string, code: string) {
-    await confirmContactChange({ challengeId, code });
+    try {
+      await confirmContactChange({ challengeId, code });
+    } catch (error) {
+      if (!hasErrorCode(error, 'contact_taken')) throw error;
+      setError(channel, { message: formatErrorCode('contact_taken') });
+      return returnToContact();
+    }
     showToast(t(`settings.contact.${channel}.done`));
     navigateBack();
   }
@@ -64,7 +74,7 @@ export function ChangeContactScreen() {
     >
       {challenge ? (
         <CodeForm
-          destination={channel === 'phone' ? formatPhoneNumber(destination) : destination}
+          destination={formatContact(channel, destination)}
           resendAtMs={challenge.resendAtMs}
           verifyCode={(code) => verifyCode(challenge.id, code)}
           resendCode={() => sendCode(challenge.pin)}
@@ -72,17 +82,10 @@ export function ChangeContactScreen() {
       ) : (
         <ContactField
           autoFocus
+          control={control}
           channel={channel}
           hint={t(`settings.contact.${channel}.hint`)}
-          countryCode={countryCode}
-          onChangeCountry={setCountryCode}
-          value={text}
-          onChangeText={(value) => {
-            setText(value);
-            setErrorMessage(undefined);
-          }}
           onSubmitEditing={submitDestination}
-          errorMessage={errorMessage}
         />
       )}
       <PinConfirmationSheet

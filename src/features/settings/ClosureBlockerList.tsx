@@ -15,7 +15,8 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Spinner } from '@/components/Spinner';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
+import { SupportContact } from '@/features/security';
 import { useFormatter } from '@/hooks/useFormatter';
 import { callApi, type Schemas } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
@@ -70,7 +71,7 @@ export function ClosureBlockerList({ blockers }: { blockers: Blocker[] }) {
         title={t(`closure.blockers.${kind}.title`, { amount: amount && formatMoney(amount) })}
         subtitle={t(`closure.blockers.${kind}.action`)}
         leading={<IconBadge icon={KIND_ICONS[kind]} tone="warning" />}
-        trailing={kind === 'call_credit' && creditRefund.isPending && <Spinner />}
+        accessory={kind === 'call_credit' && creditRefund.isPending && <Spinner />}
         hasChevron={action !== undefined}
         onPress={action}
       />
@@ -79,12 +80,10 @@ export function ClosureBlockerList({ blockers }: { blockers: Blocker[] }) {
 
   return (
     <>
-      <Text role="heading" variant="heading">
-        {t('closure.blockedTitle')}
-      </Text>
-      <Text color="textMuted">{t('closure.blockedMessage')}</Text>
+      <StepHeading title={t('closure.blockedTitle')} message={t('closure.blockedMessage')} />
       <ErrorBanner error={creditRefund.error} />
       <ListGroup>{blockers.map(renderBlocker)}</ListGroup>
+      {blockers.some(({ kind }) => kind === 'debt') && <SupportContact />}
     </>
   );
 }

@@ -1,36 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/features/onboarding';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile, useUpdateProfileMutation } from '@/hooks/useProfile';
 import { navigateBack } from '@/utils/navigation';
 
 export function EditNameScreen() {
   const { t } = useTranslation();
-  const { formatError } = useFormatter();
   const profileUpdate = useUpdateProfileMutation();
-  const storedName = useProfile().displayName;
-  const [name, setName] = useState(storedName);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { displayName: useProfile().displayName },
+  });
 
   useEffect(() => {
     if (profileUpdate.isSuccess) navigateBack();
   }, [profileUpdate.isSuccess]);
 
-  function saveName() {
-    const displayName = name.trim();
-    if (!displayName) return setErrorMessage(t('onboarding.profile.nameInvalid'));
-    profileUpdate.mutate(
-      { displayName },
-      { onError: (error) => setErrorMessage(formatError(error)) },
-    );
-  }
+  const saveName = () =>
+    void handleSubmit(({ displayName }) =>
+      profileUpdate.mutate({ displayName: displayName.trim() }),
+    )();
 
   return (
     <Screen
@@ -39,22 +35,20 @@ export function EditNameScreen() {
         <Button label={t('common.save')} isLoading={profileUpdate.isPending} onPress={saveName} />
       }
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="displayName"
         label={t('onboarding.profile.name')}
         hint={t('onboarding.profile.message')}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          setErrorMessage(undefined);
-        }}
+        validate={(name) => (name.trim() ? undefined : t('onboarding.profile.nameInvalid'))}
         onSubmitEditing={saveName}
-        errorMessage={errorMessage}
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         autoFocus
         autoComplete="name"
         autoCapitalize="words"
       />
-      <UnsavedChangesSheet hasChanges={name !== storedName && !profileUpdate.isSuccess} />
+      <ErrorBanner error={profileUpdate.error} />
+      <UnsavedChangesSheet hasChanges={formState.isDirty && !profileUpdate.isSuccess} />
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function EditProfileScreen() {
           title={formatCountry(homeCountry)}
           subtitle={t('onboarding.profile.country')}
           leading={<Flag countryCode={homeCountry} />}
-          trailing={profileUpdate.isPending && <Spinner />}
+          accessory={profileUpdate.isPending && <Spinner />}
           onPress={() => setIsCountryPickerOpen(true)}
         />
       </ListGroup>

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import FingerprintPatternIcon from 'lucide-react-native/icons/fingerprint-pattern';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/IconBadge';
 import { SwitchListItem } from '@/components/SwitchListItem';
 import { PinConfirmationSheet } from '@/features/security';
+import { useBiometricMethod } from '@/hooks/useBiometricMethod';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getAdapters } from '@/services/adapters';
 import { disableBiometrics, enableBiometrics } from '@/services/session';
@@ -14,6 +14,7 @@ import { showToast } from '@/store/toastStore';
 
 export function FingerprintSetting() {
   const { t } = useTranslation();
+  const { context, icon: biometricIcon } = useBiometricMethod();
   const { formatError } = useFormatter();
   const isEnabled = useBiometricStatus() === 'enabled';
   const [isPinOpen, setIsPinOpen] = useState(false);
@@ -31,9 +32,9 @@ export function FingerprintSetting() {
   return (
     <>
       <SwitchListItem
-        title={t('settings.fingerprint')}
+        title={t('settings.fingerprint', { context })}
         subtitle={isAvailable ? undefined : t('settings.fingerprintUnavailable')}
-        leading={<IconBadge icon={FingerprintPatternIcon} />}
+        leading={<IconBadge icon={biometricIcon} />}
         value={isEnabled}
         isDisabled={deactivation.isPending || (!isAvailable && !isEnabled)}
         onValueChange={(shouldEnable) =>
@@ -41,10 +42,10 @@ export function FingerprintSetting() {
         }
       />
       <PinConfirmationSheet
-        title={t('settings.fingerprint')}
+        title={t('settings.fingerprint', { context })}
         isOpen={isPinOpen}
         onClose={() => setIsPinOpen(false)}
-        submitPin={(pin) => enableBiometrics(pin, t('onboarding.fingerprint.title'))}
+        submitPin={(pin) => enableBiometrics(pin)}
       />
     </>
   );

@@ -5,7 +5,7 @@ export const closure = defineMessages({
     title: 'Close account',
     loadFailed: 'We couldn’t check your account',
     blockedTitle: 'A few things first',
-    blockedMessage: 'You can close your account once these are settled.',
+    blockedMessage: 'Settle these, then close your account.',
     blockedCount_one: '{{count}} thing to settle first',
     blockedCount_other: '{{count}} things to settle first',
     blockers: {
@@ -26,7 +26,7 @@ export const closure = defineMessages({
         action: 'Wait until it has finished',
       },
       parcel: {
-        title: 'A parcel under way',
+        title: 'A parcel on its way',
         action: 'Wait for its delivery',
       },
       call: {
@@ -47,7 +47,7 @@ export const closure = defineMessages({
       'We erase your profile, messages, files, cards, addresses and reminders. Payment amounts stay in our books, without your name. This can’t be undone.',
     saveStatement: 'Save a statement first',
     submit: 'Close my account',
-    confirmMessage: 'Enter your PIN to close it for good.',
+    confirmMessage: 'Enter your PIN to close your account for good.',
     done: 'Your account is closed',
     closedUser: 'Closed account',
     closedPeerNotice: 'This person has left Tidewire.',
@@ -98,7 +98,7 @@ export const closure = defineMessages({
       'Wir löschen Profil, Nachrichten, Dateien, Karten, Adressen und Erinnerungen. Zahlungsbeträge bleiben ohne deinen Namen in unseren Büchern. Das ist endgültig.',
     saveStatement: 'Vorher Kontoauszug sichern',
     submit: 'Mein Konto schließen',
-    confirmMessage: 'Gib deine PIN ein, um es endgültig zu schließen.',
+    confirmMessage: 'Gib deine PIN ein, um dein Konto endgültig zu schließen.',
     done: 'Dein Konto ist geschlossen',
     closedUser: 'Geschlossenes Konto',
     closedPeerNotice: 'Diese Person hat Tidewire verlassen.',

@@ -10,6 +10,7 @@ export const security = defineMessages({
       title: 'Change PIN',
       currentTitle: 'Enter your current PIN',
       currentMessage: 'A new PIN signs out your other devices.',
+      newTitle: 'Choose a new PIN',
       done: 'Your new PIN is set',
     },
     devices: {
@@ -19,15 +20,16 @@ export const security = defineMessages({
       others: 'Other devices',
       activeNow: 'Active now',
       lastActive: 'Last active: {{day}}, {{time}}',
-      hint: 'Don’t recognise a device? Sign it out and change your PIN.',
+      hint: 'Not your device? Sign it out and change your PIN.',
       emptyTitle: 'No other devices',
-      emptyMessage: 'We’ll tell you as soon as another one signs in.',
+      emptyMessage: 'We’ll tell you if another one signs in.',
       signOutOne: 'Sign out {{name}}',
       signOutOthers: 'Sign out all other devices',
       confirmOne: 'Sign out {{name}}?',
       confirmOthers: 'Sign out all other devices?',
       confirmMessage: 'Access ends at once. Signing in again takes a code and your PIN.',
-      done: 'Signed out',
+      doneOne: '{{name}} is signed out',
+      doneOthers: 'Other devices are signed out',
     },
     recovery: {
       title: 'Recovery code',
@@ -50,7 +52,7 @@ export const security = defineMessages({
       title: 'Freeze account',
       noneTitle: 'Stop all outgoing payments',
       noneMessage:
-        'It works at once, on every device. Money can still come in, and you can unfreeze with your PIN.',
+        'We also try to cancel pending cash-outs and bill payments. Money can still come in, and you can unfreeze with your PIN.',
       userTitle: 'Your account is frozen',
       userMessage: 'No money can leave it. If your phone is missing, sign it out too.',
       staffTitle: 'Tidewire has frozen your account',
@@ -71,6 +73,7 @@ export const security = defineMessages({
       title: 'PIN ändern',
       currentTitle: 'Gib deine aktuelle PIN ein',
       currentMessage: 'Andere Geräte werden abgemeldet.',
+      newTitle: 'Wähle eine neue PIN',
       done: 'Deine neue PIN ist aktiv',
     },
     devices: {
@@ -80,7 +83,7 @@ export const security = defineMessages({
       others: 'Andere Geräte',
       activeNow: 'Jetzt aktiv',
       lastActive: 'Zuletzt aktiv: {{day}}, {{time}}',
-      hint: 'Du erkennst ein Gerät nicht? Melde es ab und ändere deine PIN.',
+      hint: 'Nicht dein Gerät? Melde es ab und ändere deine PIN.',
       emptyTitle: 'Keine anderen Geräte',
       emptyMessage: 'Wir sagen dir Bescheid, sobald sich ein weiteres anmeldet.',
       signOutOne: '{{name}} abmelden',
@@ -88,12 +91,13 @@ export const security = defineMessages({
       confirmOne: '{{name}} abmelden?',
       confirmOthers: 'Alle anderen Geräte abmelden?',
       confirmMessage:
-        'Der Zugriff endet sofort. Eine neue Anmeldung braucht einen Code und deine PIN.',
-      done: 'Abgemeldet',
+        'Der Zugriff endet sofort. Für eine neue Anmeldung sind ein Code und deine PIN nötig.',
+      doneOne: '{{name}} ist abgemeldet',
+      doneOthers: 'Andere Geräte sind abgemeldet',
     },
     recovery: {
       title: 'Notfallcode',
-      missingTitle: 'Nie wieder ausgesperrt',
+      missingTitle: 'Für den Fall der Fälle',
       missingMessage:
         'Mit einem Notfallcode setzt du eine vergessene PIN sofort zurück, auch auf einem neuen Handy.',
       activeTitle: 'Du hast einen Notfallcode',
@@ -102,7 +106,7 @@ export const security = defineMessages({
       create: 'Notfallcode erstellen',
       replace: 'Neuen Code erstellen',
       skip: 'Vielleicht später',
-      displayTitle: 'Schreib ihn dir auf',
+      displayTitle: 'Notiere diesen Code',
       displayMessage:
         'Bewahre ihn sicher und getrennt vom Handy auf. Er gilt einmal, und wir können ihn nicht erneut zeigen.',
       warning: 'Gib ihn nie weiter. Das Tidewire-Team fragt nie danach.',
@@ -112,9 +116,9 @@ export const security = defineMessages({
       title: 'Konto sperren',
       noneTitle: 'Alle Zahlungen stoppen',
       noneMessage:
-        'Das gilt sofort, auf jedem Gerät. Du kannst weiter Geld erhalten und die Sperre mit deiner PIN aufheben.',
+        'Wir versuchen auch, laufende Auszahlungen und Rechnungszahlungen zu stornieren. Du kannst weiter Geld erhalten und die Sperre mit deiner PIN aufheben.',
       userTitle: 'Dein Konto ist gesperrt',
-      userMessage: 'Kein Geld kann es verlassen. Wenn dein Handy weg ist, melde es außerdem ab.',
+      userMessage: 'Es geht kein Geld mehr ab. Ist dein Handy weg? Dann melde es auch ab.',
       staffTitle: 'Tidewire hat dein Konto gesperrt',
       staffMessage:
         'Dein Geld bleibt auf deinem Konto. Wende dich an den Tidewire-Support, um es zu entsperren.',

@@ -18,9 +18,12 @@ export type DeviceKeyResult =
   /** The set of enrolled fingerprints changed, which destroyed the key. */
   | { status: 'invalidated' };
 
+export type BiometricMethod = 'fingerprint' | 'faceId';
+
 /** A secret key that can be read only after a biometric check. */
 export interface Biometrics {
   isAvailable(): Promise<boolean>;
+  getMethod(): Promise<BiometricMethod>;
   /** Resolves to false if the user does not pass the prompt. */
   storeDeviceKey(secretKey: string, prompt: string): Promise<boolean>;
   readDeviceKey(prompt: string): Promise<DeviceKeyResult>;

@@ -19,6 +19,15 @@ export const biometrics: Biometrics = {
     return level === LocalAuthentication.SecurityLevel.BIOMETRIC_STRONG;
   },
 
+  async getMethod() {
+    // Android also reports face sensors that are too weak to protect a key.
+    if (Platform.OS !== 'ios') return 'fingerprint';
+    const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
+    return types.includes(LocalAuthentication.AuthenticationType.FACIAL_RECOGNITION)
+      ? 'faceId'
+      : 'fingerprint';
+  },
+
   async storeDeviceKey(secretKey, prompt) {
     // Android prompts when the item is written; iOS does not prompt for a new item.
     if (Platform.OS === 'ios') {

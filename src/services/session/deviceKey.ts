@@ -2,6 +2,7 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { getRandomValues } from 'expo-crypto';
 
+import { i18n } from '@/i18n';
 import { getAdapters } from '@/services/adapters';
 import { callApi } from '@/services/api';
 
@@ -11,9 +12,11 @@ const SECRET_KEY_BYTE_COUNT = 32;
 const MAX_SCAN_ATTEMPT_COUNT = 3;
 
 /** Creates a device key behind biometrics and enrolls it. Resolves to false if the user cancels. */
-export async function enableBiometrics(pin: string, prompt: string): Promise<boolean> {
+export async function enableBiometrics(pin: string): Promise<boolean> {
+  const { biometrics } = getAdapters();
+  const prompt = i18n.t('lock.biometricUnlock', { context: await biometrics.getMethod() });
   const secretKey = getRandomValues(new Uint8Array(SECRET_KEY_BYTE_COUNT));
-  const isStored = await getAdapters().biometrics.storeDeviceKey(bytesToHex(secretKey), prompt);
+  const isStored = await biometrics.storeDeviceKey(bytesToHex(secretKey), prompt);
   if (!isStored) return false;
 
   const publicKey = bytesToHex(ed25519.getPublicKey(secretKey));
@@ -30,10 +33,10 @@ export async function disableBiometrics(): Promise<void> {
 }
 
 /** Enrolls a new device key after the server has revoked the previous one. */
-export async function replaceDeviceKey(pin: string, prompt: string): Promise<void> {
+export async function replaceDeviceKey(pin: string): Promise<void> {
   if (getCredentials().biometricStatus === 'disabled') return;
   await disableBiometrics();
-  await enableBiometrics(pin, prompt);
+  await enableBiometrics(pin);
 }
 
 /** Prompts for a fingerprint. Resolves to undefined when the PIN must be used instead. */

@@ -23,31 +23,6 @@ const (
 // resetAttemptRule counts per session, so that another device cannot use up the owner's attempts.
 var resetAttemptRule = ratelimit.Rule{Name: "pin_reset_attempt", Limit: 10, Window: time.Hour}
 
-// ChangePIN replaces the PIN. The caller has verified the current one.
-func (s *Service) ChangePIN(ctx context.Context, session auth.Session, newPIN string) error {
-	hash, err := s.auth.HashNewPIN(ctx, newPIN)
-	if err != nil {
-		return err
-	}
-	return s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) error {
-		if err := s.auth.RequireSession(ctx, session.ID); err != nil {
-			return err
-		}
-		return s.replacePIN(ctx, user, hash, alert{kind: alertPINChanged, origin: session})
-	})
-}
-
-// CreateRecoveryCode replaces the recovery code. The caller has verified the PIN.
-func (s *Service) CreateRecoveryCode(ctx context.Context, session auth.Session) (code auth.ReadableCode, err error) {
-	err = s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) (err error) {
-		if code, err = s.auth.CreateRecoveryCode(ctx, user.ID); err != nil {
-			return err
-		}
-		return s.sendAlert(ctx, user, alert{kind: alertRecoveryCodeCreated, origin: session})
-	})
-	return code, err
-}
-
 // SendResetCode sends a one-time code to the user's contact of channel.
 func (s *Service) SendResetCode(ctx context.Context, userID uuid.UUID, channel authapi.ContactChannel) (authapi.CodeChallenge, error) {
 	user, err := s.users.GetUser(ctx, userID)
@@ -116,7 +91,7 @@ func (s *Service) runResetAttempt(
 		return users.User{}, err
 	}
 	attempt := resetAttempt{session: session, pinHash: hash}
-	err = s.runWithUserLock(ctx, *session.UserID, func(ctx context.Context, user users.User) (err error) {
+	err = s.runAsSession(ctx, session, func(ctx context.Context, user users.User) (err error) {
 		attempt.user = user
 		if attempt.verifiedContact, err = s.consumeVerification(ctx, session); err != nil {
 			return err
@@ -133,7 +108,7 @@ func (s *Service) runResetAttempt(
 // that is the sign-in code.
 func (s *Service) consumeVerification(ctx context.Context, session auth.Session) (auth.Contact, error) {
 	if session.Status == auth.SessionPending {
-		return session.Contact, s.auth.RequireSession(ctx, session.ID)
+		return session.Contact, nil
 	}
 	return s.store.deleteVerification(ctx, session.ID, s.clock.Now())
 }
@@ -146,22 +121,4 @@ func (s *Service) completeReset(ctx context.Context, attempt resetAttempt) error
 		return err
 	}
 	return s.replacePIN(ctx, attempt.user, attempt.pinHash, alert{kind: alertPINReset, origin: attempt.session})
-}
-
-// replacePIN revokes every session except the origin of changeAlert, because a device unlocks with
-// its own hash of the PIN and would keep accepting the previous one.
-func (s *Service) replacePIN(ctx context.Context, user users.User, hash auth.PINHash, changeAlert alert) error {
-	if err := s.auth.SetPINHash(ctx, user.ID, hash); err != nil {
-		return err
-	}
-	if err := s.auth.ClearPINLockouts(ctx, user.ID); err != nil {
-		return err
-	}
-	if _, err := s.store.deleteUserResets(ctx, user.ID); err != nil {
-		return err
-	}
-	if err := s.auth.RevokeOtherSessions(ctx, user.ID, changeAlert.origin.ID); err != nil {
-		return err
-	}
-	return s.sendAlert(ctx, user, changeAlert)
 }
