@@ -8,7 +8,7 @@ export const NEW_PIN = '802461';
 export const RECOVERY_CODE_PATTERN = /^(\w{4}-){3}\w{4}$/;
 
 export async function chooseNewPin(page: Page): Promise<void> {
-  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await expect(getText(page, 'Choose a new PIN')).toBeVisible();
   await typePin(page, NEW_PIN);
   await typePin(page, NEW_PIN);
 }
@@ -26,6 +26,14 @@ export async function requestStaffReset(page: Page): Promise<string> {
   await pressButton(page, /^Ask support/);
   await pressButton(page, 'Request a reset');
   return getText(page, /^\w{4}-\w{4}$/).innerText();
+}
+
+/** Completes a PIN reset from its method step, and declines a new recovery code. */
+export async function submitRecoveryCode(page: Page, recoveryCode: string): Promise<void> {
+  await pressButton(page, /^Use recovery code/);
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
+  await pressButton(page, 'Reset PIN');
+  await pressButton(page, 'Maybe later');
 }
 
 export async function closeAccount(server: DevServer, user: TestUser): Promise<void> {

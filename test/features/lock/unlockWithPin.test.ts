@@ -1,4 +1,6 @@
 import { isInFinalAttempts, unlockWithPin } from '@/features/lock/unlockWithPin';
+import { getAdapters } from '@/services/adapters';
+import { getCredentials, updateCredentials } from '@/services/session';
 import { getAccessToken } from '@/store/sessionStore';
 
 import { PIN, signIn, stubServer } from '../../support/fixtures';
@@ -43,4 +45,25 @@ test.each([
   [5, true],
 ])('after %i wrong attempts, the warning of a sign-out is %s', (failedPinCount, expected) => {
   expect(isInFinalAttempts(failedPinCount)).toBe(expected);
+});
+
+describe('after the fingerprints have changed', () => {
+  beforeEach(async () => {
+    stubServer(() => new Response(null, { status: 204 }));
+    await updateCredentials({ biometricStatus: 'invalidated' });
+  });
+
+  test('the PIN turns fingerprint unlock on again', async () => {
+    await unlockWithPin(PIN, 0);
+
+    expect(getCredentials().biometricStatus).toBe('enabled');
+  });
+
+  test('a declined prompt turns fingerprint unlock off', async () => {
+    jest.spyOn(getAdapters().biometrics, 'storeDeviceKey').mockResolvedValueOnce(false);
+
+    await unlockWithPin(PIN, 0);
+
+    expect(getCredentials().biometricStatus).toBe('disabled');
+  });
 });

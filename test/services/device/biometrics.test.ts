@@ -19,6 +19,14 @@ test.each([
   expect(await biometrics.isAvailable()).toBe(expected);
 });
 
+test('reports face recognition as Face ID on iOS only', async () => {
+  jest
+    .mocked(LocalAuthentication.supportedAuthenticationTypesAsync)
+    .mockResolvedValue([LocalAuthentication.AuthenticationType.FACIAL_RECOGNITION]);
+
+  expect(await biometrics.getMethod()).toBe(Platform.OS === 'ios' ? 'faceId' : 'fingerprint');
+});
+
 test('stores the key behind authentication', async () => {
   jest.mocked(LocalAuthentication.authenticateAsync).mockResolvedValue({ success: true });
 
