@@ -27,6 +27,11 @@ func (s *Service) OpenBalance(ctx context.Context, account Account, currency mon
 	return s.store.insertBalance(ctx, account, currency, s.clock.Now())
 }
 
+// CloseBalances makes Post and Reverse reject every credit to userID with users.ErrAccountClosed.
+func (s *Service) CloseBalances(ctx context.Context, userID uuid.UUID) error {
+	return s.store.closeBalances(ctx, userID, s.clock.Now())
+}
+
 // ListBalances returns the open balances of a user account, oldest first.
 func (s *Service) ListBalances(ctx context.Context, account Account) ([]money.Money, error) {
 	return s.store.listBalances(ctx, account)

@@ -67,3 +67,20 @@ func (s store) listFreezeSources(ctx context.Context, userID uuid.UUID) ([]Freez
 	err := s.db.Conn(ctx).Table("account_freezes").Where("user_id = ?", userID).Order("source").Pluck("source", &sources).Error
 	return sources, database.WrapError(err, "select freezes user_id=%s", userID)
 }
+
+// closeBalancesSQL writes a row for every currency, in the lock order of insertPostingSQL. A
+// concurrent credit therefore either commits first and fails the closure, or fails itself.
+const closeBalancesSQL = `
+INSERT INTO balances (user_id, account_kind, currency, amount_minor, created_at, updated_at, is_closed)
+SELECT $1::uuid, account_kind, currency, 0, $4::timestamptz, $4::timestamptz, true
+FROM unnest($2::text[]) AS account_kind, unnest($3::text[]) AS currency
+ORDER BY account_kind, currency
+ON CONFLICT (user_id, account_kind, currency) DO UPDATE SET is_closed = true`
+
+func (s store) closeBalances(ctx context.Context, userID uuid.UUID, now time.Time) error {
+	_, err := s.db.SQL(ctx).ExecContext(ctx, closeBalancesSQL, userID, userAccountKinds, money.ListCurrencies(), now)
+	if database.IsCheckViolation(err, "balances_closed") {
+		return ErrBalanceNotZero
+	}
+	return database.WrapError(err, "close balances user_id=%s", userID)
+}

@@ -20,3 +20,6 @@ var (
 	ErrAlreadyReversed   = errors.New("posting is already reversed")
 	ErrPostingIsReversal = errors.New("posting is a reversal")
 )
+
+// ErrBalanceNotZero is the error of CloseBalances for a user who still holds money.
+var ErrBalanceNotZero = errors.New("balance is not zero")

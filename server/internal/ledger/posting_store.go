@@ -14,6 +14,10 @@ import (
 	"tidewire/server/internal/users"
 )
 
+type store struct {
+	db *database.DB
+}
+
 // entry is a row of the entries table. The JSON names are read by insertPostingSQL.
 type entry struct {
 	EntryIndex    int            `json:"entry_index"`

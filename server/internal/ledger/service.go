@@ -25,10 +25,6 @@ type Service struct {
 	subscribers []Subscriber
 }
 
-type store struct {
-	db *database.DB
-}
-
 // NewService returns a Service.
 func NewService(db *database.DB, clock clock.Clock, users *users.Service) *Service {
 	return &Service{db: db, store: store{db}, clock: clock, users: users}

@@ -9,6 +9,7 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -45,10 +46,7 @@ func (h handler) ListMerchantAccounts(ctx context.Context, request merchantsapi.
 	if err != nil {
 		return nil, err
 	}
-	items := make([]merchantsapi.MerchantAccount, len(page.Items))
-	for index, account := range page.Items {
-		items[index] = merchantsapi.MerchantAccount{Merchant: account.ToAPI(), IsSuspended: account.IsSuspended, UnsettledMinor: account.UnsettledMinor}
-	}
+	items := sliceutil.Map(page.Items, MerchantAccount.ToAPI)
 	return merchantsapi.ListMerchantAccounts200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 

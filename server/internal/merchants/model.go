@@ -45,6 +45,11 @@ type MerchantAccount struct {
 	UnsettledMinor int64
 }
 
+// ToAPI returns what staff may see.
+func (a MerchantAccount) ToAPI() merchantsapi.MerchantAccount {
+	return merchantsapi.MerchantAccount{Merchant: a.Merchant.ToAPI(), IsSuspended: a.IsSuspended, UnsettledMinor: a.UnsettledMinor}
+}
+
 // merchantCharge is the state of a dynamic QR code.
 type merchantCharge struct {
 	ID          uuid.UUID

@@ -7,8 +7,10 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/reversalsapi"
+	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 // verificationTimeout replaces the request timeout, because verification reads every entry.
@@ -32,18 +34,14 @@ func (h handler) FindTransactions(ctx context.Context, request reversalsapi.Find
 	if err != nil {
 		return nil, err
 	}
-	userIDs := make([]uuid.UUID, len(page.Items))
-	for index, transaction := range page.Items {
-		userIDs[index] = transaction.UserID
-	}
+	userIDs := sliceutil.Map(page.Items, func(transaction ledger.Transaction) uuid.UUID { return transaction.UserID })
 	summaries, err := h.service.users.GetSummaries(ctx, userIDs)
 	if err != nil {
 		return nil, err
 	}
-	items := make([]reversalsapi.StaffTransaction, len(page.Items))
-	for index, transaction := range page.Items {
-		items[index] = reversalsapi.StaffTransaction{User: summaries[transaction.UserID], Transaction: transaction.ToAPI()}
-	}
+	items := sliceutil.Map(page.Items, func(transaction ledger.Transaction) reversalsapi.StaffTransaction {
+		return reversalsapi.StaffTransaction{User: summaries[transaction.UserID], Transaction: transaction.ToAPI()}
+	})
 	return reversalsapi.FindTransactions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 

@@ -12,6 +12,7 @@ import (
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/payments"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 	"tidewire/server/internal/users"
 )
@@ -118,17 +119,12 @@ func (s *Service) ListRecentRecipients(ctx context.Context, userID uuid.UUID) ([
 	if err != nil {
 		return nil, err
 	}
-	userIDs := make([]uuid.UUID, len(recipients))
-	for index, recipient := range recipients {
-		userIDs[index] = recipient.UserID
-	}
+	userIDs := sliceutil.Map(recipients, func(recipient ledger.RecentRecipient) uuid.UUID { return recipient.UserID })
 	summaries, err := s.users.GetSummaries(ctx, userIDs)
 	if err != nil {
 		return nil, err
 	}
-	items := make([]transfersapi.RecentRecipient, len(recipients))
-	for index, recipient := range recipients {
-		items[index] = transfersapi.RecentRecipient{User: summaries[recipient.UserID], Currency: recipient.Currency}
-	}
-	return items, nil
+	return sliceutil.Map(recipients, func(recipient ledger.RecentRecipient) transfersapi.RecentRecipient {
+		return transfersapi.RecentRecipient{User: summaries[recipient.UserID], Currency: recipient.Currency}
+	}), nil
 }

@@ -8,6 +8,7 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -53,10 +54,7 @@ func (h handler) ListTransactions(ctx context.Context, request walletapi.ListTra
 	if err != nil {
 		return nil, err
 	}
-	items := make([]walletapi.Transaction, len(page.Items))
-	for index, transaction := range page.Items {
-		items[index] = transaction.ToAPI()
-	}
+	items := sliceutil.Map(page.Items, func(transaction ledger.Transaction) walletapi.Transaction { return transaction.ToAPI() })
 	return walletapi.ListTransactions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
