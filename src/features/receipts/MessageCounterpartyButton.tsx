@@ -11,7 +11,7 @@ export function MessageCounterpartyButton({ user }: { user: UserSummary }) {
   const navigation = useNavigation();
 
   function openChat() {
-    // A receipt that was opened from a chat replaces that chat too, so that chats do not stack up.
+    // A receipt that was opened from a chat replaces that chat too, so the stack holds one chat.
     if (navigation.getState()?.routes.at(-2)?.name.startsWith('chats/')) router.back();
     router.replace(`/chats/new?userId=${user.id}`);
   }

@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { QueryView } from '@/components/QueryView';
+import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { LoanReceiptDetails } from '@/features/loans';
@@ -13,30 +14,40 @@ import { createTransactionQuery, formatReceiptText, ReceiptView } from '@/featur
 import { useFormatter } from '@/hooks/useFormatter';
 import { getAdapters } from '@/services/adapters';
 import type { Transaction } from '@/services/api';
+import { spacing } from '@/theme';
 import { navigateBack } from '@/utils/navigation';
 
-import {
-  ExternalPaymentReceipt,
-  getLoadedPaymentAmount,
-  isExternalPayment,
-  RepeatPaymentButton,
-} from './ExternalPaymentReceipt';
+import { getCachedPaymentAmount, isExternalPayment } from './externalPayment';
+import { ExternalPaymentReceipt } from './ExternalPaymentReceipt';
 import { MessageCounterpartyButton } from './MessageCounterpartyButton';
+import { RepeatPaymentButton } from './RepeatPaymentButton';
 import { SendAgainButton } from './SendAgainButton';
 
-/** The receipt route. It sits above the payment features, so that it can show their details. */
+/** Separate from `transactions`, because it imports features that depend on that one. */
 export function ReceiptScreen() {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { transactionId, isNew } = useLocalSearchParams<{
-    transactionId: string;
-    isNew?: string;
-  }>();
-  const query = useQuery(createTransactionQuery(transactionId));
-  const counterparty = query.data?.counterparty;
+  const params = useLocalSearchParams<{ transactionId: string; isNew?: string }>();
+  const query = useQuery(createTransactionQuery(params.transactionId));
+  return (
+    <QueryScreen
+      query={query}
+      title={t('transactions.receipt.title')}
+      errorTitle={t('transactions.receipt.loadFailed')}
+    >
+      {(transaction) => <Receipt transaction={transaction} isNew={Boolean(params.isNew)} />}
+    </QueryScreen>
+  );
+}
 
-  function shareReceipt(transaction: Transaction) {
-    const text = formatReceiptText(transaction, t, formatter, getLoadedPaymentAmount(transaction));
+function Receipt({ transaction, isNew }: { transaction: Transaction; isNew: boolean }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { counterparty, direction } = transaction;
+  const isExternal = isExternalPayment(transaction);
+  const messageButton = counterparty && <MessageCounterpartyButton user={counterparty} />;
+
+  function shareReceipt() {
+    const text = formatReceiptText(transaction, t, formatter, getCachedPaymentAmount(transaction));
     void getAdapters().systemUi.shareText(text);
   }
 
@@ -47,42 +58,40 @@ export function ReceiptScreen() {
         <ScreenHeader
           hasBackButton={!isNew}
           actions={
-            query.data && (
-              <IconButton
-                icon={ShareIcon}
-                label={t('transactions.receipt.share')}
-                onPress={() => shareReceipt(query.data)}
-              />
-            )
+            <IconButton
+              icon={ShareIcon}
+              label={t('transactions.receipt.share')}
+              onPress={shareReceipt}
+            />
           }
         />
       }
       footer={
         <>
-          {query.data && isExternalPayment(query.data) && (
-            <RepeatPaymentButton transaction={query.data} isNew={Boolean(isNew)} />
-          )}
-          {counterparty && <MessageCounterpartyButton user={counterparty} />}
+          {isExternal && <RepeatPaymentButton transaction={transaction} isNew={isNew} />}
+          {direction === 'credit' && messageButton}
           {isNew ? (
             <Button label={t('common.done')} onPress={navigateBack} />
           ) : (
-            query.data && <SendAgainButton transaction={query.data} />
+            <SendAgainButton transaction={transaction} />
           )}
         </>
       }
     >
-      <QueryView query={query} errorTitle={t('transactions.receipt.loadFailed')}>
-        {(transaction) => (
-          <>
-            {isExternalPayment(transaction) ? (
-              <ExternalPaymentReceipt transaction={transaction} />
-            ) : (
-              <ReceiptView transaction={transaction} />
-            )}
-            <LoanReceiptDetails transaction={transaction} />
-          </>
-        )}
-      </QueryView>
+      {isExternal ? (
+        <ExternalPaymentReceipt transaction={transaction} />
+      ) : (
+        <ReceiptView transaction={transaction} />
+      )}
+      <LoanReceiptDetails transaction={transaction} />
+      {direction === 'debit' && messageButton && (
+        <View style={styles.secondaryAction}>{messageButton}</View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Adjoins the footer but scrolls, so that it covers no details on a compact screen.
+  secondaryAction: { marginTop: 'auto', marginBottom: -spacing.lg },
+});

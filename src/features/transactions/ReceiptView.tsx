@@ -49,6 +49,13 @@ export function ReceiptView({ transaction, amount, children }: Props) {
         <AmountDisplay money={amount ?? receipt.amount} />
       </View>
       {receipt.failureMessage ? <Banner tone="error" message={receipt.failureMessage} /> : null}
+      {transaction.status === 'reversed' && (
+        <Banner
+          tone={tone}
+          icon={icon}
+          message={t(`transactions.receipt.reversed.${transaction.direction}`)}
+        />
+      )}
       {children}
       <Card>
         <DetailRow label={t('transactions.receipt.status')}>

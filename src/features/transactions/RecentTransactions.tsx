@@ -21,8 +21,9 @@ export function RecentTransactions({ currency }: { currency?: CurrencyCode }) {
   const query = useRecentTransactionsQuery(currency);
   const openHistory = () => router.push({ pathname: '/transactions', params: { currency } });
 
-  function renderDays(transactions: Transaction[]) {
-    if (transactions.length === 0) return <NoTransactionsView />;
+  function renderDays(firstPage: Transaction[]) {
+    if (firstPage.length === 0) return <NoTransactionsView />;
+    const transactions = firstPage.slice(0, MAX_ROW_COUNT);
     const days = [...new Set(transactions.map(({ createdAt }) => formatDay(createdAt)))];
     return (
       <>
@@ -43,14 +44,16 @@ export function RecentTransactions({ currency }: { currency?: CurrencyCode }) {
             </ListGroup>
           </Section>
         ))}
-        <TextButton label={t('common.seeAll')} onPress={openHistory} />
+        {firstPage.length > MAX_ROW_COUNT && (
+          <TextButton label={t('common.seeAll')} onPress={openHistory} />
+        )}
       </>
     );
   }
 
   return (
     <QueryView query={query} errorTitle={t('transactions.loadFailed')}>
-      {(transactions) => renderDays(transactions.slice(0, MAX_ROW_COUNT))}
+      {renderDays}
     </QueryView>
   );
 }

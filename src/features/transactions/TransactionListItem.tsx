@@ -29,7 +29,7 @@ export const TransactionListItem = memo(function TransactionListItem({
   const title = getTransactionTitle(transaction, t);
   const typeLabel = t(`transactions.types.${type}`);
   const time = formatDate(createdAt, 'time');
-  const isVoid = status === 'failed';
+  const isVoid = status === 'failed' || status === 'reversed';
   const isCredit = direction === 'credit';
   const amount = (isCredit ? '+' : '−') + formatMoney({ currency, amountMinor: totalMinor });
   const completedColor = isCredit ? 'success' : 'text';

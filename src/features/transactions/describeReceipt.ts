@@ -7,6 +7,9 @@ import { getUserFirstName, isClosedUser } from '@/utils/userNames';
 
 import { getTransactionTitle } from './presentation';
 
+/** The types whose title, such as a card's name, does not identify the kind of transaction. */
+const PREFIXED_TYPES: Transaction['type'][] = ['topup', 'cashout', 'chargeback', 'exchange'];
+
 type Receipt = {
   headline: string;
   amount: Money;
@@ -20,11 +23,12 @@ function getHeadline(transaction: Transaction, t: TFunction): string {
   const { type, status, counterparty } = transaction;
   const name = counterparty ? getUserFirstName(counterparty, t) : '';
   if (type === 'transfer_in') return t('transactions.receipt.receivedFrom', { name });
-  if (transaction.title && ['topup', 'cashout', 'chargeback'].includes(type)) {
-    return `${t(`transactions.types.${type}`)} · ${transaction.title}`;
+  if (type === 'transfer_out') {
+    return t(`transactions.receipt.${status === 'failed' ? 'notSentTo' : 'sentTo'}`, { name });
   }
-  if (type !== 'transfer_out') return getTransactionTitle(transaction, t);
-  return t(`transactions.receipt.${status === 'failed' ? 'notSentTo' : 'sentTo'}`, { name });
+  const title = getTransactionTitle(transaction, t);
+  const typeLabel = t(`transactions.types.${type}`);
+  return PREFIXED_TYPES.includes(type) && title !== typeLabel ? `${typeLabel} · ${title}` : title;
 }
 
 /** Returns the text of a receipt, for both the screen and the shared copy. */
@@ -36,6 +40,7 @@ export function describeReceipt(
   const { currency, amountMinor, feeMinor, conversion, counterparty, note, failureCode } =
     transaction;
   const isDebit = transaction.direction === 'debit';
+  const isSent = transaction.type === 'transfer_out' && transaction.status !== 'failed';
   const formatMinor = (minorUnits: number) =>
     formatter.formatMoney({ currency, amountMinor: minorUnits });
 
@@ -43,13 +48,15 @@ export function describeReceipt(
   if (counterparty && !isClosedUser(counterparty)) {
     priceDetails.push({
       label: t(`transactions.receipt.${isDebit ? 'to' : 'from'}`),
-      value: `${counterparty.displayName} · @${counterparty.handle}`,
+      value: `${counterparty.displayName} (@${counterparty.handle})`,
     });
   }
-  priceDetails.push({
-    label: t(`transactions.receipt.${transaction.type === 'transfer_out' ? 'youSent' : 'amount'}`),
-    value: formatter.formatMoney(conversion?.source ?? { currency, amountMinor }),
-  });
+  if (conversion || feeMinor > 0) {
+    priceDetails.push({
+      label: t(`transactions.receipt.${isSent ? 'youSent' : 'amount'}`),
+      value: formatter.formatMoney(conversion?.source ?? { currency, amountMinor }),
+    });
+  }
   if (isDebit || feeMinor > 0) {
     priceDetails.push({
       label: t(isDebit ? 'payments.fee' : 'payments.feeIncluded'),

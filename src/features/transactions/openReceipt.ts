@@ -5,7 +5,7 @@ import { queryClient } from '@/services/queryClient';
 
 import { createTransactionQuery } from './queries';
 
-/** Opens a receipt from data at hand, so that it shows at once and offline. */
+/** Seeds the query cache with `transaction`, so that its receipt opens without a request. */
 export function openReceipt(transaction: Transaction, { isNew = false } = {}): void {
   queryClient.setQueryData(createTransactionQuery(transaction.id).queryKey, transaction);
   router.push(`/transactions/${transaction.id}${isNew ? '?isNew=true' : ''}`);

@@ -35,10 +35,15 @@ export const transactions = defineMessages({
       reversed: 'Reversed',
     },
     receipt: {
+      title: 'Receipt',
       loadFailed: 'We couldn’t load this receipt',
       sentTo: 'Sent to {{name}}',
       notSentTo: 'Not sent to {{name}}',
       receivedFrom: 'Received from {{name}}',
+      reversed: {
+        debit: 'This payment was reversed. The money is back in your wallet.',
+        credit: 'This payment was reversed. The money went back to where it came from.',
+      },
       status: 'Status',
       to: 'To',
       from: 'From',
@@ -87,10 +92,15 @@ export const transactions = defineMessages({
       reversed: 'Storniert',
     },
     receipt: {
+      title: 'Beleg',
       loadFailed: 'Der Beleg konnte nicht geladen werden',
       sentTo: 'An {{name}} gesendet',
       notSentTo: 'Nicht an {{name}} gesendet',
       receivedFrom: 'Von {{name}} erhalten',
+      reversed: {
+        debit: 'Diese Zahlung wurde storniert. Das Geld ist wieder in deinem Wallet.',
+        credit: 'Diese Zahlung wurde storniert. Das Geld wurde zurückgebucht.',
+      },
       status: 'Status',
       to: 'An',
       from: 'Von',
