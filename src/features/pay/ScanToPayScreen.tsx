@@ -29,7 +29,7 @@ export function ScanToPayScreen() {
   function renderStatus() {
     if (isPending) return <Spinner />;
     if (error && latestLookup) {
-      // The scanner reports a code once, so a lookup that got no answer needs its own retry.
+      // The scanner reports a code once, so a lookup that got no response needs its own retry.
       const retry = { label: t('common.tryAgain'), onPress: () => lookUpMerchant(latestLookup) };
       return (
         <Banner
@@ -58,8 +58,7 @@ export function ScanToPayScreen() {
         />
       }
     >
-      <QrCodeScanner onScan={handleScan} />
-      {renderStatus()}
+      <QrCodeScanner onScan={handleScan}>{renderStatus()}</QrCodeScanner>
     </PaymentScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { PinPad } from '@/components/PinPad';
+import { SheetPinPad } from '@/components/SheetPinPad';
 import { unlockDeviceKey } from '@/services/session';
 import { useBiometricStatus } from '@/store/sessionStore';
 
@@ -41,7 +41,7 @@ export function AuthorizationPad({
   }
 
   return (
-    <PinPad
+    <SheetPinPad
       {...padProps}
       title={t('common.enterPin')}
       isDisabled={isDisabled || scan.isPending}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Action } from '@/components/Action';
@@ -69,10 +69,12 @@ export function PaymentSheet(props: PaymentSheetProps) {
     },
   });
 
-  function closeSheet() {
-    payment.reset();
-    onClose();
-  }
+  const resetPreviousResult = useEffectEvent(() => {
+    if (!payment.isPending) payment.reset();
+  });
+  useEffect(() => {
+    if (isOpen) resetPreviousResult();
+  }, [isOpen]);
 
   // From authorization until the sheet has closed, it shows the submitted order and ignores updates.
   const isAccepted = payment.data?.status === 'accepted';
@@ -82,7 +84,7 @@ export function PaymentSheet(props: PaymentSheetProps) {
 
   function renderConfirmation() {
     if (!submittedOrder) {
-      if (hasUnresolvedPayment) return <UnresolvedPaymentBanner onOpen={closeSheet} />;
+      if (hasUnresolvedPayment) return <UnresolvedPaymentBanner onOpen={onClose} />;
       if (!isOnline) return <ConnectivityBanner />;
       if (props.blockedReason && !isPricing) {
         return (
@@ -107,7 +109,7 @@ export function PaymentSheet(props: PaymentSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} isDismissible={!payment.isPending}>
+    <Sheet isOpen={isOpen} onClose={onClose} isDismissible={!payment.isPending}>
       <View style={styles.summary}>
         <Text role="heading" color="textMuted" align="center">
           {title}

@@ -19,7 +19,7 @@ export function UnresolvedPaymentBanner({ onOpen }: { onOpen?: () => void }) {
     <Banner
       icon={ClockIcon}
       message={t('payments.unresolved')}
-      action={{ label: t('payments.viewStatus'), onPress: openStatus }}
+      action={{ label: t('payments.checkStatus'), onPress: openStatus }}
     />
   );
 }

@@ -6,6 +6,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { callApi, hasErrorCode, type Money, type Schemas } from '@/services/api';
 
 const QUOTE_DEBOUNCE_MS = 200;
+/** Leaves one minute of the quote's five-minute TTL for the review. */
+const MAX_QUOTE_AGE_MS = 240_000;
 
 type PriceRequest = Omit<Schemas['QuoteRequest'], 'amountMinor'> & {
   amountMinor: number | undefined;
@@ -20,7 +22,7 @@ export type Price = {
   quote?: Schemas['Quote'];
 };
 
-function createFreePrice(money: Money): Price {
+function createSameCurrencyPrice(money: Money): Price {
   return { source: money, target: money, fee: { ...money, amountMinor: 0 }, total: money };
 }
 
@@ -44,7 +46,7 @@ function calculateShortfall(total: Money, balanceMinor: number | undefined): Mon
 export function usePrice({ amountMinor, ...request }: PriceRequest) {
   const { formatError, formatErrorCode } = useFormatter();
   const balanceMinor = useBalanceMinor(request.sourceCurrency);
-  const [settledAmountMinor] = useDebounce(amountMinor, QUOTE_DEBOUNCE_MS, { leading: true });
+  const [debouncedAmountMinor] = useDebounce(amountMinor, QUOTE_DEBOUNCE_MS, { leading: true });
   const needsQuote = amountMinor !== undefined && request.sourceCurrency !== request.targetCurrency;
 
   const quoteQuery = useQuery({
@@ -52,7 +54,7 @@ export function usePrice({ amountMinor, ...request }: PriceRequest) {
     queryFn: needsQuote
       ? () => callApi((api) => api.POST('/quotes', { body: { ...request, amountMinor } }))
       : skipToken,
-    enabled: needsQuote && amountMinor === settledAmountMinor,
+    enabled: needsQuote && amountMinor === debouncedAmountMinor,
     select: createQuotedPrice,
     // The figures under review change only through `refreshQuote`, never in the background.
     staleTime: 'static',
@@ -63,7 +65,7 @@ export function usePrice({ amountMinor, ...request }: PriceRequest) {
     if (amountMinor === undefined) return undefined;
     return needsQuote
       ? quoteQuery.data
-      : createFreePrice({ currency: request.sourceCurrency, amountMinor });
+      : createSameCurrencyPrice({ currency: request.sourceCurrency, amountMinor });
   }
 
   const price = getPrice();
@@ -74,9 +76,14 @@ export function usePrice({ amountMinor, ...request }: PriceRequest) {
     price,
     isPricing: needsQuote && (quoteQuery.isPending || quoteQuery.isFetching),
     quoteErrorMessage: quoteQuery.error ? formatError(quoteQuery.error) : undefined,
+    /** True if the quote failed because of the amount, so that a retry cannot succeed. */
+    isAmountOutOfRange: hasErrorCode(quoteQuery.error, 'amount_too_small', 'amount_too_large'),
     shortfall,
     shortfallMessage: shortfall ? formatErrorCode('insufficient_funds') : undefined,
     refreshQuote,
+    refreshExpiringQuote: () => {
+      if (needsQuote && Date.now() - quoteQuery.dataUpdatedAt > MAX_QUOTE_AGE_MS) refreshQuote();
+    },
     /** Replaces the quote if `error` says that the server no longer accepts it. */
     handleRejection: (error: unknown) => {
       if (hasErrorCode(error, 'rate_changed', 'quote_expired', 'quote_used', 'quote_mismatch')) {

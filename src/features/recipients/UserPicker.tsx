@@ -70,6 +70,7 @@ export function UserPicker({
       foldText(`${user.displayName} @${user.handle}`).includes(foldText(searchText)),
     );
   const isListed = recentUsers.some(({ handle }) => handle === typedLookup?.handle);
+  const hasNoResult = !typedLookup && recentUsers.length === 0 && !recentQuery.isLoading;
 
   return (
     <>
@@ -81,11 +82,7 @@ export function UserPicker({
           setSearchText(text);
         }}
         onSubmitEditing={() => findUser(typedLookup)}
-        hint={
-          searchText && !typedLookup && recentUsers.length === 0
-            ? t('recipients.searchHint')
-            : undefined
-        }
+        hint={hasNoResult ? t('recipients.searchHint') : undefined}
       />
       {isOnline ? (
         <ErrorBanner error={lookup.error} />
@@ -104,7 +101,7 @@ export function UserPicker({
             })}
             subtitle={t('recipients.findHint')}
             leading={<IconBadge icon={UserSearchIcon} />}
-            trailing={lookup.isPending && <Spinner />}
+            accessory={lookup.isPending && <Spinner />}
             onPress={() => findUser(typedLookup)}
           />
         )}
@@ -113,7 +110,7 @@ export function UserPicker({
             hasChevron
             title={t('recipients.contacts')}
             leading={<IconBadge icon={BookUserIcon} />}
-            trailing={lookup.isPending && <Spinner />}
+            accessory={lookup.isPending && <Spinner />}
             onPress={pickContactNumber}
           />
         )}

@@ -41,7 +41,7 @@ export function useContactNumberPicker(onPick: (phone: string) => void) {
         <Banner
           message={t('recipients.contactsDenied')}
           action={{
-            label: t('settings.title'),
+            label: t('common.openSettings'),
             onPress: () => void getAdapters().systemUi.openAppSettings(),
           }}
         />

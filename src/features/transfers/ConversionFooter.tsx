@@ -7,13 +7,17 @@ import type { ConversionForm } from './useConversionForm';
 
 export function ConversionFooter({ form }: { form: ConversionForm }) {
   const { t } = useTranslation();
-  const disabledReason = form.amountInput.amountMinor
-    ? form.shortfallMessage
-    : t('payments.enterAmount');
+
+  function getDisabledReason(): string | undefined {
+    if (form.amountInput.errorMessage || form.isAmountOutOfRange) return t('payments.changeAmount');
+    return form.amountInput.amountMinor ? form.shortfallMessage : t('payments.enterAmount');
+  }
+
+  const disabledReason = getDisabledReason();
   return (
     <>
       <AmountKeypad input={form.amountInput} />
-      {form.quoteErrorMessage ? (
+      {form.quoteErrorMessage && !disabledReason ? (
         <Button
           label={t('common.tryAgain')}
           isLoading={form.isPricing}

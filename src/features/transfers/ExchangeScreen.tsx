@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { CURRENCY_CODES, parseCurrencyCode } from '@/config/currencies';
 import { PaymentScreen } from '@/features/payments';
 import { useDefaultSourceCurrency, useWalletQuery } from '@/features/wallet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import type { CurrencyCode } from '@/services/api';
 import { parseAmountMinorParam } from '@/utils/routeParams';
@@ -18,6 +19,7 @@ import { useConversionForm } from './useConversionForm';
 
 export function ExchangeScreen() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const params = useLocalSearchParams<{
     source?: string;
     target?: string;
@@ -53,11 +55,13 @@ export function ExchangeScreen() {
           <ScreenHeader
             title={t('transfers.exchangeTitle')}
             actions={
-              <IconButton
-                icon={ArrowUpDownIcon}
-                label={t('transfers.swap')}
-                onPress={swapCurrencies}
-              />
+              isOnline && (
+                <IconButton
+                  icon={ArrowUpDownIcon}
+                  label={t('transfers.swap')}
+                  onPress={swapCurrencies}
+                />
+              )
             }
           />
         }

@@ -18,14 +18,22 @@ import { navigateBack } from '@/utils/navigation';
 import { parseAmountMinorParam } from '@/utils/routeParams';
 import { getFirstName } from '@/utils/text';
 
+import { CashOutSection } from './CashOutSection';
 import { ConversionCard } from './ConversionCard';
 import { ConversionFooter } from './ConversionFooter';
 import { ConversionReviewSheet } from './ConversionReviewSheet';
-import { useConversionForm } from './useConversionForm';
+import { type ConversionForm, useConversionForm } from './useConversionForm';
 
-type Params = Partial<
-  Record<'handle' | 'currency' | 'amountMinor' | 'fixedSide' | 'note' | 'returnsToChat', string>
->;
+type Params = {
+  handle?: string;
+  /** The side that `currency` and `amountMinor` describe. The default is the source. */
+  fixedSide?: string;
+  currency?: string;
+  amountMinor?: string;
+  targetCurrency?: string;
+  note?: string;
+  returnsToChat?: string;
+};
 
 const MAX_NOTE_LENGTH = 140;
 
@@ -47,12 +55,15 @@ function SendMoneyForm({ params }: { params: Params }) {
   const { displayCurrency } = useProfile();
   const [recipient, setRecipient] = useState<UserSummary>();
   const [isChangingRecipient, setIsChangingRecipient] = useState(false);
-  const [note, setNote] = useState(params.note ?? '');
+  const [note, setNote] = useState(params.note?.slice(0, MAX_NOTE_LENGTH) ?? '');
 
   const defaultSource = useDefaultSourceCurrency(displayCurrency);
   const defaultTarget = useDefaultTargetCurrency(recipient);
   const fixedSide = params.fixedSide === 'target' ? 'target' : 'source';
-  const linkedCurrencies = { [fixedSide]: parseCurrencyCode(params.currency) };
+  const linkedCurrencies: Partial<ConversionForm['currencies']> = {
+    target: parseCurrencyCode(params.targetCurrency),
+    [fixedSide]: parseCurrencyCode(params.currency),
+  };
   const source = linkedCurrencies.source ?? defaultSource;
   const target = linkedCurrencies.target ?? defaultTarget ?? source;
   const form = useConversionForm(
@@ -80,6 +91,7 @@ function SendMoneyForm({ params }: { params: Params }) {
             setIsChangingRecipient(false);
           }}
         />
+        <CashOutSection />
       </PaymentScreen>
     );
   }
@@ -94,7 +106,7 @@ function SendMoneyForm({ params }: { params: Params }) {
         <ListGroup>
           <UserListItem
             user={recipient}
-            trailing={
+            accessory={
               <TextButton label={t('common.change')} onPress={() => setIsChangingRecipient(true)} />
             }
           />

@@ -36,9 +36,15 @@ export function useConversionForm(
     amountInput.setText(pricing.price ? formatAmountInput(pricing.price[side], locale) : '');
   }
 
+  function setSourceAmountMinor(amountMinor: number) {
+    setFixedSide('source');
+    amountInput.setText(formatAmountInput({ currency: currencies.source, amountMinor }, locale));
+  }
+
   function openReview() {
     // The defaults follow the balances, which can change while the review is open.
     setCurrencies(currencies);
+    pricing.refreshExpiringQuote();
     setIsReviewOpen(true);
   }
 
@@ -49,6 +55,7 @@ export function useConversionForm(
     fixedSide,
     selectSide,
     amountInput,
+    setSourceAmountMinor,
     isReviewOpen,
     openReview,
     closeReview: () => setIsReviewOpen(false),

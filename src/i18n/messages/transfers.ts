@@ -4,9 +4,15 @@ export const transfers = defineMessages({
   en: {
     sendAgain: 'Send again',
     sendTitle: 'Send money',
+    cashOut: {
+      heading: 'Not on Tidewire?',
+      title: 'Cash out to them',
+      subtitle: 'To a bank account or for cash pickup',
+    },
     youSend: 'You send',
     recipientGets: '{{name}} gets',
     balance: 'Balance {{amount}}',
+    useWholeBalance: 'Uses the whole balance',
     targetCurrency: 'Receive in',
     note: 'Add a note',
     reviewTitle: 'Send to {{name}}',
@@ -24,9 +30,15 @@ export const transfers = defineMessages({
   de: {
     sendAgain: 'Erneut senden',
     sendTitle: 'Geld senden',
+    cashOut: {
+      heading: 'Nicht bei Tidewire?',
+      title: 'Geld auszahlen',
+      subtitle: 'Auf ein Bankkonto oder zur Barabholung',
+    },
     youSend: 'Du sendest',
     recipientGets: '{{name}} erhält',
     balance: 'Guthaben {{amount}}',
+    useWholeBalance: 'Verwendet das ganze Guthaben',
     targetCurrency: 'Empfangen in',
     note: 'Notiz hinzufügen',
     reviewTitle: 'An {{name}} senden',
