@@ -43,4 +43,7 @@ test('typed shop code', async ({ openApp, server }) => {
   await pressButton(page, 'Continue');
   await page.getByLabel('Amount in EUR').fill('12');
   await captureScreen(page, 'shop-amount');
+  await page.getByLabel('Amount in EUR').fill('3000');
+  await pressButton(page, 'Pay €3,000.00');
+  await captureScreen(page, 'shop-insufficient-funds');
 });

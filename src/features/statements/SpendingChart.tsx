@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CurrencyCode, Schemas } from '@/services/api';
-import { spacing, useTheme } from '@/theme';
+import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 const CHART_HEIGHT = 132;
 const BAR_GAP = spacing.md;
@@ -68,6 +68,7 @@ export function SpendingChart({ currency, months, selectedIndex, onSelect }: Pro
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {formatDate(month, 'month')}
               </Text>

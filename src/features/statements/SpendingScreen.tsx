@@ -78,12 +78,14 @@ export function SpendingScreen() {
             <>
               <ConnectivityBanner updatedAtMs={spendingQuery.dataUpdatedAt} />
               <AmountDisplay money={{ currency, amountMinor: totalMinor }} />
-              <SpendingChart
-                currency={currency}
-                months={months}
-                selectedIndex={selectedIndex}
-                onSelect={(index) => setMonthOffset(oldestOffset - index)}
-              />
+              {months.some((month) => month.totalMinor > 0) && (
+                <SpendingChart
+                  currency={currency}
+                  months={months}
+                  selectedIndex={selectedIndex}
+                  onSelect={(index) => setMonthOffset(oldestOffset - index)}
+                />
+              )}
               <TypeTotals currency={currency} types={types} />
             </>
           );

@@ -7,25 +7,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { CurrencyChip } from '@/components/CurrencyChip';
 import { DateField } from '@/components/DateField';
-import { DetailList } from '@/components/DetailList';
 import { IconButton } from '@/components/IconButton';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatIsoDate } from '@/utils/isoDates';
 
 import { getPresetPeriod, type Period, PERIOD_PRESETS, type PeriodPreset } from './periods';
-import { shareStatement, type StatementRequest, useStatementSummaryQuery } from './queries';
+import { shareStatement, useStatementSummaryQuery } from './queries';
+import { StatementTotals } from './StatementTotals';
 import { useReportCurrency } from './useReportCurrency';
 
 export function StatementScreen() {
@@ -36,6 +33,7 @@ export function StatementScreen() {
   const [selection, setSelection] = useState<PeriodPreset | Period>('thisMonth');
   const period = typeof selection === 'string' ? getPresetPeriod(selection, today) : selection;
   const request = { ...period, currency: currencyChip.value };
+  const summaryQuery = useStatementSummaryQuery(request);
   const sharing = useMutation({ mutationFn: () => shareStatement(request) });
 
   return (
@@ -53,16 +51,18 @@ export function StatementScreen() {
         />
       }
       footer={
-        <>
-          <ErrorBanner error={sharing.error} />
-          <Button
-            icon={ShareIcon}
-            label={t(isOnline ? 'statements.share' : 'common.offlineTitle')}
-            isDisabled={!isOnline}
-            isLoading={sharing.isPending}
-            onPress={sharing.mutate}
-          />
-        </>
+        (summaryQuery.data !== undefined || summaryQuery.isLoading) && (
+          <>
+            <ErrorBanner error={sharing.error} />
+            <Button
+              icon={ShareIcon}
+              label={t(isOnline ? 'statements.share' : 'common.offlineTitle')}
+              isDisabled={!isOnline}
+              isLoading={sharing.isPending}
+              onPress={sharing.mutate}
+            />
+          </>
+        )
       }
     >
       <ChipRow>
@@ -89,55 +89,21 @@ export function StatementScreen() {
         maximumDate={formatIsoDate(today)}
         onChange={(lastDate) => setSelection({ ...period, lastDate })}
       />
-      <StatementTotals request={request} />
+      <QueryView
+        query={summaryQuery}
+        errorTitle={t('statements.loadFailed')}
+        skeleton={<ListSkeleton rowCount={3} />}
+      >
+        {(summary) => (
+          <>
+            <ConnectivityBanner updatedAtMs={summaryQuery.dataUpdatedAt} />
+            <StatementTotals currency={request.currency} summary={summary} />
+            <Text variant="caption" color="textMuted" align="center">
+              {t('statements.hint')}
+            </Text>
+          </>
+        )}
+      </QueryView>
     </Screen>
-  );
-}
-
-function StatementTotals({ request }: { request: StatementRequest }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  const summaryQuery = useStatementSummaryQuery(request);
-  const formatAmount = (amountMinor: number) =>
-    formatMoney({ currency: request.currency, amountMinor });
-  return (
-    <QueryView
-      query={summaryQuery}
-      errorTitle={t('statements.loadFailed')}
-      skeleton={<ListSkeleton rowCount={3} />}
-    >
-      {(summary) => (
-        <>
-          <ConnectivityBanner updatedAtMs={summaryQuery.dataUpdatedAt} />
-          <Section title={t('statements.rowCount', { count: summary.rowCount })}>
-            <Card>
-              <DetailList
-                details={[
-                  {
-                    label: t('statements.openingBalance'),
-                    value: formatAmount(summary.openingBalanceMinor),
-                  },
-                  {
-                    label: t('statements.credits'),
-                    value: `+${formatAmount(summary.creditTotalMinor)}`,
-                  },
-                  {
-                    label: t('statements.debits'),
-                    value: `−${formatAmount(summary.debitTotalMinor)}`,
-                  },
-                  {
-                    label: t('statements.closingBalance'),
-                    value: formatAmount(summary.closingBalanceMinor),
-                  },
-                ]}
-              />
-            </Card>
-          </Section>
-          <Text variant="caption" color="textMuted">
-            {t('statements.hint')}
-          </Text>
-        </>
-      )}
-    </QueryView>
   );
 }

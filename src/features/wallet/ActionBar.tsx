@@ -9,8 +9,17 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { createThemedStyles, fontFamily, radius, size, spacing, useTheme } from '@/theme';
+import {
+  createThemedStyles,
+  fontFamily,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+  useTheme,
+} from '@/theme';
 
 export type WalletAction = { icon: LucideIcon; label: string; href: Href };
 
@@ -18,6 +27,7 @@ export type WalletAction = { icon: LucideIcon; label: string; href: Href };
 export function ActionBar({ actions }: { actions: WalletAction[] }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompactScreen();
   const isOnline = useIsOnline();
   return (
     <View style={styles.bar}>
@@ -29,10 +39,11 @@ export function ActionBar({ actions }: { actions: WalletAction[] }) {
         >
           <Icon size={size.iconLarge} color={isOnline ? colors.primary : colors.textMuted} />
           <Text
-            variant="caption"
+            variant={isCompact ? 'badge' : 'caption'}
             color={isOnline ? 'text' : 'textMuted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.label}
           >
             {label}

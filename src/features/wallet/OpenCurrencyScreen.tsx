@@ -62,7 +62,7 @@ export function OpenCurrencyScreen() {
               subtitle={currency}
               leading={<CurrencyFlag currency={currency} />}
               onPress={() => openBalance(currency)}
-              trailing={
+              accessory={
                 mutation.isPending && mutation.variables === currency ? (
                   <Spinner />
                 ) : (

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, radius, size, spacing, useTheme } from '@/theme';
 
 import type { WalletAction } from './ActionBar';
@@ -17,6 +18,7 @@ export function ServiceShortcuts() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const shortcuts: WalletAction[] = [
     { icon: ArrowLeftRightIcon, label: t('wallet.actions.exchange'), href: '/exchange' },
     { icon: BanknoteIcon, label: t('wallet.actions.cashOut'), href: '/cash-out' },
@@ -27,7 +29,11 @@ export function ServiceShortcuts() {
   return (
     <View style={styles.row}>
       {shortcuts.map(({ icon: Icon, label, href }) => (
-        <Touchable key={label} onPress={() => router.push(href)} style={styles.shortcut}>
+        <Touchable
+          key={label}
+          onPress={() => router.push(href)}
+          style={[styles.shortcut, isLargeText && styles.wideShortcut]}
+        >
           <View style={styles.tile}>
             <Icon size={size.icon} color={colors.primary} />
           </View>
@@ -46,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: -spacing.md,
   },
   shortcut: { flexGrow: 1, minWidth: '19%', alignItems: 'center', gap: spacing.xs },
+  wideShortcut: { minWidth: '33%' },
   tile: {
     width: size.tile,
     height: size.tile,

@@ -14,6 +14,8 @@ import { size, spacing, textVariants, useTheme } from '@/theme';
 
 import { useWalletQuery } from './queries';
 
+const SKELETON_HEIGHT = 36;
+
 export function TotalBalance() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,7 +31,7 @@ export function TotalBalance() {
   const VisibilityIcon = isHidden ? EyeOffIcon : EyeIcon;
 
   function renderTotal() {
-    if (isLoading) return <SkeletonBlock width="55%" height={textVariants.amount.lineHeight} />;
+    if (isLoading) return <SkeletonBlock width="55%" height={SKELETON_HEIGHT} />;
     if (wallet?.totalMinor === undefined) {
       return (
         <Text color="textMuted" align="center">
@@ -52,23 +54,31 @@ export function TotalBalance() {
         onPress={() => usePreferencesStore.setState({ areBalancesHidden: !isHidden })}
         style={styles.toggle}
       >
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" align="center" style={styles.label}>
           {label}
         </Text>
         <VisibilityIcon size={size.iconSmall} color={colors.textMuted} />
       </Touchable>
-      {renderTotal()}
+      <View style={styles.amount}>{renderTotal()}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   total: { alignItems: 'center', paddingBottom: spacing.md },
+  amount: {
+    minHeight: textVariants.amount.lineHeight,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { flexShrink: 1 },
   toggle: {
     minHeight: size.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.md,
     marginBottom: -spacing.md,
   },
 });

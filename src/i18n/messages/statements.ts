@@ -51,7 +51,7 @@ export const statements = defineMessages({
     credits: 'Eingänge',
     debits: 'Ausgänge',
     closingBalance: 'Endsaldo',
-    hint: 'Die CSV-Datei lässt sich in jeder Tabellen-App öffnen.',
+    hint: 'Jede Tabellen-App öffnet die CSV-Datei.',
     share: 'CSV teilen',
     spending: {
       title: 'Ausgaben',

@@ -15,7 +15,7 @@ export const wallet = defineMessages({
     emptyMessage: 'Hold up to 12 currencies side by side, free of charge.',
     openCurrency: 'Open currency',
     openCurrencyMessage: 'A new balance starts at zero and costs nothing.',
-    opened: '{{currency}} is open',
+    opened: '{{currency}} balance opened',
     allOpenTitle: 'You hold every currency',
     allOpenMessage: 'All 12 are already in your wallet.',
     actions: {
@@ -44,7 +44,7 @@ export const wallet = defineMessages({
     emptyMessage: 'Halte bis zu 12 Währungen nebeneinander, kostenlos.',
     openCurrency: 'Währung eröffnen',
     openCurrencyMessage: 'Ein neues Guthaben beginnt bei null und kostet nichts.',
-    opened: '{{currency}} ist eröffnet',
+    opened: '{{currency}}-Guthaben eröffnet',
     allOpenTitle: 'Du hast alle Währungen',
     allOpenMessage: 'Alle 12 sind schon in deinem Wallet.',
     actions: {
