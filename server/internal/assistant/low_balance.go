@@ -88,17 +88,13 @@ func findAmountDue(reminder reminders.Reminder, savedBillers []bills.SavedBiller
 		return event.Amount
 	case reminder.Status == reminders.StatusDismissed || event.Date.Before(today):
 		return nil
+	case event.Amount != nil || event.SavedBillerID == nil:
+		return event.Amount
 	}
 	for _, saved := range savedBillers {
-		if event.SavedBillerID == nil || saved.ID != *event.SavedBillerID || saved.LastPaidAt == nil {
-			continue
-		}
-		if isPaid := saved.LastPaidAt.After(event.Date.AddDate(0, 0, -paymentWindowDayCount)); isPaid {
-			return nil
-		}
-		if event.Amount == nil {
+		if saved.ID == *event.SavedBillerID && saved.LastAmountMinor != nil {
 			return new(money.New(saved.Biller.Currency, *saved.LastAmountMinor))
 		}
 	}
-	return event.Amount
+	return nil
 }

@@ -36,7 +36,6 @@ type Dependencies struct {
 
 // Service stores messages and evaluates alerts.
 type Service struct {
-	db            *database.DB
 	clock         clock.Clock
 	limiter       *ratelimit.Limiter
 	users         *users.Service
@@ -55,7 +54,6 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		db:            dependencies.DB,
 		clock:         dependencies.Clock,
 		limiter:       dependencies.Limiter,
 		users:         dependencies.Users,

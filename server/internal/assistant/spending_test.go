@@ -36,11 +36,18 @@ func TestGetSpendingSummary_AppliesFilters(t *testing.T) {
 	}
 }
 
-func TestGetSpendingSummary_ExcludesExchangesAndFailedPayments(t *testing.T) {
+func TestGetSpendingSummary_ExcludesFailedPayments(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	maya := server.CreateUser("Maya", money.New(money.EUR, 100_00))
 	maya.SendMoney(server.CreateUser("Leo"), money.New(money.EUR, 200_00)).RequireProblem("insufficient_funds")
+
+	require.Zero(t, getSpendingMinor(maya, "from=2027-01-01&to=2027-01-31"))
+}
+
+func TestGetSpendingSummary_ExcludesExchanges(t *testing.T) {
+	t.Parallel()
+	maya := apptest.NewServer(t).CreateUser("Maya", money.New(money.EUR, 100_00))
 	quote := maya.CreateQuote(money.EUR, money.New(money.JPY, 1600))
 	apptest.DecodeBody[walletapi.Transaction](maya.Pay("/exchanges", map[string]any{"quoteId": quote.ID}))
 

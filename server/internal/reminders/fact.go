@@ -8,7 +8,6 @@ import (
 
 	"tidewire/server/internal/api/remindersapi"
 	"tidewire/server/internal/money"
-	"tidewire/server/internal/platform/civil"
 	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/platform/usertext"
 )
@@ -31,7 +30,7 @@ func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]remindersa
 	}
 	items := make([]remindersapi.Fact, len(facts))
 	for index, fact := range facts {
-		items[index] = fact.toAPI(civil.GetDate(now))
+		items[index] = fact.toAPI(now)
 	}
 	return items, nil
 }
@@ -44,9 +43,11 @@ func (s *Service) SaveFact(ctx context.Context, userID, factID uuid.UUID, input 
 	}
 	_, err = s.applyChange(ctx, userID, func(ctx context.Context, now time.Time) error {
 		if fact.SavedBillerID != nil {
-			if _, err := s.bills.GetSavedBiller(ctx, userID, *fact.SavedBillerID); err != nil {
+			savedBiller, err := s.bills.GetSavedBiller(ctx, userID, *fact.SavedBillerID)
+			if err != nil {
 				return err
 			}
+			fact.LastPaidAt = savedBiller.LastPaidAt
 		}
 		otherCount, err := s.store.countOtherFacts(ctx, userID, factID)
 		if err != nil {
@@ -55,7 +56,7 @@ func (s *Service) SaveFact(ctx context.Context, userID, factID uuid.UUID, input 
 		if otherCount >= maxFactCount {
 			return ErrFactLimitReached.WithParameter("limit", maxFactCount)
 		}
-		saved = fact.toAPI(civil.GetDate(now))
+		saved = fact.toAPI(now)
 		s.publishChange(ctx, userID)
 		return s.store.upsertFact(ctx, fact)
 	})

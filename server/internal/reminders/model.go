@@ -9,6 +9,7 @@ import (
 
 	"tidewire/server/internal/api/remindersapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/civil"
 )
 
 // Short names for the contract's reminder statuses.
@@ -31,11 +32,22 @@ type personalFact struct {
 	Time          *string
 	Amount        *money.Money `gorm:"serializer:json"`
 	SavedBillerID *uuid.UUID
-	// BillerID is read from the saved biller.
-	BillerID *uuid.UUID `gorm:"->"`
+	// BillerID and LastPaidAt are read from the saved biller.
+	BillerID   *uuid.UUID `gorm:"->"`
+	LastPaidAt *time.Time `gorm:"->"`
 }
 
-func (f personalFact) toAPI(today time.Time) remindersapi.Fact {
+// getUnpaidFromDate returns the first date that the saved biller's last payment does not settle, or the
+// zero time without a payment.
+func (f personalFact) getUnpaidFromDate(location *time.Location) time.Time {
+	if f.LastPaidAt == nil {
+		return time.Time{}
+	}
+	return civil.GetDate(f.LastPaidAt.In(location)).AddDate(0, 0, maxPrepaymentDaysByRecurrence[f.Recurrence]+1)
+}
+
+// toAPI takes now in the user's time zone.
+func (f personalFact) toAPI(now time.Time) remindersapi.Fact {
 	fact := remindersapi.Fact{
 		ID:            f.ID,
 		Kind:          f.Kind,
@@ -46,7 +58,7 @@ func (f personalFact) toAPI(today time.Time) remindersapi.Fact {
 		Amount:        f.Amount,
 		SavedBillerID: f.SavedBillerID,
 	}
-	if nextDate, exists := findOccurrence(f.Date, f.Recurrence, today); exists {
+	if nextDate, exists := newFactSource(f, now.Location()).findOccurrence(civil.GetDate(now)); exists {
 		fact.NextDate = &types.Date{Time: nextDate}
 	}
 	return fact

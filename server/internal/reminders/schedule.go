@@ -27,20 +27,27 @@ var leadDaysByKind = map[remindersapi.ReminderKind]int{
 	remindersapi.ReminderKindCustom:         0,
 }
 
-// source is a fact or an unpaid instalment. event is its first occurrence.
-type source struct {
-	key        string
-	event      Event
-	recurrence remindersapi.Recurrence
+// maxPrepaymentDaysByRecurrence is how long before its due date a payment settles a bill. It is at most
+// half the interval, so that a late payment does not settle the next occurrence too.
+var maxPrepaymentDaysByRecurrence = map[remindersapi.Recurrence]int{
+	remindersapi.RecurrenceNone:    7,
+	remindersapi.RecurrenceDaily:   0,
+	remindersapi.RecurrenceWeekly:  3,
+	remindersapi.RecurrenceMonthly: 7,
+	remindersapi.RecurrenceYearly:  7,
 }
 
-// findOccurrence returns the first occurrence on or after earliest. Each is counted from start, so
-// a short month does not shift the later ones.
-func findOccurrence(start time.Time, recurrence remindersapi.Recurrence, earliest time.Time) (time.Time, bool) {
+// findOccurrence returns the first unpaid occurrence on or after earliest. Each is counted from the
+// first one, so a short month does not shift the later ones.
+func (s source) findOccurrence(earliest time.Time) (time.Time, bool) {
+	start := s.event.Date.Time
+	if earliest.Before(s.unpaidFromDate) {
+		earliest = s.unpaidFromDate
+	}
 	if !start.Before(earliest) {
 		return start, true
 	}
-	switch recurrence {
+	switch s.recurrence {
 	case remindersapi.RecurrenceDaily:
 		return earliest, true
 	case remindersapi.RecurrenceWeekly:
@@ -91,7 +98,7 @@ func planReminders(userID uuid.UUID, sources []source, existing []Reminder, now 
 
 func (s source) planReminders(userID uuid.UUID, existing []Reminder, now time.Time) []Reminder {
 	today := civil.GetDate(now)
-	nextDate, hasNextDate := findOccurrence(s.event.Date.Time, s.recurrence, today)
+	nextDate, hasNextDate := s.findOccurrence(today)
 	planned := slices.DeleteFunc(existing, func(reminder Reminder) bool {
 		date := reminder.Event.Date
 		isExpired := reminder.Status != StatusScheduled && date.Before(today.AddDate(0, 0, -retentionDayCount)) &&
@@ -118,6 +125,6 @@ func (s source) planReminders(userID uuid.UUID, existing []Reminder, now time.Ti
 }
 
 func (s source) hasOccurrence(event Event) bool {
-	date, exists := findOccurrence(s.event.Date.Time, s.recurrence, event.Date.Time)
+	date, exists := s.findOccurrence(event.Date.Time)
 	return exists && date.Equal(event.Date.Time) && reflect.DeepEqual(s.event.Time, event.Time)
 }

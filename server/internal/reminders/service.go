@@ -171,7 +171,7 @@ func (s *Service) applyChange(ctx context.Context, userID uuid.UUID, change func
 }
 
 func (s *Service) recomputeLocked(ctx context.Context, userID uuid.UUID, now time.Time) ([]Reminder, error) {
-	sources, err := s.listSources(ctx, userID)
+	sources, err := s.listSources(ctx, userID, now.Location())
 	if err != nil {
 		return nil, err
 	}

@@ -2,6 +2,7 @@ package reminders
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -9,7 +10,29 @@ import (
 	"tidewire/server/internal/api/remindersapi"
 )
 
-func (s *Service) listSources(ctx context.Context, userID uuid.UUID) ([]source, error) {
+// source is a fact or an unpaid instalment. event is its first occurrence.
+type source struct {
+	key        string
+	event      Event
+	recurrence remindersapi.Recurrence
+	// unpaidFromDate excludes earlier occurrences, which are paid.
+	unpaidFromDate time.Time
+}
+
+func newFactSource(fact personalFact, location *time.Location) source {
+	return source{key: "fact:" + fact.ID.String(), recurrence: fact.Recurrence, unpaidFromDate: fact.getUnpaidFromDate(location), event: Event{
+		Kind:          remindersapi.ReminderKind(fact.Kind),
+		Title:         fact.Title,
+		Date:          types.Date{Time: fact.Date},
+		Time:          fact.Time,
+		Amount:        fact.Amount,
+		FactID:        &fact.ID,
+		BillerID:      fact.BillerID,
+		SavedBillerID: fact.SavedBillerID,
+	}}
+}
+
+func (s *Service) listSources(ctx context.Context, userID uuid.UUID, location *time.Location) ([]source, error) {
 	facts, err := s.store.listFacts(ctx, userID)
 	if err != nil {
 		return nil, err
@@ -21,16 +44,7 @@ func (s *Service) listSources(ctx context.Context, userID uuid.UUID) ([]source, 
 
 	var sources []source
 	for _, fact := range facts {
-		sources = append(sources, source{key: "fact:" + fact.ID.String(), recurrence: fact.Recurrence, event: Event{
-			Kind:          remindersapi.ReminderKind(fact.Kind),
-			Title:         fact.Title,
-			Date:          types.Date{Time: fact.Date},
-			Time:          fact.Time,
-			Amount:        fact.Amount,
-			FactID:        &fact.ID,
-			BillerID:      fact.BillerID,
-			SavedBillerID: fact.SavedBillerID,
-		}})
+		sources = append(sources, newFactSource(fact, location))
 	}
 	for _, instalment := range instalments {
 		sources = append(sources, source{key: "instalment:" + instalment.ID.String(), recurrence: remindersapi.RecurrenceNone, event: Event{

@@ -21,8 +21,9 @@ type store struct {
 
 func (s store) listFacts(ctx context.Context, userID uuid.UUID) ([]personalFact, error) {
 	var facts []personalFact
-	err := s.db.Conn(ctx).Select("*, (SELECT biller_id FROM saved_billers WHERE id = saved_biller_id) AS biller_id").
-		Where("user_id = ?", userID).Order("title, id").Find(&facts).Error
+	err := s.db.Conn(ctx).Select("personal_facts.*, biller_id, last_paid_at").
+		Joins("LEFT JOIN saved_billers ON saved_billers.id = saved_biller_id").
+		Where("personal_facts.user_id = ?", userID).Order("title, personal_facts.id").Find(&facts).Error
 	return facts, database.WrapError(err, "select facts user_id=%s", userID)
 }
 
