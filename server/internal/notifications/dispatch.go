@@ -82,7 +82,7 @@ func (s *Service) loadAudience(ctx context.Context, batch []*Notification) (load
 }
 
 // dispatchNotification also pushes to a device that has a socket, because a suspended app's socket
-// looks open until its heartbeat times out. The app recognizes the duplicate by its ID.
+// looks open until its heartbeat times out. An app with a connected socket ignores the push.
 func (s *Service) dispatchNotification(ctx context.Context, notification *Notification, loaded audience) {
 	data := PushData{ID: database.NewID(), Kind: notification.Kind, Route: notification.Route}
 	userIDs := slices.DeleteFunc(notification.UserIDs, func(userID uuid.UUID) bool {

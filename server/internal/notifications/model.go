@@ -45,6 +45,9 @@ type Notification struct {
 	Amount *money.Money
 }
 
+// LocalizedText holds the title or text of a Notification in each supported language.
+type LocalizedText map[commonapi.Language]string
+
 // PushMessage is what the push gateway learns of a notification, for one device.
 type PushMessage struct {
 	Token    string                             `json:"token"`

@@ -91,10 +91,15 @@ func (s *Service) GetPreferences(ctx context.Context, userID uuid.UUID) (notific
 
 // SetPreference turns one kind on or off, on all devices of userID.
 func (s *Service) SetPreference(ctx context.Context, userID uuid.UUID, kind notificationsapi.OptionalNotificationKind, isEnabled bool) error {
+	updateKind := s.store.insertDisabledKind
 	if isEnabled {
-		return s.store.deleteDisabledKind(ctx, userID, Kind(kind))
+		updateKind = s.store.deleteDisabledKind
 	}
-	return s.store.insertDisabledKind(ctx, userID, Kind(kind))
+	if err := updateKind(ctx, userID, Kind(kind)); err != nil {
+		return err
+	}
+	s.hub.InvalidateQueries(ctx, userID, "notifications")
+	return nil
 }
 
 // RegisterPushToken replaces the session's token. It takes the token from any other session, so a

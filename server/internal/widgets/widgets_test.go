@@ -19,16 +19,23 @@ func getTotalsMinor(user *apptest.User) []int64 {
 	return apptest.DecodeBody[widgetsapi.BalanceHistory](user.Get("/widgets/balance-history")).TotalsMinor
 }
 
-func TestSaveWidgetLayout_ReplacesOnlyTheCallersLayout(t *testing.T) {
+func TestSaveWidgetLayout_ReplacesLayoutOnEveryDevice(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t)
-	maya, leo := server.CreateUser("Maya"), server.CreateUser("Leo")
+	maya := apptest.NewServer(t).CreateUser("Maya")
 	maya.Put("/widgets", widgetsapi.WidgetLayout{Widgets: []widgetsapi.Widget{}}).RequireStatus(http.StatusOK)
 
 	maya.Put("/widgets", sampleLayout).RequireStatus(http.StatusOK)
 
 	require.Equal(t, sampleLayout, apptest.DecodeBody[widgetsapi.WidgetLayout](maya.CreateSession().Get("/widgets")))
-	require.Empty(t, apptest.DecodeBody[widgetsapi.WidgetLayout](leo.Get("/widgets")).Widgets)
+}
+
+func TestGetWidgetLayout_OmitsAnotherUsersWidgets(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+
+	server.CreateUser("Maya").Put("/widgets", sampleLayout).RequireStatus(http.StatusOK)
+
+	require.Empty(t, apptest.DecodeBody[widgetsapi.WidgetLayout](server.CreateUser("Leo").Get("/widgets")).Widgets)
 }
 
 func TestSaveWidgetLayout_RejectsDuplicateType(t *testing.T) {

@@ -23,14 +23,28 @@ func TestNewRelaySender_NamesInvalidSetting(t *testing.T) {
 	}
 }
 
+func createSender(t *testing.T, handleRequest http.HandlerFunc) *push.RelaySender {
+	t.Helper()
+	relay := httptest.NewServer(handleRequest)
+	t.Cleanup(relay.Close)
+	sender, err := push.NewRelaySender(push.Config{URL: relay.URL, Token: "relay-token"})
+	require.NoError(t, err)
+	return sender
+}
+
+func TestSendPush_SendsBearerToken(t *testing.T) {
+	t.Parallel()
+	headers := make(chan string, 1)
+	sender := createSender(t, func(_ http.ResponseWriter, request *http.Request) { headers <- request.Header.Get("Authorization") })
+
+	require.NoError(t, sender.SendPush(t.Context(), notifications.PushMessage{}))
+
+	require.Equal(t, "Bearer relay-token", <-headers)
+}
+
 func TestSendPush_ReportsStatusOfFailedRequest(t *testing.T) {
 	t.Parallel()
-	relay := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
-		writer.WriteHeader(http.StatusBadGateway)
-	}))
-	defer relay.Close()
-	sender, err := push.NewRelaySender(push.Config{URL: relay.URL, Token: "token"})
-	require.NoError(t, err)
+	sender := createSender(t, func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusBadGateway) })
 
 	require.ErrorContains(t, sender.SendPush(t.Context(), notifications.PushMessage{}), "status=502")
 }
