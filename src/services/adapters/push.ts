@@ -15,7 +15,10 @@ export type PushEvent = {
 export interface PushGateway {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
-  /** Has the server push to this device for the session of `token`. A device without push skips it. */
+  /**
+   * Registers this device for pushes to the session of `token`. It rejects without a device token:
+   * while offline, and always in an Android build without Firebase.
+   */
   register(token: string): Promise<void>;
   /** Also reports a tap that preceded the call, such as the one that launched the app. */
   onReceive(callback: (event: PushEvent) => void): Unsubscribe;

@@ -35,22 +35,33 @@ function getEventCalendars() {
   return ExpoCalendar.getCalendars(ExpoCalendar.EntityTypes.EVENT);
 }
 
+function findDefaultCalendarId(calendars: ExpoCalendar.ExpoCalendar[]): string | undefined {
+  if (Platform.OS === 'android') return calendars.find(({ isPrimary }) => isPrimary)?.id;
+  try {
+    return ExpoCalendar.getDefaultCalendarSync().id;
+  } catch {
+    // It throws if iOS has no default calendar.
+    return undefined;
+  }
+}
+
+/** Contrary to its type, `source` is null for an Android calendar without an account. */
+function getAccountName(source: { name: string } | null): string {
+  return source?.name ?? '';
+}
+
 export const calendar: Calendar = {
   hasPermission: async () => (await ExpoCalendar.getCalendarPermissions()).granted,
   requestPermission: async () => (await ExpoCalendar.requestCalendarPermissions()).granted,
 
   async listCalendars() {
+    // Android lists no events of a hidden calendar, so they could never be updated or deleted.
     const calendars = (await getEventCalendars()).filter(
-      (candidate) => candidate.allowsModifications,
+      ({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false,
     );
-    if (calendars.length === 0) return [];
-    const defaultId = (
-      Platform.OS === 'ios'
-        ? ExpoCalendar.getDefaultCalendarSync()
-        : calendars.find(({ isPrimary }) => isPrimary)
-    )?.id;
+    const defaultId = findDefaultCalendarId(calendars);
     return calendars
-      .map(({ id, title, source }) => ({ id, title, accountName: source.name }))
+      .map(({ id, title, source }) => ({ id, title, accountName: getAccountName(source) }))
       .sort((first, second) => Number(second.id === defaultId) - Number(first.id === defaultId));
   },
 

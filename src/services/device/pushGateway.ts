@@ -40,9 +40,7 @@ export const pushGateway: PushGateway = {
 
   async register(accessToken) {
     await createAndroidChannel();
-    // An Android build without Firebase has no device token.
-    const deviceToken = await Notifications.getDevicePushTokenAsync().catch(() => undefined);
-    if (!deviceToken) return;
+    const deviceToken = await Notifications.getDevicePushTokenAsync();
     const platform = Platform.OS === 'ios' ? 'ios' : 'android';
     const body = { platform, token: String(deviceToken.data) } as const;
     await callApi((api) => api.PUT('/notifications/push-token', { body }), { accessToken });

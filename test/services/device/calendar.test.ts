@@ -19,10 +19,11 @@ jest.mock('expo-calendar', () => ({
   getCalendars: () =>
     Promise.resolve([
       { ...mockCalendar, id: 'holidays', allowsModifications: false },
-      { ...mockCalendar, id: 'work', isPrimary: false },
+      { ...mockCalendar, id: 'hidden', isVisible: false },
+      { ...mockCalendar, id: 'work', isPrimary: false, source: null },
       mockCalendar,
     ]),
-  getDefaultCalendarSync: () => mockCalendar,
+  getDefaultCalendarSync: jest.fn(() => mockCalendar),
   requestCalendarPermissions: jest.fn(),
 }));
 
@@ -41,8 +42,24 @@ test('reports a denied permission', async () => {
   expect(await calendar.requestPermission()).toBe(false);
 });
 
-test('lists the writable calendars, the default one first', async () => {
+test('lists the visible, writable calendars, the default one first', async () => {
   expect(await calendar.listCalendars()).toMatchObject([{ id: 'personal' }, { id: 'work' }]);
+});
+
+test('lists a calendar without an account', async () => {
+  expect(await calendar.listCalendars()).toContainEqual({
+    id: 'work',
+    title: 'Personal',
+    accountName: '',
+  });
+});
+
+test('lists the calendars if the lookup of the default one fails', async () => {
+  jest.mocked(ExpoCalendar.getDefaultCalendarSync).mockImplementationOnce(() => {
+    throw new Error('default calendar not found');
+  });
+
+  expect(await calendar.listCalendars()).toHaveLength(2);
 });
 
 test('creates an all-day event in UTC on Android and in local time on iOS', async () => {

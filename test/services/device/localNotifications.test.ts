@@ -18,7 +18,9 @@ const notification = {
   route: '/assistant',
 };
 
-test('schedules under a stable ID, on a channel that it creates on Android', async () => {
+afterEach(() => jest.clearAllMocks());
+
+test('schedules under a stable ID, with the route in its data', async () => {
   await localNotifications.scheduleNotification(notification);
 
   expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
@@ -28,6 +30,11 @@ test('schedules under a stable ID, on a channel that it creates on Android', asy
       trigger: { type: 'date', date: notification.date, channelId: 'reminders' },
     },
   ]);
+});
+
+test('creates the channel only on Android', async () => {
+  await localNotifications.scheduleNotification(notification);
+
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
     Platform.OS === 'android' ? 1 : 0,
   );
