@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
-import { useAlerts } from './alerts/AlertBanners';
+import { useAlerts } from './alerts/queries';
 import { useRecentMessagesQuery } from './chat/queries';
 
 /** Opens the assistant. A dot marks unread reminders and open alerts. */

@@ -5,13 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationPreferencesQuery, usePushPermissionQuery } from '@/features/notifications';
 import { useFormatter } from '@/hooks/useFormatter';
 import { callApi } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
+import { useRealtimeEvent } from '@/services/realtime';
 import { getAccessToken } from '@/store/sessionStore';
 
+import { invalidateAlerts } from './alerts/queries';
 import { useCalendarStore } from './calendar/calendarStore';
 import { buildCalendarEvents, startCalendarErasure, syncCalendar } from './calendar/syncCalendar';
 import { useCalendarConnection } from './calendar/useCalendarConnection';
 import { type Reminder, remindersQuery } from './reminders/queries';
 import { syncNotifications } from './reminders/syncNotifications';
+
+const ALERT_SOURCE_ROOTS = ['wallet', 'reminders', 'parcels', 'linkedMethods'];
+
+/** Alerts derive from other features' data, and a payment can settle a bill's reminder. */
+function useDerivedQueryInvalidation() {
+  useRealtimeEvent('request:update', invalidateAlerts);
+  useRealtimeEvent('queries:invalidate', ({ roots }) => {
+    if (roots.some((root) => ALERT_SOURCE_ROOTS.includes(root))) invalidateAlerts();
+    if (roots.includes('wallet')) void queryClient.invalidateQueries({ queryKey: ['reminders'] });
+  });
+}
 
 function useNotificationSync(reminders: Reminder[] | undefined) {
   const { t } = useTranslation();
@@ -73,9 +87,10 @@ function useCalendarSync(reminders: Reminder[] | undefined) {
   }, [reminders, isAllowed, calendar, checkedAtMs, t, writeEvents]);
 }
 
-/** Keeps the device's notifications and calendar events in step with the reminders. */
+/** Keeps the device's notifications and calendar events in sync with the reminders. */
 export function ReminderSync() {
   const { data: reminders } = useQuery(remindersQuery);
+  useDerivedQueryInvalidation();
   useNotificationSync(reminders);
   useCalendarSync(reminders);
   return null;

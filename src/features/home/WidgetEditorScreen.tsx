@@ -35,7 +35,6 @@ export function WidgetEditorScreen() {
       header={
         <ScreenHeader
           title={t('home.editor.title')}
-
           actions={
             mutation.isPending ? (
               <Spinner />

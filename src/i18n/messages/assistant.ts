@@ -63,17 +63,66 @@ export const assistant = defineMessages({
       send_money: 'Review and send',
       request_money: 'Review request',
     },
+    smallTalk: {
+      greeting: 'Hi {{name}}. What can I do for you?',
+      thanks: 'You’re welcome.',
+      farewell: 'Bye for now. I’m here at any hour.',
+      acknowledgement: 'I’m here if you need anything else.',
+      cancellation: 'All right, let’s leave it.',
+      help: 'I can set reminders, save dates, start a transfer or request, and tell you about your balance, spending, rates, parcels and loans.',
+    },
+    screens: {
+      topUp: { message: 'You can add money to your wallet here.', action: 'Top up' },
+      cashOut: { message: 'You can take money out of your wallet here.', action: 'Cash out' },
+      transferFees: {
+        message:
+          'Enter a person and an amount, and you’ll see the rate and any fee before you confirm.',
+        action: 'Send money',
+      },
+      bills: {
+        message: 'Choose who the bill is from, and pay it from your wallet.',
+        action: 'Pay a bill',
+      },
+      loans: {
+        message: 'Under Loans, you can see whether there’s an offer for you.',
+        action: 'See loans',
+      },
+      transactions: {
+        message: 'Your transactions show all the money that came in and went out.',
+        action: 'See transactions',
+      },
+      statement: { message: 'You can get a statement here.', action: 'Get a statement' },
+      usAddress: {
+        message:
+          'Use your US address when you order from a shop, and we’ll send the parcel on to you.',
+        action: 'See your US address',
+      },
+      reminders: {
+        message: 'To change or delete a reminder, open its date.',
+        action: 'See your dates',
+      },
+      pin: {
+        message: 'You can change your PIN here, or reset it if you’ve forgotten it.',
+        action: 'Change PIN',
+      },
+      freeze: {
+        message:
+          'If someone else may have access to your money, freeze your account now. You can unfreeze it with your PIN.',
+        action: 'Freeze account',
+      },
+    },
     answers: {
-      unknown:
-        'Sorry, I didn’t understand that. I can set reminders, save dates, start a transfer or request, and tell you about your balance, spending, rates, parcels and loans.',
+      unknown: 'Sorry, I didn’t understand that.',
       askTitle: 'What should I remind you about?',
       askDate: 'Which day is “{{title}}” for? Say “tomorrow” or “3 March”, for example.',
       datePassed: 'That time has already passed. Which day do you mean?',
-      saved: {
-        birthday: 'Saved for {{date}}. I’ll remind you the day before.',
-        document_expiry: 'Saved for {{date}}. I’ll remind you 30 days before.',
-        bill_due: 'Saved for {{date}}. I’ll remind you 3 days before.',
-        custom: 'Done. I’ll remind you on {{date}}.',
+      askTime: 'What time today? Say “at 6 pm” or “in 2 hours”, for example.',
+      reminderSet: 'Done. I’ll remind you on {{date}}.',
+      saved: 'Saved for {{date}}.',
+      leadTimes: {
+        birthday: 'I’ll remind you the day before.',
+        document_expiry: 'I’ll remind you 30 days before.',
+        bill_due: 'I’ll remind you 3 days before.',
       },
       repeats: {
         daily: 'It repeats every day.',
@@ -99,6 +148,7 @@ export const assistant = defineMessages({
       conversion: '{{source}} gets you {{target}} right now.',
       rate: 'Rate',
       fee: 'Fee',
+      percent: '{{value}}%',
       callRates: 'This is the price of a call, per started minute.',
       callCredit:
         'You have {{amount}} of call credit. Ask “How much is a call to India?” for a rate.',
@@ -178,17 +228,65 @@ export const assistant = defineMessages({
       send_money: 'Prüfen und senden',
       request_money: 'Anfrage prüfen',
     },
+    smallTalk: {
+      greeting: 'Hallo {{name}}. Was kann ich für dich tun?',
+      thanks: 'Gern geschehen.',
+      farewell: 'Bis bald. Ich bin rund um die Uhr für dich da.',
+      acknowledgement: 'Sag Bescheid, wenn du noch etwas brauchst.',
+      cancellation: 'In Ordnung, dann lassen wir das.',
+      help: 'Ich kann dich erinnern, Termine speichern, Überweisungen und Anfragen vorbereiten und Fragen zu Guthaben, Ausgaben, Kursen, Tarifen, Paketen und Krediten beantworten.',
+    },
+    screens: {
+      topUp: { message: 'Hier kannst du Geld aufladen.', action: 'Aufladen' },
+      cashOut: { message: 'Hier kannst du Geld abheben.', action: 'Abheben' },
+      transferFees: {
+        message:
+          'Gib eine Person und einen Betrag ein. Kurs und Gebühr siehst du, bevor du bestätigst.',
+        action: 'Geld senden',
+      },
+      bills: {
+        message: 'Wähle den Anbieter und bezahle mit deinem Guthaben.',
+        action: 'Rechnung bezahlen',
+      },
+      loans: {
+        message: 'Unter „Kredite“ siehst du, ob es ein Angebot für dich gibt.',
+        action: 'Kredite ansehen',
+      },
+      transactions: {
+        message: 'In deinen Umsätzen stehen alle Ein- und Ausgänge.',
+        action: 'Umsätze ansehen',
+      },
+      statement: { message: 'Hier bekommst du einen Kontoauszug.', action: 'Zum Kontoauszug' },
+      usAddress: {
+        message: 'Gib beim Bestellen deine US-Adresse an. Wir schicken dir das Paket dann weiter.',
+        action: 'US-Adresse ansehen',
+      },
+      reminders: {
+        message: 'Öffne den Termin, um seine Erinnerung zu ändern oder zu löschen.',
+        action: 'Termine ansehen',
+      },
+      pin: {
+        message: 'Hier kannst du deine PIN ändern oder zurücksetzen.',
+        action: 'PIN ändern',
+      },
+      freeze: {
+        message:
+          'Wenn jemand anderes an dein Geld kommen könnte, sperre jetzt dein Konto. Mit deiner PIN entsperrst du es wieder.',
+        action: 'Konto sperren',
+      },
+    },
     answers: {
-      unknown:
-        'Das habe ich leider nicht verstanden. Ich kann dich erinnern, Termine speichern, Überweisungen und Anfragen vorbereiten und Fragen zu Guthaben, Ausgaben, Kursen, Tarifen, Paketen und Krediten beantworten.',
+      unknown: 'Das habe ich leider nicht verstanden.',
       askTitle: 'Woran soll ich dich erinnern?',
       askDate: 'Für welchen Tag ist „{{title}}“? Schreib zum Beispiel „morgen“ oder „3. März“.',
       datePassed: 'Dieser Zeitpunkt ist schon vorbei. Welchen Tag meinst du?',
-      saved: {
-        birthday: 'Für den {{date}} gespeichert. Ich erinnere dich am Tag davor.',
-        document_expiry: 'Für den {{date}} gespeichert. Ich erinnere dich 30 Tage vorher.',
-        bill_due: 'Für den {{date}} gespeichert. Ich erinnere dich 3 Tage vorher.',
-        custom: 'Erledigt. Ich erinnere dich am {{date}}.',
+      askTime: 'Wann heute? Schreib zum Beispiel „um 18 Uhr“ oder „in 2 Stunden“.',
+      reminderSet: 'Erledigt. Ich erinnere dich am {{date}}.',
+      saved: 'Für den {{date}} gespeichert.',
+      leadTimes: {
+        birthday: 'Ich erinnere dich am Tag davor.',
+        document_expiry: 'Ich erinnere dich 30 Tage vorher.',
+        bill_due: 'Ich erinnere dich 3 Tage vorher.',
       },
       repeats: {
         daily: 'Das wiederholt sich jeden Tag.',
@@ -214,6 +312,7 @@ export const assistant = defineMessages({
       conversion: 'Für {{source}} bekommst du zurzeit {{target}}.',
       rate: 'Kurs',
       fee: 'Gebühr',
+      percent: '{{value}} %',
       callRates: 'So viel kostet ein Anruf je angefangene Minute.',
       callCredit:
         'Dein Telefonguthaben beträgt {{amount}}. Frag zum Beispiel „Was kostet ein Anruf nach Indien?“',

@@ -49,6 +49,28 @@ test('completes a reminder with the title from the next message', () => {
   expect(intent).toMatchObject({ title: 'Call Mum', date: '2027-01-09' });
 });
 
+test.each([
+  ['send Leo 20 euros', { type: 'create_reminder', title: 'Send Leo 20 euros' }],
+  ['my parcel', { type: 'create_reminder', title: 'My parcel' }],
+  ['remind me to call Mum', { type: 'create_reminder', title: 'Call Mum', date: '2027-01-09' }],
+  ['where is my parcel?', { type: 'get_parcel_status' }],
+  ['never mind', { type: 'small_talk', topic: 'cancellation' }],
+])('reads "%s" after the question for a title as %j', (text, expected) => {
+  const intent = completeIntent(
+    { type: 'create_reminder', date: '2027-01-09', recurrence: 'none' },
+    text,
+    options,
+  );
+
+  expect(intent).toMatchObject(expected);
+});
+
+test('keeps a reminder incomplete if the next message has no valid day', () => {
+  const intent = { type: 'create_reminder', title: 'Rent', recurrence: 'none' } as const;
+
+  expect(completeIntent(intent, '31/2', options)).toEqual(intent);
+});
+
 test('refuses text beyond the length limit', () => {
   expect(parseIntent(`my balance ${'x'.repeat(500)}`, options)).toEqual({ type: 'unknown' });
 });

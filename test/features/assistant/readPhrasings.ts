@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { Intent } from '../../../src/features/assistant/intents/Intent';
+import type { Intent } from '@/features/assistant/intents/Intent';
 
 export const PHRASING_TIME = new Date(2027, 0, 8, 10, 0);
 

@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import HandCoinsIcon from 'lucide-react-native/icons/hand-coins';
 import PackageIcon from 'lucide-react-native/icons/package';
@@ -8,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { useFormatter } from '@/hooks/useFormatter';
-import { callApi, type Schemas } from '@/services/api';
-import { persistedQueryOptions } from '@/services/queryClient';
+import type { Schemas } from '@/services/api';
+
+import { useAlerts } from './queries';
 
 const ICONS = {
   low_balance: WalletIcon,
@@ -18,18 +18,6 @@ const ICONS = {
   request_expiring: HandCoinsIcon,
   own_request_expiring: HandCoinsIcon,
 };
-
-/** Alerts depend on many features, so they are fetched whenever the screen comes into focus. */
-export function useAlerts(): Schemas['Alert'][] {
-  const { data } = useQuery({
-    queryKey: ['assistant', 'alerts'],
-    queryFn: () => callApi((api) => api.GET('/assistant/alerts')),
-    enabled: useIsFocused(),
-    staleTime: 0,
-    ...persistedQueryOptions,
-  });
-  return data?.items ?? [];
-}
 
 function getAlertRoute({ kind, subjectId, amount }: Schemas['Alert']): string {
   switch (kind) {

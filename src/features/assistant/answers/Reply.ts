@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from '@/i18n/formatter';
 import type { Profile, Schemas } from '@/services/api';
 
-import type { IntentOf } from '../intents/Intent';
+import type { CreationIntent } from '../intents/Intent';
 
 export const MAX_DETAIL_COUNT = 6;
 
@@ -21,5 +21,5 @@ export type Reply = {
   answer: Answer;
   shouldOpenLink?: boolean;
   /** The request that the user's next message can complete. */
-  incompleteIntent?: IntentOf<'create_reminder' | 'create_fact'>;
+  incompleteIntent?: CreationIntent;
 };

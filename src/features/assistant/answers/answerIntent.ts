@@ -4,6 +4,7 @@ import { answerPayment } from './paymentAnswers';
 import { answerCreation, answerReminderList } from './reminderAnswers';
 import type { AnswerContext, Reply } from './Reply';
 import { answerCallRate, answerNextInstalment, answerParcelStatus } from './serviceAnswers';
+import { answerScreenRequest, answerSmallTalk, answerUnknownText } from './staticAnswers';
 
 /** Answers with the user's current data. Only the two `create_` intents write anything. */
 export async function answerIntent(intent: Intent, context: AnswerContext): Promise<Reply> {
@@ -28,7 +29,11 @@ export async function answerIntent(intent: Intent, context: AnswerContext): Prom
       return { answer: await answerParcelStatus(intent, context) };
     case 'get_next_instalment':
       return { answer: await answerNextInstalment(context) };
+    case 'open_screen':
+      return { answer: answerScreenRequest(intent, context) };
+    case 'small_talk':
+      return { answer: answerSmallTalk(intent, context) };
     case 'unknown':
-      return { answer: { text: context.t('assistant.answers.unknown'), hasExamples: true } };
+      return { answer: answerUnknownText(context) };
   }
 }

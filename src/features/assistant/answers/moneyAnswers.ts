@@ -100,7 +100,10 @@ export async function answerExchangeRate(
     return {
       text: t('assistant.answers.exchangeRate', { rate: formatRate(rate) }),
       details: [
-        { label: t('assistant.answers.fee'), value: `${formatter.formatDecimal(feePercent)}%` },
+        {
+          label: t('assistant.answers.fee'),
+          value: t('assistant.answers.percent', { value: formatter.formatDecimal(feePercent) }),
+        },
       ],
       link,
     };

@@ -1,20 +1,40 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { callApi } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
 import { getDayOffset } from '@/utils/dates';
 
 import { MAX_TITLE_LENGTH } from '../facts/factForm';
 import { DEFAULT_REMINDER_TIME } from '../intents/extractSchedule';
-import type { IntentOf } from '../intents/Intent';
+import type { CreationIntent, IntentOf } from '../intents/Intent';
 import { describeEvent, getEventTitle } from '../reminders/presentation';
-import { saveFact, selectUpcoming } from '../reminders/queries';
+import { type Fact, remindersQuery, saveFact, selectUpcoming } from '../reminders/queries';
 import { findBestMatches } from './findBestMatches';
 import { type Answer, type AnswerContext, MAX_DETAIL_COUNT, type Reply } from './Reply';
 
+async function describeSavedFact(
+  { id, kind, date, nextDate = date, recurrence }: Fact,
+  { t, formatter: { formatDate } }: AnswerContext,
+): Promise<string> {
+  const reminders = await queryClient.fetchQuery({ ...remindersQuery, networkMode: 'always' });
+  const reminder = reminders.find(({ event }) => event.factId === id);
+  // The month is spelled out, so that the user notices a misread "5/1".
+  const sentences = [
+    t(kind === 'custom' ? 'assistant.answers.reminderSet' : 'assistant.answers.saved', {
+      date: formatDate(nextDate, 'longDate'),
+    }),
+  ];
+  if (kind !== 'custom' && reminder?.status === 'scheduled')
+    sentences.push(t(`assistant.answers.leadTimes.${kind}`));
+  if (recurrence !== 'none') sentences.push(t(`assistant.answers.repeats.${recurrence}`));
+  return sentences.join(' ');
+}
+
 export async function answerCreation(
-  intent: IntentOf<'create_reminder' | 'create_fact'>,
-  { t, formatter, factId }: AnswerContext,
+  intent: CreationIntent,
+  context: AnswerContext,
 ): Promise<Reply> {
+  const { t, factId } = context;
   const { title, date, recurrence } = intent;
   if (!title)
     return { answer: { text: t('assistant.answers.askTitle') }, incompleteIntent: intent };
@@ -23,41 +43,36 @@ export async function answerCreation(
       answer: { text: t('assistant.answers.askDate', { title }) },
       incompleteIntent: intent,
     };
-  const hasPassed = intent.time
-    ? parseISO(`${date}T${intent.time}`) < new Date()
-    : getDayOffset(date) < 0;
+
+  const { kind = 'custom', currency, amountMinor } = intent.type === 'create_fact' ? intent : {};
+  const time = kind === 'custom' ? (intent.time ?? DEFAULT_REMINDER_TIME) : undefined;
+  const hasPassed = time ? parseISO(`${date}T${time}`) < new Date() : getDayOffset(date) < 0;
   if (hasPassed && recurrence === 'none') {
+    const isTimeMissing = !intent.time && getDayOffset(date) === 0;
     return {
-      answer: { text: t('assistant.answers.datePassed') },
+      answer: {
+        text: t(isTimeMissing ? 'assistant.answers.askTime' : 'assistant.answers.datePassed'),
+      },
       incompleteIntent: { ...intent, date: undefined },
     };
   }
 
-  const { kind = 'custom', currency, amountMinor } = intent.type === 'create_fact' ? intent : {};
   const fact = await saveFact(factId, {
     kind,
     title: Array.from(title).slice(0, MAX_TITLE_LENGTH).join(''),
     date,
     recurrence,
-    time: kind === 'custom' ? (intent.time ?? DEFAULT_REMINDER_TIME) : undefined,
+    time,
     amount: currency && amountMinor ? { currency, amountMinor } : undefined,
-  });
-  const nextDate = fact.nextDate ?? date;
-  // The month is spelled out, so that the user notices a misread "5/1".
-  const confirmation = t(`assistant.answers.saved.${kind}`, {
-    date: formatter.formatDate(nextDate, 'longDate'),
   });
   return {
     answer: {
-      text:
-        recurrence === 'none'
-          ? confirmation
-          : `${confirmation} ${t(`assistant.answers.repeats.${recurrence}`)}`,
+      text: await describeSavedFact(fact, context),
       event: {
         kind,
         title: fact.title,
-        date: nextDate,
-        time: fact.time,
+        date: fact.nextDate ?? date,
+        time,
         amount: fact.amount,
         factId,
       },

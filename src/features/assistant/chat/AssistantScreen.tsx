@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -26,7 +27,16 @@ export function AssistantScreen() {
   const { t } = useTranslation();
   const query = useRecentMessagesQuery();
   const { draft, setDraft, sendDraft, askQuestion, pendingMessage, error } = useConversation();
+  const composerRef = useRef<TextInput>(null);
   useReadMarker(query.data);
+
+  const startDraft = useCallback(
+    (text: string) => {
+      setDraft(text);
+      composerRef.current?.focus();
+    },
+    [setDraft],
+  );
 
   return (
     <Screen
@@ -53,7 +63,7 @@ export function AssistantScreen() {
             <AssistantMessageList
               recentPage={page}
               pendingMessage={pendingMessage}
-              onSelectExample={setDraft}
+              onSelectExample={startDraft}
             />
           )}
         </QueryView>
@@ -69,6 +79,7 @@ export function AssistantScreen() {
         )}
       </View>
       <MessageComposer
+        ref={composerRef}
         label={t('assistant.composer')}
         value={draft}
         onChangeText={setDraft}

@@ -12,7 +12,8 @@ import { Section } from '@/components/Section';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { AlertBanners, useAlerts } from '../alerts/AlertBanners';
+import { AlertBanners } from '../alerts/AlertBanners';
+import { useAlerts } from '../alerts/queries';
 import { CalendarBanner } from '../calendar/CalendarControls';
 import { useCalendarConnection } from '../calendar/useCalendarConnection';
 import { useUpcomingRemindersQuery } from '../reminders/queries';

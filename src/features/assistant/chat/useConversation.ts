@@ -9,9 +9,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 
 import { answerIntent } from '../answers/answerIntent';
-import type { Reply } from '../answers/Reply';
+import type { CreationIntent } from '../intents/Intent';
 import { completeIntent, parseIntent } from '../parseIntent';
 import { saveMessage } from './queries';
+
+type Submission = { messageId: string; question: string; intentToComplete?: CreationIntent };
 
 /** Answers questions, and remembers a request that still lacks a date or a title. */
 export function useConversation() {
@@ -19,28 +21,30 @@ export function useConversation() {
   const formatter = useFormatter();
   const profile = useProfile();
   const [draft, setDraft] = useState('');
-  const [incompleteIntent, setIncompleteIntent] = useState<Reply['incompleteIntent']>();
+  const [incompleteIntent, setIncompleteIntent] = useState<CreationIntent>();
 
   const mutation = useMutation({
-    mutationFn: async ({ messageId, question }: { messageId: string; question: string }) => {
+    mutationFn: async ({ messageId, question, intentToComplete }: Submission) => {
       const options = { now: new Date(), locale: formatter.locale };
-      const parsedIntent = parseIntent(question, options);
-      const intent =
-        incompleteIntent && parsedIntent.type === 'unknown'
-          ? completeIntent(incompleteIntent, question, options)
-          : parsedIntent;
+      const intent = intentToComplete
+        ? completeIntent(intentToComplete, question, options)
+        : parseIntent(question, options);
       const reply = await answerIntent(intent, { t, formatter, profile, factId: messageId });
       await saveMessage(messageId, { question, answer: reply.answer });
       return reply;
     },
   });
 
-  function askQuestion(question: string) {
+  function askQuestion(question: string, intentToComplete?: CreationIntent) {
     if (mutation.isPending) return;
     // A retry keeps its ID, so that a lost response cannot create a second reminder.
     const isRetry = mutation.isError && mutation.variables.question === question;
     mutation.mutate(
-      { question, messageId: isRetry ? mutation.variables.messageId : randomUUID() },
+      {
+        question,
+        intentToComplete,
+        messageId: isRetry ? mutation.variables.messageId : randomUUID(),
+      },
       {
         onError: () => setDraft((currentDraft) => currentDraft || question),
         onSuccess: ({ answer, shouldOpenLink, incompleteIntent: nextIntent }) => {
@@ -56,7 +60,7 @@ export function useConversation() {
 
   function sendDraft() {
     setDraft('');
-    askQuestion(draft.trim());
+    askQuestion(draft.trim(), incompleteIntent);
   }
 
   return {

@@ -12,7 +12,7 @@ import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
-import { QueryView } from '@/components/QueryView';
+import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
@@ -41,18 +41,16 @@ export function EditFactScreen() {
 
   if (fact) return <FactEditor fact={fact} />;
   return (
-    <Screen header={<ScreenHeader title={t('facts.edit')} />}>
-      <QueryView query={query} errorTitle={t('facts.loadFailed')}>
-        {() => (
-          <EmptyView
-            icon={CalendarOffIcon}
-            title={t('facts.missingTitle')}
-            message={t('facts.missingMessage')}
-            action={{ label: t('common.back'), onPress: navigateBack }}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t('facts.edit')} query={query} errorTitle={t('facts.loadFailed')}>
+      {() => (
+        <EmptyView
+          icon={CalendarOffIcon}
+          title={t('facts.missingTitle')}
+          message={t('facts.missingMessage')}
+          action={{ label: t('common.back'), onPress: navigateBack }}
+        />
+      )}
+    </QueryScreen>
   );
 }
 
@@ -93,7 +91,6 @@ function FactEditor({ fact }: { fact?: Fact }) {
       header={
         <ScreenHeader
           title={t(fact ? 'facts.edit' : 'facts.add')}
-
           actions={
             fact && (
               <IconButton

@@ -3,20 +3,15 @@ import { router } from 'expo-router';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { GroupedList } from '@/components/GroupedList';
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
-import { ListSkeleton } from '@/components/ListSkeleton';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusBadge } from '@/components/StatusBadge';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getDayOffset } from '@/utils/dates';
 
+import { DateListScreen } from '../reminders/DateListScreen';
 import { describeEvent, getEventRoute, getEventTitle, KIND_ICONS } from '../reminders/presentation';
 import {
   type Fact,
@@ -71,39 +66,23 @@ export function PersonalDetailsScreen() {
   const { data: reminders = [] } = useQuery(remindersQuery);
   const entries = listEntries(query.data ?? [], reminders);
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <ScreenHeader title={t('facts.title')}>
-          <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />
-        </ScreenHeader>
+    <DateListScreen title={t('facts.title')} errorTitle={t('facts.loadFailed')} query={query}>
+      {() =>
+        entries.length === 0 ? (
+          <EmptyView
+            icon={IdCardIcon}
+            title={t('facts.emptyTitle')}
+            message={t('facts.emptyMessage')}
+          />
+        ) : (
+          <GroupedList
+            items={entries}
+            getKey={({ id }) => id}
+            getSectionTitle={({ event }) => t(`facts.sections.${event.kind}`)}
+            renderItem={(entry) => <EntryListItem entry={entry} />}
+          />
+        )
       }
-      footer={
-        <Button label={t('facts.add')} onPress={() => router.push('/personal-details/new')} />
-      }
-    >
-      <QueryView
-        query={query}
-        errorTitle={t('facts.loadFailed')}
-        skeleton={<ListSkeleton hasScreenInset />}
-      >
-        {() =>
-          entries.length === 0 ? (
-            <EmptyView
-              icon={IdCardIcon}
-              title={t('facts.emptyTitle')}
-              message={t('facts.emptyMessage')}
-            />
-          ) : (
-            <GroupedList
-              items={entries}
-              getKey={({ id }) => id}
-              getSectionTitle={({ event }) => t(`facts.sections.${event.kind}`)}
-              renderItem={(entry) => <EntryListItem entry={entry} />}
-            />
-          )
-        }
-      </QueryView>
-    </Screen>
+    </DateListScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { CurrencyCode, Schemas } from '../../../services/api/types';
+import type { CurrencyCode, Schemas } from '@/services/api';
 
 export type ParseOptions = {
   /** Relative dates are resolved from this instant, in the runtime's time zone. */
@@ -19,6 +19,22 @@ export type AmountParameters = {
   currency?: CurrencyCode;
   amountMinor?: number;
 };
+
+export type SmallTalkTopic =
+  'greeting' | 'thanks' | 'farewell' | 'acknowledgement' | 'cancellation' | 'help';
+
+export type ScreenName =
+  | 'topUp'
+  | 'cashOut'
+  | 'transferFees'
+  | 'bills'
+  | 'loans'
+  | 'transactions'
+  | 'statement'
+  | 'usAddress'
+  | 'reminders'
+  | 'pin'
+  | 'freeze';
 
 export type Intent =
   | ({ type: 'create_reminder'; title?: string } & Schedule)
@@ -43,9 +59,14 @@ export type Intent =
   | { type: 'get_parcel_status'; search?: string }
   | { type: 'get_next_instalment' }
   | ({ type: 'send_money' | 'request_money'; recipient?: string; note?: string } & AmountParameters)
+  | { type: 'open_screen'; screen: ScreenName }
+  | { type: 'small_talk'; topic: SmallTalkTopic }
   | { type: 'unknown' };
 
 export type IntentOf<Type extends Intent['type']> = Intent & { type: Type };
+
+/** A request to save a date. It may still lack its day or its title. */
+export type CreationIntent = IntentOf<'create_reminder' | 'create_fact'>;
 
 /** Returns undefined if the text is not of the rule's kind. */
 export type IntentRule = (text: string, options: ParseOptions) => Intent | undefined;

@@ -54,6 +54,7 @@ const REWRITES: [RegExp, string][] = [
   [compileWords(/(?:am|dieses|nächstes) wochenende/), 'am Samstag'],
   [compileWords(/nächste woche (?:am )?(\w+tag|mittwoch)/), '$1 nächste Woche'],
   [compileWords(/übernächste woche/), 'in 2 Wochen'],
+  // These two restore the umlaut of "uebermorgen" and "naechste".
   [compileWords(/übermorgen/), 'übermorgen'],
   [compileWords(/nächste([nms]?)/), 'nächste$1'],
 ];

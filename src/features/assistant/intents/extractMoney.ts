@@ -1,5 +1,5 @@
-import type { CurrencyCode } from '../../../services/api/types';
-import { parseAmount } from '../../../utils/money';
+import type { CurrencyCode } from '@/services/api';
+import { parseAmount } from '@/utils/money';
 import type { AmountParameters } from './Intent';
 import { collapseSpaces } from './patterns';
 import { replaceNumberWords } from './replaceNumberWords';
@@ -21,10 +21,13 @@ const CURRENCY_NAMES: Record<CurrencyCode, RegExp> = {
   JPY: /jpy|¥|(?:japanese )?yen/,
 };
 const CODES = Object.keys(CURRENCY_NAMES) as CurrencyCode[];
+const CURRENCY_GROUPS = CODES.map((code) => `(${CURRENCY_NAMES[code].source})`).join('|');
+/** Has one capture group per currency. A name may start a German compound: "Dollarkurs". */
 const CURRENCY = new RegExp(
-  `(?<![a-zß-ž@])(?:${CODES.map((code) => `(${CURRENCY_NAMES[code].source})`).join('|')})(?=kurs|konto|guthaben|[^a-zß-ž]|$)`,
+  `(?<![a-zß-ž@])(?:${CURRENCY_GROUPS})(?=kurs|konto|guthaben|[^a-zß-ž]|$)`,
   'gi',
 );
+/** Digits with any grouping, unless they belong to a handle, a phone number or a date. */
 const NUMBER = /(?<![\w@+.,-])\d+(?:[.,']\d+| \d{3}(?!\d))*(?![\w/])/;
 
 type CurrencyMention = { currency: CurrencyCode; index: number; endIndex: number };
@@ -66,7 +69,9 @@ export function extractAmount(
   if (!candidate) return { currency: mentions[0]?.currency, remainder: removeCurrencies(text) };
 
   const { amountText, index, endIndex, mention } = candidate;
-  const remainder = `${text.slice(0, Math.min(index, mention?.index ?? index))}\t${text.slice(Math.max(endIndex, mention?.endIndex ?? 0))}`;
+  const prefix = text.slice(0, Math.min(index, mention?.index ?? index));
+  const suffix = text.slice(Math.max(endIndex, mention?.endIndex ?? 0));
+  const remainder = `${prefix}\t${suffix}`;
   if (!mention) return { amountText, remainder };
   return {
     amountText,

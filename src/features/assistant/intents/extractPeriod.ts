@@ -6,10 +6,10 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 
-import { formatIsoDate } from '../../../utils/isoDates';
+import { formatIsoDate } from '@/utils/isoDates';
 import { findMonthIndex, MONTH_NAMES } from './extractDate';
 import type { Period } from './Intent';
-import { compileWords, findValue, removeFirst } from './patterns';
+import { compileWords, concatenatePatterns, findValue, removeFirst } from './patterns';
 
 type Unit = keyof typeof UNIT_STARTS;
 type PeriodMatch = { period?: Period; remainder: string };
@@ -38,13 +38,23 @@ const NAMED_DAYS: [number, RegExp][] = [
   [-1, compileWords(/yesterday(?:'s)?|gestern/)],
   [1, compileWords(/tomorrow(?:'s)?|morgen/)],
 ];
+/** Counted from today: "the last 7 days". */
 const ROLLING_PERIOD = compileWords(
-  /(?:last|past|next|letzten?|vergangenen?|nächsten?) (\d{1,3}|two|three|four|six|seven|zwei|drei|vier|sechs|sieben) (?:days?|weeks?|months?|years?|tagen?|wochen|monaten?|jahren?)/,
+  concatenatePatterns(
+    /(?:last|past|next|letzten?|vergangenen?|nächsten?) /,
+    /(\d{1,3}|two|three|four|six|seven|zwei|drei|vier|sechs|sieben) /,
+    /(?:days?|weeks?|months?|years?|tagen?|wochen|monaten?|jahren?)/,
+  ),
   /past (?:week|month|year)/,
 );
+/** A whole week, month or year: "last month". */
 const CALENDAR_PERIOD = compileWords(
-  /(?:this|current|last|previous|next) (?:week|month|year)(?:'s)?|weekly|monthly|yearly|year to date/,
-  /(?:diese|letzte|vergangene|vorige|nächste|kommende)[mnrs]? (?:woche|monats?|jahr(?:es)?)|vormonat/,
+  // English
+  /(?:this|current|last|previous|next) (?:week|month|year)(?:'s)?/,
+  /weekly|monthly|yearly|year to date/,
+  // German
+  /(?:diese|letzte|vergangene|vorige|nächste|kommende)[mnrs]? (?:woche|monats?|jahr(?:es)?)/,
+  /vormonat/,
 );
 const PREVIOUS = /^(?:last|past|previous|letzte|vergangene|vor)/i;
 const NEXT = /^(?:next|n(?:ä|ae?)chste|kommende)/i;

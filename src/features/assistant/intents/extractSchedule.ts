@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 
-import { formatIsoDate, formatIsoTime } from '../../../utils/isoDates';
+import { formatIsoDate, formatIsoTime } from '@/utils/isoDates';
 import { extractDate } from './extractDate';
 import type { ParseOptions, Schedule } from './Intent';
-import { collapseSpaces, compileWords, removeFirst } from './patterns';
+import { collapseSpaces, compileWords, concatenatePatterns, removeFirst } from './patterns';
 
 /** The server's time for a reminder without one. */
 export const DEFAULT_REMINDER_TIME = '09:00';
@@ -38,13 +38,15 @@ const RECURRENCES: [Schedule['recurrence'], RegExp, string][] = [
   [
     'monthly',
     compileWords(
-      /(every \d{1,2}(?:st|nd|rd|th)|jeden (?:\d{1,2}\.|ersten))|immer ((?:am|zum) (?:\d{1,2}\.|ersten))/,
+      /(every \d{1,2}(?:st|nd|rd|th)|jeden (?:\d{1,2}\.|ersten))/,
+      /immer ((?:am|zum) (?:\d{1,2}\.|ersten))/,
     ),
     '$1$2',
   ],
   ['yearly', compileWords(/(?:every|each|once a) year|yearly|annually|jedes jahr|jährlich/), ''],
 ];
 
+/** The replacement keeps the day: "tomorrow evening" becomes "tomorrow", at 18:00. */
 const DAY_PERIODS: [hour: number, pattern: RegExp, replacement: string][] = [
   [20, compileWords(/tonight/), 'today'],
   [
@@ -55,14 +57,22 @@ const DAY_PERIODS: [hour: number, pattern: RegExp, replacement: string][] = [
   [
     18,
     compileWords(
-      /(?:in the|this) evening|(tomorrow|\w+day) evening|(heute|\S*morgen|\w+tag|mittwoch) ?abend|abends|am abend/,
+      // English
+      /(?:in the|this) evening|(tomorrow|\w+day) evening/,
+      // German
+      /(heute|\S*morgen|\w+tag|mittwoch) ?abend/,
+      /abends|am abend/,
     ),
     '$1$2',
   ],
   [
     15,
     compileWords(
-      /(?:in the|this) afternoon|(tomorrow|\w+day) afternoon|(heute|\S*morgen|\w+tag|mittwoch) ?nachmittag|nachmittags|am nachmittag/,
+      // English
+      /(?:in the|this) afternoon|(tomorrow|\w+day) afternoon/,
+      // German
+      /(heute|\S*morgen|\w+tag|mittwoch) ?nachmittag/,
+      /nachmittags|am nachmittag/,
     ),
     '$1$2',
   ],
@@ -76,15 +86,27 @@ const DAY_PERIODS: [hour: number, pattern: RegExp, replacement: string][] = [
   [
     9,
     compileWords(
-      /(?:in the|this) morning|(tomorrow|\w+day) morning|(heute|\S*morgen|\w+tag|mittwoch) ?(?:früh|vormittag)|(heute|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch) ?morgen|morgens|vormittags/,
+      // English
+      /(?:in the|this) morning|(tomorrow|\w+day) morning/,
+      // German
+      /(heute|\S*morgen|\w+tag|mittwoch) ?(?:früh|vormittag)/,
+      /(heute|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch) ?morgen/,
+      /morgens|vormittags/,
     ),
     '$1$2$3',
   ],
 ];
 
-// The German preposition "am" precedes a day; the English suffix does not.
 const CLOCK_TIME = compileWords(
-  /((?:at|um|gegen|around|@) ?)?(halb |half past )?(?<![\d.,/:-])(\d{1,2})(?:([:.])([0-5]\d))?(?![./-]\d|\. ) ?(a\.?m\.?(?! (?:\d|\w+tag|mittwoch))|p\.?m\.?|uhr|o'?clock)?/,
+  concatenatePatterns(
+    /((?:at|um|gegen|around|@) ?)?/, // preposition
+    /(halb |half past )?/, // half
+    /(?<![\d.,/:-])(\d{1,2})/, // hour, unless it continues a date or an amount
+    /(?:([:.])([0-5]\d))?/, // separator and minute
+    /(?![./-]\d|\. ) ?/, // excludes a date and a German ordinal
+    // suffix; "am" before a day is the German preposition
+    /(a\.?m\.?(?! (?:\d|\w+tag|mittwoch))|p\.?m\.?|uhr|o'?clock)?/,
+  ),
 );
 
 function extractTime(text: string): { time?: string; remainder: string } {

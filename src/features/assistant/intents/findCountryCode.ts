@@ -1,5 +1,5 @@
-import { COUNTRY_CODES, getCountryName } from '../../../utils/countries';
-import { foldText } from '../../../utils/text';
+import { COUNTRY_CODES, getCountryName } from '@/utils/countries';
+import { foldText } from '@/utils/text';
 import { compileWords, findValue } from './patterns';
 
 const ALIASES: [string, RegExp][] = [

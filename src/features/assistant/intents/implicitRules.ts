@@ -11,33 +11,54 @@ const OBLIGATION = compileWords(
   /i (?:have to|must|should|gotta)|i've got to|ich (?:muss|sollte)|muss ich/,
 );
 const TASK_VERB = compileWords(
-  /^(?:call|ring|phone|text|e-?mail|buy|pay|book|renew|cancel|collect|pick up|drop off|take|bring|visit|meet|submit|return|top up|send)/,
-  /(?:anrufen|kaufen|zahlen|buchen|abholen|bringen|besuchen|treffen|kündigen|verlängern|abgeben|einkaufen|bezahlen)$/,
+  // English
+  /^(?:call|ring|phone|text|e-?mail|visit|meet|book|renew|cancel|submit)/,
+  /^(?:buy|pay|send|top up|collect|pick up|drop off|take|bring|return)/,
+  // German
+  /(?:anrufen|besuchen|treffen|buchen|verlängern|kündigen|abgeben)$/,
+  /(?:kaufen|einkaufen|zahlen|bezahlen|abholen|bringen)$/,
 );
 const POSSESSION = compileWords(/have|got|left|hold|own|my|habe?|noch|meine?|da/);
 const CALL_WORD = compileWords(
-  /call\w*|ring|phone|talk|speak|dial|mins?|minutes?|mobiles?|landlines?|\w*anruf\w*|telefon\w*|sprechen|minuten|handy|mobil\w*|festnetz/,
+  // English
+  /call\w*|ring|phone|talk|speak|dial|mins?|minutes?|mobiles?|landlines?/,
+  // German
+  /\w*anruf\w*|telefon\w*|sprechen|minuten|handy|mobil\w*|festnetz/,
 );
 const MONEY_WORD = compileWords(
-  /money|cash|account|wallet|total|rich|afford|available|running low|geld|flüssig|kohle|konto|verfügbar/,
+  // English
+  /money|cash|account|wallet|total|rich|afford|available|running low/,
+  // German
+  /geld|flüssig|kohle|konto|verfügbar/,
 );
 const PAYMENT_WORD = compileWords(
-  /payments?|transactions?|purchases|paid|pay|cost|buy|bought|how much|umsätze|zahlungen|buchungen|\w*kauft|gekostet|kosten|wie ?viel/,
+  // English
+  /payments?|transactions?|purchases|paid|pay|cost|buy|bought|how much/,
+  // German
+  /umsätze|zahlungen|buchungen|\w*kauft|gekostet|kosten|wie ?viel/,
 );
 const AGENDA_WORD = compileWords(
   /i|my|me|anything|happening|plans?|ich|mein\w*|los|ansteh\w+|plan/,
 );
 const ITEM_LOCATION = compileWords(
-  /where(?:'?s| is| are) my|when (?:will|does|do) my(?=.* (?:come|get here|be here))|(?:get|got|be) here|stuff|box|on (?:its|the) way/,
-  /wann komm(?:t|en) meine?|wo (?:ist|sind|bleibt|bleiben) meine?|unterwegs/,
+  // English
+  /where(?:'?s| is| are) my/,
+  /when (?:will|does|do) my(?=.* (?:come|get here|be here))/,
+  /(?:get|got|be) here|stuff|box|on (?:its|the) way/,
+  // German
+  /wann komm(?:t|en) meine?/,
+  /wo (?:ist|sind|bleibt|bleiben) meine?/,
+  /unterwegs/,
 );
 const RATES = compileWords(/rates|kurse/);
 /** Requests that the assistant cannot carry out, although they name something that it knows. */
 const UNSUPPORTED = compileWords(
-  /^(?:how (?:do|can) i|wie kann ich|don'?t|do not|why|warum)|close|delete|freeze|block|pin|card|statement|löschen|sperren|karte/,
+  /^(?:how (?:do|can) i|wie kann ich|don'?t|do not|why|warum)/,
+  /close|delete|freeze|block|pin|card|statement|löschen|sperren|karte/,
 );
 
-const parseTask: IntentRule = (text, options) => {
+/** "Call Mum on Friday". */
+export const parseTask: IntentRule = (text, options) => {
   if (QUESTION.test(text) || !(OBLIGATION.test(text) || TASK_VERB.test(text))) return undefined;
   const { remainder, ...schedule } = extractSchedule(removeFirst(text, OBLIGATION), options);
   return schedule.date
@@ -56,7 +77,7 @@ const parsePeriodQuestion: IntentRule = (text, options) => {
   return date ? { type: 'list_reminders', period: { from: date, to: date } } : undefined;
 };
 
-/** Infers the intent of a text without a keyword from what it mentions: a currency, a country or a day. */
+/** Infers the intent of a text without a keyword from the currency, country or day in it. */
 export const parseImplicitIntent: IntentRule = (text, options) => {
   const task = parseTask(text, options);
   if (task || UNSUPPORTED.test(text)) return task;

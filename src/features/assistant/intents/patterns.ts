@@ -7,13 +7,22 @@ const ALTERNATIVE_SPELLINGS: Record<string, string> = {
   ß: '(?:ß|ss)',
 };
 
-/** Returns a pattern for any of `alternatives` as whole words, in any case, with or without umlauts. */
+/**
+ * Returns a pattern for any of `alternatives` as whole words, in any case, with or without umlauts.
+ * Capture groups are numbered across all of them. Rules remove what a pattern matches, so words that
+ * are only a condition stand in a lookaround: `tell me(?= to)` leaves "to" in the text.
+ */
 export function compileWords(...alternatives: RegExp[]): RegExp {
   const source = alternatives
     .map((alternative) => alternative.source)
     .join('|')
     .replace(/[äöüß]/g, (letter) => ALTERNATIVE_SPELLINGS[letter] ?? letter);
   return new RegExp(`(?<!${WORD_CHARACTER})(?:${source})(?!${WORD_CHARACTER})`, 'i');
+}
+
+/** Returns a pattern for `parts` one after another. */
+export function concatenatePatterns(...parts: RegExp[]): RegExp {
+  return new RegExp(parts.map((part) => part.source).join(''));
 }
 
 export function collapseSpaces(text: string): string {
