@@ -12,6 +12,7 @@ import (
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/ratelimit"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 	"tidewire/server/internal/reminders"
 )
@@ -29,6 +30,17 @@ type assistantMessage struct {
 	CreatedAt   time.Time
 }
 
+func (m assistantMessage) toAPI() assistantapi.AssistantMessage {
+	return assistantapi.AssistantMessage{
+		ID:          m.ID,
+		Sequence:    m.Sequence,
+		Question:    m.Question,
+		Answer:      m.Answer,
+		DueReminder: m.DueReminder,
+		CreatedAt:   m.CreatedAt,
+	}
+}
+
 // ListMessages returns one page of the chat, newest first.
 func (s *Service) ListMessages(ctx context.Context, userID uuid.UUID, request pagination.Request[int64]) (result assistantapi.AssistantMessagePage, err error) {
 	messages, err := s.store.listMessages(ctx, userID, request)
@@ -39,17 +51,7 @@ func (s *Service) ListMessages(ctx context.Context, userID uuid.UUID, request pa
 	if err != nil {
 		return result, err
 	}
-	result = assistantapi.AssistantMessagePage{Items: make([]assistantapi.AssistantMessage, len(page.Items)), NextCursor: page.NextCursor}
-	for index, message := range page.Items {
-		result.Items[index] = assistantapi.AssistantMessage{
-			ID:          message.ID,
-			Sequence:    message.Sequence,
-			Question:    message.Question,
-			Answer:      message.Answer,
-			DueReminder: message.DueReminder,
-			CreatedAt:   message.CreatedAt,
-		}
-	}
+	result = assistantapi.AssistantMessagePage{Items: sliceutil.Map(page.Items, assistantMessage.toAPI), NextCursor: page.NextCursor}
 	result.UnreadCount, err = s.store.countUnreadMessages(ctx, userID)
 	return result, err
 }

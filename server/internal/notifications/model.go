@@ -1,4 +1,3 @@
-// Package notifications alerts users on their open sockets and by push, as their preferences allow.
 package notifications
 
 import (

@@ -1,3 +1,4 @@
+// Package notifications alerts users on their open sockets and by push, as their preferences allow.
 package notifications
 
 import (

@@ -9,6 +9,7 @@ import (
 	"tidewire/server/internal/api/remindersapi"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 )
 
@@ -28,11 +29,7 @@ func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]remindersa
 	if err != nil {
 		return nil, err
 	}
-	items := make([]remindersapi.Fact, len(facts))
-	for index, fact := range facts {
-		items[index] = fact.toAPI(now)
-	}
-	return items, nil
+	return sliceutil.Map(facts, func(fact personalFact) remindersapi.Fact { return fact.toAPI(now) }), nil
 }
 
 // SaveFact creates or replaces a fact and recomputes the reminders.

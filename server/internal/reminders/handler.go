@@ -6,6 +6,7 @@ import (
 	"tidewire/server/internal/api/remindersapi"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -45,11 +46,7 @@ func (h handler) ListReminders(ctx context.Context, _ remindersapi.ListReminders
 	if err != nil {
 		return nil, err
 	}
-	items := make([]remindersapi.Reminder, len(reminders))
-	for index, reminder := range reminders {
-		items[index] = reminder.toAPI()
-	}
-	return remindersapi.ListReminders200JSONResponse{Items: items}, nil
+	return remindersapi.ListReminders200JSONResponse{Items: sliceutil.Map(reminders, convertReminder)}, nil
 }
 
 func (h handler) ConfirmDeviceSchedule(ctx context.Context, request remindersapi.ConfirmDeviceScheduleRequestObject) (remindersapi.ConfirmDeviceScheduleResponseObject, error) {
@@ -71,4 +68,14 @@ func (h handler) DismissReminder(ctx context.Context, request remindersapi.Dismi
 		return nil, err
 	}
 	return remindersapi.DismissReminder204Response{}, nil
+}
+
+func convertReminder(reminder Reminder) remindersapi.Reminder {
+	return remindersapi.Reminder{
+		ID:                  reminder.ID,
+		Event:               reminder.Event,
+		RemindAt:            reminder.RemindAt,
+		Status:              reminder.Status,
+		IsScheduledOnDevice: reminder.IsScheduledOnDevice,
+	}
 }

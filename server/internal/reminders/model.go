@@ -1,4 +1,3 @@
-// Package reminders keeps a user's personal facts, and derives reminders from them and from loans.
 package reminders
 
 import (
@@ -82,8 +81,4 @@ func (r *Reminder) setRemindAt(remindAt time.Time) {
 	if !r.RemindAt.Equal(remindAt) {
 		r.RemindAt, r.IsScheduledOnDevice = remindAt.UTC(), false
 	}
-}
-
-func (r *Reminder) toAPI() remindersapi.Reminder {
-	return remindersapi.Reminder{ID: r.ID, Event: r.Event, RemindAt: r.RemindAt, Status: r.Status, IsScheduledOnDevice: r.IsScheduledOnDevice}
 }

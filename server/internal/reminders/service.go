@@ -1,3 +1,4 @@
+// Package reminders keeps a user's personal facts, and derives reminders from them and from loans.
 package reminders
 
 import (

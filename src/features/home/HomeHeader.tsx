@@ -1,5 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +16,8 @@ import { useProfile } from '@/hooks/useProfile';
 import { size, spacing } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
-function getDayPeriod(hour: number) {
+function getDayPeriod() {
+  const hour = new Date().getHours();
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
@@ -22,6 +25,11 @@ function getDayPeriod(hour: number) {
 export function HomeHeader() {
   const { t } = useTranslation();
   const profile = useProfile();
+  // Home stays mounted, so the hour is read again on each return to the foreground.
+  const dayPeriod = useSyncExternalStore(
+    (onChange) => focusManager.subscribe(onChange),
+    getDayPeriod,
+  );
   return (
     <View style={styles.header}>
       <View style={styles.row}>
@@ -33,7 +41,7 @@ export function HomeHeader() {
           <UserAvatar user={profile} />
           <View style={styles.greeting}>
             <Text variant="caption" color="textMuted">
-              {t(`home.greeting.${getDayPeriod(new Date().getHours())}`)}
+              {t(`home.greeting.${dayPeriod}`)}
             </Text>
             <Text variant="headerTitle" numberOfLines={1}>
               {getFirstName(profile.displayName)}

@@ -32,7 +32,7 @@ export function NotificationSettingsScreen() {
       isRefreshable
       header={
         <ScreenHeader title={t('notifications.title')}>
-          <ConnectivityBanner />
+          <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />
         </ScreenHeader>
       }
     >

@@ -6,6 +6,7 @@ export const calendar = defineMessages({
     add: 'Add to calendar',
     added: 'In your calendar',
     allow: 'Allow',
+    noAccess: 'No access to your calendar',
     switch: 'Use my calendar',
     explanation:
       'Your birthdays, documents, bills, instalments and other dates appear as events. Tidewire updates and removes only the events that it added.',
@@ -13,7 +14,7 @@ export const calendar = defineMessages({
     disconnect: 'Remove events',
     disconnectTitle: 'Stop using your calendar?',
     disconnectMessage:
-      'The coming events that Tidewire added will be removed. Your reminders stay in the app.',
+      'Upcoming events that Tidewire added will be removed. Your reminders stay in the app.',
     problems: {
       denied: 'Calendar access is off, so your reminders stay in the app.',
       noCalendar: 'This phone has no calendar to add events to, so your reminders stay in the app.',
@@ -25,6 +26,7 @@ export const calendar = defineMessages({
     add: 'In den Kalender',
     added: 'Im Kalender',
     allow: 'Erlauben',
+    noAccess: 'Kein Zugriff auf deinen Kalender',
     switch: 'Kalender nutzen',
     explanation:
       'Deine Geburtstage, Dokumente, Rechnungen, Raten und anderen Termine erscheinen im Kalender. Tidewire ändert und entfernt nur eigene Einträge.',
@@ -36,7 +38,7 @@ export const calendar = defineMessages({
     problems: {
       denied: 'Ohne Kalenderzugriff bleiben deine Erinnerungen in der App.',
       noCalendar:
-        'Auf diesem Telefon gibt es keinen Kalender zum Eintragen. Deine Erinnerungen bleiben in der App.',
+        'Auf diesem Handy gibt es keinen Kalender zum Eintragen. Deine Erinnerungen bleiben in der App.',
       failed:
         'Wir konnten deinen Kalender nicht aktualisieren. Deine Erinnerungen bleiben in der App.',
     },

@@ -9,7 +9,7 @@ export const facts = defineMessages({
     loadFailed: 'We couldn’t load your details',
     emptyTitle: 'Never miss a date',
     emptyMessage:
-      'Add birthdays, document expiry dates and bills. Loan instalments appear by themselves.',
+      'Add birthdays, document expiry dates and bills. Loan instalments are added for you.',
     missingTitle: 'This date was deleted',
     missingMessage: 'It may have been removed on another device.',
     sections: {
@@ -70,10 +70,10 @@ export const facts = defineMessages({
     add: 'Termin hinzufügen',
     edit: 'Termin bearbeiten',
     past: 'Vorbei',
-    loadFailed: 'Wir konnten deine Angaben nicht laden',
+    loadFailed: 'Wir konnten deine Termine nicht laden',
     emptyTitle: 'Verpasse keinen Termin',
     emptyMessage:
-      'Trage Geburtstage, Ablaufdaten und Rechnungen ein. Kreditraten erscheinen von selbst.',
+      'Trage Geburtstage, Ablaufdaten und Rechnungen ein. Kreditraten tragen wir für dich ein.',
     missingTitle: 'Dieser Termin wurde gelöscht',
     missingMessage: 'Vielleicht wurde er auf einem anderen Gerät entfernt.',
     sections: {
@@ -103,7 +103,7 @@ export const facts = defineMessages({
         hint: 'Wir erinnern dich 3 Tage vorher und warnen dich, wenn dein Guthaben nicht reicht.',
       },
       custom: {
-        name: 'Anderes',
+        name: 'Sonstiges',
         example: 'Zahnarzt',
         date: 'Datum',
         hint: 'Wir erinnern dich am selben Tag zu dieser Uhrzeit.',

@@ -48,7 +48,7 @@ export const notifications = defineMessages({
     channelName: 'Nachrichten und Neuigkeiten',
     banner: 'Mitteilung',
     dismiss: 'Mitteilung schließen',
-    loadFailed: 'Deine Einstellungen konnten nicht geladen werden',
+    loadFailed: 'Wir konnten deine Einstellungen nicht laden',
     denied:
       'Mitteilungen sind auf diesem Handy aus. So kannst du Nachrichten und Anrufe verpassen.',
     allow: 'Erlauben',

@@ -1,4 +1,5 @@
 import { callApi } from '@/services/api';
+import { isInCurrentYear } from '@/utils/dates';
 import { formatIsoDate } from '@/utils/isoDates';
 
 import type { IntentOf, Period } from '../intents/Intent';
@@ -38,11 +39,12 @@ function describePeriod(
 ): string {
   const today = formatIsoDate(new Date());
   const end = from <= today && today < to ? today : to;
+  const style = isInCurrentYear(from) && isInCurrentYear(end) ? 'dayMonth' : 'date';
   return from === end
-    ? t('assistant.answers.day', { date: formatDate(from, 'date') })
+    ? t('assistant.answers.day', { date: formatDate(from, style) })
     : t('assistant.answers.period', {
-        from: formatDate(from, 'date'),
-        to: formatDate(end, 'date'),
+        from: formatDate(from, style),
+        to: formatDate(end, style),
       });
 }
 

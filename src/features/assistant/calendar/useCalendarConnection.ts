@@ -1,7 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n';
 import { getAdapters } from '@/services/adapters';
 import { queryClient } from '@/services/queryClient';
+import { showToast } from '@/store/toastStore';
 
 import { useCalendarStore } from './calendarStore';
 
@@ -19,11 +21,12 @@ const calendarAccessQuery = queryOptions({
 
 /** Asks for access and turns the calendar on. After a refusal it starts as soon as access is given. */
 export async function connectCalendar(): Promise<void> {
-  await getAdapters()
+  const isAllowed = await getAdapters()
     .calendar.requestPermission()
     .catch((error: unknown) => console.warn('calendar permission request failed', error));
   await queryClient.prefetchQuery({ ...calendarAccessQuery, staleTime: 0 });
   useCalendarStore.setState({ isEnabled: true, hasSyncFailed: false });
+  if (!isAllowed) showToast(i18n.t('calendar.noAccess'));
 }
 
 export function useCalendarConnection() {

@@ -24,7 +24,7 @@ import { EventCard } from './EventCard';
 
 const EXAMPLES = ['reminder', 'fact', 'exchangeRate', 'sendMoney'] as const;
 
-function SavedFact({ event, canUndo }: { event: ReminderEvent; canUndo?: boolean }) {
+function SavedFact({ event, canUndo }: { event: ReminderEvent; canUndo: boolean }) {
   const { t } = useTranslation();
   const { data: facts } = useQuery(factsQuery);
   const fact = facts?.find(({ id }) => id === event.factId);
@@ -40,7 +40,12 @@ function SavedFact({ event, canUndo }: { event: ReminderEvent; canUndo?: boolean
         onPress={fact && (() => router.push(getEventRoute(event)))}
       />
       <ErrorBanner error={deletion.error} />
-      {fact && reminder && (
+      {isInCalendar && (
+        <Text variant="caption" color="success">
+          {t('calendar.added')}
+        </Text>
+      )}
+      {fact && reminder && (canUndo || !isInCalendar) && (
         <View style={bubbleStyles.actions}>
           {canUndo && (
             <Button
@@ -52,13 +57,14 @@ function SavedFact({ event, canUndo }: { event: ReminderEvent; canUndo?: boolean
               style={bubbleStyles.action}
             />
           )}
-          <Button
-            isSmall
-            label={t(isInCalendar ? 'calendar.added' : 'calendar.add')}
-            isDisabled={isInCalendar}
-            onPress={() => void connectCalendar()}
-            style={bubbleStyles.action}
-          />
+          {!isInCalendar && (
+            <Button
+              isSmall
+              label={t('calendar.add')}
+              onPress={() => void connectCalendar()}
+              style={bubbleStyles.action}
+            />
+          )}
         </View>
       )}
       {facts && !fact && (
@@ -79,7 +85,7 @@ type Props = {
 
 export function AnswerBubble({
   answer: { text, details = [], link, event, hasExamples },
-  canUndo,
+  canUndo = false,
   onSelectExample,
 }: Props) {
   const { t } = useTranslation();

@@ -21,11 +21,11 @@ import { useMessageHistoryQuery } from './queries';
 function QuestionBubble({ question, createdAt }: { question: string; createdAt?: string }) {
   const { formatDate } = useFormatter();
   return (
-    <MessageBubble isOwn>
-      <Text selectable color="onPrimary">
+    <MessageBubble isOwn style={styles.question}>
+      <Text selectable color="onPrimary" style={styles.questionText}>
         {question}
       </Text>
-      <Text variant="caption" color="onPrimary" align="right">
+      <Text variant="caption" color="onPrimary">
         {formatDate(createdAt ?? new Date(), 'time')}
       </Text>
     </MessageBubble>
@@ -146,5 +146,14 @@ export const AssistantMessageList = memo(function AssistantMessageList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: size.screenInset, paddingVertical: spacing.sm },
   row: { gap: spacing.sm, paddingTop: spacing.sm },
+  question: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    columnGap: spacing.sm,
+  },
+  questionText: { flexGrow: 1, flexShrink: 1 },
   day: { alignItems: 'center' },
 });

@@ -8,20 +8,34 @@ import { ErrorBanner } from '@/components/Banner';
 import { Chip, ChipRow } from '@/components/Chip';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { IconButton } from '@/components/IconButton';
+import { SkeletonBlock } from '@/components/ListSkeleton';
+import { MessageBubble } from '@/components/MessageBubble';
 import { MessageComposer } from '@/components/MessageComposer';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Spinner } from '@/components/Spinner';
 import { size, spacing } from '@/theme';
 
 import { MAX_QUESTION_LENGTH } from '../parseIntent';
 import { AssistantMessageList } from './AssistantMessageList';
+import { bubbleStyles } from './bubbleStyles';
 import { useReadMarker, useRecentMessagesQuery } from './queries';
 import { UpcomingPanel } from './UpcomingPanel';
 import { useConversation } from './useConversation';
 
 const SUGGESTIONS = ['parcel', 'spending', 'instalment', 'balance', 'reminders'] as const;
+
+function MessageSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <MessageBubble isOwn={false} style={bubbleStyles.wideBubble}>
+        <SkeletonBlock width="90%" height={spacing.md} />
+        <SkeletonBlock width="60%" height={spacing.md} />
+      </MessageBubble>
+    </View>
+  );
+}
 
 export function AssistantScreen() {
   const { t } = useTranslation();
@@ -58,7 +72,11 @@ export function AssistantScreen() {
       }
     >
       <View style={styles.messages}>
-        <QueryView query={query} errorTitle={t('assistant.loadFailed')} skeleton={<Spinner />}>
+        <QueryView
+          query={query}
+          errorTitle={t('assistant.loadFailed')}
+          skeleton={<MessageSkeleton />}
+        >
           {(page) => (
             <AssistantMessageList
               recentPage={page}
@@ -70,7 +88,7 @@ export function AssistantScreen() {
       </View>
       <View style={styles.suggestions}>
         <ErrorBanner error={error} />
-        {draft === '' && (
+        {query.data && draft === '' && (
           <ChipRow>
             {SUGGESTIONS.map((name) => t(`assistant.suggestions.${name}`)).map((question) => (
               <Chip key={question} label={question} onPress={() => askQuestion(question)} />
@@ -93,5 +111,6 @@ export function AssistantScreen() {
 
 const styles = StyleSheet.create({
   messages: { flex: 1 },
+  skeleton: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: size.screenInset },
   suggestions: { paddingHorizontal: size.screenInset, paddingBottom: spacing.sm },
 });

@@ -14,6 +14,7 @@ import type { Schemas } from '@/services/api';
 
 import { describeRemindAt, getPaymentRoute } from '../reminders/presentation';
 import { remindersQuery, useReminderActionMutation } from '../reminders/queries';
+import { useBillerCurrency } from '../reminders/useBillerCurrency';
 import { bubbleStyles } from './bubbleStyles';
 import { EventCard } from './EventCard';
 
@@ -23,12 +24,13 @@ export function DueReminderBubble({ reminderId, remindAt, event }: Schemas['DueR
   const { t } = useTranslation();
   const formatter = useFormatter();
   const reminder = useQuery(remindersQuery).data?.find(({ id }) => id === reminderId);
+  const { currency: billerCurrency } = useBillerCurrency(reminder?.event.savedBillerId);
   const mutation = useReminderActionMutation(reminderId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   // After a snooze, only the reminder's latest message has actions.
   const hasActions = reminder?.status === 'sent' && reminder.remindAt === remindAt;
-  const paymentRoute = reminder && getPaymentRoute(reminder.event);
+  const paymentRoute = reminder && getPaymentRoute(reminder.event, billerCurrency);
 
   return (
     <MessageBubble isOwn={false} style={bubbleStyles.wideBubble}>

@@ -19,12 +19,13 @@ import { useCalendarConnection } from '../calendar/useCalendarConnection';
 import { useUpcomingRemindersQuery } from '../reminders/queries';
 import { ReminderListItem } from '../reminders/ReminderListItem';
 
-/** The next reminders and one banner, above the chat. It leaves its space to the keyboard. */
+/** The next reminders and one banner, above the chat. It is hidden while the keyboard is open. */
 export function UpcomingPanel() {
   const { t } = useTranslation();
   const { data: reminders, isLoading, refetch } = useUpcomingRemindersQuery();
   const hasCalendarProblem = useCalendarConnection().problem !== undefined;
-  const hasBanner = useAlerts().length > 0 || hasCalendarProblem;
+  const hasAlerts = useAlerts().length > 0;
+  const hasBanner = hasAlerts || hasCalendarProblem;
   const isCompact = useIsCompactScreen();
   // A small phone fits one row or one banner, and the offline banner comes first.
   const isCollapsed = !useIsOnline() && isCompact;
@@ -69,7 +70,7 @@ export function UpcomingPanel() {
       >
         {rowCount > 0 && renderReminders()}
       </Section>
-      {!isCollapsed && (hasCalendarProblem ? <CalendarBanner /> : <AlertBanners limit={1} />)}
+      {!isCollapsed && (hasAlerts ? <AlertBanners limit={1} /> : <CalendarBanner />)}
     </>
   );
 }

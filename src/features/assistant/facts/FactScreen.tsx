@@ -18,11 +18,13 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { useAmountInput } from '@/hooks/useAmountInput';
 import { useProfile } from '@/hooks/useProfile';
+import type { CurrencyCode } from '@/services/api';
 import { showToast } from '@/store/toastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
 
 import { type Fact, factsQuery, saveFact, useDeleteFactMutation } from '../reminders/queries';
+import { useBillerCurrency } from '../reminders/useBillerCurrency';
 import { FactFields } from './FactFields';
 import { createFactInput, createFormValues, type FactFormValues } from './factForm';
 
@@ -37,9 +39,10 @@ export function EditFactScreen() {
   // The form stays mounted after a deletion, until the screen has closed.
   const [fact, setFact] = useState<Fact>();
   const loadedFact = query.data?.find(({ id }) => id === factId);
-  if (loadedFact && !fact) setFact(loadedFact);
+  const biller = useBillerCurrency(loadedFact?.savedBillerId);
+  if (loadedFact && !fact && !biller.isLoading) setFact(loadedFact);
 
-  if (fact) return <FactEditor fact={fact} />;
+  if (fact) return <FactEditor fact={fact} billerCurrency={biller.currency} />;
   return (
     <QueryScreen title={t('facts.edit')} query={query} errorTitle={t('facts.loadFailed')}>
       {() => (
@@ -54,11 +57,14 @@ export function EditFactScreen() {
   );
 }
 
-function FactEditor({ fact }: { fact?: Fact }) {
+function FactEditor({ fact, billerCurrency }: { fact?: Fact; billerCurrency?: CurrencyCode }) {
   const { t } = useTranslation();
   const [factId] = useState(() => fact?.id ?? randomUUID());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const form = useForm({ defaultValues: createFormValues(fact, useProfile().displayCurrency) });
+  const { displayCurrency } = useProfile();
+  const form = useForm({
+    defaultValues: createFormValues(fact, billerCurrency ?? displayCurrency),
+  });
   const amountInput = useAmountInput(
     useWatch({ control: form.control, name: 'currency' }),
     fact?.amount?.amountMinor,

@@ -14,14 +14,14 @@ export const DEFAULT_RECURRENCES: Record<Fact['kind'], Fact['recurrence']> = {
 
 export type FactFormValues = ReturnType<typeof createFormValues>;
 
-export function createFormValues(fact: Fact | undefined, displayCurrency: CurrencyCode) {
+export function createFormValues(fact: Fact | undefined, defaultCurrency: CurrencyCode) {
   return {
     kind: fact?.kind ?? 'birthday',
     title: fact?.title ?? '',
     date: fact?.date ?? '',
     time: fact?.time ?? DEFAULT_REMINDER_TIME,
     recurrence: fact?.recurrence ?? DEFAULT_RECURRENCES.birthday,
-    currency: fact?.amount?.currency ?? displayCurrency,
+    currency: fact?.amount?.currency ?? defaultCurrency,
     savedBillerId: fact?.savedBillerId ?? '',
   };
 }

@@ -7,6 +7,7 @@ import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 
 import type { Formatter } from '@/i18n/formatter';
+import type { CurrencyCode } from '@/services/api';
 import { type DateInput, getDayOffset, isInCurrentYear } from '@/utils/dates';
 
 import type { Reminder, ReminderEvent } from './queries';
@@ -44,7 +45,8 @@ export function describeEvent(
 /** Says when a scheduled reminder fires, as a phrase in lower case. */
 export function describeRemindAt(remindAt: string, t: TFunction, formatter: Formatter): string {
   const dayOffset = getDayOffset(remindAt);
-  if (dayOffset > 1) return t('reminders.remindOn', { date: formatShortDay(remindAt, formatter) });
+  if (dayOffset > 1)
+    return t('reminders.remindOn', { date: formatter.formatDate(remindAt, 'dayMonth') });
   return t(dayOffset === 1 ? 'reminders.remindTomorrow' : 'reminders.remindToday', {
     time: formatter.formatDate(remindAt, 'time'),
   });
@@ -71,10 +73,16 @@ export function getEventRoute({ factId, loanId }: ReminderEvent): string {
 }
 
 /** Returns the screen on which a bill or an instalment is paid. */
-export function getPaymentRoute(event: ReminderEvent): string | undefined {
-  if (event.kind === 'instalment') return getEventRoute(event);
-  if (event.kind !== 'bill_due') return undefined;
-  return event.billerId
-    ? `/bills/${event.billerId}?savedBillerId=${event.savedBillerId}`
-    : '/bills';
+export function getPaymentRoute(
+  event: ReminderEvent,
+  billerCurrency: CurrencyCode | undefined,
+): string | undefined {
+  const { kind, billerId, savedBillerId, amount } = event;
+  if (kind === 'instalment') return getEventRoute(event);
+  if (kind !== 'bill_due') return undefined;
+  if (!billerId) return '/bills';
+  const route = `/bills/${billerId}?savedBillerId=${savedBillerId}`;
+  return amount && amount.currency === billerCurrency
+    ? `${route}&amountMinor=${amount.amountMinor}`
+    : route;
 }

@@ -28,7 +28,8 @@ export function selectUpcoming(reminders: Reminder[]): Reminder[] {
 }
 
 export function useUpcomingRemindersQuery() {
-  return useQuery({ ...remindersQuery, select: selectUpcoming });
+  // The result depends on the date, and only an inline selector runs again for unchanged data.
+  return useQuery({ ...remindersQuery, select: (reminders) => selectUpcoming(reminders) });
 }
 
 async function refetchReminders(): Promise<void> {

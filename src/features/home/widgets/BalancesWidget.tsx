@@ -55,7 +55,9 @@ export function BalancesWidget({ widget }: { widget: Widget }) {
               {balances.map((balance) => (
                 <View key={balance.currency} style={styles.balance}>
                   <CurrencyFlag currency={balance.currency} diameter={size.icon} />
-                  <Text variant="label">{formatMoney(balance)}</Text>
+                  <Text isTabular variant="label">
+                    {formatMoney(balance)}
+                  </Text>
                 </View>
               ))}
             </View>
@@ -71,8 +73,7 @@ const styles = StyleSheet.create({
   balances: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  balance: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  balance: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,33 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { UserAvatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { callApi, type Transaction } from '@/services/api';
-import { persistedQueryOptions } from '@/services/queryClient';
+import type { Transaction } from '@/services/api';
 import { getUserName } from '@/utils/userNames';
 
-import type { Widget } from '../queries';
+import { useRecentTransfersQuery, type Widget } from '../queries';
 import { useVisibleMoney } from './useVisibleMoney';
 import { WidgetCard, WidgetLine, WidgetMessage } from './WidgetCard';
-
-const TRANSFER_COUNT = 3;
-const TRANSFER_TYPES = ['transfer_in', 'transfer_out'] as const;
-
-async function fetchRecentTransfers(): Promise<Transaction[]> {
-  const pages = await Promise.all(
-    TRANSFER_TYPES.map((type) =>
-      callApi((api) =>
-        api.GET('/transactions', { params: { query: { type, limit: TRANSFER_COUNT } } }),
-      ),
-    ),
-  );
-  return pages
-    .flatMap((page) => page.items)
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-    .slice(0, TRANSFER_COUNT);
-}
 
 function TransferLine({
   transfer: { type, status, direction, currency, totalMinor, counterparty, createdAt },
@@ -56,11 +37,7 @@ function TransferLine({
 
 export function TransfersWidget({ widget }: { widget: Widget }) {
   const { t } = useTranslation();
-  const query = useQuery({
-    queryKey: ['transactions', 'recentTransfers'],
-    queryFn: fetchRecentTransfers,
-    ...persistedQueryOptions,
-  });
+  const query = useRecentTransfersQuery();
   return (
     <WidgetCard
       widget={widget}
