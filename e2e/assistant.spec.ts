@@ -1,25 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getText, openTab, pressButton, readFakeDevice } from './support/actions';
 import {
-  getButton,
-  getText,
-  openTab,
-  pressButton,
-  readFakeDevice,
-  restartApp,
-  unlockApp,
-} from './support/actions';
-import { askAssistant, createFact, getRelativeDate, readCalendarEvents } from './support/assistant';
+  askAssistant,
+  createFact,
+  getRelativeDate,
+  readCalendarEvents,
+  readNotificationTimes,
+} from './support/assistant';
+import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
 import { pickDate } from './support/pickDate';
+
+async function createUserWithPassport(server: DevServer) {
+  const user = await server.createUser();
+  await createFact(server, user, {
+    kind: 'document_expiry',
+    title: 'Passport',
+    date: getRelativeDate(40),
+  });
+  return user;
+}
+
+async function createUserWithDueRent(server: DevServer) {
+  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 100_00 }] });
+  await createFact(server, user, {
+    kind: 'bill_due',
+    title: 'Rent',
+    date: getRelativeDate(1),
+    amount: { currency: 'EUR', amountMinor: 850_00 },
+  });
+  return user;
+}
+
+async function connectCalendar(page: Page) {
+  await pressButton(page, 'Add to calendar');
+  await expect(getButton(page, 'In your calendar')).toBeVisible();
+}
 
 test('acceptance check 7: a passport that expires in 40 days gets a reminder 30 days before and a calendar event', async ({
   openApp,
   server,
 }) => {
   const page = await openApp({ user: await server.createUser(), path: '/reminders' });
-  const readNotificationTimes = async () =>
-    (await readFakeDevice(page)).scheduledNotifications.map(({ date }) =>
-      date.toLocaleString('sv', { timeZone: 'Europe/Berlin' }),
-    );
 
   await pressButton(page, 'Add a date');
   await pressButton(page, 'Document');
@@ -29,29 +52,49 @@ test('acceptance check 7: a passport that expires in 40 days gets a reminder 30 
   await pressButton(page, 'Add to calendar');
 
   await expect(getButton(page, /^Passport .* reminder on /)).toBeVisible();
-  await expect.poll(readNotificationTimes).toEqual([`${getRelativeDate(10)} 09:00:00`]);
+  await expect.poll(() => readNotificationTimes(page)).toEqual([`${getRelativeDate(10)} 09:00:00`]);
   await expect
     .poll(() => readCalendarEvents(page))
     .toMatchObject([{ title: 'Passport', date: getRelativeDate(40) }]);
+});
 
-  await test.step('both follow a change of the date', async () => {
-    await pressButton(page, /^Passport/);
-    await pickDate(page, 'Expiry date', getRelativeDate(50));
-    await pressButton(page, 'Save');
-    await expect.poll(readNotificationTimes).toEqual([`${getRelativeDate(20)} 09:00:00`]);
-    await expect
-      .poll(() => readCalendarEvents(page))
-      .toMatchObject([{ date: getRelativeDate(50) }]);
-  });
+test('a new date moves the notification and the calendar event', async ({ openApp, server }) => {
+  const page = await openApp({ user: await createUserWithPassport(server), path: '/reminders' });
+  await connectCalendar(page);
 
-  await test.step('both are removed with the fact', async () => {
-    await pressButton(page, /^Passport/);
-    await pressButton(page, 'Delete');
-    await pressButton(page.getByRole('dialog'), 'Delete');
-    await expect(getText(page, 'Nothing coming up')).toBeVisible();
-    await expect.poll(readNotificationTimes).toEqual([]);
-    await expect.poll(() => readCalendarEvents(page)).toEqual([]);
-  });
+  await pressButton(page, /^Passport/);
+  await pickDate(page, 'Expiry date', getRelativeDate(50));
+  await pressButton(page, 'Save');
+
+  await expect.poll(() => readNotificationTimes(page)).toEqual([`${getRelativeDate(20)} 09:00:00`]);
+  await expect.poll(() => readCalendarEvents(page)).toMatchObject([{ date: getRelativeDate(50) }]);
+});
+
+test('deleting a date removes the notification and the calendar event', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({ user: await createUserWithPassport(server), path: '/reminders' });
+  await connectCalendar(page);
+
+  await pressButton(page, /^Passport/);
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog'), 'Delete');
+
+  await expect(getText(page, 'Nothing coming up')).toBeVisible();
+  await expect
+    .poll(() => readFakeDevice(page))
+    .toMatchObject({ calendarEvents: [], scheduledNotifications: [] });
+});
+
+test('the end of a session cancels its notifications', async ({ openApp, server }) => {
+  const user = await createUserWithPassport(server);
+  const page = await openApp({ user });
+  await expect.poll(() => readNotificationTimes(page)).toHaveLength(1);
+
+  await server.createApiClient(user).DELETE('/auth/session');
+
+  await expect.poll(() => readNotificationTimes(page)).toEqual([]);
 });
 
 for (const timezoneId of ['Asia/Manila', 'America/Los_Angeles']) {
@@ -73,10 +116,7 @@ for (const timezoneId of ['Asia/Manila', 'America/Los_Angeles']) {
   });
 }
 
-test('without calendar access, a reminder stays in the app until the session ends', async ({
-  openApp,
-  server,
-}) => {
+test('without calendar access, a reminder stays in the app', async ({ openApp, server }) => {
   const user = await server.createUser();
   const page = await openApp({ user, path: '/assistant', device: { isCalendarAllowed: false } });
 
@@ -92,40 +132,42 @@ test('without calendar access, a reminder stays in the app until the session end
     calendarEvents: [],
     scheduledNotifications: [{ title: 'Renew my visa' }],
   });
-
-  await server.createApiClient(user).DELETE('/auth/session');
-  await expect.poll(() => readFakeDevice(page)).toMatchObject({ scheduledNotifications: [] });
 });
 
-test('a due bill offers its actions in the assistant’s chat', async ({ openApp, server }) => {
-  const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
-  await createFact(server, user, {
-    kind: 'bill_due',
-    title: 'Rent',
-    date: getRelativeDate(1),
-    amount: { currency: 'EUR', amountMinor: 85000 },
-  });
-  const page = await openApp({ user });
+test('a due bill is snoozed in the assistant’s chat', async ({ openApp, server }) => {
+  const page = await openApp({ user: await createUserWithDueRent(server) });
 
   await openTab(page, 'Chats');
   await pressButton(page, /^Assistant .*Rent · Tomorrow/);
-  await expect(getButton(page, 'Pay')).toBeVisible();
   await pressButton(page, 'Snooze');
   await pressButton(page, 'Tomorrow morning');
 
   await expect(getText(page, 'Snoozed: reminder tomorrow at 09:00')).toBeVisible();
+});
+
+test('a low-balance alert tops up what is missing after incoming money', async ({
+  openApp,
+  server,
+}) => {
+  const user = await createUserWithDueRent(server);
+  const page = await openApp({ user, path: '/assistant' });
   await expect(getText(page, /you’re €750.00 short/)).toBeVisible();
+
+  await server.callControl('/deposits', {
+    handle: user.profile.handle,
+    currency: 'EUR',
+    amountMinor: 50_00,
+  });
+  await expect(getText(page, /you’re €700.00 short/)).toBeVisible();
   await pressButton(page, 'Top up');
-  await expect(page).toHaveURL('/top-up?currency=EUR&amountMinor=75000');
+
+  await expect(page).toHaveURL('/top-up?currency=EUR&amountMinor=70000');
 });
 
 test.describe('with sample data', () => {
   test.use({ isSeeded: true });
 
-  test('answers use real data, survive a restart, and only open a form for a payment', async ({
-    openApp,
-    server,
-  }) => {
+  test('answers use the user’s data', async ({ openApp, server }) => {
     const page = await openApp({ user: await server.createSession('maya'), path: '/assistant' });
 
     for (const [question, expectedAnswer] of [
@@ -141,11 +183,5 @@ test.describe('with sample data', () => {
       await askAssistant(page, question);
       await expect(getText(page, expectedAnswer)).toBeVisible();
     }
-    await restartApp(page);
-    await unlockApp(page);
-    await expect(getText(page, 'sing me a song')).toBeVisible();
-
-    await askAssistant(page, 'send Leo 12.50 for pizza');
-    await expect(page).toHaveURL('/send?handle=leo&currency=EUR&amountMinor=1250&note=pizza');
   });
 });

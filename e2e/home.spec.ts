@@ -1,6 +1,7 @@
 import { getButton, getText, pressButton, restartApp, unlockApp } from './support/actions';
 import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { createFundedUser, createMoneyRequest, payMoneyRequest } from './support/moneyRequests';
 
 async function createUserWithWidgets(server: DevServer) {
   const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
@@ -67,6 +68,19 @@ test('the layout can be edited without gestures', async ({ openApp, server }) =>
   await pressButton(page, 'Done');
 
   await expect(getButton(page, /^Blue /)).toHaveText([/Coming up/, /Balances/]);
+});
+
+test('incoming money updates the open widgets', async ({ openApp, server }) => {
+  const maya = await createUserWithWidgets(server);
+  const leo = await createFundedUser(server, 'Leo Novak');
+  const request = await createMoneyRequest(server, maya, leo);
+  const page = await openApp({ user: maya });
+  await expect(getText(page, 'No transfers yet.')).toBeVisible();
+
+  await payMoneyRequest(server, leo, request.id);
+
+  await expect(getButton(page, /^Blue Balances €115\.00 .* to €115\.00$/)).toBeVisible();
+  await expect(getButton(page, /^Blue Recent transfers Leo Novak Today \+€15\.00$/)).toBeVisible();
 });
 
 test('Home renders from the cache while the server does not answer', async ({

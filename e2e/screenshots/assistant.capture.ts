@@ -1,7 +1,8 @@
 import { getButton, getText, pressButton, restartApp, unlockApp } from '../support/actions';
-import { askAssistant } from '../support/assistant';
-import { captureScreen } from '../support/capture';
+import { askAssistant, createFact, getRelativeDate } from '../support/assistant';
+import { captureFormErrors, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { createMoneyRequest, payMoneyRequest } from '../support/moneyRequests';
 
 test.use({ isSeeded: true });
 
@@ -22,6 +23,7 @@ test('home of a new account', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createUser() });
   await captureScreen(page, 'home-empty');
   await pressButton(page, 'Choose widgets');
+  await captureScreen(page, 'widget-editor-empty');
   for (const name of [/^Balances/, /^Upcoming/, /^Call credit/, /^Parcels/, /^Recent/])
     await pressButton(page, name);
   await pressButton(page, 'Done');
@@ -53,6 +55,8 @@ test('assistant', async ({ openApp, server }) => {
   await captureScreen(page, 'personal-details');
   await pressButton(page, /^Mum’s electricity/);
   await captureScreen(page, 'fact-bill');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'fact-deletion');
 });
 
 test('assistant of a new account', async ({ openApp, server }) => {
@@ -62,11 +66,17 @@ test('assistant of a new account', async ({ openApp, server }) => {
     device: { isCalendarAllowed: false },
   });
   await captureScreen(page, 'assistant-empty');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'reminders-empty');
+  await pressButton(page, 'Back');
+  await askAssistant(page, 'Hello');
+  await askAssistant(page, 'How do I top up?');
+  await captureScreen(page, 'assistant-small-talk');
   await pressButton(page, 'Personal details');
   await captureScreen(page, 'personal-details-empty');
   await pressButton(page, 'Add a date');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'fact-invalid');
+  await captureScreen(page, 'fact-new');
+  await captureFormErrors(getButton(page, 'Save'), 'fact-invalid');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await askAssistant(page, 'My passport expires on 15 June 2040');
@@ -75,4 +85,33 @@ test('assistant of a new account', async ({ openApp, server }) => {
   await page.context().setOffline(true);
   await pressButton(page, 'Where is my parcel?');
   await captureScreen(page, 'assistant-offline');
+});
+
+test('long titles and large amounts', async ({ openApp, server }) => {
+  const amount = { currency: 'EUR', amountMinor: 12_345_678_90 } as const;
+  const user = await server.createUser();
+  const payer = await server.createUser({
+    displayName: 'Maximiliane Wolfeschlegel-Steinhausen Jr',
+    balances: [amount],
+  });
+  const shares = [{ payerId: payer.profile.id, amountMinor: amount.amountMinor }];
+  const request = await createMoneyRequest(server, user, payer, { shares });
+  await payMoneyRequest(server, payer, request.id);
+  await createFact(server, user, {
+    kind: 'bill_due',
+    title: 'School fees for Rosa’s children in Cebu',
+    date: getRelativeDate(2),
+    amount: { currency: 'EUR', amountMinor: 23_456_789_01 },
+  });
+  const widgets = (['transfers', 'events', 'call_credit', 'balances'] as const).map((type) => ({
+    type,
+    color: 'blue' as const,
+  }));
+  await server.createApiClient(user).PUT('/widgets', { body: { widgets } });
+  const page = await openApp({ user });
+  await captureScreen(page, 'home-long-values');
+  await pressButton(page, /^Assistant/);
+  await captureScreen(page, 'assistant-low-balance');
+  await pressButton(page, 'Snooze');
+  await captureScreen(page, 'assistant-snooze');
 });

@@ -40,3 +40,10 @@ export async function askAssistant(page: Page, question: string): Promise<void> 
 export async function readCalendarEvents(page: Page) {
   return (await readFakeDevice(page)).calendarEvents;
 }
+
+/** Returns the times of the scheduled notifications in Berlin, as YYYY-MM-DD HH:MM:SS. */
+export async function readNotificationTimes(page: Page): Promise<string[]> {
+  return (await readFakeDevice(page)).scheduledNotifications.map(({ date }) =>
+    date.toLocaleString('sv', { timeZone: 'Europe/Berlin' }),
+  );
+}
