@@ -46,7 +46,7 @@ test('acceptance check 7: a passport that expires in 40 days gets a reminder 30 
 
   await pressButton(page, 'Add a date');
   await pressButton(page, 'Document');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Passport');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Passport');
   await pickDate(page, 'Expiry date', getRelativeDate(40));
   await pressButton(page, 'Save');
   await pressButton(page, 'Add to calendar');

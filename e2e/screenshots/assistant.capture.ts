@@ -45,7 +45,7 @@ test('assistant', async ({ openApp, server }) => {
   await getButton(page, 'Add to calendar').last().click();
   await pressButton(page, 'Spent this month');
   await captureScreen(page, 'assistant-spending');
-  await pressButton(page, 'See all');
+  await pressButton(page, /^(See all|Reminders.*)$/);
   await captureScreen(page, 'reminders');
   await getButton(page, 'In your calendar').first().click();
   await captureScreen(page, 'settings-calendar');
@@ -66,7 +66,7 @@ test('assistant of a new account', async ({ openApp, server }) => {
     device: { isCalendarAllowed: false },
   });
   await captureScreen(page, 'assistant-empty');
-  await pressButton(page, 'See all');
+  await pressButton(page, /^(See all|Reminders.*)$/);
   await captureScreen(page, 'reminders-empty');
   await pressButton(page, 'Back');
   await askAssistant(page, 'Hello');

@@ -26,10 +26,7 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const profile = useProfile();
   // Home stays mounted, so the hour is read again on each return to the foreground.
-  const dayPeriod = useSyncExternalStore(
-    (onChange) => focusManager.subscribe(onChange),
-    getDayPeriod,
-  );
+  const dayPeriod = useSyncExternalStore(focusManager.subscribe, getDayPeriod);
   return (
     <View style={styles.header}>
       <View style={styles.row}>

@@ -77,7 +77,7 @@ export function WidgetEditor({
                 title={t(`home.widgets.${type}.name`)}
                 subtitle={t(`home.widgets.${type}.description`)}
                 leading={<IconBadge icon={WIDGET_STYLES[type].icon} />}
-                trailing={<CirclePlusIcon size={size.iconLarge} color={colors.primary} />}
+                accessory={<CirclePlusIcon size={size.iconLarge} color={colors.primary} />}
                 onPress={() =>
                   insertWidget({ type, color: WIDGET_STYLES[type].defaultColor }, widgets.length)
                 }

@@ -3,6 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const reminders = defineMessages({
   en: {
     title: 'Reminders',
+    titleWithNotices_one: 'Reminders · {{count}} notice',
+    titleWithNotices_other: 'Reminders · {{count}} notices',
     upcoming: 'Upcoming reminders',
     instalment: 'Loan instalment',
     remindOn: 'reminder on {{date}}',
@@ -21,6 +23,8 @@ export const reminders = defineMessages({
   },
   de: {
     title: 'Erinnerungen',
+    titleWithNotices_one: 'Erinnerungen · {{count}} Hinweis',
+    titleWithNotices_other: 'Erinnerungen · {{count}} Hinweise',
     upcoming: 'Demnächst',
     instalment: 'Kreditrate',
     remindOn: 'Erinnerung am {{date}}',

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Section } from '@/components/Section';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AlertBanners } from '../alerts/AlertBanners';
@@ -24,13 +26,31 @@ export function UpcomingPanel() {
   const { t } = useTranslation();
   const { data: reminders, isLoading, refetch } = useUpcomingRemindersQuery();
   const hasCalendarProblem = useCalendarConnection().problem !== undefined;
-  const hasAlerts = useAlerts().length > 0;
-  const hasBanner = hasAlerts || hasCalendarProblem;
+  const alertCount = useAlerts().length;
+  const noticeCount = alertCount + Number(hasCalendarProblem);
   const isCompact = useIsCompactScreen();
-  // A small phone fits one row or one banner, and the offline banner comes first.
-  const isCollapsed = !useIsOnline() && isCompact;
-  const rowCount = isCompact ? Number(!hasBanner && !isCollapsed) : 2;
+  const isLargeText = useIsLargeText();
+  const isOnline = useIsOnline();
+  // A small phone fits one row or one banner.
+  const rowCount = isCompact ? Number(noticeCount === 0) : 2;
   if (useKeyboardState((state) => state.isVisible)) return null;
+
+  // Large text, or the offline banner on a small phone, would leave no room for the chat.
+  if (isLargeText || (isCompact && !isOnline)) {
+    return (
+      <Button
+        isSmall
+        variant="surface"
+        icon={BellIcon}
+        label={
+          noticeCount > 0
+            ? t('reminders.titleWithNotices', { count: noticeCount })
+            : t('reminders.title')
+        }
+        onPress={() => router.push('/reminders')}
+      />
+    );
+  }
 
   function renderReminders() {
     if (isLoading) return <ListSkeleton rowCount={rowCount} />;
@@ -70,7 +90,7 @@ export function UpcomingPanel() {
       >
         {rowCount > 0 && renderReminders()}
       </Section>
-      {!isCollapsed && (hasAlerts ? <AlertBanners limit={1} /> : <CalendarBanner />)}
+      {alertCount > 0 ? <AlertBanners limit={1} /> : <CalendarBanner />}
     </>
   );
 }

@@ -48,10 +48,10 @@ export function FactFields({ form: { control, setValue }, amountInput }: Props) 
       <FormTextField
         control={control}
         name="title"
-        label={t('facts.name')}
+        label={t('facts.titleLabel')}
         placeholder={t(`facts.kinds.${kind}.example`)}
         maxLength={MAX_TITLE_LENGTH}
-        validate={(title) => (title.trim() === '' ? t('facts.nameMissing') : undefined)}
+        validate={(title) => (title.trim() === '' ? t('facts.titleMissing') : undefined)}
       />
       <Controller
         control={control}
@@ -95,5 +95,5 @@ export function FactFields({ form: { control, setValue }, amountInput }: Props) 
 }
 
 const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -12,7 +12,8 @@ import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
-import { QueryScreen } from '@/components/QueryScreen';
+import { ListSkeleton } from '@/components/ListSkeleton';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
@@ -44,16 +45,22 @@ export function EditFactScreen() {
 
   if (fact) return <FactEditor fact={fact} billerCurrency={biller.currency} />;
   return (
-    <QueryScreen title={t('facts.edit')} query={query} errorTitle={t('facts.loadFailed')}>
-      {() => (
-        <EmptyView
-          icon={CalendarOffIcon}
-          title={t('facts.missingTitle')}
-          message={t('facts.missingMessage')}
-          action={{ label: t('common.back'), onPress: navigateBack }}
-        />
-      )}
-    </QueryScreen>
+    <Screen header={<ScreenHeader title={t('facts.edit')} />}>
+      <QueryView query={query} errorTitle={t('facts.loadFailed')}>
+        {() =>
+          loadedFact ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyView
+              icon={CalendarOffIcon}
+              title={t('facts.deletedTitle')}
+              message={t('facts.deletedMessage')}
+              action={{ label: t('common.goBack'), onPress: navigateBack }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
   );
 }
 

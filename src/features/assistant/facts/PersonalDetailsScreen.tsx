@@ -7,7 +7,6 @@ import { EmptyView } from '@/components/EmptyView';
 import { GroupedList } from '@/components/GroupedList';
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
-import { StatusBadge } from '@/components/StatusBadge';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getDayOffset } from '@/utils/dates';
 
@@ -52,9 +51,7 @@ function EntryListItem({ entry: { event, recurrence = 'none' } }: { entry: Entry
           : `${description} · ${t(`facts.recurrences.${recurrence}`)}`
       }
       leading={<IconBadge icon={KIND_ICONS[event.kind]} />}
-      trailing={
-        getDayOffset(event.date) < 0 && <StatusBadge tone="neutral" label={t('facts.past')} />
-      }
+      badge={getDayOffset(event.date) < 0 ? { tone: 'neutral', label: t('facts.past') } : undefined}
       onPress={() => router.push(getEventRoute(event))}
     />
   );

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/Avatar';
+import { ListItem } from '@/components/ListItem';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Transaction } from '@/services/api';
+import { spacing } from '@/theme';
 import { getUserName } from '@/utils/userNames';
 
 import { useRecentTransfersQuery, type Widget } from '../queries';
 import { useVisibleMoney } from './useVisibleMoney';
-import { WidgetCard, WidgetLine, WidgetMessage } from './WidgetCard';
+import { WidgetCard, WidgetMessage } from './WidgetCard';
 
-function TransferLine({
+function TransferListItem({
   transfer: { type, status, direction, currency, totalMinor, counterparty, createdAt },
 }: {
   transfer: Transaction;
@@ -21,7 +24,7 @@ function TransferLine({
   const isCompleted = status === 'completed';
   const completedColor = direction === 'credit' ? 'success' : 'text';
   return (
-    <WidgetLine
+    <ListItem
       title={counterparty ? getUserName(counterparty, t) : t(`transactions.types.${type}`)}
       subtitle={isCompleted ? formatDay(createdAt) : t(`transactions.statuses.${status}`)}
       leading={counterparty && <UserAvatar user={counterparty} />}
@@ -51,9 +54,16 @@ export function TransfersWidget({ widget }: { widget: Widget }) {
             actionLabel={t('transfers.sendTitle')}
           />
         ) : (
-          transfers.map((transfer) => <TransferLine key={transfer.id} transfer={transfer} />)
+          <View style={styles.list}>
+            {transfers.map((transfer) => (
+              <TransferListItem key={transfer.id} transfer={transfer} />
+            ))}
+          </View>
         )
       }
     </WidgetCard>
   );
 }
+
+// The rows have their own vertical padding.
+const styles = StyleSheet.create({ list: { marginVertical: -spacing.sm } });

@@ -93,25 +93,6 @@ export function WidgetMessage({ message, actionLabel }: { message: string; actio
   );
 }
 
-type LineProps = { title: string; subtitle: string; leading?: ReactNode; trailing?: ReactNode };
-
-export function WidgetLine({ title, subtitle, leading, trailing }: LineProps) {
-  return (
-    <View style={styles.line}>
-      {leading}
-      <View style={styles.title}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {subtitle}
-        </Text>
-      </View>
-      {trailing}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   cell: { flexBasis: '100%', flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.md },
@@ -119,5 +100,4 @@ const styles = StyleSheet.create({
   tag: { padding: spacing.xs, borderRadius: spacing.sm },
   title: { flex: 1 },
   message: { gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });
