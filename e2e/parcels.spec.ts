@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getText, pressButton, typePin } from './support/actions';
 import type { DevServer, TestUser } from './support/DevServer';
 import { expect, test } from './support/fixtures';
@@ -25,16 +23,12 @@ async function getUsdBalanceMinor(server: DevServer, user: TestUser) {
   return wallet?.balances.find(({ currency }) => currency === 'USD')?.amountMinor;
 }
 
-function readClipboard(page: Page): Promise<string> {
-  return page.evaluate(() => navigator.clipboard.readText());
-}
+test('a parcel without a delivery address leads to saving one', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const { id } = await addParcel(server, user);
+  await receiveParcel(server, user);
+  const page = await openApp({ user, path: `/parcels/${id}` });
 
-test('acceptance check 9: the timeline shows both steps and the fee is deducted once', async ({
-  openApp,
-  server,
-}) => {
-  const user = await server.createUser({ balances: [{ currency: 'USD', amountMinor: 100_00 }] });
-  const page = await openApp({ user, path: '/parcels' });
   await pressButton(page, 'Set delivery address');
   await page.getByLabel('Street and number').fill('Musterstraße 12');
   await page.getByLabel('City').fill('Berlin');
@@ -44,6 +38,17 @@ test('acceptance check 9: the timeline shows both steps and the fee is deducted 
   await pressButton(page, 'Continue');
   await expect(page.getByRole('dialog')).toContainText('$10.50');
   await typePin(page);
+
+  await expect(getText(page, '$24.50')).toBeVisible();
+  await expect(getButton(page, 'Set delivery address')).toBeHidden();
+});
+
+test('acceptance check 9: the timeline shows both steps and the fee is deducted once', async ({
+  openApp,
+  server,
+}) => {
+  const user = await createAuthorizedUser(server, 100_00);
+  const page = await openApp({ user, path: '/parcels' });
   await getButton(page, 'Add a parcel').first().click();
   await page.getByLabel('Tracking number').fill('9400 1000 0000 0000 0000 06');
   await page.getByLabel('Store').fill('Trail Outlet');
@@ -60,7 +65,7 @@ test('acceptance check 9: the timeline shows both steps and the fee is deducted 
     /^Received in the US.+\d\d:\d\d · 1\.4\skg$/,
     /^In transit.+\d\d:\d\d$/,
     'CustomsNext',
-    'DeliveredTo your home address',
+    'DeliveredTo your delivery address',
   ]);
   expect(await getUsdBalanceMinor(server, user)).toBe(75_50);
   await pressButton(page, 'View receipt');
@@ -88,10 +93,7 @@ test('a shortfall holds the parcel until an exchange covers the fee', async ({
   expect(await getUsdBalanceMinor(server, user)).toBe(0);
 });
 
-test('an unexpected parcel ships after acceptance and consent to a higher tariff', async ({
-  openApp,
-  server,
-}) => {
+test('a parcel ships once each of its holds is resolved', async ({ openApp, server }) => {
   const user = await createAuthorizedUser(server, 100_00);
   await importGermanTariff(server, '12.00');
   await dispatchParcel(server, await receiveParcel(server, user));
@@ -108,7 +110,7 @@ test('an unexpected parcel ships after acceptance and consent to a higher tariff
   expect(await getUsdBalanceMinor(server, user)).toBe(74_00);
 });
 
-test('an expected parcel can be edited and removed', async ({ openApp, server }) => {
+test('a rejected tracking number can be corrected', async ({ openApp, server }) => {
   const user = await server.createUser();
   await addParcel(server, user);
   const page = await openApp({ user, path: '/parcels' });
@@ -121,38 +123,52 @@ test('an expected parcel can be edited and removed', async ({ openApp, server })
   await page.getByLabel('Tracking number').fill('FedEx: 770000000010');
   await pressButton(page, 'Save');
   await expect(getText(page, '7700 0000 0010')).toBeVisible();
+});
 
+test('an expected parcel can be removed', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  await addParcel(server, user);
+  const page = await openApp({ user, path: '/parcels' });
+
+  await pressButton(page, /^Running shoes/);
   await pressButton(page, 'Remove parcel');
   await pressButton(page.getByRole('dialog'), 'Remove parcel');
+
   await expect(getText(page, 'No parcels yet')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('the US address is copied whole or by field', async ({ openApp, server }) => {
+test('a field of the US address is copied on its own', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createUser(), path: '/parcels' });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
-  await pressButton(page, 'Copy address');
-  await expect
-    .poll(() => readClipboard(page))
-    .toMatch(/^Maya Santos\n100 Sample Way, Suite TW-\d{6}\nWilmington, DE 19801\nUnited States$/);
-
   await pressButton(page, /^Your US address/);
   await pressButton(page, /^Copy ZIP code/);
-  await expect.poll(() => readClipboard(page)).toBe('19801');
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('19801');
 });
 
-test('the list filters by status and opens a parcel offline', async ({ openApp, server }) => {
-  const user = await server.createUser();
-  await addParcel(server, user);
-  await addParcel(server, user, { trackingNumber: '770000000010', description: 'Cookbook' });
-  await receiveParcel(server, user);
-  const page = await openApp({ user, path: '/parcels' });
-  await expect(getText(page, 'Cookbook')).toBeVisible();
-  await page.context().setOffline(true);
+const offlineTest = test.extend({
+  page: async ({ openApp, server }, use) => {
+    const user = await server.createUser();
+    await addParcel(server, user);
+    await addParcel(server, user, { trackingNumber: '770000000010', description: 'Cookbook' });
+    await receiveParcel(server, user);
+    const page = await openApp({ user, path: '/parcels' });
+    await expect(getText(page, 'Cookbook')).toBeVisible();
+    await page.context().setOffline(true);
+    await use(page);
+  },
+});
 
+offlineTest('the list filters by status offline', async ({ page }) => {
   await pressButton(page, 'At warehouse');
+
   await expect(getText(page, 'Cookbook')).toBeHidden();
+  await expect(getText(page, 'Running shoes')).toBeVisible();
+});
+
+offlineTest('a parcel opens offline', async ({ page }) => {
   await pressButton(page, /^Running shoes/);
 
   await expect(getText(page, 'At our US warehouse')).toBeVisible();

@@ -1,5 +1,5 @@
 import { getButton, getText, openTab, pressButton } from '../support/actions';
-import { captureScreen } from '../support/capture';
+import { captureFormErrors, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { importGermanTariff, receiveParcel } from '../support/parcels';
 
@@ -11,6 +11,11 @@ test('parcels and addresses', async ({ openApp, server }) => {
   await pressButton(page, /^Running shoes/);
   await captureScreen(page, 'parcel-in-transit');
   await pressButton(page, 'Back');
+  await pressButton(page, /^Cookbook/);
+  await captureScreen(page, 'parcel-delivered');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Expected');
+  await captureScreen(page, 'parcels-no-match');
   await pressButton(page, /^Your US address/);
   await captureScreen(page, 'us-address');
   await page.getByLabel('Weight (kg)').fill('1,4');
@@ -30,6 +35,9 @@ test('held parcels', async ({ openApp, server }) => {
   await captureScreen(page, 'parcels-held');
   await pressButton(page, /^Audio Depot/);
   await captureScreen(page, 'parcel-unexpected');
+  await pressButton(page, 'Not mine');
+  await captureScreen(page, 'parcel-decline');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, /^Rain jacket/);
   await captureScreen(page, 'parcel-expected');
@@ -56,9 +64,10 @@ test('no parcels', async ({ openApp, server }) => {
   await pressButton(page, 'Try again');
   await captureScreen(page, 'parcels-empty');
   await getButton(page, 'Add a parcel').first().click();
-  await page.getByLabel('Tracking number').fill('1Z 999');
-  await pressButton(page, 'Add parcel');
   await captureScreen(page, 'parcel-add');
+  await captureFormErrors(getButton(page, 'Add parcel'), 'parcel-add-invalid');
+  await page.getByLabel('Tracking number').fill('1Z 999');
+  await page.getByLabel('Store').fill('Trail Outlet');
   await pressButton(page, 'Back');
   await captureScreen(page, 'unsaved-changes');
   await pressButton(page, 'Discard');

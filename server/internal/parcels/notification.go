@@ -15,7 +15,7 @@ const listRoute = "/parcels"
 var (
 	textsByStatus = map[parcelsapi.ParcelStatus]notifications.LocalizedText{
 		StatusReceived:  {"en": "Arrived at the US warehouse.", "de": "Im US-Lager angekommen."},
-		StatusInTransit: {"en": "On its way to you. The forwarding fee is paid.", "de": "Auf dem Weg zu dir. Die Weiterleitungsgebühr ist bezahlt."},
+		StatusInTransit: {"en": "On its way to you. The forwarding fee is paid.", "de": "Auf dem Weg zu dir. Die Versandgebühr ist bezahlt."},
 		StatusCustoms:   {"en": "Now in customs.", "de": "Jetzt beim Zoll."},
 		StatusDelivered: {"en": "Delivered to your address.", "de": "An deine Adresse zugestellt."},
 	}

@@ -12,7 +12,7 @@ import type { Parcel } from './types';
 export function DiscardParcelButton({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const discarding = useDiscardParcelMutation(parcel);
+  const removal = useDiscardParcelMutation(parcel);
   const action = parcel.status === 'expected' ? 'remove' : 'decline';
   return (
     <>
@@ -27,9 +27,9 @@ export function DiscardParcelButton({ parcel }: { parcel: Parcel }) {
         title={t(`parcels.${action}Title`)}
         message={t(`parcels.${action}Message`)}
         confirmLabel={t(action === 'remove' ? 'parcels.remove' : 'parcels.declineConfirm')}
-        onConfirm={() => discarding.mutate(undefined, { onSuccess: navigateBack })}
-        isLoading={discarding.isPending}
-        error={discarding.error}
+        onConfirm={() => removal.mutate(undefined, { onSuccess: navigateBack })}
+        isLoading={removal.isPending}
+        error={removal.error}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { useWalletQuery } from '@/features/wallet';
 import { spacing } from '@/theme';
 
 import { DiscardParcelButton } from './DiscardParcelButton';
@@ -56,17 +57,22 @@ function AcceptanceActions({ parcel }: { parcel: Parcel }) {
 
 function ShortfallActions({ missingMinor }: { missingMinor: number | undefined }) {
   const { t } = useTranslation();
+  const canExchange = useWalletQuery().data?.balances.some(
+    ({ currency, amountMinor }) => currency !== FEE_CURRENCY && amountMinor > 0,
+  );
   if (!missingMinor) return null;
   return (
     <View style={styles.row}>
-      <Button
-        variant="secondary"
-        label={t('parcels.exchange')}
-        onPress={() =>
-          router.push(`/exchange?target=${FEE_CURRENCY}&targetAmountMinor=${missingMinor}`)
-        }
-        style={styles.button}
-      />
+      {canExchange && (
+        <Button
+          variant="secondary"
+          label={t('parcels.exchange')}
+          onPress={() =>
+            router.push(`/exchange?target=${FEE_CURRENCY}&targetAmountMinor=${missingMinor}`)
+          }
+          style={styles.button}
+        />
+      )}
       <Button
         label={t('parcels.topUp')}
         onPress={() => openTopUp(missingMinor)}
@@ -98,6 +104,6 @@ function TariffActions() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

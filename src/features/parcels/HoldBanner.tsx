@@ -12,7 +12,7 @@ export function HoldBanner({ parcel, action }: { parcel: Parcel; action?: Action
   const { t } = useTranslation();
   const { statusLine, tone } = describeParcel(parcel, t, useFormatter());
   if (parcel.hold?.missingMinor === 0) {
-    return <Banner tone="success" icon={CircleCheckIcon} message={statusLine} />;
+    return <Banner tone={tone} icon={CircleCheckIcon} message={statusLine} />;
   }
   return <Banner tone={tone} message={statusLine} action={action} />;
 }

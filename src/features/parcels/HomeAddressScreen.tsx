@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { QueryView } from '@/components/QueryView';
+import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
@@ -34,18 +34,18 @@ export function HomeAddressScreen() {
   const { t } = useTranslation();
   const address = useQuery(shippingAddressQuery);
   const tariffs = useQuery(tariffsQuery);
-  if (address.data && tariffs.data) {
-    return <HomeAddressForm savedAddress={address.data.homeAddress} tariffs={tariffs.data} />;
-  }
+  const titles = {
+    title: t('parcels.homeAddress.title'),
+    errorTitle: t('parcels.usAddress.loadFailed'),
+  };
   return (
-    <Screen header={<ScreenHeader title={t('parcels.homeAddress.title')} />}>
-      <QueryView<unknown>
-        query={address.data ? tariffs : address}
-        errorTitle={t('parcels.usAddress.loadFailed')}
-      >
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={address} {...titles}>
+      {({ homeAddress }) => (
+        <QueryScreen query={tariffs} {...titles}>
+          {(items) => <HomeAddressForm savedAddress={homeAddress} tariffs={items} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }
 

@@ -12,6 +12,7 @@ import WarehouseIcon from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { HaloIcon } from '@/components/HaloIcon';
@@ -29,10 +30,11 @@ import { size, spacing, useTheme } from '@/theme';
 import { DiscardParcelButton } from './DiscardParcelButton';
 import { HoldActions } from './HoldActions';
 import { HoldBanner } from './HoldBanner';
+import { openHomeAddressForm } from './navigation';
 import { ParcelFeeCard } from './ParcelFeeCard';
 import { ParcelTimeline } from './ParcelTimeline';
 import { describeParcel, formatTrackingNumber } from './presentation';
-import { createParcelQuery, useParcelsQuery } from './queries';
+import { createParcelQuery, shippingAddressQuery, useParcelsQuery } from './queries';
 import type { Parcel, ParcelStatus } from './types';
 import { useCurrentShortfall } from './useCurrentShortfall';
 
@@ -78,6 +80,21 @@ function ParcelDetail(props: { parcel: Parcel }) {
   const { dataUpdatedAt } = useParcelsQuery();
   const { title, statusLabel, tone } = describeParcel(parcel, t, useFormatter());
   const isExpected = parcel.status === 'expected';
+  const { data: shippingAddress } = useQuery(shippingAddressQuery);
+  const needsHomeAddress = shippingAddress && !shippingAddress.homeAddress;
+
+  function renderActions() {
+    if (parcel.hold) return <HoldActions parcel={parcel} />;
+    if (!needsHomeAddress && !isExpected) return null;
+    return (
+      <>
+        {needsHomeAddress && (
+          <Button label={t('parcels.homeAddress.set')} onPress={openHomeAddressForm} />
+        )}
+        {isExpected && <DiscardParcelButton parcel={parcel} />}
+      </>
+    );
+  }
 
   const editButton = (
     <IconButton
@@ -90,13 +107,7 @@ function ParcelDetail(props: { parcel: Parcel }) {
     <Screen
       isRefreshable
       header={<ScreenHeader title={title} actions={isExpected && editButton} />}
-      footer={
-        isExpected ? (
-          <DiscardParcelButton parcel={parcel} />
-        ) : (
-          parcel.hold && <HoldActions parcel={parcel} />
-        )
-      }
+      footer={renderActions()}
     >
       <ConnectivityBanner updatedAtMs={dataUpdatedAt} />
       <HaloIcon icon={STATUS_ICONS[parcel.status]} tone={isExpected ? 'primary' : tone} />
@@ -111,7 +122,7 @@ function ParcelDetail(props: { parcel: Parcel }) {
           onPress={() => copyText(parcel.trackingNumber)}
           style={styles.trackingRow}
         >
-          <Text variant="detail" color="textMuted" style={styles.trackingNumber}>
+          <Text variant="detail" color="textMuted" align="center" style={styles.trackingNumber}>
             {formatTrackingNumber(parcel.trackingNumber)}
           </Text>
           <CopyIcon size={size.iconSmall} color={colors.textMuted} />
@@ -132,6 +143,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   trackingNumber: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsavedChangesSheet } from '@/components/UnsavedChangesSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { hasErrorCode } from '@/services/api';
+import { showToast } from '@/store/toastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 import { formatTrackingNumber } from './presentation';
@@ -41,7 +42,7 @@ export function EditParcelScreen() {
 function ParcelForm({ parcel }: { parcel?: Parcel }) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const saving = useSaveParcelMutation(parcel?.id);
+  const submission = useSaveParcelMutation(parcel?.id);
   const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
     defaultValues: {
       trackingNumber: parcel ? formatTrackingNumber(parcel.trackingNumber) : '',
@@ -50,7 +51,7 @@ function ParcelForm({ parcel }: { parcel?: Parcel }) {
     },
   });
 
-  const savedParcelId = saving.data?.id;
+  const savedParcelId = submission.data?.id;
   useEffect(() => {
     // This returns to the detail screen after an edit, and replaces the form after an addition.
     if (savedParcelId) router.dismissTo(`/parcels/${savedParcelId}`);
@@ -62,13 +63,15 @@ function ParcelForm({ parcel }: { parcel?: Parcel }) {
   }
 
   const submitParcel = handleSubmit((details) => {
-    if (saving.isPending) return;
-    saving.mutate(details, { onSuccess: playSuccessHaptic, onError: showTrackingNumberError });
+    if (submission.isPending) return;
+    submission.mutate(details, { onSuccess: playSuccessHaptic, onError: showTrackingNumberError });
   });
 
   async function pasteTrackingNumber() {
-    const text = (await Clipboard.getStringAsync()).trim().slice(0, MAX_TRACKING_TEXT_LENGTH);
+    const clipboardText = await Clipboard.getStringAsync().catch(() => '');
+    const text = clipboardText.trim().slice(0, MAX_TRACKING_TEXT_LENGTH);
     if (text) setValue('trackingNumber', text, { shouldDirty: true, shouldValidate: true });
+    else showToast(t('parcels.form.nothingToPaste'));
   }
 
   return (
@@ -76,10 +79,10 @@ function ParcelForm({ parcel }: { parcel?: Parcel }) {
       header={<ScreenHeader title={t(parcel ? 'parcels.edit' : 'parcels.add')} />}
       footer={
         <>
-          <ErrorBanner error={!isTrackingNumberError(saving.error) && saving.error} />
+          <ErrorBanner error={!isTrackingNumberError(submission.error) && submission.error} />
           <Button
             label={t(parcel ? 'common.save' : 'parcels.form.submit')}
-            isLoading={saving.isPending}
+            isLoading={submission.isPending}
             onPress={() => void submitParcel()}
           />
         </>

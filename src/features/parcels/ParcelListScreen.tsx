@@ -20,7 +20,7 @@ import { size, spacing } from '@/theme';
 
 import { ParcelCard } from './ParcelCard';
 import { PARCEL_STATUSES } from './presentation';
-import { useParcelHistoryQuery, useParcelsQuery } from './queries';
+import { invalidateParcelQueries, useParcelHistoryQuery, useParcelsQuery } from './queries';
 import type { ParcelStatus } from './types';
 import { UsAddressCard } from './UsAddressCard';
 
@@ -36,7 +36,7 @@ export function ParcelListScreen() {
 
   const listHeader = (
     <View style={styles.header}>
-      <UsAddressCard />
+      <UsAddressCard isErrorHidden={!parcels} />
       {(status || Boolean(parcels?.length)) && (
         <ChipRow>
           {[undefined, ...PARCEL_STATUSES].map((option) => (
@@ -53,7 +53,10 @@ export function ParcelListScreen() {
   );
 
   const emptyView = (
-    <QueryView query={{ ...historyQuery, data: parcels }} errorTitle={t('parcels.loadFailed')}>
+    <QueryView
+      query={{ ...historyQuery, data: parcels, refetch: invalidateParcelQueries }}
+      errorTitle={t('parcels.loadFailed')}
+    >
       {() => (
         <EmptyView
           icon={PackageIcon}
@@ -78,7 +81,9 @@ export function ParcelListScreen() {
           title={t('shell.tabs.parcels')}
           actions={<IconButton icon={PlusIcon} {...addAction} />}
         >
-          <ConnectivityBanner updatedAtMs={recentQuery.dataUpdatedAt} />
+          <ConnectivityBanner
+            updatedAtMs={historyQuery.dataUpdatedAt || recentQuery.dataUpdatedAt}
+          />
           <ErrorBanner error={historyQuery.isFetchNextPageError && historyQuery.error} />
         </TabHeader>
       }

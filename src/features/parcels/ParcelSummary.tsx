@@ -11,7 +11,7 @@ import { describeParcel } from './presentation';
 import type { Parcel } from './types';
 import { useCurrentShortfall } from './useCurrentShortfall';
 
-/** Where a parcel is, for use inside another feature's card. */
+/** A parcel's status, for use inside another feature's card. */
 export function ParcelSummary({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation();
   const currentParcel = useCurrentShortfall(parcel);

@@ -22,14 +22,15 @@ import { shippingAddressQuery } from './queries';
 const SKELETON_HEIGHT = 184;
 const [, BRAND_DARK_COLOR] = fixedColors.brandGradient;
 
-export function UsAddressCard() {
+/** `isErrorHidden` is for a screen that already shows an error with a retry. */
+export function UsAddressCard({ isErrorHidden }: { isErrorHidden: boolean }) {
   const { t } = useTranslation();
   const { displayName } = useProfile();
   const { data: shippingAddress, isFetching, isPaused, refetch } = useQuery(shippingAddressQuery);
 
   if (!shippingAddress && isFetching)
     return <SkeletonBlock width="100%" height={SKELETON_HEIGHT} />;
-  if (!shippingAddress && isPaused) return null;
+  if (!shippingAddress && (isPaused || isErrorHidden)) return null;
   if (!shippingAddress) {
     const retryAction = { label: t('common.tryAgain'), onPress: () => void refetch() };
     return <Banner message={t('parcels.usAddress.loadFailed')} action={retryAction} />;
@@ -115,7 +116,12 @@ const styles = StyleSheet.create({
   line: { lineHeight: spacing.xxl, color: fixedColors.white },
   streetRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  target: { minHeight: size.minTouchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: size.minTouchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

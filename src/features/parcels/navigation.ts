@@ -6,7 +6,7 @@ import { FEE_CURRENCY } from './fees';
 import { cacheParcel } from './queries';
 import type { Parcel } from './types';
 
-/** Opens a parcel from data at hand, so that it shows at once and offline. */
+/** Caches `parcel` before navigating, so that its screen renders immediately and offline. */
 export function openParcel(parcel: Parcel): void {
   cacheParcel(parcel);
   router.push(`/parcels/${parcel.id}`);

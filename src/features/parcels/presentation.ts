@@ -35,6 +35,7 @@ export function formatTrackingNumber(trackingNumber: string): string {
 
 function getBadge({ hold, status }: Parcel, t: TFunction): { statusLabel: string; tone: Tone } {
   if (!hold) return { statusLabel: t(`parcels.statuses.${status}`), tone: STATUS_TONES[status] };
+  if (hold.missingMinor === 0) return { statusLabel: t('parcels.readyToShip'), tone: 'success' };
   return hold.reason === 'acceptance_required'
     ? { statusLabel: t('parcels.needsReply'), tone: 'warning' }
     : { statusLabel: t('parcels.onHold'), tone: 'error' };
@@ -59,7 +60,7 @@ export function describeParcel(parcel: Parcel, t: TFunction, formatter: Formatte
   };
 }
 
-/** Returns a held parcel, or else the undelivered one nearest to home, or else the first. */
+/** Returns a held parcel, or else the undelivered one with the latest status, or else the first. */
 export function selectFeaturedParcel(parcels: Parcel[]): Parcel | undefined {
   function getPriority({ hold, status }: Parcel) {
     if (hold) return PARCEL_STATUSES.length;

@@ -3,7 +3,7 @@ import { useBalanceMinor } from '@/features/wallet';
 import { FEE_CURRENCY } from './fees';
 import type { Parcel } from './types';
 
-/** Returns `parcel` with the shortfall of the wallet's balance, which can change on its own. */
+/** Returns `parcel` with `missingMinor` recomputed: a balance change invalidates no parcel query. */
 export function useCurrentShortfall(parcel: Parcel): Parcel {
   const balanceMinor = useBalanceMinor(FEE_CURRENCY);
   const { hold, feeMinor = 0 } = parcel;

@@ -29,12 +29,15 @@ test.each([
 });
 
 test.each([
-  [7_20, 'Add $7.20 to cover the fee.'],
-  [0, 'The fee is covered. We’re releasing your parcel.'],
-])('describes a shortfall of %d cents as "%s"', (missingMinor, expected) => {
+  [7_20, 'On hold', 'Add $7.20 to cover the fee.'],
+  [0, 'Ready to ship', 'The fee is covered. It ships shortly.'],
+])('describes a shortfall of %d cents as "%s"', (missingMinor, statusLabel, statusLine) => {
   const parcel = createParcel('received_us', { reason: 'insufficient_funds', missingMinor });
 
-  expect(describeParcel(parcel, i18n.t, createFormatter('en', i18n.t)).statusLine).toBe(expected);
+  expect(describeParcel(parcel, i18n.t, createFormatter('en', i18n.t))).toMatchObject({
+    statusLabel,
+    statusLine,
+  });
 });
 
 test('features a held parcel before any other', () => {
@@ -43,7 +46,7 @@ test('features a held parcel before any other', () => {
   expect(selectFeaturedParcel([createParcel('customs'), heldParcel])).toBe(heldParcel);
 });
 
-test('features the undelivered parcel that is nearest to home', () => {
+test('features the undelivered parcel with the latest status', () => {
   const parcels = [createParcel('expected'), createParcel('in_transit'), createParcel('delivered')];
 
   expect(selectFeaturedParcel(parcels)?.status).toBe('in_transit');
