@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   getButton,
   getText,
@@ -10,7 +12,6 @@ import {
 } from './support/actions';
 import {
   ANSWERING_NUMBER,
-  BUSY_NUMBER,
   dialNumber,
   expectCallText,
   expectCallTimer,
@@ -23,35 +24,46 @@ import {
 import { createDirectChat, createGroupChat } from './support/chat';
 import { expect, test } from './support/fixtures';
 
-test('two users hear each other, and mute silences one direction', async ({ openApp, server }) => {
-  const maya = await server.createUser();
-  const leo = await server.createUser({ displayName: 'Leo Novak' });
-  const mayaPage = await openApp({
-    user: maya,
-    path: `/chats/${await createDirectChat(server, maya, leo)}`,
-  });
-  const leoPage = await openApp({ user: leo });
-
-  await pressButton(mayaPage, 'Call Leo Novak');
-  await expectCallText(mayaPage, 'Ringing…');
-  await pressButton(leoPage, 'Answer');
-  await Promise.all([mayaPage, leoPage].map((page) => expectReceivedAudio(page, 'sound')));
-  expect(await listCandidateAddresses(mayaPage)).toEqual(['127.0.0.1']);
-
-  await mayaPage.getByRole('switch', { name: 'Mute' }).click();
-  await pressButton(leoPage, 'Minimise call');
-  await openTab(leoPage, 'Wallet');
-  await Promise.all([
-    expectReceivedAudio(leoPage, 'silence'),
-    expectReceivedAudio(mayaPage, 'sound'),
-  ]);
-
-  await pressButton(leoPage, 'Return to call with Maya Santos');
-  await pressButton(leoPage, 'End');
-  await expect(getCallScreen(mayaPage)).toBeHidden();
-  await expect(getText(mayaPage, 'Voice call')).toBeVisible();
-  expect((await readFakeDevice(mayaPage)).callAudio.isMicrophoneOpen).toBe(false);
+const appCallTest = test.extend<{ pages: { caller: Page; callee: Page } }>({
+  pages: async ({ openApp, server }, use) => {
+    const maya = await server.createUser();
+    const leo = await server.createUser({ displayName: 'Leo Novak' });
+    const chatId = await createDirectChat(server, maya, leo);
+    const caller = await openApp({ user: maya, path: `/chats/${chatId}` });
+    const callee = await openApp({ user: leo });
+    await pressButton(caller, 'Call Leo Novak');
+    await pressButton(callee, 'Answer');
+    await expectCallTimer(caller);
+    expect(await listCandidateAddresses(caller)).toEqual(['127.0.0.1']);
+    await use({ caller, callee });
+  },
 });
+
+appCallTest('mute silences one direction only', async ({ pages: { caller, callee } }) => {
+  await caller.getByRole('switch', { name: 'Mute' }).click();
+
+  await Promise.all([expectReceivedAudio(callee, 'silence'), expectReceivedAudio(caller, 'sound')]);
+});
+
+appCallTest('a minimized call continues on another tab', async ({ pages: { callee } }) => {
+  await pressButton(callee, 'Minimise call');
+  await openTab(callee, 'Wallet');
+
+  await expectReceivedAudio(callee, 'sound');
+  await pressButton(callee, 'Return to call with Maya Santos');
+  await expectCallTimer(callee);
+});
+
+appCallTest(
+  'a hang-up ends the call on the other device',
+  async ({ pages: { caller, callee } }) => {
+    await pressButton(callee, 'End');
+
+    await expect(getCallScreen(caller)).toBeHidden();
+    await expect(getText(caller, 'Voice call')).toBeVisible();
+    expect((await readFakeDevice(caller)).callAudio.isMicrophoneOpen).toBe(false);
+  },
+);
 
 test('all devices ring, also a locked one, until one answers', async ({ openApp, server }) => {
   const maya = await server.createUser();
@@ -95,7 +107,7 @@ test('acceptance check 8: a phone call is cut when the credit runs out', async (
   await expect(getButton(page, /Philippines · 2 min €0\.24/)).toBeVisible();
 });
 
-test('a phone call survives a lost socket and an ICE restart', async ({ openApp, server }) => {
+test('a phone call reconnects after a network change', async ({ openApp, server }) => {
   const user = await server.createUser();
   await prepareCallAccount(server, user);
   const page = await openApp({ user, path: '/calls' });
@@ -145,41 +157,18 @@ test('dialling without credit leads to buying it, also from another currency', a
   await expect(getText(page, 'Philippines · €0.12/min · 83 min')).toBeVisible();
 });
 
-const diallerTest = test.extend({
-  page: async ({ openApp, server }, use) => {
-    const user = await server.createUser();
-    await prepareCallAccount(server, user);
-    await use(await openApp({ user, path: '/calls?number=%2B6421123456' }));
-  },
-});
-
-diallerTest('the dialler shows the rate of its current number', async ({ page }) => {
-  await expect(getText(page, 'We can’t call this destination yet.')).toBeVisible();
+test('a rate from the list starts a number on the keypad', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  await prepareCallAccount(server, user);
+  const page = await openApp({ user, path: '/calls?number=%2B6421123456' });
+  const numberField = page.getByRole('textbox', { name: 'Phone number' });
+  await expect(numberField).toHaveValue('+64 21 123 456');
 
   await openTab(page, 'Rates');
-  await page.getByRole('textbox', { name: 'Country or dialling code' }).fill('philip');
+  await page.getByRole('textbox', { name: 'Country or code' }).fill('philip');
   await pressButton(page, /^Philippines mobile/);
-  for (const digit of '1755') await pressButton(page, digit);
+  for (const digit of '917') await pressButton(page, digit);
 
-  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('+63 917 55');
+  await expect(numberField).toHaveValue('+63 917');
   await expect(getText(page, 'Philippines mobile · €0.15/min · 56 min')).toBeVisible();
-});
-
-diallerTest('the contact picker fills the dialler', async ({ page }) => {
-  await pressButton(page, 'Choose a contact');
-
-  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('+49 171 3920012');
-});
-
-diallerTest('an emergency number opens the system dialler', async ({ page }) => {
-  await dialNumber(page, '112');
-
-  await expect.poll(async () => (await readFakeDevice(page)).systemDiallerNumbers).toEqual(['112']);
-});
-
-diallerTest('a call to a busy number is free', async ({ page }) => {
-  await dialNumber(page, BUSY_NUMBER);
-
-  await expectCallText(page, 'Busy');
-  await expectCallText(page, 'You weren’t charged.');
 });

@@ -1,4 +1,11 @@
-import { getText, openTab, pressButton, typePin } from '../support/actions';
+import {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  typeOneTimeCode,
+  typePin,
+} from '../support/actions';
 import {
   ANSWERING_NUMBER,
   BUSY_NUMBER,
@@ -9,7 +16,7 @@ import {
   prepareCallAccount,
   UNANSWERED_NUMBER,
 } from '../support/calls';
-import { captureScreen } from '../support/capture';
+import { captureFormErrors, captureScreen } from '../support/capture';
 import { createDirectChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
@@ -25,7 +32,7 @@ test('calls tab', async ({ openApp, server }) => {
   await captureScreen(page, 'calls-emergency');
   await openTab(page, 'Rates');
   await captureScreen(page, 'calls-rates');
-  await page.getByRole('textbox', { name: 'Country or dialling code' }).fill('Atlantis');
+  await page.getByRole('textbox', { name: 'Country or code' }).fill('Atlantis');
   await expect(getText(page, 'No rates found')).toBeVisible();
   await captureScreen(page, 'calls-rates-empty');
   await openTab(page, 'Recent');
@@ -48,11 +55,22 @@ test('calls tab', async ({ openApp, server }) => {
   await captureScreen(page, 'phone-link-linked');
   await pressButton(page, 'Unlink this number');
   await captureScreen(page, 'phone-link-unlink');
-  await pressButton(page, 'Unlink');
-  await pressButton(page, 'Link my number');
+});
+
+test('first phone call', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/calls' });
+  await dialNumber(page, ANSWERING_NUMBER);
   await captureScreen(page, 'phone-link');
+  const numberField = page.getByRole('textbox', { name: 'Phone number' });
+  await numberField.fill('171');
+  await captureFormErrors(getButton(page, 'Send me a code'), 'phone-link-invalid');
+  await numberField.fill('171 3920099');
   await pressButton(page, 'Send me a code');
   await captureScreen(page, 'phone-link-code');
+  await typeOneTimeCode(page, server);
+  await pressButton(page, 'Call');
+  await expect(getText(page, 'Your number is linked')).toBeHidden();
+  await captureScreen(page, 'call-credit-required');
 });
 
 test('phone call', async ({ openApp, server }) => {

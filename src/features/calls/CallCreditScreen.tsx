@@ -22,7 +22,7 @@ import { spacing } from '@/theme';
 import { normalizePhoneNumber } from '@/utils/phone';
 
 import { PhoneCallsUnavailableView } from './PhoneCallsUnavailableView';
-import { formatDestination } from './presentation';
+import { formatCallRate } from './presentation';
 import { countAffordableMinutes, useCallAccountQuery, useCallRateQuery } from './queries';
 
 const SUGGESTED_AMOUNTS_MINOR = [500, 1000, 2000];
@@ -34,7 +34,7 @@ export function CallCreditScreen() {
   if (accountQuery.data && isAvailable) return <CreditPurchase account={accountQuery.data} />;
   return (
     <PaymentScreen header={<ScreenHeader title={t('calls.credit.title')} />}>
-      <QueryView query={accountQuery} errorTitle={t('calls.accountLoadFailed')}>
+      <QueryView query={accountQuery} errorTitle={t('calls.credit.loadFailed')}>
         {() => <PhoneCallsUnavailableView />}
       </QueryView>
     </PaymentScreen>
@@ -43,7 +43,8 @@ export function CallCreditScreen() {
 
 function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas['CallAccount'] }) {
   const { t } = useTranslation();
-  const { formatMoney, formatErrorCode } = useFormatter();
+  const formatter = useFormatter();
+  const { formatMoney, formatErrorCode } = formatter;
   const { number } = useLocalSearchParams<{ number?: string }>();
   const { data: dialledRate } = useCallRateQuery(
     normalizePhoneNumber(String(number ?? ''), useProfile().homeCountry) ?? undefined,
@@ -53,11 +54,12 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
   const rate = dialledRate ?? recentRate;
   const amount = { currency: credit.currency, amountMinor: input.amountMinor ?? 0 };
   const newCredit = { ...credit, amountMinor: credit.amountMinor + amount.amountMinor };
-  const newCreditDetail = { label: t('calls.credit.afterPurchase'), value: formatMoney(newCredit) };
+  const creditDetail = {
+    label: t(input.amountMinor ? 'calls.credit.afterPurchase' : 'calls.credit.current'),
+    value: formatMoney(newCredit),
+  };
   const minuteDetail = rate && {
-    label: t('calls.credit.talkTime', {
-      destination: formatDestination(rate.destination, rate.country, t),
-    }),
+    label: formatCallRate(rate, t, formatter),
     value: t('calls.minutesShort', { minutes: countAffordableMinutes(newCredit, rate) }),
   };
 
@@ -95,13 +97,7 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
           </View>
         </AmountEntryCard>
         <Card>
-          <DetailList
-            details={[
-              { label: t('calls.credit.current'), value: formatMoney(credit) },
-              newCreditDetail,
-              ...(minuteDetail ? [minuteDetail] : []),
-            ]}
-          />
+          <DetailList details={minuteDetail ? [creditDetail, minuteDetail] : [creditDetail]} />
         </Card>
       </PaymentScreen>
       <AmountDueSheet
@@ -123,6 +119,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
 });

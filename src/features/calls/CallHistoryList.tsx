@@ -41,7 +41,9 @@ export function CallHistoryList({ onSelectNumber }: Props) {
           renderItem={(call) => <CallListItem call={call} onSelectNumber={onSelectNumber} />}
           header={
             <>
-              <ConnectivityBanner updatedAtMs={recentQuery.dataUpdatedAt} />
+              <ConnectivityBanner
+                updatedAtMs={historyQuery.dataUpdatedAt || recentQuery.dataUpdatedAt}
+              />
               <ErrorBanner error={historyQuery.isFetchNextPageError && historyQuery.error} />
             </>
           }

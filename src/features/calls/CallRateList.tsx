@@ -17,7 +17,7 @@ import { getLanguage } from '@/i18n';
 import { size, spacing } from '@/theme';
 
 import { DestinationFlag } from './DestinationFlag';
-import { formatDestination } from './presentation';
+import { formatCallingCode, formatDestination } from './presentation';
 import {
   type CallRate,
   countAffordableMinutes,
@@ -29,9 +29,9 @@ import { resolveRateQuery } from './resolveRateQuery';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-type Props = { onSelectPrefix: (prefix: string) => void };
+type Props = { onSelect: (callingCode: string) => void };
 
-export function CallRateList({ onSelectPrefix }: Props) {
+export function CallRateList({ onSelect }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const [searchText, setSearchText] = useState('');
@@ -41,18 +41,27 @@ export function CallRateList({ onSelectPrefix }: Props) {
 
   function renderRate(rate: CallRate) {
     const minutes = account ? countAffordableMinutes(account.credit, rate) : 0;
-    const prefix = `+${rate.prefix}`;
+    const callingCode = formatCallingCode(rate);
     return (
       <ListItem
         title={formatDestination(rate.destination, rate.country, t)}
-        subtitle={minutes > 0 ? `${prefix} · ${t('calls.rates.minutesLeft', { minutes })}` : prefix}
+        subtitle={
+          minutes > 0
+            ? `${callingCode} · ${t('calls.rates.minutesLeft', { minutes })}`
+            : callingCode
+        }
         leading={<DestinationFlag countryCode={rate.country} />}
         trailing={
-          <Text variant="rowTitle" isTabular>
-            {t('calls.perMinute', { price: formatMoney(getMinutePrice(rate)) })}
-          </Text>
+          <>
+            <Text variant="rowTitle" isTabular>
+              {formatMoney(getMinutePrice(rate))}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t('calls.rates.priceUnit')}
+            </Text>
+          </>
         }
-        onPress={() => onSelectPrefix(prefix)}
+        onPress={() => onSelect(callingCode)}
       />
     );
   }

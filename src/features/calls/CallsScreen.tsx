@@ -57,7 +57,7 @@ export function CallsScreen() {
     >
       {section === 'keypad' && <Dialler characters={characters} onChange={setCharacters} />}
       {section === 'recent' && <CallHistoryList onSelectNumber={showOnKeypad} />}
-      {section === 'rates' && <CallRateList onSelectPrefix={showOnKeypad} />}
+      {section === 'rates' && <CallRateList onSelect={showOnKeypad} />}
     </Screen>
   );
 }

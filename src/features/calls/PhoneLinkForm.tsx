@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -37,21 +38,23 @@ export function PhoneLinkForm({ linkedNumber }: { linkedNumber: string | undefin
   const suggestion =
     phone && phone !== linkedNumber ? parsePhoneNumberFromString(phone) : undefined;
   const [countryCode, setCountryCode] = useState<string>(suggestion?.country ?? homeCountry);
-  const [text, setText] = useState(suggestion?.formatInternational().replace(/^\+\d+ /, '') ?? '');
-  const [errorMessage, setErrorMessage] = useState<string>();
   const [challenge, setChallenge] = useState<Challenge>();
-  const request = useMutation({
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { text: suggestion?.formatInternational().replace(/^\+\d+ /, '') ?? '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'text' });
+  const codeRequest = useMutation({
     mutationFn: requestCode,
     onSuccess: setChallenge,
-    onError: (error) => setErrorMessage(formatError(error)),
+    onError: (error) => setError('text', { message: formatError(error) }),
   });
   if (challenge) return <CodeStep challenge={challenge} onChallengeChange={setChallenge} />;
 
-  function submitNumber() {
+  const submitNumber = handleSubmit(({ text }) => {
     const phoneNumber = normalizePhoneNumber(text, countryCode);
-    setErrorMessage(phoneNumber ? undefined : t('calls.link.invalidNumber'));
-    if (phoneNumber && !request.isPending) request.mutate(phoneNumber);
-  }
+    if (!phoneNumber) setError('text', { message: t('calls.link.invalidNumber') });
+    else if (!codeRequest.isPending) codeRequest.mutate(phoneNumber);
+  });
 
   return (
     <Screen
@@ -59,22 +62,22 @@ export function PhoneLinkForm({ linkedNumber }: { linkedNumber: string | undefin
       footer={
         <Button
           label={t('calls.link.sendCode')}
-          isLoading={request.isPending}
-          onPress={submitNumber}
+          isLoading={codeRequest.isPending}
+          onPress={() => void submitNumber()}
         />
       }
     >
+      <Text role="heading" variant="screenTitle">
+        {t('calls.link.callerId')}
+      </Text>
       <Text color="textMuted">{t('calls.link.explanation')}</Text>
       <PhoneField
         countryCode={countryCode}
         onChangeCountry={setCountryCode}
-        value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setErrorMessage(undefined);
-        }}
-        onSubmitEditing={submitNumber}
-        errorMessage={errorMessage}
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => void submitNumber()}
+        errorMessage={fieldState.error?.message}
       />
     </Screen>
   );

@@ -35,7 +35,7 @@ export function PhoneLinkScreen() {
     return <PhoneLinkForm linkedNumber={phoneLink?.phoneNumber} />;
   return (
     <Screen header={<ScreenHeader title={t('calls.link.title')} />}>
-      <QueryView query={accountQuery} errorTitle={t('calls.accountLoadFailed')}>
+      <QueryView query={accountQuery} errorTitle={t('calls.link.loadFailed')}>
         {() => <PhoneCallsUnavailableView />}
       </QueryView>
     </Screen>
@@ -56,7 +56,7 @@ function LinkedNumber({ phoneNumber, onChange }: { phoneNumber: string; onChange
   });
   return (
     <Screen
-      header={<ScreenHeader title={t('calls.link.linkedTitle')} />}
+      header={<ScreenHeader title={t('calls.link.callerId')} />}
       footer={
         <>
           <Button variant="secondary" label={t('calls.link.change')} onPress={onChange} />

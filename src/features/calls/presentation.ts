@@ -1,14 +1,20 @@
 import type { TFunction } from 'i18next';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import PhoneIncomingIcon from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissedIcon from 'lucide-react-native/icons/phone-missed';
 import PhoneOutgoingIcon from 'lucide-react-native/icons/phone-outgoing';
 
 import { getLanguage } from '@/i18n';
+import type { Formatter } from '@/i18n/formatter';
 import { getCountryName } from '@/utils/countries';
 import { formatPhoneNumber } from '@/utils/phone';
 import { getUserName } from '@/utils/userNames';
 
+import { type CallRate, getMinutePrice } from './queries';
 import { type Call, type CallTarget, isFinalStatus } from './session/callStore';
 
 type CallSummary = Pick<Call, 'direction' | 'status' | 'durationSeconds'>;
@@ -49,6 +55,17 @@ export function formatDestination(
   return destination
     .replace(getCountryName(countryCode, 'en'), getCountryName(countryCode, getLanguage()))
     .replace(/\bmobile$/, t('calls.rates.mobile'));
+}
+
+/** Formats as "Philippines · €0.12/min". */
+export function formatCallRate(rate: CallRate, t: TFunction, { formatMoney }: Formatter): string {
+  const price = t('calls.perMinute', { price: formatMoney(getMinutePrice(rate)) });
+  return `${formatDestination(rate.destination, rate.country, t)} · ${price}`;
+}
+
+/** A listed rate represents many prefixes, of which only the country calling code is common. */
+export function formatCallingCode({ country, prefix }: CallRate): string {
+  return `+${country && isSupportedCountry(country) ? getCountryCallingCode(country) : prefix}`;
 }
 
 /** Returns the destination of a phone call, or undefined for a call in the app. */

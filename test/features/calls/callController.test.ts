@@ -55,7 +55,7 @@ async function startAnswering() {
 }
 
 describe('outgoing call', () => {
-  it('sends its offer only after the answer', async () => {
+  test('sends its offer only after the answer', async () => {
     await startInvitedCall();
     expect(server.listPayloads('call:signal')).toEqual([]);
 
@@ -66,7 +66,7 @@ describe('outgoing call', () => {
     ]);
   });
 
-  it('invites nobody without the microphone', async () => {
+  test('sends no invitation without microphone access', async () => {
     fakeDevice.isMicrophoneAllowed = false;
 
     callLeo();
@@ -76,7 +76,7 @@ describe('outgoing call', () => {
     expect(server.listPayloads('call:invite')).toEqual([]);
   });
 
-  it('releases a microphone that opens after the hang-up', async () => {
+  test('releases a microphone that opens after the hang-up', async () => {
     callLeo();
 
     getCallSession()?.endCall();
@@ -86,7 +86,7 @@ describe('outgoing call', () => {
     expect(server.listPayloads('call:invite')).toEqual([]);
   });
 
-  it('starts once on a double tap', async () => {
+  test('starts once on a double tap', async () => {
     callLeo();
     callLeo();
     await flushPromises();
@@ -94,7 +94,7 @@ describe('outgoing call', () => {
     expect(server.listPayloads('call:invite')).toHaveLength(1);
   });
 
-  it('shows the reason of a refusal', async () => {
+  test('shows the error of a rejected invitation', async () => {
     callLeo();
 
     await server.acknowledgeEvent('call:invite', {
@@ -105,7 +105,7 @@ describe('outgoing call', () => {
     expect(fakeDevice.callAudio.isMicrophoneOpen).toBe(false);
   });
 
-  it('ignores a ringing event that arrives after the answer', async () => {
+  test('ignores a ringing event that arrives after the answer', async () => {
     await startConnectedCall();
 
     await server.sendEvent('call:update', createCall({ status: 'ringing' }));
@@ -114,7 +114,7 @@ describe('outgoing call', () => {
     expect(fakeDevice.callAudio.isRingbackPlaying).toBe(false);
   });
 
-  it('ends at sign-out', async () => {
+  test('ends at sign-out', async () => {
     await startConnectedCall();
 
     stopSignalling();
@@ -130,7 +130,7 @@ describe('interrupted audio', () => {
     FakePeerConnection.latest?.setConnectionState('disconnected');
   });
 
-  it('restarts ICE and ignores the answer to an earlier offer', async () => {
+  test('restarts ICE and ignores the answer to an earlier offer', async () => {
     await jest.advanceTimersByTimeAsync(2000);
     await server.sendEvent('call:signal', {
       callId: getActiveCall()?.id,
@@ -146,7 +146,7 @@ describe('interrupted audio', () => {
     expect(FakePeerConnection.latest?.remoteDescription).toBeNull();
   });
 
-  it('continues once it has recovered', async () => {
+  test('continues once it has recovered', async () => {
     await jest.advanceTimersByTimeAsync(29_000);
 
     FakePeerConnection.latest?.setConnectionState('connected');
@@ -156,7 +156,7 @@ describe('interrupted audio', () => {
     expect(getActiveCall()?.outcome).toBeUndefined();
   });
 
-  it('ends the call after 30 s', async () => {
+  test('ends the call after 30 s', async () => {
     await jest.advanceTimersByTimeAsync(30_000);
 
     expect(getActiveCall()?.outcome).toBe('connection_lost');
@@ -165,7 +165,7 @@ describe('interrupted audio', () => {
 });
 
 describe('incoming call', () => {
-  it('stops ringing without declining when another device answers', async () => {
+  test('stops ringing without declining when another device answers', async () => {
     await server.sendEvent('call:invite', createIncomingCall());
     expect(fakeDevice.callAudio.isRingtonePlaying).toBe(true);
 
@@ -176,7 +176,7 @@ describe('incoming call', () => {
     expect(server.listPayloads('call:end')).toEqual([]);
   });
 
-  it('closes when another device answers first', async () => {
+  test('closes when another device answers first', async () => {
     await startAnswering();
 
     await server.sendEvent('call:accept', createIncomingCall('connected'));
@@ -188,7 +188,7 @@ describe('incoming call', () => {
     expect(fakeDevice.callAudio.isMicrophoneOpen).toBe(false);
   });
 
-  it('answers an offer that precedes the acknowledgement', async () => {
+  test('answers an offer that precedes the acknowledgement', async () => {
     await startAnswering();
 
     await server.sendEvent('call:signal', { callId: 'call-id', negotiationIndex: 0, sdp: 'offer' });
@@ -201,7 +201,7 @@ describe('incoming call', () => {
     ]);
   });
 
-  it('keeps waiting when the microphone is denied', async () => {
+  test('stays incoming when the microphone is denied', async () => {
     fakeDevice.isMicrophoneAllowed = false;
 
     await startAnswering();
@@ -210,7 +210,7 @@ describe('incoming call', () => {
     expect(server.listPayloads('call:accept')).toEqual([]);
   });
 
-  it('rings for an invitation that was sent while disconnected', async () => {
+  test('rings for an invitation that was sent while disconnected', async () => {
     server.reportConnect();
 
     await server.acknowledgeEvent('call:sync', { data: { incomingCall: createIncomingCall() } });
@@ -218,7 +218,7 @@ describe('incoming call', () => {
     expect(server.listPayloads('call:ring')).toEqual([{ callId: 'call-id' }]);
   });
 
-  it('stops ringing if no end arrives', async () => {
+  test('stops ringing if no end arrives', async () => {
     await server.sendEvent('call:invite', createIncomingCall());
 
     await jest.advanceTimersByTimeAsync(55_000);

@@ -31,7 +31,7 @@ export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 type SentEvent = { name: string; payload: unknown; acknowledge?: (result: object) => void };
 
-/** Connects the app to a socket whose server side the test plays. Mock socket.io-client first. */
+/** Connects the app to a socket whose server side the test controls. Mock socket.io-client first. */
 export function connectFakeServer() {
   const sentEvents: SentEvent[] = [];
   const emitter = new EventEmitter();
@@ -44,16 +44,16 @@ export function connectFakeServer() {
       new Promise((acknowledge) => sentEvents.push({ name, payload, acknowledge })),
   });
   jest.mocked(io).mockReturnValue(socket as unknown as Socket);
-  const dispatch = (name: string, ...values: unknown[]) =>
+  const dispatchEvent = (name: string, ...values: unknown[]) =>
     EventEmitter.prototype.emit.call(emitter, name, ...values);
   const listEvents = (name: string) => sentEvents.filter((event) => event.name === name);
 
   return {
     disconnect: startRealtime('session-token'),
     listPayloads: (name: string) => listEvents(name).map(({ payload }) => payload),
-    reportConnect: () => dispatch('connect'),
+    reportConnect: () => dispatchEvent('connect'),
     async sendEvent(name: string, payload: object) {
-      dispatch('any', name, payload);
+      dispatchEvent('any', name, payload);
       await flushPromises();
     },
     async acknowledgeEvent(name: string, result: { data: object } | { problem: object }) {

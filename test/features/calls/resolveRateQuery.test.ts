@@ -1,6 +1,6 @@
 import { resolveRateQuery } from '@/features/calls/resolveRateQuery';
 
-it.each([
+test.each([
   ['Ägypten', '+20'],
   ['deutschl', '+49'],
   ['Philipp', 'Philipp'],

@@ -39,16 +39,22 @@ test('rejects if the microphone fails', async () => {
   await expect(callMedia.openAudioSession()).rejects.toThrow('device busy');
 });
 
-test('sends the microphone track, which mute disables', async () => {
+test('sends the microphone track', async () => {
   const { track, stream } = grantMicrophone();
   const addTrack = jest.fn();
   jest.mocked(RTCPeerConnection).mockReturnValue({ addTrack } as unknown as RTCPeerConnection);
   const session = await callMedia.openAudioSession();
 
   session?.createPeerConnection({ iceServers: [], iceTransportPolicy: 'relay' });
-  session?.setMuted(true);
 
   expect(addTrack).toHaveBeenCalledWith(track, stream);
+});
+
+test('disables the microphone track on mute', async () => {
+  const { track } = grantMicrophone();
+
+  (await callMedia.openAudioSession())?.setMuted(true);
+
   expect(track.enabled).toBe(false);
 });
 

@@ -7,7 +7,7 @@ import { showToast } from '@/store/toastStore';
 
 import { startCall } from '../session/callController';
 
-/** Returns the function that calls a member of `chatId`, or says why that is impossible. */
+/** Returns the function that calls a member of `chatId`, or shows a toast if calls are unavailable. */
 export function useCallUser(chatId: string): (peer: UserSummary) => void {
   const { t } = useTranslation();
   const isAvailable = useIsFeatureAvailable('appCalls');

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/AmountField';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
@@ -16,7 +15,7 @@ import { useContactNumberPicker } from '@/features/recipients';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas } from '@/services/api';
 import { showToast } from '@/store/toastStore';
-import { fixedColors, radius, size, useTheme } from '@/theme';
+import { fixedColors, radius, size, spacing, useTheme } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 import { formatPhoneNumber } from '@/utils/phone';
 
@@ -54,12 +53,13 @@ export function Dialler({ characters, onChange }: Props) {
   }
 
   const contactsButton = (
-    <IconButton
-      isPlain
-      icon={BookUserIcon}
-      label={t('calls.dialler.contacts')}
+    <Touchable
+      aria-label={t('calls.dialler.contacts')}
       onPress={pickContactNumber}
-    />
+      style={[styles.button, keySize]}
+    >
+      <BookUserIcon size={size.iconLarge} color={colors.textMuted} />
+    </Touchable>
   );
   const callButton = (
     <Touchable
@@ -121,7 +121,7 @@ function CallerIdButton({ phoneLink }: { phoneLink: Schemas['PhoneLink'] | undef
   if (!phoneLink) return <TextButton label={t('calls.link.title')} onPress={openPhoneLink} />;
   return (
     <Touchable onPress={openPhoneLink} style={styles.callerId}>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text variant="caption" color="textMuted" align="center" style={styles.callerIdText}>
         {t('calls.dialler.callerId', { number: formatPhoneNumber(phoneLink.phoneNumber) })}
       </Text>
     </Touchable>
@@ -134,4 +134,5 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   callButton: { borderRadius: radius.full, backgroundColor: fixedColors.callAccept },
   callerId: { minHeight: size.minTouchTarget, justifyContent: 'center' },
+  callerIdText: { paddingVertical: spacing.sm },
 });

@@ -12,8 +12,8 @@ import type { Money } from '@/services/api';
 import { createThemedStyles, fontFamily, radius, size, spacing, useTheme } from '@/theme';
 
 import { DestinationFlag } from '../DestinationFlag';
-import { formatDestination } from '../presentation';
-import { type CallRate, countAffordableMinutes, getMinutePrice } from '../queries';
+import { formatCallRate } from '../presentation';
+import { type CallRate, countAffordableMinutes } from '../queries';
 import type { useDialler } from './useDialler';
 
 type Props = { dialler: ReturnType<typeof useDialler>; onPaste: () => void };
@@ -48,12 +48,9 @@ export function DiallerStatus({ dialler, onPaste }: Props) {
 
 function RateSummary({ rate, credit }: { rate: CallRate; credit: Money | undefined }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const formatter = useFormatter();
   const styles = useStyles();
-  const parts = [
-    formatDestination(rate.destination, rate.country, t),
-    t('calls.perMinute', { price: formatMoney(getMinutePrice(rate)) }),
-  ];
+  const parts = [formatCallRate(rate, t, formatter)];
   if (credit)
     parts.push(t('calls.minutesShort', { minutes: countAffordableMinutes(credit, rate) }));
   return (

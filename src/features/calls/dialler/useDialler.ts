@@ -11,12 +11,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { getAdapters } from '@/services/adapters';
 import { playErrorHaptic } from '@/utils/haptics';
 
-import {
-  countAffordableMinutes,
-  useCallAccountQuery,
-  useCallRateQuery,
-  useRecentCallsQuery,
-} from '../queries';
+import { useCallAccountQuery, useCallRateQuery, useRecentCallsQuery } from '../queries';
 import { startCall } from '../session/callController';
 import { parseDialledNumber } from './dialledNumber';
 
@@ -30,8 +25,8 @@ export function useDialler(characters: string, setCharacters: (characters: strin
   const isAvailable = useIsFeatureAvailable('phoneCalls');
   const { data: account } = useCallAccountQuery();
   const { data: recentCalls } = useRecentCallsQuery();
-  const [refusal, setRefusal] = useState<{ characters: string; message: string }>();
-  if (refusal && refusal.characters !== characters) setRefusal(undefined);
+  const [dialError, setDialError] = useState<{ characters: string; message: string }>();
+  if (dialError && dialError.characters !== characters) setDialError(undefined);
 
   const number = parseDialledNumber(characters, useProfile().homeCountry);
   const [lookupNumber] = useDebounce(number.lookupNumber, LOOKUP_DEBOUNCE_MS);
@@ -39,14 +34,14 @@ export function useDialler(characters: string, setCharacters: (characters: strin
   const isRateCurrent = lookupNumber === number.phoneNumber && !rateQuery.isPlaceholderData;
   const currentRate = isRateCurrent ? rateQuery.data : undefined;
 
-  function refuseCall(message: string): void {
+  function showError(message: string): void {
     playErrorHaptic();
-    setRefusal({ characters, message });
+    setDialError({ characters, message });
   }
 
   const systemDialler = useMutation({
     mutationFn: () => getAdapters().callMedia.openSystemDialler(characters),
-    onError: () => refuseCall(t('calls.dialler.noSystemDialler')),
+    onError: () => showError(t('calls.dialler.noSystemDialler')),
   });
 
   function getBlockedReason(): string | undefined {
@@ -56,12 +51,13 @@ export function useDialler(characters: string, setCharacters: (characters: strin
 
   function dialNumber(): void {
     const lastNumber = recentCalls?.find((call) => call.phoneNumber)?.phoneNumber;
+    const minCreditMinor = currentRate?.perMinuteMinor ?? 1;
     if (number.needsSystemDialler) systemDialler.mutate();
     else if (characters === '' && lastNumber) setCharacters(lastNumber);
-    else if (!number.phoneNumber) refuseCall(t('calls.dialler.invalidNumber'));
+    else if (!number.phoneNumber) showError(t('calls.dialler.invalidNumber'));
     else if (getBlockedReason() || currentRate === null) playErrorHaptic();
     else if (account && !account.phoneLink) router.push('/phone-link');
-    else if (account && currentRate && countAffordableMinutes(account.credit, currentRate) === 0) {
+    else if (account && account.credit.amountMinor < minCreditMinor) {
       router.push({ pathname: '/call-credit', params: { number: number.phoneNumber } });
     } else startCall({ kind: 'pstn', phoneNumber: number.phoneNumber });
   }
@@ -71,7 +67,8 @@ export function useDialler(characters: string, setCharacters: (characters: strin
     account,
     rate: rateQuery.data ?? undefined,
     blockedReason: getBlockedReason(),
-    errorMessage: currentRate === null ? formatErrorCode('call_rate_not_found') : refusal?.message,
+    errorMessage:
+      currentRate === null ? formatErrorCode('call_rate_not_found') : dialError?.message,
     dialNumber,
   };
 }

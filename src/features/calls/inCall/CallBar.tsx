@@ -15,7 +15,7 @@ import { useCallStatus } from './useCallStatus';
 
 export const CALL_BAR_HEIGHT = size.minTouchTarget;
 
-/** Leads back to the running call from any other screen. */
+/** Shows a minimized call above every screen. A press reopens the call screen. */
 export function CallBar({ call }: { call: ActiveCall }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

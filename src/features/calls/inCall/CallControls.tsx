@@ -1,3 +1,4 @@
+import { type Href, router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import GripIcon from 'lucide-react-native/icons/grip';
 import MicOffIcon from 'lucide-react-native/icons/mic-off';
@@ -13,6 +14,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { hasErrorCode } from '@/services/api';
+import { useSessionStore } from '@/store/sessionStore';
 import { fixedColors, radius, size, spacing, useTheme } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 
@@ -83,38 +85,42 @@ export function RunningCallControls({ call, isKeypadOpen, onKeypadChange }: Runn
   );
 }
 
-/** Close takes the position of End, so that a late tap on End cannot start a paid call. */
-export function EndedCallControls({
-  call,
-  onAddCredit,
-}: {
-  call: ActiveCall;
-  onAddCredit: () => void;
-}) {
+/** Close is on the right, like End, so that a late or repeated tap cannot start a paid call. */
+export function EndedCallControls({ call }: { call: ActiveCall }) {
   const { t } = useTranslation();
-  const needsCredit =
-    call.outcome === 'credit_exhausted' || hasErrorCode(call.error, 'call_credit_insufficient');
+  // This screen covers the lock screen, and a new call can spend credit.
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const isDismissing = call.outcome === 'completed' && call.target.kind === 'app';
   return (
     <View style={styles.row}>
-      {needsCredit && (
-        <CallControl
-          icon={PlusIcon}
-          label={t('calls.credit.add')}
-          color="callAccept"
-          onPress={onAddCredit}
-        />
-      )}
-      {!needsCredit && call.outcome !== 'completed' && (
-        <CallControl
-          icon={PhoneIcon}
-          label={t('calls.callAgain')}
-          color="callAccept"
-          onPress={() => startCall(call.target)}
-        />
-      )}
+      {!isLocked && !isDismissing && <RecoveryControl call={call} />}
       <CallControl icon={XIcon} label={t('common.close')} onPress={() => dismissCall(call.id)} />
     </View>
   );
+}
+
+/** Opens the screen that resolves the cause of a failure, or else repeats the call. */
+function RecoveryControl({ call: { id, target, outcome, error } }: { call: ActiveCall }) {
+  const { t } = useTranslation();
+
+  function openRoute(href: Href) {
+    dismissCall(id);
+    router.navigate(href);
+  }
+
+  function getAction() {
+    if (outcome === 'credit_exhausted' || hasErrorCode(error, 'call_credit_insufficient')) {
+      const onPress = () => openRoute('/call-credit');
+      return { icon: PlusIcon, label: t('calls.credit.add'), onPress };
+    }
+    if (hasErrorCode(error, 'phone_link_required')) {
+      const onPress = () => openRoute('/phone-link');
+      return { icon: PlusIcon, label: t('calls.link.title'), onPress };
+    }
+    return { icon: PhoneIcon, label: t('calls.callAgain'), onPress: () => startCall(target) };
+  }
+
+  return <CallControl color="callAccept" {...getAction()} />;
 }
 
 type ControlProps = {

@@ -14,7 +14,7 @@ import { type ActiveCall, dismissCall, isFinalStatus } from '../session/callStor
 
 const DISMISS_DELAY_MS = 1500;
 
-/** Says why a call could not start or what it cost. A normal end of a free call closes by itself. */
+/** Shows the error or the cost of an ended call. A completed app call is dismissed after a delay. */
 export function CallOutcomeDetails({
   call: { id, target, outcome, error, record },
 }: {

@@ -17,9 +17,9 @@ import { size, spacing } from '@/theme';
 import { DialPad } from '../DialPad';
 import { formatCallDestination, getTargetName } from '../presentation';
 import { type ActiveCall, dismissCall, updateActiveCall } from '../session/callStore';
+import { CallAvatar } from './CallAvatar';
 import { EndedCallControls, IncomingCallControls, RunningCallControls } from './CallControls';
 import { CallOutcomeDetails, MicrophoneDeniedBanner } from './CallOutcomeDetails';
-import { CallPortrait } from './CallPortrait';
 import { useCallStatus } from './useCallStatus';
 
 const MAX_SHOWN_DIGIT_COUNT = 14;
@@ -52,7 +52,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
   }
 
   function renderControls() {
-    if (call.outcome) return <EndedCallControls call={call} onAddCredit={addCredit} />;
+    if (call.outcome) return <EndedCallControls call={call} />;
     if (!isRunning) return <IncomingCallControls />;
     return (
       <RunningCallControls
@@ -75,10 +75,16 @@ export function CallScreen({ call }: { call: ActiveCall }) {
       <StatusBar style="light" />
       <Screen header={header} footer={renderControls()}>
         {!hasKeypad && (
-          <CallPortrait target={call.target} isPulsing={!call.outcome && !isTimerShown} />
+          <CallAvatar target={call.target} isPulsing={!call.outcome && !isTimerShown} />
         )}
         <View style={styles.title}>
-          <Text role="heading" variant="screenTitle" align="center" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="screenTitle"
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
             {(hasKeypad && sentDigits) || getTargetName(call.target, t)}
           </Text>
           <Text
@@ -121,6 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: size.screenInset,
   },
-  title: { gap: spacing.xs },
+  title: { gap: spacing.xs, marginBottom: spacing.sm },
   keypad: { flexGrow: 1, justifyContent: 'center' },
 });

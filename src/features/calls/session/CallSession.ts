@@ -4,6 +4,7 @@ import { hasErrorCode, type Schemas } from '@/services/api';
 import { emitEvent, emitWithAck } from '@/services/realtime';
 import { playErrorHaptic } from '@/utils/haptics';
 
+import { invalidateCallQueries } from '../queries';
 import { AudioConnection, type Signal } from './AudioConnection';
 import {
   type ActiveCall,
@@ -23,10 +24,10 @@ const ANSWER_TIMEOUTS_MS = { app: 55_000, pstn: 100_000 };
 export class CallSession {
   private audioSession: AudioSession | undefined;
   private connection: AudioConnection | undefined;
-  /** Set once the server has given the call to this device. */
+  /** Set once the server has admitted this device to the call. */
   private iceConfiguration: IceConfiguration | undefined;
-  /** An offer that overtook the acknowledgement of `call:accept`. */
-  private earlySignal: Signal | undefined;
+  /** An offer that arrived before the acknowledgement of `call:accept`. */
+  private bufferedSignal: Signal | undefined;
   private readonly answerTimer: ReturnType<typeof setTimeout>;
   private isClosed = false;
 
@@ -64,6 +65,10 @@ export class CallSession {
       if (!(await this.openAudioSession())) return this.closeSession('microphone_denied');
       this.applyAdmission(await emitWithAck('call:invite', invitation));
     } catch (error) {
+      // The dialler checks both conditions, so its cached account is outdated.
+      if (hasErrorCode(error, 'phone_link_required', 'call_credit_insufficient')) {
+        invalidateCallQueries();
+      }
       this.closeSession('failed', error);
     }
   }
@@ -78,7 +83,7 @@ export class CallSession {
     getAdapters().callMedia.setRingtonePlaying(false);
     this.updateState({ phase: 'answering', isMicrophoneDenied: false });
     try {
-      if (!(await this.openAudioSession())) return this.resumeWaiting();
+      if (!(await this.openAudioSession())) return this.handleMicrophoneDenial();
       this.applyAdmission(await emitWithAck('call:accept', { callId: this.callId }));
     } catch (error) {
       if (hasErrorCode(error, 'call_not_ringing')) this.closeSession('cancelled');
@@ -113,7 +118,7 @@ export class CallSession {
 
   receiveSignal(signal: Signal): void {
     if (this.connection) this.connection.receiveSignal(signal);
-    else this.earlySignal = signal;
+    else this.bufferedSignal = signal;
   }
 
   /** Events from two server instances can arrive out of order, so the phase never moves back. */
@@ -159,7 +164,7 @@ export class CallSession {
     if (call.kind === 'pstn' || this.getState()?.phase === 'answered') this.connectAudio();
   }
 
-  private resumeWaiting(): void {
+  private handleMicrophoneDenial(): void {
     if (this.getState()?.record?.status === 'connected') this.closeSession('cancelled');
     else this.updateState({ phase: 'incoming', isMicrophoneDenied: true });
   }
@@ -189,7 +194,7 @@ export class CallSession {
         onTimeout: () => this.endCall(true),
       },
     );
-    if (this.earlySignal) this.connection.receiveSignal(this.earlySignal);
+    if (this.bufferedSignal) this.connection.receiveSignal(this.bufferedSignal);
   }
 
   private closeSession(outcome: CallOutcome, error?: unknown): void {

@@ -23,7 +23,7 @@ export type ActiveCall = {
   outcome?: CallOutcome;
   /** Why the call could not start. */
   error?: unknown;
-  /** True after an attempt to answer without microphone access. The call keeps waiting. */
+  /** True after an attempt to answer without microphone access. The phase stays `incoming`. */
   isMicrophoneDenied: boolean;
   isMuted: boolean;
   isSpeakerOn: boolean;

@@ -20,8 +20,8 @@ const COMPACT_DIAMETER = 72;
 const PULSE_SCALE = 1.08;
 const PULSE_DURATION_MS = 900;
 
-/** The other party's avatar or flag inside two rings, which pulse until audio flows. */
-export function CallPortrait({ target, isPulsing }: { target: CallTarget; isPulsing: boolean }) {
+/** The other party's avatar or flag inside two rings, which pulse while `isPulsing`. */
+export function CallAvatar({ target, isPulsing }: { target: CallTarget; isPulsing: boolean }) {
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
   const diameter = isCompact ? COMPACT_DIAMETER : DIAMETER;
@@ -36,7 +36,7 @@ export function CallPortrait({ target, isPulsing }: { target: CallTarget; isPuls
   }, [isPulsing, scale]);
 
   return (
-    <View aria-hidden style={[styles.portrait, isCompact && styles.compactPortrait]}>
+    <View aria-hidden style={[styles.container, isCompact && styles.compactContainer]}>
       <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
         <View style={[StyleSheet.absoluteFill, styles.ring]} />
         <View style={[StyleSheet.absoluteFill, styles.ring, styles.innerRing]} />
@@ -54,8 +54,8 @@ export function CallPortrait({ target, isPulsing }: { target: CallTarget; isPuls
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  portrait: { alignSelf: 'center', marginTop: spacing.page, padding: spacing.xxxl },
-  compactPortrait: { marginTop: spacing.sm },
+  container: { alignSelf: 'center', marginTop: spacing.page, padding: spacing.xxxl },
+  compactContainer: { marginTop: spacing.sm },
   ring: { borderRadius: radius.full, backgroundColor: colors.primary, opacity: 0.07 },
   innerRing: { margin: spacing.lg, opacity: 0.12 },
 }));
