@@ -148,7 +148,7 @@ test('dialling without credit leads to buying it, also from another currency', a
   await expect(getText(page, 'Philippines · €0.12/min · 0 min')).toBeVisible();
   await pressButton(page, 'Call');
   await expect(getText(page, 'You need credit for at least one minute.')).toBeVisible();
-  await pressButton(page, '€10.00');
+  await pressButton(page, '€10');
   await pressButton(page, 'Review');
   await expect(page.getByRole('dialog')).toContainText('10.88');
   await typePin(page);

@@ -39,7 +39,7 @@ test('calls tab', async ({ openApp, server }) => {
   await captureScreen(page, 'calls-recent');
 
   await pressButton(page, /Add credit$/);
-  await pressButton(page, '€10.00');
+  await pressButton(page, '€10');
   await captureScreen(page, 'call-credit');
   await pressButton(page, 'Review');
   await captureScreen(page, 'call-credit-review');
@@ -81,7 +81,7 @@ test('phone call', async ({ openApp, server }) => {
   await captureScreen(page, 'calls-recent-empty');
   await prepareCallAccount(server, user, { isLinked: true, creditMinor: 24 });
   await pressButton(page, 'Dev inbox');
-  await expect(getText(page, 'Credit €0.24')).toBeVisible();
+  await expect(getButton(page, /^Credit €0\.24/)).toBeVisible();
   await openTab(page, 'Keypad');
 
   await dialNumber(page, BUSY_NUMBER);

@@ -73,16 +73,30 @@ func createPhoneCaller(t *testing.T, server *apptest.Server) *apptest.User {
 	return maya
 }
 
-func TestSIPp_SeesCallerIDAndEchoesAudioUntilCreditEnds(t *testing.T) {
+func startAnsweredSIPpCall(t *testing.T) sippCall {
+	t.Helper()
 	call := dialSIPp(t, telephonytest.SIPPassword)
 	apptest.WaitForEvent[callsapi.Call](call.socket, "call:accept")
+	return call
+}
 
-	call.app.WaitForAudio(callerSample)
+func TestSIPp_EchoesAudio(t *testing.T) {
+	startAnsweredSIPpCall(t).app.WaitForAudio(callerSample)
+}
+
+func TestSIPp_ReceivesCallerID(t *testing.T) {
+	call := startAnsweredSIPpCall(t)
+
+	require.Equal(t, "authenticated to=+63255500142 from=+491713920012 asserted=+491713920012\n", readFile(t, call.logPath))
+}
+
+func TestSIPp_ReceivesByeAtCreditExhaustion(t *testing.T) {
+	call := startAnsweredSIPpCall(t)
+
 	call.server.Clock.Advance(130 * time.Second)
 
 	require.EqualValues(t, 20, apptest.WaitForEvent[callsapi.Call](call.socket, "call:end").CostMinor)
 	require.NoError(t, telephonytest.ReceiveValue(t, call.sippExited), "SIPp exits with status 0 after our BYE")
-	require.Equal(t, "authenticated to=+63255500142 from=+491713920012 asserted=+491713920012\n", readFile(t, call.logPath))
 }
 
 func TestSIPp_RejectsWrongPasswordAtNoCost(t *testing.T) {

@@ -19,13 +19,14 @@ import { useIsFeatureAvailable } from '@/hooks/useIsFeatureAvailable';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas } from '@/services/api';
 import { spacing } from '@/theme';
+import { formatMoneyParts } from '@/utils/money';
 import { normalizePhoneNumber } from '@/utils/phone';
 
 import { PhoneCallsUnavailableView } from './PhoneCallsUnavailableView';
 import { formatCallRate } from './presentation';
 import { countAffordableMinutes, useCallAccountQuery, useCallRateQuery } from './queries';
 
-const SUGGESTED_AMOUNTS_MINOR = [500, 1000, 2000];
+const PRESET_AMOUNTS_MINOR = [500, 1000, 2000];
 
 export function CallCreditScreen() {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function CallCreditScreen() {
 function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas['CallAccount'] }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatMoney, formatErrorCode } = formatter;
+  const { formatMoney, formatErrorCode, locale } = formatter;
   const { number } = useLocalSearchParams<{ number?: string }>();
   const { data: dialledRate } = useCallRateQuery(
     normalizePhoneNumber(String(number ?? ''), useProfile().homeCountry) ?? undefined,
@@ -62,6 +63,14 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
     label: formatCallRate(rate, t, formatter),
     value: t('calls.minutesShort', { minutes: countAffordableMinutes(newCredit, rate) }),
   };
+
+  function formatPreset(amountMinor: number): string {
+    const { prefix, integer, fraction, suffix } = formatMoneyParts(
+      { ...credit, amountMinor },
+      locale,
+    );
+    return prefix + integer + (/[1-9]/.test(fraction) ? fraction : '') + suffix;
+  }
 
   return (
     <>
@@ -85,11 +94,11 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
           label={t('calls.credit.amount', { currency: credit.currency })}
           input={input}
         >
-          <View style={styles.suggestions}>
-            {SUGGESTED_AMOUNTS_MINOR.map((amountMinor) => (
+          <View style={styles.presets}>
+            {PRESET_AMOUNTS_MINOR.map((amountMinor) => (
               <Chip
                 key={amountMinor}
-                label={formatMoney({ ...amount, amountMinor })}
+                label={formatPreset(amountMinor)}
                 isSelected={amountMinor === input.amountMinor}
                 onPress={() => input.setAmountMinor(amountMinor)}
               />
@@ -115,7 +124,7 @@ function CreditPurchase({ account: { credit, recentRate } }: { account: Schemas[
 }
 
 const styles = StyleSheet.create({
-  suggestions: {
+  presets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -13,6 +13,7 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { size, useTheme } from '@/theme';
 
 import { DestinationFlag } from './DestinationFlag';
@@ -67,6 +68,7 @@ function CallListItem({ call, onSelectNumber }: Props & { call: Call }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const target = getCallTarget(call);
   const { icon: Icon, isMissed, text } = describeFinishedCall(call, t);
   const context = formatCallDestination(call, t) ?? t(`calls.directions.${call.direction}`);
@@ -89,7 +91,9 @@ function CallListItem({ call, onSelectNumber }: Props & { call: Call }) {
               {formatMoney({ currency: call.minutePrice.currency, amountMinor: call.costMinor })}
             </Text>
           ) : (
-            <Icon size={size.icon} color={isMissed ? colors.error : colors.textMuted} />
+            !isLargeText && (
+              <Icon size={size.icon} color={isMissed ? colors.error : colors.textMuted} />
+            )
           )}
           <Text variant="caption" color="textMuted" isTabular>
             {formatDate(call.startedAt, 'time')}

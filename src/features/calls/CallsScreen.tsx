@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfile } from '@/hooks/useProfile';
 import { size, useTheme } from '@/theme';
 
@@ -67,12 +68,12 @@ function CreditChip() {
   const { formatMoney } = useFormatter();
   const { colors } = useTheme();
   const { data: account } = useCallAccountQuery();
-  const label = account
-    ? t('calls.credit.chip', { amount: formatMoney(account.credit) })
-    : t('calls.credit.title');
+  const isLargeText = useIsLargeText();
+  const amount = account && formatMoney(account.credit);
+  const label = amount ? t('calls.credit.chip', { amount }) : t('calls.credit.title');
   return (
     <Chip
-      label={label}
+      label={isLargeText && amount ? amount : label}
       accessibilityLabel={`${label}, ${t('calls.credit.add')}`}
       trailing={<PlusIcon size={size.iconSmall} color={colors.primary} />}
       onPress={() => router.push('/call-credit')}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
-import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { size, spacing } from '@/theme';
@@ -38,7 +37,7 @@ export function ParcelCard(props: { parcel: Parcel }) {
             subtitleParts.filter(Boolean).join(' · ') || formatTrackingNumber(parcel.trackingNumber)
           }
           leading={<IconBadge icon={PackageIcon} />}
-          trailing={<StatusBadge label={statusLabel} tone={tone} />}
+          badge={{ label: statusLabel, tone }}
         />
         <ParcelProgress status={parcel.status} />
       </Touchable>

@@ -17,14 +17,13 @@ import { ConnectivityBanner } from '@/components/ConnectivityBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { HaloIcon } from '@/components/HaloIcon';
 import { IconButton } from '@/components/IconButton';
-import { QueryView } from '@/components/QueryView';
+import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatter } from '@/hooks/useFormatter';
-import { hasErrorCode } from '@/services/api';
 import { size, spacing, useTheme } from '@/theme';
 
 import { DiscardParcelButton } from './DiscardParcelButton';
@@ -50,25 +49,22 @@ export function ParcelDetailScreen() {
   const { t } = useTranslation();
   const { parcelId } = useLocalSearchParams<{ parcelId: string }>();
   const query = useQuery(createParcelQuery(parcelId));
-  // The cache keeps a parcel that has since been removed.
-  const isMissing = hasErrorCode(query.error, 'not_found', 'invalid_request');
-  if (query.data && !isMissing) return <ParcelDetail parcel={query.data} />;
-
   return (
-    <Screen header={<ScreenHeader title={t('parcels.parcel')} />}>
-      {isMissing ? (
+    <QueryScreen
+      query={query}
+      title={t('parcels.parcel')}
+      errorTitle={t('parcels.detailLoadFailed')}
+      notFoundView={
         <EmptyView
           icon={PackageXIcon}
-          title={t('parcels.goneTitle')}
-          message={t('parcels.goneMessage')}
+          title={t('parcels.notFoundTitle')}
+          message={t('parcels.notFoundMessage')}
           action={{ label: t('parcels.showAll'), onPress: () => router.dismissTo('/parcels') }}
         />
-      ) : (
-        <QueryView query={query} errorTitle={t('parcels.detailLoadFailed')}>
-          {() => null}
-        </QueryView>
-      )}
-    </Screen>
+      }
+    >
+      {(parcel) => <ParcelDetail parcel={parcel} />}
+    </QueryScreen>
   );
 }
 

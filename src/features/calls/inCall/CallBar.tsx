@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { fixedColors, size, spacing } from '@/theme';
+import { fixedColors, MAX_BAR_FONT_SCALE, size, spacing } from '@/theme';
 
 import { getTargetName } from '../presentation';
 import { type ActiveCall, updateActiveCall } from '../session/callStore';
@@ -37,13 +37,18 @@ export function CallBar({ call }: { call: ActiveCall }) {
         <Text
           variant="label"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.text, styles.name]}
         >
           {creditWarning ?? name}
         </Text>
         {!creditWarning && (
-          <Text variant="label" isTabular maxFontSizeMultiplier={1.5} style={styles.text}>
+          <Text
+            variant="label"
+            isTabular
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.text}
+          >
             {statusText}
           </Text>
         )}

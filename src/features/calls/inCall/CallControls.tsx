@@ -15,7 +15,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { hasErrorCode } from '@/services/api';
 import { useSessionStore } from '@/store/sessionStore';
-import { fixedColors, radius, size, spacing, useTheme } from '@/theme';
+import { fixedColors, MAX_BAR_FONT_SCALE, radius, size, spacing, useTheme } from '@/theme';
 import { playKeyHaptic } from '@/utils/haptics';
 
 import { getCallSession, startCall } from '../session/callController';
@@ -149,7 +149,7 @@ function CallControl({ icon: Icon, label, onPress, color, isOn }: ControlProps) 
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
         <Icon size={CONTROL_ICON_SIZE} color={isOn ? colors.background : fixedColors.white} />
       </View>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

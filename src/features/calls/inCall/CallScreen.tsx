@@ -9,6 +9,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { emitEvent } from '@/services/realtime';
@@ -39,6 +40,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
     else if (isRunning) updateActiveCall(call.id, { isMinimized: true });
   }
   useHardwareBack(true, leaveScreen);
+  useAnnouncement(isTimerShown ? undefined : statusText);
   useEffect(() => Keyboard.dismiss(), []);
 
   function addCredit() {
@@ -78,22 +80,10 @@ export function CallScreen({ call }: { call: ActiveCall }) {
           <CallAvatar target={call.target} isPulsing={!call.outcome && !isTimerShown} />
         )}
         <View style={styles.title}>
-          <Text
-            role="heading"
-            variant="screenTitle"
-            align="center"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text role="heading" variant="screenTitle" align="center" numberOfLines={3}>
             {(hasKeypad && sentDigits) || getTargetName(call.target, t)}
           </Text>
-          <Text
-            aria-live={isTimerShown ? 'off' : 'polite'}
-            variant="input"
-            color="textMuted"
-            align="center"
-            isTabular
-          >
+          <Text variant="input" color="textMuted" align="center" isTabular>
             {statusText}
           </Text>
           {record?.minutePrice && isRunning && !hasKeypad && (
