@@ -82,11 +82,6 @@ func (s *Service) HasActiveShipment(ctx context.Context, userID uuid.UUID) (bool
 	return parcelCount > 0, err
 }
 
-// HasParcelUnderWay is an alias of HasActiveShipment.
-func (s *Service) HasParcelUnderWay(ctx context.Context, userID uuid.UUID) (bool, error) {
-	return s.HasActiveShipment(ctx, userID)
-}
-
 func (s *Service) buildPageView(ctx context.Context, page pagination.Page[*Parcel]) (parcelsapi.ParcelPage, error) {
 	items, err := s.buildViews(ctx, page.Items)
 	return parcelsapi.ParcelPage{Items: items, NextCursor: page.NextCursor}, err

@@ -124,9 +124,15 @@ function ParcelDetail(props: { parcel: Parcel }) {
           <CopyIcon size={size.iconSmall} color={colors.textMuted} />
         </Touchable>
       </View>
-      {parcel.hold && <HoldBanner parcel={parcel} />}
+      {/* The fee of a held parcel must be visible without scrolling, beside its actions. */}
+      {parcel.hold && (
+        <>
+          <HoldBanner parcel={parcel} />
+          <ParcelFeeCard parcel={parcel} />
+        </>
+      )}
       <ParcelTimeline parcel={parcel} />
-      <ParcelFeeCard parcel={parcel} />
+      {!parcel.hold && <ParcelFeeCard parcel={parcel} />}
     </Screen>
   );
 }

@@ -122,6 +122,13 @@ describe('ended call', () => {
     expect(screen.queryAllByLabelText('Call again')).toHaveLength(expectedCount);
   });
 
+  // A single control would be centred over the dialler's call button.
+  test('keeps Close second after a completed phone call', async () => {
+    await renderElement(<EndedCallControls call={{ ...busyCall, outcome: 'completed' }} />);
+
+    expect(screen.getAllByRole('button')[1]).toHaveAccessibleName('Close');
+  });
+
   test('opens number linking if the server has no link', async () => {
     const error = new ApiError('phone_link_required', { detail: 'no link' });
     await renderElement(<EndedCallControls call={{ ...busyCall, outcome: 'failed', error }} />);
