@@ -7,6 +7,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/database/maintenance"
 )
 
 func openOrCreateDatabase(ctx context.Context, config database.Config) (*database.DB, error) {
@@ -17,30 +18,25 @@ func openOrCreateDatabase(ctx context.Context, config database.Config) (*databas
 	if !database.IsMissingDatabase(err) {
 		return nil, fmt.Errorf("%w\nStart PostgreSQL, or set DATABASE_URL to a running server", err)
 	}
-	if err := executeMaintenance(ctx, config, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
+	err = runMaintenance(ctx, config, func(ctx context.Context, connection *pgx.Conn, name string) error {
+		return maintenance.CreateDatabase(ctx, connection, name, "template0")
+	})
+	if err != nil {
 		return nil, err
 	}
 	return database.Open(ctx, config)
 }
 
-func dropDatabase(ctx context.Context, config database.Config) error {
-	return executeMaintenance(ctx, config, "DROP DATABASE %s WITH (FORCE)")
-}
-
-// executeMaintenance runs statementFormat, with the name of config's database, on the same
-// server's maintenance database.
-func executeMaintenance(ctx context.Context, config database.Config, statementFormat string) error {
-	connectionConfig, err := pgx.ParseConfig(config.URL)
+// runMaintenance calls run with a maintenance connection and the name of config's database.
+func runMaintenance(ctx context.Context, config database.Config, run func(context.Context, *pgx.Conn, string) error) error {
+	target, err := database.ParseURL(config.URL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return err
 	}
-	statement := fmt.Sprintf(statementFormat, pgx.Identifier{connectionConfig.Database}.Sanitize())
-	connectionConfig.Database = database.MaintenanceDatabaseName
-	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
+	connection, err := maintenance.Connect(ctx, config.URL)
 	if err != nil {
-		return fmt.Errorf("connect to the maintenance database of DATABASE_URL: %w", err)
+		return err
 	}
 	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	return database.WrapError(err, "execute %s for DATABASE_URL", statement)
+	return run(ctx, connection, target.Database)
 }

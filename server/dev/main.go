@@ -20,6 +20,7 @@ import (
 	"tidewire/server/dev/fixtures"
 	"tidewire/server/internal/app"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/database/maintenance"
 	"tidewire/server/internal/platform/jobs"
 	"tidewire/server/internal/platform/logging"
 	"tidewire/server/migrations"
@@ -88,7 +89,7 @@ func runServer(options options) (err error) {
 	defer func() {
 		err = errors.Join(err, db.Close())
 		if options.shouldDropDatabase {
-			err = errors.Join(err, dropDatabase(context.WithoutCancel(ctx), config.Database))
+			err = errors.Join(err, runMaintenance(context.WithoutCancel(ctx), config.Database, maintenance.DropDatabase))
 		}
 	}()
 

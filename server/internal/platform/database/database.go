@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"net/url"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,6 +23,9 @@ const (
 	connectionIdleTimeout = time.Minute
 )
 
+// ErrMalformedURL replaces a URL parser's error, which can repeat the password.
+var ErrMalformedURL = errors.New("DATABASE_URL must have the form postgres://user:password@host:port/database, with special characters percent-encoded")
+
 // Config locates the database.
 type Config struct {
 	URL                string `env:"DATABASE_URL,notEmpty"`
@@ -36,11 +40,10 @@ type DB struct {
 
 // Open connects to the database at config.URL.
 func Open(ctx context.Context, config Config) (*DB, error) {
-	connectionConfig, err := pgx.ParseConfig(config.URL)
+	connectionConfig, err := ParseURL(config.URL)
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+		return nil, err
 	}
-	connectionConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any of this server's queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
@@ -61,6 +64,19 @@ func Open(ctx context.Context, config Config) (*DB, error) {
 		return nil, errors.Join(fmt.Errorf("initialize GORM: %w", err), pool.Close())
 	}
 	return &DB{root: root, pool: pool}, nil
+}
+
+// ParseURL returns the connection settings of databaseURL.
+func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	if _, err := url.Parse(databaseURL); err != nil {
+		return nil, ErrMalformedURL
+	}
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.ConnectTimeout = connectTimeout
+	return config, nil
 }
 
 func registerCodecs(_ context.Context, connection *pgx.Conn) error {
@@ -94,6 +110,11 @@ func (db *DB) getAmbientHandle(ctx context.Context) *gorm.DB {
 // Ping checks that the database answers.
 func (db *DB) Ping(ctx context.Context) error {
 	return db.pool.PingContext(ctx)
+}
+
+// GetPoolStats returns the size and usage of the connection pool.
+func (db *DB) GetPoolStats() sql.DBStats {
+	return db.pool.Stats()
 }
 
 // Close closes every connection.

@@ -20,6 +20,7 @@ const (
 	codeCharacterNotInRepertoire = "22021"
 	codeUntranslatableCharacter  = "22P05"
 	codeInvalidCatalogName       = "3D000"
+	codeInsufficientPrivilege    = "42501"
 	codeAdminShutdown            = "57P01"
 	codeCrashShutdown            = "57P02"
 )
@@ -55,6 +56,11 @@ func IsInvalidText(err error) bool {
 // IsMissingDatabase reports whether a connection named a database that does not exist.
 func IsMissingDatabase(err error) bool {
 	return hasCode(err, codeInvalidCatalogName)
+}
+
+// IsPermissionDenied reports whether the role lacks a privilege.
+func IsPermissionDenied(err error) bool {
+	return hasCode(err, codeInsufficientPrivilege)
 }
 
 // IsUnavailable reports whether the server is unreachable or shutting down, or the connection broke

@@ -3,8 +3,6 @@ package databasetest
 
 import (
 	"context"
-	"crypto/rand"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -12,7 +10,7 @@ import (
 	"tidewire/server/internal/platform/database"
 )
 
-// Create returns the configuration of a new database that is dropped when the test ends.
+// Create returns the configuration of an empty database that no other test uses until this one ends.
 func Create(t testing.TB) database.Config {
 	t.Helper()
 	server, err := connectOnce()
@@ -22,21 +20,20 @@ func Create(t testing.TB) database.Config {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, server.releaseSlot(context.Background(), slotIndex)) })
 
-	name := "tidewire_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, server.execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+server.templateName))
-	t.Cleanup(func() {
-		require.NoError(t, server.dropDatabase(context.Background(), name))
-	})
-
-	config, err := server.buildConfig(name)
+	config, err := server.prepareDatabase(t.Context(), slotIndex)
 	require.NoError(t, err)
 	return config
 }
 
-// Open returns a pool on a new database that is dropped when the test ends.
+// Open returns a pool on an empty database that no other test uses until this one ends.
 func Open(t testing.TB) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), Create(t))
+	return openPool(t, Create(t))
+}
+
+func openPool(t testing.TB, config database.Config) *database.DB {
+	t.Helper()
+	db, err := database.Open(t.Context(), config)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, db.Close()) })
 	return db

@@ -1,23 +1,22 @@
 package databasetest
 
 import (
-	"cmp"
 	"context"
-	"fmt"
-	"os"
 	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/database/maintenance"
 )
 
-// A test holds one slot while its database exists. Slots are advisory locks, so all test processes
+// A test holds one slot and uses that slot's database. Slots are advisory locks, so all test processes
 // together use at most slotCount * connectionsPerSlot connections, plus one per process.
 const (
 	slotCount          = 8
 	connectionsPerSlot = 6
+	slotSeparator      = "_slot_"
 	slotPollInterval   = 20 * time.Millisecond
 )
 
@@ -33,25 +32,17 @@ type server struct {
 
 var connectOnce = sync.OnceValues(func() (*server, error) {
 	ctx := context.Background()
-	url := cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres")
-	config, err := pgx.ParseConfig(url)
+	url := maintenance.GetServerURL()
+	connection, err := maintenance.Connect(ctx, url)
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	connection, err := pgx.ConnectConfig(ctx, config)
-	if database.IsMissingDatabase(err) {
-		config.Database = database.MaintenanceDatabaseName
-		connection, err = pgx.ConnectConfig(ctx, config)
-	}
-	if err != nil {
-		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+		return nil, err
 	}
 	connected := &server{url: url, connection: connection}
 	return connected, connected.prepareTemplate(ctx)
 })
 
 func (s *server) buildConfig(databaseName string) (database.Config, error) {
-	url, err := database.ReplaceDatabaseName(s.url, databaseName)
+	url, err := maintenance.ReplaceDatabaseName(s.url, databaseName)
 	return database.Config{URL: url, MaxConnectionCount: connectionsPerSlot}, err
 }
 
@@ -60,6 +51,15 @@ func (s *server) execute(ctx context.Context, statement string, arguments ...any
 	defer s.mutex.Unlock()
 	_, err := s.connection.Exec(ctx, statement, arguments...)
 	return database.WrapError(err, "execute %q", statement)
+}
+
+func (s *server) replaceDatabase(ctx context.Context, name, templateName string) error {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if err := maintenance.DropDatabase(ctx, s.connection, name); err != nil {
+		return err
+	}
+	return maintenance.CreateDatabase(ctx, s.connection, name, templateName)
 }
 
 func (s *server) acquireSlot(ctx context.Context) (int, error) {

@@ -7,18 +7,21 @@ import (
 	"fmt"
 	"io/fs"
 	"slices"
+	"strings"
 
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/database/maintenance"
 	"tidewire/server/migrations"
 )
 
-// prepareTemplate creates the template for the current migrations and drops outdated templates.
-// A process holds a shared lock on its template, so that another checkout's tests do not drop it.
+// prepareTemplate creates the template for the current migrations and drops outdated databases.
+// A process holds a shared lock on its template, so that another checkout's tests do not drop it
+// or its copies.
 func (s *server) prepareTemplate(ctx context.Context) (err error) {
 	// Only its owner can copy or drop a database, so each role has its own templates.
 	var templatePrefix string
 	err = s.connection.QueryRow(ctx,
-		"SELECT 'tidewire_template_' || oid || '_' FROM pg_roles WHERE rolname = current_user").Scan(&templatePrefix)
+		"SELECT 'tidewire_test_' || oid || '_' FROM pg_roles WHERE rolname = current_user").Scan(&templatePrefix)
 	if err != nil {
 		return fmt.Errorf("select template prefix: %w", err)
 	}
@@ -39,10 +42,10 @@ func (s *server) prepareTemplate(ctx context.Context) (err error) {
 	err = s.connection.QueryRow(ctx,
 		"SELECT array(SELECT datname::text FROM pg_database WHERE starts_with(datname, $1))", templatePrefix).Scan(&names)
 	if err != nil {
-		return fmt.Errorf("list templates: %w", err)
+		return fmt.Errorf("list test databases: %w", err)
 	}
 	for _, name := range names {
-		if err := s.dropUnusedTemplate(ctx, name); err != nil {
+		if err := s.dropUnusedDatabase(ctx, name); err != nil {
 			return err
 		}
 	}
@@ -52,20 +55,21 @@ func (s *server) prepareTemplate(ctx context.Context) (err error) {
 	return s.createTemplate(ctx, templatePrefix+"incomplete")
 }
 
-func (s *server) dropUnusedTemplate(ctx context.Context, name string) error {
-	if name == s.templateName {
+func (s *server) dropUnusedDatabase(ctx context.Context, name string) error {
+	templateName, _, _ := strings.Cut(name, slotSeparator)
+	if templateName == s.templateName {
 		return nil
 	}
 	var isUnused bool
-	err := s.connection.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock(hashtext($1))", name).Scan(&isUnused)
+	err := s.connection.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock(hashtext($1))", templateName).Scan(&isUnused)
 	if err != nil || !isUnused {
-		return database.WrapError(err, "check usage of template name=%s", name)
+		return database.WrapError(err, "check usage of template name=%s", templateName)
 	}
-	return s.dropDatabase(ctx, name)
+	return maintenance.DropDatabase(ctx, s.connection, name)
 }
 
 func (s *server) createTemplate(ctx context.Context, incompleteTemplateName string) error {
-	if err := s.execute(ctx, "CREATE DATABASE "+incompleteTemplateName+" TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
+	if err := s.replaceDatabase(ctx, incompleteTemplateName, "template0"); err != nil {
 		return err
 	}
 	config, err := s.buildConfig(incompleteTemplateName)
