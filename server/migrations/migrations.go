@@ -1,4 +1,5 @@
-// Package migrations embeds the schema changes, named NNNN_name.sql.
+// Package migrations embeds the schema changes, named NNNN_name.sql. A new file takes the number
+// after the highest one.
 package migrations
 
 import "embed"

@@ -15,6 +15,7 @@ import (
 
 // PostgreSQL's SQLSTATE values.
 const (
+	codeFeatureNotSupported      = "0A000"
 	codeUniqueViolation          = "23505"
 	codeCheckViolation           = "23514"
 	codeCharacterNotInRepertoire = "22021"
@@ -63,14 +64,21 @@ func IsPermissionDenied(err error) bool {
 	return hasCode(err, codeInsufficientPrivilege)
 }
 
-// IsUnavailable reports whether the server is unreachable or shutting down, or the connection broke
-// during a statement.
+// IsUnavailable reports whether a retry can succeed: the server is unreachable or shutting down, the
+// connection broke during a statement, or a migration has invalidated the prepared statement.
 func IsUnavailable(err error) bool {
 	var connectErr *pgconn.ConnectError
 	var networkErr *net.OpError
 	return errors.As(err, &connectErr) || errors.Is(err, driver.ErrBadConn) ||
 		errors.As(err, &networkErr) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) ||
-		hasCode(err, codeAdminShutdown, codeCrashShutdown)
+		hasCode(err, codeAdminShutdown, codeCrashShutdown) || isStaleStatement(err)
+}
+
+// isStaleStatement recognizes a prepared SELECT * whose table has gained a column. pgx prepares it
+// again for the next call.
+func isStaleStatement(err error) bool {
+	serverErr, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && serverErr.Code == codeFeatureNotSupported && serverErr.Routine == "RevalidateCachedQuery"
 }
 
 func isViolation(err error, code, constraintName string) bool {
