@@ -32,6 +32,7 @@ components:
         - unauthenticated
         - forbidden
         - not_found
+        - request_timeout
         - request_too_large
         - rate_limited
         - feature_unavailable

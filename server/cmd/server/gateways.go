@@ -1,10 +1,7 @@
 package main
 
 import (
-	"fmt"
 	"log/slog"
-
-	"github.com/caarlos0/env/v11"
 
 	"tidewire/server/internal/app"
 	"tidewire/server/internal/gateways/email"
@@ -12,6 +9,7 @@ import (
 	"tidewire/server/internal/gateways/push"
 	"tidewire/server/internal/gateways/sms"
 	"tidewire/server/internal/gateways/telephony"
+	"tidewire/server/internal/platform/envconfig"
 )
 
 type gatewayConfig struct {
@@ -25,9 +23,9 @@ type gatewayConfig struct {
 
 // createGateways leaves a gateway nil if it is not configured, and fails if it is misconfigured.
 func createGateways(environment map[string]string, logger *slog.Logger) (gateways app.Gateways, err error) {
-	config, err := env.ParseAsWithOptions[gatewayConfig](env.Options{Environment: environment})
+	config, err := envconfig.Parse[gatewayConfig](environment)
 	if err != nil {
-		return gateways, fmt.Errorf("load gateway configuration: %w", err)
+		return gateways, err
 	}
 	if config.Email.Host != "" {
 		if gateways.Email, err = email.NewSMTPSender(config.Email); err != nil {

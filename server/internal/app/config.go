@@ -4,14 +4,13 @@ import (
 	"fmt"
 	"log/slog"
 
-	"github.com/caarlos0/env/v11"
-
 	"tidewire/server/internal/auth"
 	"tidewire/server/internal/calls"
 	"tidewire/server/internal/chat"
 	"tidewire/server/internal/files"
 	"tidewire/server/internal/fx"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/envconfig"
 	"tidewire/server/internal/platform/eventbus"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/loadshed"
@@ -20,6 +19,9 @@ import (
 	"tidewire/server/internal/security"
 	"tidewire/server/internal/users"
 )
+
+// minConnectionCount leaves connections for requests while jobs hold theirs.
+const minConnectionCount = 8
 
 // Config combines the settings of all packages. Each declares its variables and defaults in tags.
 type Config struct {
@@ -41,9 +43,9 @@ type Config struct {
 
 // LoadConfig parses environment. Its error names every missing or malformed variable.
 func LoadConfig(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
-	if err != nil {
-		return Config{}, fmt.Errorf("load configuration: %w", err)
+	config, err := envconfig.Parse[Config](environment)
+	if count := config.Database.MaxConnectionCount; err == nil && count < minConnectionCount {
+		err = fmt.Errorf("DATABASE_MAX_CONNECTIONS=%d must be at least %d", count, minConnectionCount)
 	}
-	return config, nil
+	return config, err
 }

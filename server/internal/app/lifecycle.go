@@ -31,7 +31,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	stopJobs := a.Jobs.Start(ctx)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- a.HTTP.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) }()
-	a.logger.InfoContext(ctx, "server started", "address", listener.Addr().String())
+	a.logger.InfoContext(ctx, "server started", "address", listener.Addr().String(), "features", a.features)
 
 	select {
 	case err = <-serveErrors:

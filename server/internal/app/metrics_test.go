@@ -31,6 +31,15 @@ func TestMetrics_OmitPathThatMatchesNoRoute(t *testing.T) {
 	require.Contains(t, scrapeMetrics(server), `tidewire_http_request_duration_seconds_count{method="GET",route="/",status="404"} 1`)
 }
 
+func TestMetrics_RecordPlausibleDurationForUnreadableRequest(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+
+	startRequest(t, server, "GET /config HTTP/1.1\r\nHost: test\r\nContent-Length: invalid\r\n\r\n")
+
+	waitForMetric(t, server, `tidewire_http_request_duration_seconds_bucket{method="GET",route="/",status="400",le="10"} 1`)
+}
+
 func TestMetrics_CountPanicAsInternalError(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

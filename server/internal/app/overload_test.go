@@ -23,10 +23,14 @@ func scrapeMetrics(server *apptest.Server) string {
 	return recorder.Body.String()
 }
 
+func waitForMetric(t *testing.T, server *apptest.Server, expectedLine string) {
+	t.Helper()
+	require.Eventually(t, func() bool { return strings.Contains(scrapeMetrics(server), expectedLine+"\n") }, 10*time.Second, 5*time.Millisecond)
+}
+
 func waitForActiveCount(t *testing.T, server *apptest.Server, limiterName string, expectedCount int) {
 	t.Helper()
-	expected := fmt.Sprintf("tidewire_concurrent_operations{limiter=%q} %d\n", limiterName, expectedCount)
-	require.Eventually(t, func() bool { return strings.Contains(scrapeMetrics(server), expected) }, 10*time.Second, 5*time.Millisecond)
+	waitForMetric(t, server, fmt.Sprintf("tidewire_concurrent_operations{limiter=%q} %d", limiterName, expectedCount))
 }
 
 // runWithChatsLocked blocks every query of chats until run returns.

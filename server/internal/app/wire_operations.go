@@ -11,10 +11,7 @@ import (
 func (a *App) wireMiddleware() error {
 	a.Metrics = metrics.NewRegistry()
 	a.HTTP.Use(a.Metrics.ObserveRequest)
-	limiters, err := loadshed.LimitServer(a.HTTP, a.Config.LoadShed)
-	if err != nil {
-		return err
-	}
+	limiters := loadshed.LimitServer(a.HTTP, a.Config.LoadShed)
 	a.addLimiterMetrics("requests", limiters.Requests)
 	a.addLimiterMetrics("uploads", limiters.Uploads)
 	return nil

@@ -77,7 +77,7 @@ func readUpload(c fiber.Ctx) ([]byte, error) {
 	content, err := io.ReadAll(io.LimitReader(c.Request().BodyStream(), MaxFileBytes+1))
 	// A connection that closes early ends the stream without an error.
 	if err != nil || len(content) < c.Request().Header.ContentLength() {
-		return nil, problem.ErrInvalidRequest.WithDetail("body is incomplete")
+		return nil, httpapi.ConvertBodyError(err)
 	}
 	if len(content) > MaxFileBytes {
 		return nil, errFileTooLarge

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 	"sync"
 	"time"
 
@@ -49,6 +50,10 @@ func Open(config Config, logger *slog.Logger) (*Bus, error) {
 	connection, err := nats.Connect(config.NATSURL, nats.NoEcho(), nats.ReconnectBufSize(-1), nats.MaxReconnects(-1),
 		nats.ReconnectWait(reconnectDelay), nats.PingInterval(pingInterval), nats.FlusherTimeout(writeTimeout),
 		nats.NoCallbacksAfterClientClose())
+	if _, isMalformed := errors.AsType[*url.Error](err); isMalformed {
+		// The parser's error repeats the URL with its password.
+		return nil, errors.New("NATS_URL must have the form nats://user:password@host:port, with special characters percent-encoded")
+	}
 	if err != nil {
 		return nil, fmt.Errorf("connect to NATS_URL: %w", err)
 	}

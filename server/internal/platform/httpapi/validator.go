@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"errors"
 	"io"
 	"net/http"
 	"net/url"
@@ -30,16 +31,11 @@ type validator struct {
 }
 
 func newValidator(route *routers.Route) validator {
-	options := &openapi3filter.Options{KeepValidatedValue: true, SkipSettingDefaults: true}
-	// The default message repeats the rejected value, which can be a PIN.
-	options.WithCustomSchemaErrorFunc(func(err *openapi3.SchemaError) string {
-		return "/" + strings.Join(err.JSONPointer(), "/") + ": " + err.Reason
-	})
 	body := route.Operation.RequestBody
 	return validator{
 		route:          route,
 		parameters:     slices.Concat(route.PathItem.Parameters, route.Operation.Parameters),
-		options:        options,
+		options:        &openapi3filter.Options{KeepValidatedValue: true, SkipSettingDefaults: true},
 		isBodyStreamed: body != nil && body.Value.Content[fiber.MIMEApplicationJSON] == nil,
 	}
 }
@@ -52,7 +48,7 @@ func (v validator) validateRequest(c fiber.Ctx) ([]byte, error) {
 	}
 	for _, parameter := range v.parameters {
 		if err := openapi3filter.ValidateParameter(c.Context(), input, parameter.Value); err != nil {
-			return nil, problem.ErrInvalidRequest.WithDetail("%v", err)
+			return nil, convertValidationError(parameter.Value.Name, err)
 		}
 	}
 	if v.isBodyStreamed {
@@ -65,12 +61,22 @@ func (v validator) validateRequest(c fiber.Ctx) ([]byte, error) {
 	}
 	input.Request.Body = io.NopCloser(bytes.NewReader(body))
 	if err := openapi3filter.ValidateRequestBody(c.Context(), input, v.route.Operation.RequestBody.Value); err != nil {
-		return nil, problem.ErrInvalidRequest.WithDetail("%v", err)
+		return nil, convertValidationError("body", err)
 	}
 	if validated, ok := input.Request.Body.(interface{ ValidatedValue() any }); ok {
 		c.Locals(validatedBodyKey, validated.ValidatedValue())
 	}
 	return body, nil
+}
+
+// convertValidationError names the field and the violated rule. A schema error's own message repeats
+// the rejected value, which can be a PIN.
+func convertValidationError(inputName string, err error) error {
+	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+		fieldPath := append([]string{inputName}, schemaErr.JSONPointer()...)
+		return problem.ErrInvalidRequest.WithDetail("%s: %s", strings.Join(fieldPath, "."), schemaErr.Reason)
+	}
+	return problem.ErrInvalidRequest.WithDetail("%v", err)
 }
 
 func (v validator) buildInput(c fiber.Ctx) (*openapi3filter.RequestValidationInput, error) {
@@ -102,7 +108,7 @@ func readBody(c fiber.Ctx) ([]byte, error) {
 	}
 	body, err := io.ReadAll(io.LimitReader(c.Request().BodyStream(), maxBodyBytes+1))
 	if err != nil {
-		return nil, problem.ErrInvalidRequest.WithDetail("body is incomplete")
+		return nil, ConvertBodyError(err)
 	}
 	if len(body) > maxBodyBytes {
 		return nil, rejectOversizedBody(c)

@@ -52,6 +52,15 @@ func TestValidation_RejectsMalformedBodies(t *testing.T) {
 	}
 }
 
+func TestValidation_NamesFieldWithoutItsValue(t *testing.T) {
+	t.Parallel()
+	maya := apptest.NewServer(t).CreateUser("Maya")
+
+	actual := maya.Post("/auth/pin/verify", []byte(`{"pin":"2468100"}`)).RequireProblem("invalid_request")
+
+	require.Equal(t, `body.pin: string doesn't match the regular expression "^\d{6}$"`, actual.Detail)
+}
+
 func TestValidation_RejectsMalformedParameters(t *testing.T) {
 	t.Parallel()
 	maya := apptest.NewServer(t).CreateUser("Maya")

@@ -1,13 +1,11 @@
 package loadshed
 
 import (
-	"errors"
-	"fmt"
 	"strings"
 
 	"github.com/gofiber/fiber/v3"
 
-	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/httpapi"
 )
 
 const (
@@ -32,14 +30,11 @@ type HTTPLimiters struct {
 }
 
 // LimitServer applies config to the routes that are added to server afterwards.
-func LimitServer(server *fiber.App, config Config) (HTTPLimiters, error) {
-	if min(config.MaxConnectionCount, config.MaxRequestCount, config.MaxUploadCount) <= 0 {
-		return HTTPLimiters{}, errors.New("every HTTP_MAX_ setting must be positive")
-	}
+func LimitServer(server *fiber.App, config Config) HTTPLimiters {
 	limiters := HTTPLimiters{Requests: NewLimiter(config.MaxRequestCount), Uploads: NewLimiter(config.MaxUploadCount)}
 	server.Server().Concurrency = config.MaxConnectionCount
 	server.Use(limiters.handleRequest)
-	return limiters, nil
+	return limiters
 }
 
 func (l HTTPLimiters) handleRequest(c fiber.Ctx) error {
@@ -52,8 +47,7 @@ func (l HTTPLimiters) handleRequest(c fiber.Ctx) error {
 	}
 	if !limiter.TryAcquire() {
 		// The error handler would add an error record per rejection to the log.
-		c.Set(fiber.HeaderRetryAfter, fmt.Sprint(ErrOverloaded.Parameters[problem.RetryAfterParameter]))
-		return c.Status(ErrOverloaded.Status).JSON(ErrOverloaded.ToAPI(), "application/problem+json")
+		return httpapi.SendProblem(c, ErrOverloaded)
 	}
 	defer limiter.Release()
 	return c.Next()

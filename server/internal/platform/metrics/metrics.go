@@ -62,7 +62,7 @@ func (r *Registry) ObserveRequest(c fiber.Ctx) error {
 	status := http.StatusInternalServerError
 	defer func() {
 		r.requestDuration.WithLabelValues(c.Method(), c.Route().Path, strconv.Itoa(status)).
-			Observe(time.Since(c.RequestCtx().Time()).Seconds())
+			Observe(httpapi.GetRequestDuration(c).Seconds())
 	}()
 	if err := c.Next(); err != nil {
 		status = httpapi.ConvertToProblem(err).Status

@@ -19,6 +19,7 @@ var (
 	ErrUnauthenticated    = New(http.StatusUnauthorized, commonapi.CommonErrorCodeUnauthenticated, "token is missing or invalid")
 	ErrForbidden          = New(http.StatusForbidden, commonapi.CommonErrorCodeForbidden, "operation is not permitted")
 	ErrNotFound           = New(http.StatusNotFound, commonapi.CommonErrorCodeNotFound, "resource does not exist")
+	ErrRequestTimeout     = New(http.StatusRequestTimeout, commonapi.CommonErrorCodeRequestTimeout, "request did not arrive within the read timeout")
 	ErrRequestTooLarge    = New(http.StatusRequestEntityTooLarge, commonapi.CommonErrorCodeRequestTooLarge, "body exceeds the size limit")
 	ErrRateLimited        = New(http.StatusTooManyRequests, commonapi.CommonErrorCodeRateLimited, "rate limit exceeded")
 	ErrInternal           = New(http.StatusInternalServerError, commonapi.CommonErrorCodeInternalError, "internal error")
