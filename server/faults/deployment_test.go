@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"path/filepath"
 	"regexp"
 	"strconv"
 	"syscall"
@@ -59,7 +60,7 @@ type testUser struct {
 func startDeployment(t *testing.T, postgres *postgresCluster, filesDirectory string, instanceCount int) *deployment {
 	t.Helper()
 	d := &deployment{t: t, postgres: postgres, nats: newProcess(t, "nats", syscall.SIGKILL), client: newAPIClient(t)}
-	d.nats.arguments = []string{buildProgram(t, "github.com/nats-io/nats-server/v2"), "--addr", "127.0.0.1", "--port", d.nats.getPort()}
+	d.nats.arguments = []string{filepath.Join(programDirectory, "nats-server"), "--addr", "127.0.0.1", "--port", d.nats.getPort()}
 	d.nats.start()
 	var err error
 	d.provider, err = fakeprovider.Start(clock.System{})
@@ -79,10 +80,9 @@ func startDeployment(t *testing.T, postgres *postgresCluster, filesDirectory str
 		"PROVIDER_WEBHOOK_SECRET=" + providerConfig.WebhookSecret,
 		"LOG_LEVEL=warn",
 	}
-	serverPath := buildProgram(t, "tidewire/server/cmd/server")
 	for index := range instanceCount {
 		instance := serverInstance{newProcess(t, fmt.Sprint("server ", index), syscall.SIGKILL), findFreeAddress(t)}
-		instance.arguments = []string{serverPath}
+		instance.arguments = []string{filepath.Join(programDirectory, "server")}
 		instance.environment = append([]string{
 			"HTTP_ADDRESS=" + instance.address, "METRICS_ADDRESS=" + instance.metricsAddress, "NATS_URL=nats://" + d.nats.address,
 		}, environment...)

@@ -6,6 +6,7 @@ package faults_test
 
 import (
 	"fmt"
+	"log"
 	"math/rand/v2"
 	"net"
 	"os"
@@ -28,6 +29,28 @@ const (
 // lastPort stays below the ephemeral range, so that no outgoing connection takes the port of a
 // killed process.
 var lastPort = 15_000 + rand.IntN(15_000)
+
+// programDirectory holds the programs server and nats-server.
+var programDirectory string
+
+func TestMain(m *testing.M) {
+	if err := runWithPrograms(m); err != nil {
+		log.Fatal(err)
+	}
+}
+
+func runWithPrograms(m *testing.M) (err error) {
+	if programDirectory, err = os.MkdirTemp("", "tidewire-programs-"); err != nil {
+		return err
+	}
+	defer os.RemoveAll(programDirectory)
+	build := exec.Command("go", "build", "-buildvcs=false", "-o", programDirectory, "tidewire/server/cmd/server", "github.com/nats-io/nats-server/v2")
+	if output, err := build.CombinedOutput(); err != nil {
+		return fmt.Errorf("build programs: %w\n%s", err, output)
+	}
+	m.Run() // The test binary exits with its result when TestMain returns.
+	return nil
+}
 
 // process is a child process that can be killed and started again.
 type process struct {
@@ -128,14 +151,6 @@ func findFreeAddress(t *testing.T) (address string) {
 		return err == nil && listener.Close() == nil
 	})
 	return address
-}
-
-func buildProgram(t *testing.T, importPath string) (programPath string) {
-	t.Helper()
-	programPath = filepath.Join(t.TempDir(), "program")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-buildvcs=false", "-o", programPath, importPath).CombinedOutput()
-	require.NoError(t, err, "%s", output)
-	return programPath
 }
 
 // waitUntil calls isMet on the test's goroutine, so isMet may fail the test.
