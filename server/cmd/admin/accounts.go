@@ -3,7 +3,6 @@ package main
 import (
 	"net/http"
 	"net/url"
-	"strings"
 
 	"github.com/spf13/cobra"
 )
@@ -37,7 +36,7 @@ func newAccountCommand(c *client, action accountAction) *cobra.Command {
 		Short: action.summary,
 		Args:  cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
-			handle := strings.ToLower(strings.TrimPrefix(arguments[0], "@"))
+			handle := normalizeHandle(arguments[0])
 			path := "/staff/accounts/" + url.PathEscape(handle) + "/" + action.resource
 			result, err := callAPI[struct{}](command.Context(), c, action.method, path, nil)
 			if err != nil {

@@ -19,6 +19,10 @@ func addRequiredFlag(command *cobra.Command, name, usage string) *string {
 	return value
 }
 
+func normalizeHandle(text string) string {
+	return strings.ToLower(strings.TrimPrefix(text, "@"))
+}
+
 // parseMoney reads major units with a decimal point and no digit groups, such as 1250.50.
 func parseMoney(amountText, currencyText string) (money.Money, error) {
 	currency := money.Currency(strings.ToUpper(currencyText))

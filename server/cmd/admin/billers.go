@@ -1,6 +1,8 @@
 package main
 
 import (
+	"strings"
+
 	"github.com/spf13/cobra"
 
 	"tidewire/server/internal/api/billsapi"
@@ -17,7 +19,7 @@ func newListBillersCommand(c *client) *cobra.Command {
 	return newListCommand(c, listing[billsapi.Biller]{
 		Short:   "List active and inactive billers",
 		Path:    "/staff/billers",
-		Filters: []filter{{Name: "country", Usage: "ISO 3166-1 alpha-2 code, such as PH"}},
+		Filters: []filter{{Name: "country", Usage: "ISO 3166-1 alpha-2 code, such as PH", NormalizeValue: strings.ToUpper}},
 		Headers: []string{"code", "name", "category", "country", "min", "max", "active"},
 		FormatRow: func(biller billsapi.Biller) []any {
 			minAmount, maxAmount := money.New(biller.Currency, biller.MinMinor), money.New(biller.Currency, biller.MaxMinor)

@@ -16,6 +16,9 @@ import (
 // requestTimeout exceeds the server's longest timeout, which is that of an import.
 const requestTimeout = 6 * time.Minute
 
+// httpClient follows no redirect, which would turn a change into a GET that succeeds without effect.
+var httpClient = &http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
+
 type client struct {
 	serverURL       string
 	shouldPrintJSON bool
@@ -61,7 +64,7 @@ func (c *client) sendRequest(ctx context.Context, method, path string, body any)
 	if err != nil {
 		return nil, err
 	}
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	if err != nil {
 		return nil, fmt.Errorf("no response from the server at --server or %s: %w", serverURLVariable, err)
 	}
@@ -72,6 +75,9 @@ func (c *client) sendRequest(ctx context.Context, method, path string, body any)
 	}
 	if response.StatusCode < http.StatusMultipleChoices {
 		return content, nil
+	}
+	if location, err := response.Location(); err == nil {
+		return nil, fmt.Errorf("server redirects to %s: correct --server or %s", location.Redacted(), serverURLVariable)
 	}
 	var problem problemError
 	if json.Unmarshal(content, &problem) != nil || problem.Code == "" {
@@ -84,6 +90,9 @@ func (c *client) buildRequest(ctx context.Context, method, path string, body any
 	token := strings.TrimSpace(c.getVariable(tokenVariable))
 	if token == "" {
 		return nil, fmt.Errorf(`%s is not set: see "admin tokens --help"`, tokenVariable)
+	}
+	if !strings.HasPrefix(c.serverURL, "https://") && !strings.HasPrefix(c.serverURL, "http://") {
+		return nil, fmt.Errorf("--server or %s must start with https:// or http://", serverURLVariable)
 	}
 	contentType := "application/octet-stream"
 	content, isRaw := body.([]byte)

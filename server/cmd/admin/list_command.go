@@ -27,6 +27,8 @@ type filter struct {
 	Name    string
 	Usage   string
 	Default string
+	// NormalizeValue is nil to send the value as typed.
+	NormalizeValue func(value string) string
 }
 
 type itemPage[Item any] struct {
@@ -43,9 +45,13 @@ func newListCommand[Item any](c *client, definition listing[Item]) *cobra.Comman
 	}
 	command.RunE = func(command *cobra.Command, _ []string) error {
 		query := url.Values{"limit": {pageSize}}
-		for name, value := range filterValues {
-			if *value != "" {
-				query.Set(name, *value)
+		for _, flag := range definition.Filters {
+			value := *filterValues[flag.Name]
+			if flag.NormalizeValue != nil {
+				value = flag.NormalizeValue(value)
+			}
+			if value != "" {
+				query.Set(flag.Name, value)
 			}
 		}
 		items, isTruncated, err := fetchItems[Item](command.Context(), c, definition.Path, query, int(*maxItemCount))

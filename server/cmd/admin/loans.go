@@ -26,7 +26,7 @@ func newListLoansCommand(c *client) *cobra.Command {
 		Path:  "/staff/loans",
 		Filters: []filter{
 			{Name: "status", Usage: "applied, active, overdue, repaid, rejected or withdrawn"},
-			{Name: "handle", Usage: "the borrower's handle, without @"},
+			{Name: "handle", Usage: "the borrower's handle", NormalizeValue: normalizeHandle},
 		},
 		Headers: []string{"id", "applied", "user", "status", "principal", "APR", "months", "outstanding"},
 		FormatRow: func(item loansapi.StaffLoan) []any {

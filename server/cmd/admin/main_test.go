@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"image/png"
 	"io"
+	"net/http"
+	"net/http/httptest"
 	"os"
 	"path/filepath"
 	"strings"
@@ -17,6 +19,7 @@ import (
 	"tidewire/server/internal/api/walletapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/database/maintenance"
 )
 
 // commandFixture runs the CLI against a server on a loopback port.
@@ -88,6 +91,39 @@ func TestCommand_NamesMissingTokenVariable(t *testing.T) {
 	_, err := fixture.executeCommand("rates", "list")
 
 	require.ErrorContains(t, err, "TIDEWIRE_STAFF_TOKEN is not set")
+}
+
+func TestCommand_RejectsRedirect(t *testing.T) {
+	t.Parallel()
+	fixture := newCommandFixture(t)
+	proxy := httptest.NewServer(http.RedirectHandler(fixture.environment[serverURLVariable]+"/staff/imports/rates", http.StatusMovedPermanently))
+	defer proxy.Close()
+
+	_, err := fixture.executeCommand("--server", proxy.URL, "rates", "import", fixture.writeFile("currency,units_per_eur\nUSD,1.1"))
+
+	require.ErrorContains(t, err, "server redirects to")
+}
+
+func TestBootstrapCommand_PrintsSecretThatGrantsAccess(t *testing.T) {
+	t.Parallel()
+	fixture := newCommandFixture(t)
+	var databaseName string
+	require.NoError(t, fixture.server.App.DB.Conn(t.Context()).Raw("SELECT current_database()").Scan(&databaseName).Error)
+	databaseURL, err := maintenance.ReplaceDatabaseName(maintenance.GetServerURL(), databaseName)
+	require.NoError(t, err)
+	fixture.environment["DATABASE_URL"] = databaseURL
+
+	fixture.environment[tokenVariable] = fixture.requireOutput("tokens", "bootstrap", "nina.berg")
+
+	require.Contains(t, fixture.requireOutput("tokens", "list"), "nina.berg")
+}
+
+func TestListCommand_AcceptsHandleWithAtSignAndCapitals(t *testing.T) {
+	t.Parallel()
+	fixture := newCommandFixture(t)
+	maya := fixture.server.CreateUser("Maya", money.New(money.EUR, 10_00))
+
+	require.Contains(t, fixture.requireOutput("transactions", "list", "--handle", "@"+strings.ToUpper(maya.Handle)), "10.00 EUR")
 }
 
 func TestTokenCommands_GrantAndRevokeAccess(t *testing.T) {

@@ -21,7 +21,7 @@ func newListStalePaymentsCommand(c *client) *cobra.Command {
 		Headers: []string{"reference", "user", "type", "channel", "amount", "created", "ID at the provider"},
 		FormatRow: func(payment externalpaymentsapi.StalePayment) []any {
 			amount := money.New(payment.Currency, payment.AmountMinor)
-			return []any{payment.Reference, "@" + payment.Handle, payment.Type, payment.Channel, amount, payment.CreatedAt, payment.ID}
+			return []any{payment.Reference, payment.Handle, payment.Type, payment.Channel, amount, payment.CreatedAt, payment.ID}
 		},
 	})
 }

@@ -37,7 +37,11 @@ func newBootstrapTokenCommand(c *client) *cobra.Command {
 			}
 			defer db.Close()
 			token := staffapi.IssuedStaffToken{Name: arguments[0], Secret: staff.GenerateSecret()}
-			if err := staff.NewService(db, clock.System{}).CreateToken(command.Context(), token.Name, token.Secret); err != nil {
+			err = staff.NewService(db, clock.System{}).CreateToken(command.Context(), token.Name, token.Secret)
+			if database.IsMissingTable(err) {
+				return errors.New("database at DATABASE_URL is not migrated: start the server on it first")
+			}
+			if err != nil {
 				return err
 			}
 			return c.printResult(token, "%s", token.Secret)

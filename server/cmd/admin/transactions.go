@@ -23,7 +23,7 @@ func newListTransactionsCommand(c *client) *cobra.Command {
 		Path:  "/staff/transactions",
 		Filters: []filter{
 			{Name: "reference", Usage: "such as TW-7K2M-94QD"},
-			{Name: "handle", Usage: "the user's handle, without @"},
+			{Name: "handle", Usage: "the user's handle", NormalizeValue: normalizeHandle},
 		},
 		Headers: []string{"id", "time", "reference", "user", "type", "status", "total", "other party"},
 		FormatRow: func(item reversalsapi.StaffTransaction) []any {

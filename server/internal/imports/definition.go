@@ -4,14 +4,9 @@ package imports
 
 import (
 	"context"
-	"net/http"
 
 	"tidewire/server/internal/api/importsapi"
-	"tidewire/server/internal/platform/problem"
 )
-
-// ErrInvalidFile rejects a whole file.
-var ErrInvalidFile = problem.New(http.StatusUnprocessableEntity, importsapi.ImportStaffCodeInvalidImportFile, "file is invalid")
 
 // Column is one column of an import. A header matches Name regardless of case and punctuation.
 type Column = importsapi.ImportColumn

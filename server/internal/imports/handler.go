@@ -11,7 +11,6 @@ import (
 
 	"tidewire/server/internal/api/importsapi"
 	"tidewire/server/internal/platform/httpapi"
-	"tidewire/server/internal/platform/problem"
 	"tidewire/server/internal/staff"
 )
 
@@ -20,8 +19,6 @@ const (
 	MaxFileBytes  = 64 << 20
 	importTimeout = 5 * time.Minute
 )
-
-var errFileTooLarge = problem.ErrRequestTooLarge.WithDetail("file exceeds %d bytes", MaxFileBytes)
 
 // handler is not a strict handler, because an upload needs the connection's deadline.
 type handler struct {

@@ -80,3 +80,10 @@ func TestGetEnumList_NormalizesSpelling(t *testing.T) {
 		"bill; gift":             `"bill; gift" contains "gift", which is not a valid value (a type)`,
 	})
 }
+
+func TestGetText_CollapsesWhitespace(t *testing.T) {
+	t.Parallel()
+	requireDescriptions(t, func(row *Row) { row.GetText("value", 20) }, map[string]string{
+		"City\nPower": "City Power", "City\tPower": "City Power", "City\u00a0 Power": "City Power",
+	})
+}

@@ -22,13 +22,14 @@ type Enum interface {
 	Valid() bool
 }
 
-// GetText returns up to maxLength characters of text.
+// GetText returns up to maxLength characters on one line, with single spaces between words.
 func (r *Row) GetText(column string, maxLength int) string {
 	return getValue(r, column, func(source cell) (string, error) {
 		text, err := usertext.CleanText(column, norm.NFC.String(source.text))
 		if err != nil {
 			return "", errors.New("contains a control character")
 		}
+		text = strings.Join(strings.Fields(text), " ")
 		if utf8.RuneCountInString(text) > maxLength {
 			return "", fmt.Errorf("exceeds %d characters", maxLength)
 		}

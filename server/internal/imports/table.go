@@ -19,8 +19,6 @@ var (
 	zipSignature = []byte("PK\x03\x04")
 	// compoundFileSignature starts an .xls file, and an .xlsx file that has a password.
 	compoundFileSignature = []byte("\xd0\xcf\x11\xe0")
-
-	errTooManyRows = ErrInvalidFile.WithDetail("file exceeds %d rows", maxRowCount)
 )
 
 type cell struct {

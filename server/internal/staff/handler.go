@@ -6,6 +6,7 @@ import (
 	"tidewire/server/internal/api/staffapi"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -22,11 +23,7 @@ func (h handler) ListStaffTokens(ctx context.Context, _ staffapi.ListStaffTokens
 	if err != nil {
 		return nil, err
 	}
-	items := make([]staffapi.StaffToken, len(tokens))
-	for index, token := range tokens {
-		items[index] = token.ToAPI()
-	}
-	return staffapi.ListStaffTokens200JSONResponse{Items: items}, nil
+	return staffapi.ListStaffTokens200JSONResponse{Items: sliceutil.Map(tokens, Token.ToAPI)}, nil
 }
 
 func (h handler) CreateStaffToken(ctx context.Context, request staffapi.CreateStaffTokenRequestObject) (staffapi.CreateStaffTokenResponseObject, error) {

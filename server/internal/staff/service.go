@@ -5,7 +5,6 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
-	"net/http"
 	"regexp"
 	"time"
 
@@ -19,9 +18,6 @@ import (
 const secretPrefix = "twstaff_"
 
 var tokenNamePattern = regexp.MustCompile(`^[a-z][a-z0-9._-]{1,39}$`)
-
-// ErrTokenNameTaken also covers the name of a revoked token.
-var ErrTokenNameTaken = problem.New(http.StatusConflict, staffapi.TokenStaffCodeTokenNameTaken, "token name is taken")
 
 // Token is the credential of one person or system.
 type Token struct {

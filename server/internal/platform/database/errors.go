@@ -22,6 +22,7 @@ const (
 	codeUntranslatableCharacter  = "22P05"
 	codeInvalidCatalogName       = "3D000"
 	codeInsufficientPrivilege    = "42501"
+	codeUndefinedTable           = "42P01"
 	codeAdminShutdown            = "57P01"
 	codeCrashShutdown            = "57P02"
 )
@@ -57,6 +58,11 @@ func IsInvalidText(err error) bool {
 // IsMissingDatabase reports whether a connection named a database that does not exist.
 func IsMissingDatabase(err error) bool {
 	return hasCode(err, codeInvalidCatalogName)
+}
+
+// IsMissingTable reports whether a statement named a table that does not exist.
+func IsMissingTable(err error) bool {
+	return hasCode(err, codeUndefinedTable)
 }
 
 // IsPermissionDenied reports whether the role lacks a privilege.
