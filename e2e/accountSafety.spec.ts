@@ -10,6 +10,7 @@ import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
 import {
   chooseNewPin,
+  createRecoveryCode,
   enableFingerprint,
   NEW_PIN,
   RECOVERY_CODE_PATTERN,
@@ -59,6 +60,24 @@ test('a forgotten PIN is reset on a new phone with the recovery code', async ({
   await submitRecoveryCode(newPhone, recoveryCode);
 
   await expect(getText(newPhone, '€100.00')).toBeVisible();
+});
+
+test('a PIN reset started in a payment leads back to that payment', async ({ openApp, server }) => {
+  const owner = await createOwner(server);
+  const recoveryCode = await createRecoveryCode(server, owner);
+  const page = await openApp({ user: owner, path: '/exchange' });
+  await page.getByLabel('You exchange').fill('10');
+  await pressButton(page, 'Review');
+
+  await pressButton(page, 'Forgot PIN?');
+  await pressButton(page, /^Text me a code/);
+  await typeOneTimeCode(page, server);
+  await chooseNewPin(page);
+  await submitRecoveryCode(page, recoveryCode);
+
+  await pressButton(page, 'Review');
+  await typePin(page, NEW_PIN);
+  await expect(getText(page, 'Completed')).toBeVisible();
 });
 
 test('the owner cancels a PIN reset that another phone requested', async ({ openApp, server }) => {

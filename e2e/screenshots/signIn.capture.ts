@@ -31,6 +31,7 @@ test('sign-up by phone', async ({ openApp, server }) => {
   await captureScreen(page, 'code-help');
   await pressButton(page.getByRole('dialog'), 'Close');
   await typeOneTimeCode(page, server);
+  await page.getByLabel('Full name').fill('Nina Berg');
   await captureScreen(page, 'profile-setup');
   await submitProfile(page, profile.handle);
   await captureFormErrors(getButton(page, 'Continue'), 'profile-handle-taken');
@@ -40,8 +41,8 @@ test('sign-up by phone', async ({ openApp, server }) => {
   await captureScreen(page, 'pin-repeat');
   await typePin(page);
   await captureScreen(page, 'recovery-offer');
-  await pressButton(page, 'Maybe later');
-  await expect(getText(page, 'Not now')).toBeVisible();
+  await pressButton(page, 'Not now');
+  await expect(getText(page, 'Unlock with your fingerprint')).toBeVisible();
   await captureScreen(page, 'fingerprint-offer');
 });
 

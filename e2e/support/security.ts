@@ -28,12 +28,18 @@ export async function requestStaffReset(page: Page): Promise<string> {
   return getText(page, /^\w{4}-\w{4}$/).innerText();
 }
 
+export async function createRecoveryCode(server: DevServer, user: TestUser): Promise<string> {
+  const { data, error } = await server.createApiClient(user).POST('/me/recovery-code');
+  if (error) throw new Error(`POST /me/recovery-code failed: code=${error.code}`);
+  return data.code;
+}
+
 /** Completes a PIN reset from its method step, and declines a new recovery code. */
 export async function submitRecoveryCode(page: Page, recoveryCode: string): Promise<void> {
   await pressButton(page, /^Use recovery code/);
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
   await pressButton(page, 'Reset PIN');
-  await pressButton(page, 'Maybe later');
+  await pressButton(page, 'Not now');
 }
 
 export async function closeAccount(server: DevServer, user: TestUser): Promise<void> {

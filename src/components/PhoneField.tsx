@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { size, spacing, useTheme } from '@/theme';
+import { MAX_BAR_FONT_SCALE, size, spacing, useTheme } from '@/theme';
 
 import { CountryPickerSheet } from './CountryPickerSheet';
 import { Flag } from './Flag';
@@ -42,6 +42,7 @@ export function PhoneField({
         inputMode="tel"
         autoComplete="tel"
         maxLength={32}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         leading={
           <Touchable
             aria-label={t('common.callingCode', { country: formatCountry(countryCode) })}
@@ -50,7 +51,9 @@ export function PhoneField({
           >
             <Flag countryCode={countryCode} diameter={size.iconLarge} />
             {!hasCallingCode && isSupportedCountry(countryCode) && (
-              <Text variant="input">+{getCountryCallingCode(countryCode)}</Text>
+              <Text variant="input" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                +{getCountryCallingCode(countryCode)}
+              </Text>
             )}
             <ChevronDownIcon size={size.iconSmall} color={colors.text} />
           </Touchable>

@@ -3,9 +3,9 @@ import { Redirect } from 'expo-router';
 import { CodeForm } from '@/components/CodeForm';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { formatContact } from '@/features/security';
 
 import { CodeHelpButton } from './CodeHelpButton';
-import { formatContact } from './contacts';
 import { useOnboardingStore } from './onboardingStore';
 import { requestSignInCode, verifySignInCode } from './signIn';
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -14,29 +13,21 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SelectField } from '@/components/SelectField';
 import { StepHeading } from '@/components/StepHeading';
-import { DEFAULT_COUNTRY_CODE } from '@/config/device';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Schemas } from '@/services/api';
 import { normalizeHandle } from '@/utils/handle';
 
 import { useOnboardingStore } from './onboardingStore';
+import { suggestHandle, suggestHomeCountry } from './profileSuggestions';
 import { checkHandleAvailability } from './signIn';
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
-
-/** A phone that moved abroad often keeps its region setting, so the number's country comes first. */
-function suggestHomeCountry(request: Schemas['SignInCodeRequest'] | undefined): string {
-  const phoneNumber =
-    request?.channel === 'phone' ? parsePhoneNumberFromString(request.destination) : undefined;
-  return phoneNumber?.country ?? DEFAULT_COUNTRY_CODE;
-}
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const { formatCountry, formatErrorCode } = useFormatter();
   const { challenge, session, profileForm } = useOnboardingStore();
   const [isCountryPickerOpen, setIsCountryPickerOpen] = useState(false);
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setFocus, setValue } = useForm({
     defaultValues: profileForm ?? {
       displayName: '',
       handle: '',
@@ -59,6 +50,13 @@ export function ProfileSetupScreen() {
   });
   const submitProfile = () => void handleSubmit((values) => submission.mutate(values))();
 
+  const changeOptions = { shouldValidate: formState.isSubmitted };
+  function changeDisplayName(displayName: string) {
+    const isHandleEdited = getValues('handle') !== suggestHandle(getValues('displayName'));
+    setValue('displayName', displayName, changeOptions);
+    if (!isHandleEdited) setValue('handle', suggestHandle(displayName), changeOptions);
+  }
+
   if (!session) return <Redirect href="/welcome" />;
   return (
     <Screen
@@ -80,6 +78,7 @@ export function ProfileSetupScreen() {
         name="displayName"
         label={t('onboarding.profile.name')}
         validate={(name) => (name.trim() ? undefined : t('onboarding.profile.nameInvalid'))}
+        onChangeText={changeDisplayName}
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         autoFocus
         autoComplete="name"

@@ -1,8 +1,6 @@
 import type { Schemas } from '@/services/api';
 import { normalizeEmailAddress } from '@/utils/email';
-import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phone';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { normalizePhoneNumber } from '@/utils/phone';
 
 type Channel = Schemas['ContactChannel'];
 
@@ -14,11 +12,4 @@ export function normalizeContact(channel: Channel, values: ContactFormValues): s
   return channel === 'phone'
     ? normalizePhoneNumber(values.phone, values.countryCode)
     : normalizeEmailAddress(values.email);
-}
-
-/** Formats a stored contact. A phone number stays on one line. */
-export function formatContact(channel: Channel, destination: string): string {
-  return channel === 'phone'
-    ? formatPhoneNumber(destination).replaceAll(' ', NO_BREAK_SPACE)
-    : destination;
 }

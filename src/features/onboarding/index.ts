@@ -1,6 +1,6 @@
 export { CodeEntryScreen } from './CodeEntryScreen';
 export { ContactField } from './ContactField';
-export { formatContact, normalizeContact } from './contacts';
+export { normalizeContact } from './contacts';
 export { FingerprintOfferScreen } from './FingerprintOfferScreen';
 export { PinEntryScreen } from './PinEntryScreen';
 export { MAX_DISPLAY_NAME_LENGTH, ProfileSetupScreen } from './ProfileSetupScreen';

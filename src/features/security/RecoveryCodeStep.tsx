@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { StepHeading } from '@/components/StepHeading';
 import { useFormatter } from '@/hooks/useFormatter';
+import { MAX_BAR_FONT_SCALE } from '@/theme';
 
 import { ResetStepScreen } from './ResetStepScreen';
 
@@ -54,6 +55,7 @@ export function RecoveryCodeStep({ submission, onBack }: Props) {
         }
         onSubmitEditing={submitCode}
         maxLength={MAX_INPUT_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"

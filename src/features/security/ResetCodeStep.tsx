@@ -16,7 +16,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { callApi } from '@/services/api';
 import { type CodeChallenge, requestCodeChallenge } from '@/services/api/codeChallenge';
 
-import { listMaskedContacts, type MaskedContact } from './maskedContacts';
+import { listMaskedContacts, type MaskedContact } from './contactLabels';
 import { ResetStepScreen } from './ResetStepScreen';
 
 const CHANNEL_ICONS = { phone: MessageSquareIcon, email: MailIcon };

@@ -8,6 +8,7 @@ import { ListItem } from '@/components/ListItem';
 import { useCopyText } from '@/hooks/useCopyText';
 import { size, useTheme } from '@/theme';
 
+import { insertBreakOpportunity } from './contactLabels';
 import { useSupportQuery } from './queries';
 
 /** Renders nothing if the operator has configured no contact. */
@@ -21,7 +22,7 @@ export function SupportContact() {
     <ListGroup>
       <ListItem
         title={t('security.support')}
-        subtitle={contact}
+        subtitle={insertBreakOpportunity(contact)}
         accessory={<CopyIcon size={size.iconSmall} color={colors.primary} />}
         leading={<IconBadge icon={HeadsetIcon} />}
         onPress={() => copyText(contact)}

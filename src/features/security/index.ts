@@ -1,4 +1,5 @@
 export { ChangePinScreen } from './ChangePinScreen';
+export { formatContact } from './contactLabels';
 export { DeviceListScreen } from './DeviceListScreen';
 export { ForgotPinFlow } from './ForgotPinFlow';
 export { ForgotPinScreen } from './ForgotPinScreen';

@@ -16,8 +16,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Text } from '@/components/Text';
-import { formatContact } from '@/features/onboarding';
-import { SupportContact } from '@/features/security';
+import { formatContact, SupportContact } from '@/features/security';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
@@ -31,7 +30,9 @@ export function AccountSettingsScreen() {
   const profile = useProfile();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const separator = useIsCompactScreen() ? '\n' : ' · ';
-  const contact = profile.phone ? formatContact('phone', profile.phone) : profile.email;
+  const contact = profile.phone
+    ? formatContact('phone', profile.phone)
+    : formatContact('email', profile.email ?? '');
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <ListGroup>

@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
+import { formatContact } from '@/features/security';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile, useUpdateProfileMutation } from '@/hooks/useProfile';
 import { formatPhoneNumber } from '@/utils/phone';
@@ -68,7 +69,7 @@ export function EditProfileScreen() {
           />
           <ListItem
             hasChevron
-            title={email ?? t('settings.contact.email.add')}
+            title={email ? formatContact('email', email) : t('settings.contact.email.add')}
             subtitle={email && t('onboarding.welcome.emailLabel')}
             leading={<IconBadge icon={MailIcon} />}
             onPress={() => router.push('/settings/contact?channel=email')}

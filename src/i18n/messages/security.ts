@@ -41,7 +41,7 @@ export const security = defineMessages({
         'We can’t show it again. If you’ve lost it, get a new one, and the old one stops working.',
       create: 'Get my recovery code',
       replace: 'Get a new code',
-      skip: 'Maybe later',
+      skip: 'Not now',
       displayTitle: 'Write this down',
       displayMessage:
         'Keep it somewhere safe, away from this phone. It works once, and we can’t show it again.',
@@ -105,7 +105,7 @@ export const security = defineMessages({
         'Wir können ihn nicht noch einmal zeigen. Wenn du ihn verloren hast, erstelle einen neuen. Der alte gilt dann nicht mehr.',
       create: 'Notfallcode erstellen',
       replace: 'Neuen Code erstellen',
-      skip: 'Vielleicht später',
+      skip: 'Jetzt nicht',
       displayTitle: 'Notiere diesen Code',
       displayMessage:
         'Bewahre ihn sicher und getrennt vom Handy auf. Er gilt einmal, und wir können ihn nicht erneut zeigen.',
@@ -116,7 +116,7 @@ export const security = defineMessages({
       title: 'Konto sperren',
       noneTitle: 'Alle Zahlungen stoppen',
       noneMessage:
-        'Wir versuchen auch, laufende Auszahlungen und Rechnungszahlungen zu stornieren. Du kannst weiter Geld erhalten und die Sperre mit deiner PIN aufheben.',
+        'Wir versuchen auch, noch laufende Zahlungen zu stornieren. Du kannst weiter Geld erhalten und die Sperre mit deiner PIN aufheben.',
       userTitle: 'Dein Konto ist gesperrt',
       userMessage: 'Es geht kein Geld mehr ab. Ist dein Handy weg? Dann melde es auch ab.',
       staffTitle: 'Tidewire hat dein Konto gesperrt',
