@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/users"
 )
 
@@ -77,9 +78,6 @@ func (s *Service) ListBlockedUsers(ctx context.Context, blockerID uuid.UUID) ([]
 	if err != nil {
 		return nil, err
 	}
-	items := make([]users.Summary, len(blockedIDs))
-	for index, blockedID := range blockedIDs {
-		items[index] = summaries[blockedID]
-	}
+	items := sliceutil.Map(blockedIDs, func(blockedID uuid.UUID) users.Summary { return summaries[blockedID] })
 	return items, nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/users"
 )
 
@@ -20,18 +21,14 @@ func (s *Service) ListMembers(ctx context.Context, chatID, userID uuid.UUID) ([]
 	if err != nil {
 		return nil, err
 	}
-	memberIDs := make([]uuid.UUID, len(members))
-	for index, member := range members {
-		memberIDs[index] = member.UserID
-	}
+	memberIDs := sliceutil.Map(members, func(member member) uuid.UUID { return member.UserID })
 	summaries, err := s.users.GetSummaries(ctx, memberIDs)
 	if err != nil {
 		return nil, err
 	}
-	items := make([]chatapi.ChatMember, len(members))
-	for index, member := range members {
-		items[index] = chatapi.ChatMember{User: summaries[member.UserID], Role: member.Role}
-	}
+	items := sliceutil.Map(members, func(member member) chatapi.ChatMember {
+		return chatapi.ChatMember{User: summaries[member.UserID], Role: member.Role}
+	})
 	return items, nil
 }
 

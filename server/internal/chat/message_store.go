@@ -9,6 +9,7 @@ import (
 
 	"tidewire/server/internal/api/chatapi"
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 const reviseMessageSQL = `
@@ -78,9 +79,6 @@ func (s store) listLastMessages(ctx context.Context, chats []memberChat) ([]mess
 	if len(chats) == 0 {
 		return nil, nil
 	}
-	keys := make([][]any, len(chats))
-	for index, chat := range chats {
-		keys[index] = []any{chat.ID, chat.LastSequence}
-	}
+	keys := sliceutil.Map(chats, func(chat memberChat) []any { return []any{chat.ID, chat.LastSequence} })
 	return findMessages(s.db.Conn(ctx).Where("(chat_id, sequence) IN ?", keys))
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/chatapi"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/users"
 )
 
@@ -74,10 +75,7 @@ func (s *Service) presentGroupEvent(ctx context.Context, stored message) (*chata
 }
 
 func (s *Service) presentMessages(ctx context.Context, messages []message) ([]chatapi.ChatMessage, error) {
-	senderIDs := make([]uuid.UUID, len(messages))
-	for index, stored := range messages {
-		senderIDs[index] = stored.SenderID
-	}
+	senderIDs := sliceutil.Map(messages, func(stored message) uuid.UUID { return stored.SenderID })
 	senders, err := s.users.GetSummaries(ctx, removeDuplicateIDs(senderIDs))
 	if err != nil {
 		return nil, err

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/internal/api/chatapi"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 )
 
@@ -58,10 +59,7 @@ func (s *Service) presentSearchResults(ctx context.Context, userID uuid.UUID, me
 	if err != nil {
 		return nil, err
 	}
-	chatIDs := make([]uuid.UUID, len(items))
-	for index, item := range items {
-		chatIDs[index] = item.ChatID
-	}
+	chatIDs := sliceutil.Map(items, func(item chatapi.ChatMessage) uuid.UUID { return item.ChatID })
 	chats, err := s.store.listChatsByID(ctx, userID, removeDuplicateIDs(chatIDs))
 	if err != nil {
 		return nil, err

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"sync"
 	"time"
+
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 const (
@@ -89,10 +91,7 @@ func (b *textBatcher) takeBatch() (batch []*queuedDraft) {
 func (b *textBatcher) storeBatch(batch []*queuedDraft) {
 	ctx, cancel := context.WithTimeout(context.Background(), batchTimeout)
 	defer cancel()
-	drafts := make([]message, len(batch))
-	for index, queued := range batch {
-		drafts[index] = queued.message
-	}
+	drafts := sliceutil.Map(batch, func(queued *queuedDraft) message { return queued.message })
 	// An error, such as one repeated message ID, recurs for the sender that it concerns.
 	appendedByID, _ := b.store.appendTexts(ctx, drafts)
 	for _, queued := range batch {

@@ -1,4 +1,3 @@
-// Package moneyrequests lets a user ask one or several chat members for money.
 package moneyrequests
 
 import (
@@ -9,6 +8,7 @@ import (
 
 	"tidewire/server/internal/api/moneyrequestsapi"
 	"tidewire/server/internal/money"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/users"
 )
 
@@ -55,11 +55,7 @@ func (r *moneyRequest) findShare(payerID uuid.UUID) *moneyRequestShare {
 }
 
 func (r *moneyRequest) listPayerIDs() []uuid.UUID {
-	payerIDs := make([]uuid.UUID, len(r.Shares))
-	for index, share := range r.Shares {
-		payerIDs[index] = share.PayerID
-	}
-	return payerIDs
+	return sliceutil.Map(r.Shares, func(share moneyRequestShare) uuid.UUID { return share.PayerID })
 }
 
 func (r *moneyRequest) listParticipantIDs() []uuid.UUID {
@@ -108,10 +104,9 @@ func (r *moneyRequest) getStatus() status {
 }
 
 func (r *moneyRequest) toAPI(summaries map[uuid.UUID]users.Summary) moneyrequestsapi.MoneyRequest {
-	shares := make([]moneyrequestsapi.MoneyRequestShare, len(r.Shares))
-	for index, share := range r.Shares {
-		shares[index] = moneyrequestsapi.MoneyRequestShare{Payer: summaries[share.PayerID], AmountMinor: share.AmountMinor, Status: share.Status}
-	}
+	shares := sliceutil.Map(r.Shares, func(share moneyRequestShare) moneyrequestsapi.MoneyRequestShare {
+		return moneyrequestsapi.MoneyRequestShare{Payer: summaries[share.PayerID], AmountMinor: share.AmountMinor, Status: share.Status}
+	})
 	return moneyrequestsapi.MoneyRequest{
 		ID:        r.ID,
 		ChatID:    r.ChatID,

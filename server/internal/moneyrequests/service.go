@@ -1,3 +1,4 @@
+// Package moneyrequests lets a user ask one or several chat members for money.
 package moneyrequests
 
 import (
@@ -16,6 +17,7 @@ import (
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/ratelimit"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/realtime"
 	"tidewire/server/internal/transfers"
 	"tidewire/server/internal/users"
@@ -96,10 +98,9 @@ func (s *Service) ListOpenRequests(
 	if err != nil {
 		return result, err
 	}
-	items := make([]moneyrequestsapi.MoneyRequest, len(requests))
-	for index, request := range requests {
-		items[index] = request.toAPI(summaries)
-	}
+	items := sliceutil.Map(requests, func(request moneyRequest) moneyrequestsapi.MoneyRequest {
+		return request.toAPI(summaries)
+	})
 	return pagination.BuildPage(page, items, func(item moneyrequestsapi.MoneyRequest) pagination.TimeKey {
 		return pagination.TimeKey{Time: item.ExpiresAt, ID: item.ID}
 	})

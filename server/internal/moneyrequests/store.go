@@ -10,6 +10,7 @@ import (
 
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/pagination"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type store struct {
@@ -54,10 +55,7 @@ FROM unnest($3::uuid[], $4::text[]) AS changed (payer_id, status)
 WHERE share.request_id = $1 AND share.payer_id = changed.payer_id AND share.status <> changed.status`
 
 func (s store) updateStatuses(ctx context.Context, request moneyRequest) error {
-	statuses := make([]string, len(request.Shares))
-	for index, share := range request.Shares {
-		statuses[index] = string(share.Status)
-	}
+	statuses := sliceutil.Map(request.Shares, func(share moneyRequestShare) string { return string(share.Status) })
 	_, err := s.db.SQL(ctx).ExecContext(ctx, updateStatusesSQL,
 		request.ID, request.getStatus() == statusOpen, request.listPayerIDs(), statuses)
 	return database.WrapError(err, "update statuses request_id=%s", request.ID)
