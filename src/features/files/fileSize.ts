@@ -14,6 +14,6 @@ export function validateFileSize(sizeBytes: number): void {
 
 export function formatFileSize(sizeBytes: number, locale: string): string {
   const kilobyteCount = Math.ceil(sizeBytes / KILOBYTE);
-  if (kilobyteCount < 1000) return `${kilobyteCount} KB`;
-  return `${formatDecimal((sizeBytes / MEGABYTE).toFixed(1), locale)} MB`;
+  if (kilobyteCount < 1000) return `${kilobyteCount}\u00a0KB`;
+  return `${formatDecimal((sizeBytes / MEGABYTE).toFixed(1), locale)}\u00a0MB`;
 }

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { getAdapters } from '@/services/adapters';
 import type { TransferRequest } from '@/services/adapters/files';
 import { ApiError } from '@/services/api';
@@ -52,9 +54,15 @@ export async function runTransfer<Data>(
     controller.abort();
   }
 
-  function recordProgress(transferredBytes: number) {
+  /** iOS continues an upload while the app is suspended, but delivers no progress until it resumes. */
+  function resetInactivityTimer() {
     clearTimeout(inactivityTimer);
+    if (!focusManager.isFocused()) return;
     inactivityTimer = setTimeout(() => controller.abort(), INACTIVITY_TIMEOUT_MS);
+  }
+
+  function recordProgress(transferredBytes: number) {
+    resetInactivityTimer();
     const progress = Math.min(transferredBytes / file.sizeBytes, 1);
     useTransferStore.setState({ [key]: { progress, cancel: abortAsCancelled } });
   }
@@ -66,7 +74,8 @@ export async function runTransfer<Data>(
     throw new ApiError(code, { detail: String(error) });
   }
 
-  const unsubscribe = useSessionStore.subscribe(({ credentials }) => {
+  const unsubscribeFromFocus = focusManager.subscribe(resetInactivityTimer);
+  const unsubscribeFromSession = useSessionStore.subscribe(({ credentials }) => {
     if (credentials?.token !== accessToken) abortAsCancelled();
   });
   recordProgress(0);
@@ -78,7 +87,8 @@ export async function runTransfer<Data>(
     }).catch(throwTransportError);
     return unwrapResponse(response, accessToken);
   } finally {
-    unsubscribe();
+    unsubscribeFromFocus();
+    unsubscribeFromSession();
     clearTimeout(inactivityTimer);
     useTransferStore.setState({ [key]: undefined });
   }

@@ -30,10 +30,10 @@ test('reports a download without a response as a network error', async () => {
 });
 
 test.each([
-  [1, 'en-GB', '1 KB'],
-  [1_022_976, 'en-GB', '999 KB'],
-  [1_258_291, 'de-DE', '1,2 MB'],
-  [52_428_800, 'en-GB', '50 MB'],
+  [1, 'en-GB', '1\u00a0KB'],
+  [1_022_976, 'en-GB', '999\u00a0KB'],
+  [1_258_291, 'de-DE', '1,2\u00a0MB'],
+  [52_428_800, 'en-GB', '50\u00a0MB'],
 ])('formats %d bytes in %s as %s', (sizeBytes, locale, expected) => {
   expect(formatFileSize(sizeBytes, locale)).toBe(expected);
 });

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { cancelTransfer, isTransferCancelled } from '@/features/files/transfer';
 import { discardLocalFile, pickFile, uploadFile } from '@/features/files/upload';
 import { getAdapters } from '@/services/adapters';
@@ -98,6 +100,19 @@ test('times out 30 s after the last progress, not after the start', async () => 
   expect(await failure).toMatchObject({ code: 'request_timeout' });
 });
 
+test('does not count time in the background as inactivity', async () => {
+  jest.useFakeTimers();
+  const { request, failure } = await startStalledUpload();
+
+  focusManager.setFocused(false);
+  jest.advanceTimersByTime(120_000);
+  focusManager.setFocused(true);
+  expect(request.signal.aborted).toBe(false);
+  jest.advanceTimersByTime(30_000);
+
+  expect(await failure).toMatchObject({ code: 'request_timeout' });
+});
+
 test('reports a cancelled upload as cancelled', async () => {
   const { failure } = await startStalledUpload();
 
@@ -106,11 +121,18 @@ test('reports a cancelled upload as cancelled', async () => {
   expect(isTransferCancelled(await failure)).toBe(true);
 });
 
-test('signing out cancels the upload and erases the file', async () => {
+test('signing out cancels the upload', async () => {
   const { failure } = await startStalledUpload();
 
   await eraseLocalData();
 
   expect(isTransferCancelled(await failure)).toBe(true);
+});
+
+test('signing out erases a picked file', async () => {
+  await getStorage().importFile(file.uri);
+
+  await eraseLocalData();
+
   expect(await getStorage().hasImportedFile(file.uri)).toBe(false);
 });
