@@ -1,6 +1,7 @@
 import { getText, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import {
+  blockUser,
   chooseMessageAction,
   createDirectChat,
   getComposer,
@@ -19,8 +20,11 @@ test.use({ isSeeded: true });
 test('chats', async ({ openApp, server }, testInfo) => {
   const page = await openApp({ user: await server.createSession('maya'), path: '/chats' });
   await captureScreen(page, 'chats');
-  await page.getByLabel('Search chats and messages').fill('le');
+  await page.getByRole('textbox', { name: 'Search' }).fill('le');
   await captureScreen(page, 'chats-search');
+  await page.getByRole('textbox', { name: 'Search' }).fill('zeppelin');
+  await expect(getText(page, 'Nothing found')).toBeVisible();
+  await captureScreen(page, 'chats-search-empty');
   await pressButton(page, 'Clear search');
   await pressButton(page, /^Leo Novak/);
   await captureScreen(page, 'chat');
@@ -63,6 +67,10 @@ test('groups', async ({ openApp, server }) => {
   await pressButton(page, /^Leo Novak/);
   await captureScreen(page, 'group-member');
   await pressButton(page, 'Remove from group');
+  await captureScreen(page, 'group-remove-member');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Leave group');
+  await captureScreen(page, 'group-leave');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Add members');
   await captureScreen(page, 'group-add-members');
@@ -83,13 +91,12 @@ test('first contact', async ({ openApp, server }) => {
   await page.getByLabel('Name, @handle or phone').fill(peer.profile.handle);
   await captureScreen(page, 'new-chat');
   await pressButton(page, /^Find @/);
+  await expect(getText(page, 'No messages yet')).toBeVisible();
   await captureScreen(page, 'chat-empty');
   await sendTexts(server, peer, await createDirectChat(server, peer, user), ['Hi, is this Maya?']);
   await expect(getText(page, 'Unknown sender')).toBeVisible();
   await captureScreen(page, 'chat-unknown-sender');
-  await server
-    .createApiClient(peer)
-    .PUT('/blocked-users/{userId}', { params: { path: { userId: user.profile.id } } });
+  await blockUser(server, peer, user);
   await submitText(page, 'Who is this?');
   await expect(getStatus(getMessage(page, 'Who is this?'), 'Not sent')).toBeVisible();
   await pressButton(page, 'Block');
@@ -105,6 +112,24 @@ test('first contact', async ({ openApp, server }) => {
     await openApp({ user, path: `/chats/${user.profile.id}` }),
     'chat-unavailable',
   );
+});
+
+test('storage limits', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const page = await openApp({ user, path: '/chats' });
+  await pressButton(page, 'New chat');
+  await page.getByLabel('Name, @handle or phone').fill('leo');
+  await pressButton(page, /^Find @/);
+  const createText = (length: number) => ''.padEnd(length, 'See you at the station. ');
+  await getComposer(page).fill(createText(100_001));
+  await captureScreen(page, 'chat-draft-too-long');
+  await page.context().setOffline(true);
+  for (let textCount = 0; textCount < 49; textCount += 1) await submitText(page, createText(4000));
+  await getComposer(page).fill('Are you there?');
+  await expect(getText(page, /^Too many unsent messages/)).toBeVisible();
+  await captureScreen(page, 'chat-outbox-full');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'chats-unsent-chat');
 });
 
 test('closed account', async ({ openApp, server }) => {

@@ -57,6 +57,21 @@ test('split bill', async ({ openApp, server }) => {
   await captureScreen(page, 'request-split-card-and-banner');
 });
 
+test('closed requests', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const leo = await server.createSession('leo');
+  const { chatId } = await createMoneyRequest(server, user, leo);
+  await createMoneyRequest(server, leo, user, { note: 'Taxi' });
+  const page = await openApp({ user, path: `/chats/${chatId}` });
+  await pressButton(page, 'Cancel request');
+  await captureScreen(page, 'request-cancel');
+  await pressButton(page.getByRole('dialog'), 'Cancel request');
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline request');
+  await expect(getText(page, 'Declined')).toBeVisible();
+  await captureScreen(page, 'request-cards-closed');
+});
+
 test('request above the balance', async ({ openApp, server }) => {
   const user = await server.createUser();
   await createMoneyRequest(server, await server.createSession('leo'), user);

@@ -5,7 +5,7 @@ import { io } from 'socket.io-client';
 
 import { ApiError, type Schemas } from '@/services/api';
 
-import { pressButton } from './actions';
+import { getButton, pressButton } from './actions';
 import type { DevServer, TestUser } from './DevServer';
 import { requireData } from './staff';
 
@@ -33,6 +33,18 @@ export async function createGroupChat(
   return (await requireData(server.createApiClient(owner).POST('/group-chats', { body }))).id;
 }
 
+export async function blockUser(
+  server: DevServer,
+  blocker: TestUser,
+  blocked: TestUser,
+): Promise<void> {
+  const params = { path: { userId: blocked.profile.id } };
+  const { error } = await server
+    .createApiClient(blocker)
+    .PUT('/blocked-users/{userId}', { params });
+  if (error) throw ApiError.fromProblem(error);
+}
+
 /** Sends texts without the app. One call stays within a socket's burst of 200 events. */
 export async function sendTexts(
   server: DevServer,
@@ -53,6 +65,12 @@ export async function sendTexts(
   } finally {
     socket.disconnect();
   }
+}
+
+export async function pickMember(page: Page, { profile }: TestUser): Promise<void> {
+  await page.getByLabel('Name, @handle or phone').fill(profile.handle);
+  await pressButton(page, /^Find @/);
+  await getButton(page, `Remove ${profile.displayName}`).waitFor();
 }
 
 export function getComposer(page: Page): Locator {

@@ -4,12 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radius, size, spacing, textVariants, useTheme } from '@/theme';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import {
+  createThemedStyles,
+  getMaxFontScale,
+  radius,
+  size,
+  spacing,
+  textVariants,
+  useTheme,
+} from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
+const MAX_COMPACT_LINE_COUNT = 3;
 
 type Props = {
   label: string;
@@ -41,6 +51,7 @@ export function MessageComposer({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
+  const isCompact = useIsCompactScreen();
   const canSend = inputProps.value.trim() !== '' && !isSendDisabled;
 
   return (
@@ -53,10 +64,10 @@ export function MessageComposer({
           <Text
             aria-hidden
             variant="input"
-            numberOfLines={MAX_VISIBLE_LINE_COUNT}
+            numberOfLines={isCompact ? MAX_COMPACT_LINE_COUNT : MAX_VISIBLE_LINE_COUNT}
             style={styles.sizer}
           >
-            {`${inputProps.value} `}
+            {`${inputProps.value || label} `}
           </Text>
           <TextInput
             multiline
@@ -65,7 +76,7 @@ export function MessageComposer({
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.primary}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={getMaxFontScale('input')}
             style={styles.input}
             {...inputProps}
           />

@@ -27,8 +27,9 @@ import type { Chat } from './types';
 const AVATAR_DIAMETER = 88;
 
 export function ChatDetailsScreen() {
+  const { t } = useTranslation();
   return (
-    <ChatGate>
+    <ChatGate title={t('chat.details')}>
       {(chat) =>
         chat.peer ? <PeerDetails chat={chat} peer={chat.peer} /> : <GroupSettings chat={chat} />
       }
@@ -66,7 +67,7 @@ function PeerDetails({ chat, peer }: { chat: Chat; peer: UserSummary }) {
             title={t(chat.isPeerBlocked ? 'blocks.unblock' : 'blocks.block')}
             titleColor={tone}
             leading={<IconBadge icon={BanIcon} tone={tone} />}
-            trailing={blockRemoval.isPending && <Spinner />}
+            accessory={blockRemoval.isPending && <Spinner />}
             onPress={() =>
               chat.isPeerBlocked ? blockRemoval.mutate(peer.id) : setIsBlocking(true)
             }

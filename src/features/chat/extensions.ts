@@ -13,7 +13,12 @@ type PreviewInput = {
   formatter: Formatter;
 };
 
-export type MessagePreview = { text: string; isHighlighted?: boolean };
+export type MessagePreview = {
+  text: string;
+  isHighlighted?: boolean;
+  /** The searchable text of a card. */
+  note?: string;
+};
 export type MessageCardProps = {
   message: ChatMessage;
   /** Only the fields that a new message leaves unchanged, so that it renders no card again. */

@@ -1,3 +1,4 @@
+export { ActionSheet } from './ActionSheet';
 export { BlockedUsersScreen } from './blocks/BlockedUsersScreen';
 export { BlockUserSheet } from './blocks/BlockUserSheet';
 export { ChatDetailsScreen } from './ChatDetailsScreen';
@@ -11,5 +12,5 @@ export { ChatsScreen } from './list/ChatsScreen';
 export { NewChatScreen } from './list/NewChatScreen';
 export { useChatsTabBadge } from './list/useChatsTabBadge';
 export { isChatWritable } from './presentation';
-export { recentChatsQuery, useChatMembersQuery, useChatQuery } from './queries';
+export { recentChatsQuery, useChatMembersQuery, useChatPartners, useChatQuery } from './queries';
 export type { Chat, ChatMessage } from './types';

@@ -6,12 +6,17 @@ import { useProfile } from '@/hooks/useProfile';
 import type { Schemas, UserSummary } from '@/services/api';
 import { getUserName } from '@/utils/userNames';
 
+import type { OutboxEntry } from './delivery/Outbox';
 import { type MessagePreview, useCardDefinition } from './extensions';
 import type { ChatMessage, MessageContent } from './types';
 
 export function describeContent({ body = '', file }: MessageContent, t: TFunction): string {
   if (!file) return body.replace(/\s+/g, ' ');
   return file.image ? t('chat.photo') : file.name;
+}
+
+export function describeOutboxEntry(entry: OutboxEntry, t: TFunction): string {
+  return t(entry.failure ? 'chats.notSent' : 'chats.sending', { text: describeContent(entry, t) });
 }
 
 function describeTargets(

@@ -80,7 +80,7 @@ export function FilePickerSheet({ isOpen, onClose, purpose, onPick, onRemove }: 
             title={t(`files.sources.${source}`)}
             subtitle={source === 'document' ? t('files.documentHint') : undefined}
             leading={<IconBadge icon={SOURCE_ICONS[source]} />}
-            trailing={selection.isPending && selection.variables === source && <Spinner />}
+            accessory={selection.isPending && selection.variables === source && <Spinner />}
             onPress={() => {
               if (!selection.isPending) selection.mutate(source);
             }}

@@ -4,16 +4,14 @@ import SendIcon from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
-import { PickerSheet } from '@/components/PickerSheet';
-import type { Chat } from '@/features/chat';
+import { ActionSheet, type Chat } from '@/features/chat';
 
 /** The composer's button. A direct chat offers to request or send; a group only to request. */
 export function MoneyButton({ chat: { id, peer } }: { chat: Chat }) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const requestRoute = `/request?chatId=${id}`;
+  const openRequestForm = () => router.push(`/request?chatId=${id}`);
   return (
     <>
       <IconButton
@@ -21,25 +19,19 @@ export function MoneyButton({ chat: { id, peer } }: { chat: Chat }) {
         icon={HandCoinsIcon}
         color="primary"
         label={t(peer ? 'moneyRequests.requestOrSend' : 'moneyRequests.title')}
-        onPress={() => (peer ? setIsMenuOpen(true) : router.push(requestRoute))}
+        onPress={peer ? () => setIsMenuOpen(true) : openRequestForm}
       />
       {peer && (
-        <PickerSheet
+        <ActionSheet
           title={peer.displayName}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
-          value={undefined}
-          onSelect={(route) => router.push(route)}
-          options={[
+          actions={[
+            { label: t('moneyRequests.title'), icon: HandCoinsIcon, onPress: openRequestForm },
             {
-              value: requestRoute,
-              title: t('moneyRequests.title'),
-              leading: <IconBadge icon={HandCoinsIcon} />,
-            },
-            {
-              value: `/send?handle=${peer.handle}&returnsToChat=true`,
-              title: t('transfers.sendTitle'),
-              leading: <IconBadge icon={SendIcon} />,
+              label: t('transfers.sendTitle'),
+              icon: SendIcon,
+              onPress: () => router.push(`/send?handle=${peer.handle}&returnsToChat=true`),
             },
           ]}
         />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Money } from '@/services/api';
-import { size, spacing, useTheme } from '@/theme';
+import { MAX_BAR_FONT_SCALE, size, spacing, useTheme } from '@/theme';
 
 const MAX_LARGE_AMOUNT_LENGTH = 14;
 
@@ -21,6 +21,7 @@ type Props = {
 export function MoneyCardSummary({ icon: Icon, heading, amount, note, trailing }: Props) {
   const { colors } = useTheme();
   const amountText = useFormatter().formatMoney(amount);
+  const isLongAmount = amountText.length > MAX_LARGE_AMOUNT_LENGTH;
   return (
     <View>
       <View style={styles.header}>
@@ -34,7 +35,8 @@ export function MoneyCardSummary({ icon: Icon, heading, amount, note, trailing }
       </View>
       <Text
         isTabular
-        variant={amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'headerTitle' : 'screenTitle'}
+        variant={isLongAmount ? 'headerTitle' : 'screenTitle'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {amountText}
       </Text>

@@ -13,7 +13,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
-import { describeStatus, getCounterparty, getUserPosition } from './describeRequest';
+import {
+  describeStatus,
+  getCounterparty,
+  getOutstandingAmount,
+  getUserPosition,
+} from './describeRequest';
 import { type MoneyRequest, useRecentRequestsQuery } from './queries';
 
 function openRequestList(): void {
@@ -44,7 +49,7 @@ function RequestListItem({ request }: { request: MoneyRequest }) {
   const { formatMoney } = useFormatter();
   const userId = useProfile().id;
   const isAmountHidden = usePreferencesStore((state) => state.areBalancesHidden);
-  const { amount, canPay } = getUserPosition(request, userId);
+  const { canPay } = getUserPosition(request, userId);
   const counterparty = getCounterparty(request, userId);
   return (
     <ListItem
@@ -54,10 +59,10 @@ function RequestListItem({ request }: { request: MoneyRequest }) {
       trailing={
         <>
           <Text isTabular variant="rowTitle">
-            {isAmountHidden ? HIDDEN_AMOUNT : formatMoney(amount)}
+            {isAmountHidden ? HIDDEN_AMOUNT : formatMoney(getOutstandingAmount(request, userId))}
           </Text>
           <Text variant="caption" color={canPay ? 'warning' : 'textMuted'}>
-            {t(canPay ? 'moneyRequests.toPay' : 'moneyRequests.requested')}
+            {t(canPay ? 'moneyRequests.toPay' : 'moneyRequests.toReceive')}
           </Text>
         </>
       }

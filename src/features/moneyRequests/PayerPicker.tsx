@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +73,7 @@ export function PayerPicker({ header, chatId, initialSelection, defaultMode, onS
       footer={
         mode === 'split' && (
           <Button
-            label={t(canSplit ? 'moneyRequests.continue' : 'moneyRequests.chooseTwo')}
+            label={t(canSplit ? 'common.continue' : 'moneyRequests.chooseTwo')}
             isDisabled={!canSplit}
             onPress={() => onSelect(split)}
           />
@@ -99,12 +100,16 @@ export function PayerPicker({ header, chatId, initialSelection, defaultMode, onS
           />
         }
         emptyView={
-          <QueryView query={query} errorTitle={t('moneyRequests.chatLoadFailed')}>
+          <QueryView query={query} errorTitle={t('groups.membersFailed')}>
             {() => (
               <EmptyView
                 icon={UsersIcon}
                 title={t('moneyRequests.noMembersTitle')}
                 message={t('moneyRequests.noMembersMessage')}
+                action={{
+                  label: t('groups.addMembers'),
+                  onPress: () => router.push(`/chats/${chatId}/add-members`),
+                }}
               />
             )}
           </QueryView>

@@ -22,6 +22,7 @@ import { UserListItem } from '@/components/UserListItem';
 import { CURRENCY_CODES } from '@/config/currencies';
 import type { AmountInput } from '@/hooks/useAmountInput';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { CurrencyCode } from '@/services/api';
 import { spacing } from '@/theme';
@@ -50,6 +51,7 @@ export function RequestForm(props: Props) {
   const { chatId, selection, amountInput, note } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactScreen();
   const creation = useCreateRequestMutation();
   const { currency, amountMinor } = amountInput;
   const split = amountMinor ? splitBill(amountMinor, selection) : undefined;
@@ -109,7 +111,7 @@ export function RequestForm(props: Props) {
           <FieldError message={amountInput.errorMessage} />
         </View>
         <CurrencyChip
-          label={t('moneyRequests.currency')}
+          label={t('common.currency')}
           value={currency}
           options={CURRENCY_OPTIONS}
           onSelect={props.onChangeCurrency}
@@ -119,7 +121,7 @@ export function RequestForm(props: Props) {
         isLabelHidden
         icon={PencilLineIcon}
         label={t('moneyRequests.note')}
-        hint={t('moneyRequests.expiryHint')}
+        hint={isCompact ? undefined : t('moneyRequests.expiryHint')}
         value={note}
         onChangeText={props.onChangeNote}
         maxLength={MAX_NOTE_LENGTH}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { parseCurrencyCode } from '@/config/currencies';
-import { type Chat, useChatQuery } from '@/features/chat';
+import { type Chat, useChatPartners, useChatQuery } from '@/features/chat';
 import { UserPicker } from '@/features/recipients';
 import { useAmountInput } from '@/hooks/useAmountInput';
 import { useProfile } from '@/hooks/useProfile';
@@ -35,11 +35,7 @@ function ChatRequestFlow({ chatId, params }: { chatId: string; params: Params })
   const { t } = useTranslation();
   const query = useChatQuery(chatId);
   return (
-    <QueryScreen
-      title={t('moneyRequests.title')}
-      query={query}
-      errorTitle={t('moneyRequests.chatLoadFailed')}
-    >
+    <QueryScreen title={t('moneyRequests.title')} query={query} errorTitle={t('chat.loadFailed')}>
       {(chat) => <RequestFlow chat={chat} params={params} />}
     </QueryScreen>
   );
@@ -48,6 +44,7 @@ function ChatRequestFlow({ chatId, params }: { chatId: string; params: Params })
 /** Holds the input, so that it survives a change of payers. */
 function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
   const { displayCurrency } = useProfile();
+  const partners = useChatPartners();
   const [selection, setSelection] = useState(chat?.peer && selectSolePayer(chat.peer));
   const [isChangingPayers, setIsChangingPayers] = useState(false);
   const [currency, setCurrency] = useState(parseCurrencyCode(params.currency) ?? displayCurrency);
@@ -74,6 +71,7 @@ function RequestFlow({ chat, params }: { chat?: Chat; params: Params }) {
     ) : (
       <Screen header={header}>
         <UserPicker
+          suggestedUsers={partners}
           initialHandle={selection ? undefined : params.handle}
           onSelect={(user) => applySelection(selectSolePayer(user))}
         />

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import UsersIcon from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/Avatar';
 import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
@@ -20,12 +20,12 @@ export function SplitBillSection() {
   return (
     <Section title={t('moneyRequests.splitMode')}>
       <ListGroup>
-        {groups.map(({ id, title }) => (
+        {groups.map(({ id, title, photoFileId }) => (
           <ListItem
             key={id}
             hasChevron
             title={title}
-            leading={<IconBadge icon={UsersIcon} />}
+            leading={<Avatar name={title} fileId={photoFileId} />}
             onPress={() => router.replace(`/request?chatId=${id}&isSplit=true`)}
           />
         ))}
@@ -34,7 +34,7 @@ export function SplitBillSection() {
           title={t('groups.newGroup')}
           subtitle={t('moneyRequests.newGroupHint')}
           leading={<IconBadge icon={PlusIcon} tone="neutral" />}
-          onPress={() => router.push('/chats/new-group')}
+          onPress={() => router.replace('/chats/new-group?isSplit=true')}
         />
       </ListGroup>
     </Section>

@@ -34,25 +34,28 @@ export const moneyChatExtension: ChatExtension = {
     money_request: {
       Card: RequestMessageCard,
       getPreview({ message, isOwn, userId, t, formatter }) {
-        const { amount, status, canPay } = getUserPosition(message.payload as MoneyRequest, userId);
+        const request = message.payload as MoneyRequest;
+        const { note } = request;
+        const { amount, status, canPay } = getUserPosition(request, userId);
         const values = {
           amount: formatter.formatMoney(amount),
           status: t(`moneyRequests.statuses.${status}`),
         };
-        if (status !== 'open') return { text: t('moneyRequests.previews.closed', values) };
+        if (status !== 'open') return { text: t('moneyRequests.previews.closed', values), note };
         return {
           text: t(`moneyRequests.previews.${isOwn ? 'youRequested' : 'requests'}`, values),
           isHighlighted: canPay,
+          note,
         };
       },
     },
     transfer: {
       Card: TransferCard,
       getPreview({ message, isOwn, t, formatter }) {
-        const { amount, isReversed } = message.payload as Schemas['TransferCard'];
+        const { amount, note, isReversed } = message.payload as Schemas['TransferCard'];
         const values = { amount: formatter.formatMoney(amount) };
-        if (isReversed) return { text: t('moneyRequests.previews.reversed', values) };
-        return { text: t(`moneyRequests.previews.${isOwn ? 'youSent' : 'sentYou'}`, values) };
+        if (isReversed) return { text: t('moneyRequests.previews.reversed', values), note };
+        return { text: t(`moneyRequests.previews.${isOwn ? 'youSent' : 'sentYou'}`, values), note };
       },
     },
   },

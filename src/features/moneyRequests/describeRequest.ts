@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Schemas } from '@/services/api';
+import type { Money, Schemas } from '@/services/api';
 import type { Tone } from '@/theme';
 import { getUserFirstName } from '@/utils/userNames';
 
@@ -29,6 +29,17 @@ export function getUserPosition(request: MoneyRequest, userId: string) {
     canPay: ownShare?.status === 'open',
     canCancel: isRequester && request.status === 'open',
   };
+}
+
+/** Returns what `userId` still has to pay or, as the requester, to receive. */
+export function getOutstandingAmount(
+  { requester, shares, total }: MoneyRequest,
+  userId: string,
+): Money {
+  const amountMinor = shares
+    .filter(({ status, payer }) => status === 'open' && [requester.id, payer.id].includes(userId))
+    .reduce((sumMinor, share) => sumMinor + share.amountMinor, 0);
+  return { currency: total.currency, amountMinor };
 }
 
 export function getRequesterShareMinor({ total, shares }: MoneyRequest): number {

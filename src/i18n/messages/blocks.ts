@@ -14,7 +14,7 @@ export const blocks = defineMessages({
     unknownMessage:
       'You haven’t chatted with @{{handle}} before. Only send money to people you know.',
     emptyTitle: 'Nobody is blocked',
-    emptyMessage: 'To block someone, open your chat and tap their name.',
+    emptyMessage: 'To block someone, open the chat and tap their name.',
     loadFailed: 'We couldn’t load this list',
   },
   de: {
@@ -31,6 +31,6 @@ export const blocks = defineMessages({
       'Du hattest noch keinen Kontakt mit @{{handle}}. Sende Geld nur an Personen, die du kennst.',
     emptyTitle: 'Niemand ist blockiert',
     emptyMessage: 'Um jemanden zu blockieren, öffne den Chat und tippe auf den Namen.',
-    loadFailed: 'Die Liste wurde nicht geladen',
+    loadFailed: 'Die Liste konnte nicht geladen werden',
   },
 });

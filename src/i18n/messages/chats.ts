@@ -29,6 +29,6 @@ export const chats = defineMessages({
     noMatchTitle: 'Nichts gefunden',
     noMatchMessage: 'Versuche einen anderen Namen oder Begriff.',
     searchOffline: 'Nachrichten kannst du durchsuchen, sobald du online bist.',
-    loadFailed: 'Deine Chats wurden nicht geladen',
+    loadFailed: 'Deine Chats konnten nicht geladen werden',
   },
 });

@@ -28,7 +28,7 @@ export const files = defineMessages({
     unreadable: 'Die Datei ließ sich nicht lesen. Prüfe den Speicher und versuche es erneut.',
     photo: 'Foto',
     viewPhoto: 'Foto {{name}} ansehen',
-    photoFailed: 'Das Foto ließ sich nicht laden',
+    photoFailed: 'Das Foto konnte nicht geladen werden',
     openFile: '{{name}} öffnen',
     openWith: 'Öffnen mit',
     cancelUpload: 'Hochladen abbrechen',

@@ -118,11 +118,15 @@ test('the read position stops before a gap', () => {
   expect(getContiguousSequence(history)).toBe(5);
 });
 
-test('a saved history keeps the latest messages that fit its size limit', () => {
-  const history = applySync(undefined, createChanges(createMessages(1, 9)));
+test.each([
+  ['texts', { body: 'a'.repeat(10_000) }],
+  ['cards', { payload: { note: 'a'.repeat(10_000) } }],
+])('a saved history keeps the latest %s that fit its size limit', (_kind, content) => {
+  const messages = createMessages(1, 9).map((message) => ({ ...message, ...content }));
+  const history = applySync(undefined, createChanges(messages));
 
-  expect(trimHistory(history, 5, 13)).toMatchObject({
+  expect(trimHistory(history, 5, 25_000)).toMatchObject({
     startSequence: 8,
-    messages: createMessages(8, 9),
+    messages: messages.slice(-2),
   });
 });

@@ -6,6 +6,7 @@ import { ApiError } from '@/services/api';
 import { CHAT_ID, createMessage } from './fixtures';
 
 const TIMEOUT_ERROR = new ApiError('request_timeout', { detail: '' });
+const REJECTION_ERROR = new ApiError('message_too_long', { detail: '', status: 422 });
 const file = {
   uri: 'file:///contract.pdf',
   name: 'contract.pdf',
@@ -47,18 +48,36 @@ test('an unacknowledged entry is repeated under its ID before the next one is se
   expect(listSentIds()).toEqual(['first', 'first', 'second']);
 });
 
-test('a rejected entry keeps its reason and does not hold up the next one', async () => {
+test('a rejected entry keeps its reason', async () => {
   const { store, sendMessage, sendEntries } = createOutbox();
-  sendMessage.mockRejectedValueOnce(new ApiError('message_too_long', { detail: '', status: 422 }));
+  sendMessage.mockRejectedValueOnce(REJECTION_ERROR);
 
-  await sendEntries({ id: 'first' }, { id: 'second' });
+  await sendEntries({ id: 'first' });
 
   expect(store.getState().entries).toMatchObject([
     { id: 'first', failure: { code: 'message_too_long' } },
   ]);
 });
 
-test('an upload holds up its own chat only', async () => {
+test('a rejected entry does not block the next one', async () => {
+  const { sendMessage, sendEntries, listSentIds } = createOutbox();
+  sendMessage.mockRejectedValueOnce(REJECTION_ERROR);
+
+  await sendEntries({ id: 'first' }, { id: 'second' });
+
+  expect(listSentIds()).toEqual(['first', 'second']);
+});
+
+test('an entry of a former member is removed', async () => {
+  const { store, sendMessage, sendEntries } = createOutbox();
+  sendMessage.mockRejectedValue(new ApiError('not_found', { detail: '', status: 404 }));
+
+  await sendEntries({ id: 'first' });
+
+  expect(store.getState().entries).toEqual([]);
+});
+
+test('an upload blocks its own chat only', async () => {
   const { uploadFile, sendEntries, listSentIds } = createOutbox();
   uploadFile.mockReturnValue(new Promise(() => undefined));
 
@@ -71,13 +90,20 @@ test('an upload holds up its own chat only', async () => {
   expect(listSentIds()).toEqual(['other chat']);
 });
 
-test('a file is uploaded once although its message is repeated, and its copy is then deleted', async () => {
-  const { sendMessage, uploadFile, discardFile, sendEntries } = createOutbox();
+test('a file is uploaded once although its message is repeated', async () => {
+  const { sendMessage, uploadFile, sendEntries } = createOutbox();
   sendMessage.mockRejectedValueOnce(TIMEOUT_ERROR);
 
   await sendEntries({ id: 'upload', file });
 
   expect(uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('the copy of a sent file is deleted', async () => {
+  const { discardFile, sendEntries } = createOutbox();
+
+  await sendEntries({ id: 'upload', file });
+
   expect(discardFile.mock.calls).toEqual([[file]]);
 });
 

@@ -3,7 +3,7 @@ import type { Schemas, UserSummary } from '@/services/api';
 
 export const CHAT_ID = '01940000-0000-7000-8000-0000000000c1';
 
-const peer: UserSummary = {
+export const peer: UserSummary = {
   id: '01940000-0000-7000-8000-0000000000a2',
   displayName: 'Leo Novak',
   handle: 'leo',

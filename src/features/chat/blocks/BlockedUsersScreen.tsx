@@ -35,34 +35,35 @@ export function BlockedUsersScreen() {
         errorTitle={t('blocks.loadFailed')}
         skeleton={<ListSkeleton hasScreenInset />}
       >
-        {(users) => (
-          <GroupedList
-            items={users}
-            getKey={({ id }) => id}
-            renderItem={(user) => (
-              <UserListItem
-                user={user}
-                trailing={
-                  blockRemoval.isPending && blockRemoval.variables === user.id ? (
-                    <Spinner />
-                  ) : (
-                    <TextButton
-                      label={t('blocks.unblock')}
-                      onPress={() => blockRemoval.mutate(user.id)}
-                    />
-                  )
-                }
-              />
-            )}
-            emptyView={
-              <EmptyView
-                icon={ShieldCheckIcon}
-                title={t('blocks.emptyTitle')}
-                message={t('blocks.emptyMessage')}
-              />
-            }
-          />
-        )}
+        {(users) =>
+          users.length === 0 ? (
+            <EmptyView
+              icon={ShieldCheckIcon}
+              title={t('blocks.emptyTitle')}
+              message={t('blocks.emptyMessage')}
+            />
+          ) : (
+            <GroupedList
+              items={users}
+              getKey={({ id }) => id}
+              renderItem={(user) => (
+                <UserListItem
+                  user={user}
+                  trailing={
+                    blockRemoval.isPending && blockRemoval.variables === user.id ? (
+                      <Spinner />
+                    ) : (
+                      <TextButton
+                        label={t('blocks.unblock')}
+                        onPress={() => blockRemoval.mutate(user.id)}
+                      />
+                    )
+                  }
+                />
+              )}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -1,51 +1,25 @@
 import PaperclipIcon from 'lucide-react-native/icons/paperclip';
-import XIcon from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 
-import { ErrorBanner } from '@/components/Banner';
 import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { MessageComposer } from '@/components/MessageComposer';
 import { FilePickerSheet, type LocalFile } from '@/features/files';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { emitEvent } from '@/services/realtime';
 import { playKeyHaptic } from '@/utils/haptics';
 
 import { useChatExtensions } from '../extensions';
-import { MessageQuote, Quote } from '../messages/MessageQuote';
-import { useEditMessageMutation } from '../mutations';
+import { MessageQuote } from '../messages/MessageQuote';
 import { updateDraft, useDraft } from '../state/drafts';
-import { sendMessage } from '../state/outbox';
+import { sendMessage, useIsOutboxFull } from '../state/outbox';
 import { TYPING_INTERVAL_MS } from '../state/typing';
-import type { Chat, ChatMessage } from '../types';
-import { describeContent } from '../useMessagePreview';
-
-const MAX_BODY_LENGTH = 4000;
-
-/** Counts code points, as the server does. A longer text stays in the field instead of being cut. */
-function useLengthError(text: string): string | undefined {
-  const { formatErrorCode } = useFormatter();
-  const isTooLong =
-    text.length > MAX_BODY_LENGTH && Array.from(text.trim()).length > MAX_BODY_LENGTH;
-  return isTooLong
-    ? formatErrorCode('message_too_long', { maxLength: MAX_BODY_LENGTH })
-    : undefined;
-}
-
-type ContextProps = { cancelLabel: string; onCancel: () => void; children: ReactNode };
-
-function ComposerContext({ cancelLabel, onCancel, children }: ContextProps) {
-  return (
-    <View style={styles.context}>
-      <View style={styles.fill}>{children}</View>
-      <IconButton isPlain icon={XIcon} color="textMuted" label={cancelLabel} onPress={onCancel} />
-    </View>
-  );
-}
+import type { Chat } from '../types';
+import { ComposerQuote } from './ComposerQuote';
+import { useLengthError } from './useLengthError';
 
 type Props = { chat: Chat; inputRef: Ref<TextInput>; onSend: () => void };
 
@@ -53,7 +27,8 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
   const { t } = useTranslation();
   const chatId = chat.id;
   const extensions = useChatExtensions();
-  const { text, replyToSequence } = useDraft(chatId);
+  const { text, replyToSequence, isPersisted } = useDraft(chatId);
+  const isOutboxFull = useIsOutboxFull();
   const lengthError = useLengthError(text);
   // On a small phone, the text needs the width of the other features' buttons.
   const hasExtensionButtons = !useIsCompactScreen() || text === '';
@@ -61,9 +36,7 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
   const announceTyping = useThrottledCallback(
     () => emitEvent('typing', { chatId }),
     TYPING_INTERVAL_MS,
-    {
-      trailing: false,
-    },
+    { trailing: false },
   );
 
   function cancelReply() {
@@ -71,7 +44,8 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
   }
 
   function sendContent(content: { body: string } | { file: LocalFile }) {
-    sendMessage({ chatId, replyToSequence, ...content });
+    const newChat = chat.lastMessage ? undefined : chat;
+    sendMessage({ chatId, newChat, replyToSequence, ...content });
     cancelReply();
     playKeyHaptic();
     onSend();
@@ -88,35 +62,39 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
       ref={inputRef}
       label={t('chat.message')}
       value={text}
-      isSendDisabled={lengthError !== undefined}
+      isSendDisabled={lengthError !== undefined || isOutboxFull}
       onChangeText={(changedText) => {
         updateDraft(chatId, { text: changedText });
         if (changedText) announceTyping();
       }}
       onSend={sendText}
       leading={
-        <>
-          <IconButton
-            isPlain
-            icon={PaperclipIcon}
-            color="primary"
-            label={t('chat.attach')}
-            onPress={() => setIsPickingFile(true)}
-          />
-          {hasExtensionButtons &&
-            extensions.map(
-              ({ ComposerButton }, index) =>
-                ComposerButton && <ComposerButton key={index} chat={chat} />,
-            )}
-        </>
+        !isOutboxFull && (
+          <>
+            <IconButton
+              isPlain
+              icon={PaperclipIcon}
+              color="primary"
+              label={t('chat.attach')}
+              onPress={() => setIsPickingFile(true)}
+            />
+            {hasExtensionButtons &&
+              extensions.map(
+                ({ ComposerButton }, index) =>
+                  ComposerButton && <ComposerButton key={index} chat={chat} />,
+              )}
+          </>
+        )
       }
     >
       {replyToSequence !== undefined && (
-        <ComposerContext cancelLabel={t('chat.cancelReply')} onCancel={cancelReply}>
+        <ComposerQuote cancelLabel={t('chat.cancelReply')} onCancel={cancelReply}>
           <MessageQuote chatId={chatId} sequence={replyToSequence} />
-        </ComposerContext>
+        </ComposerQuote>
       )}
       <FieldError message={lengthError} />
+      {isOutboxFull && <FieldError message={t('chat.outboxFull')} />}
+      {!isPersisted && <FieldError message={t('chat.draftNotSaved')} />}
       <FilePickerSheet
         purpose="attachment"
         isOpen={isPickingFile}
@@ -126,39 +104,3 @@ export function ChatComposer({ chat, inputRef, onSend }: Props) {
     </MessageComposer>
   );
 }
-
-/** Replaces the composer while a sent message is edited, which leaves the draft untouched. */
-export function MessageEditor({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
-  const { t } = useTranslation();
-  const [text, setText] = useState(message.body ?? '');
-  const lengthError = useLengthError(text);
-  const messageUpdate = useEditMessageMutation();
-
-  function saveEdit() {
-    if (text.trim() === message.body) onClose();
-    else messageUpdate.mutate({ message, body: text }, { onSuccess: onClose });
-  }
-
-  return (
-    <MessageComposer
-      autoFocus
-      label={t('chat.message')}
-      sendLabel={t('common.save')}
-      value={text}
-      isSendDisabled={lengthError !== undefined || messageUpdate.isPending}
-      onChangeText={setText}
-      onSend={saveEdit}
-    >
-      <ComposerContext cancelLabel={t('chat.cancelEdit')} onCancel={onClose}>
-        <Quote title={t('chat.editing')} text={describeContent(message, t)} />
-      </ComposerContext>
-      <FieldError message={lengthError} />
-      <ErrorBanner error={messageUpdate.error} />
-    </MessageComposer>
-  );
-}
-
-const styles = StyleSheet.create({
-  context: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-});

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { queryClient } from '@/services/queryClient';
 import { emitWithAck, useRealtimeEvent, useRealtimeStore } from '@/services/realtime';
-import { type ColorName, size, spacing } from '@/theme';
+import { type ColorName, MAX_BAR_FONT_SCALE, size, spacing } from '@/theme';
 import { navigateBack } from '@/utils/navigation';
 import { getFirstName } from '@/utils/text';
 import { isClosedUser } from '@/utils/userNames';
@@ -79,11 +79,16 @@ export function ChatHeader({ chat }: { chat: Chat }) {
       >
         <Avatar name={title} fileId={chat.photoFileId} />
         <View style={styles.text}>
-          <Text variant="button" numberOfLines={1}>
+          <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
           {!isClosedUser(chat.peer) && (
-            <Text variant="caption" color={status.color ?? 'textMuted'} numberOfLines={1}>
+            <Text
+              variant="caption"
+              color={status.color ?? 'textMuted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {status.text}
             </Text>
           )}

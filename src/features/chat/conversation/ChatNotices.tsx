@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { UserSummary } from '@/services/api';
 import { size, spacing } from '@/theme';
+import { getFirstName } from '@/utils/text';
 
 import { BlockUserSheet } from '../blocks/BlockUserSheet';
 import { useUnblockUserMutation } from '../blocks/queries';
@@ -63,7 +64,7 @@ export function BlockedNotice({ peer }: { peer: UserSummary }) {
       <Banner
         tone="neutral"
         icon={BanIcon}
-        message={t('blocks.blockedNotice', { name: peer.displayName })}
+        message={t('blocks.blockedNotice', { name: getFirstName(peer.displayName) })}
         action={{ label: t('blocks.unblock'), onPress: () => blockRemoval.mutate(peer.id) }}
       />
     </View>
@@ -81,7 +82,7 @@ export function ClosedPeerNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.sm, marginHorizontal: size.screenInset, marginBottom: spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  notice: { gap: spacing.sm, marginHorizontal: size.screenInset, marginVertical: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -13,17 +13,22 @@ import { isChatWritable } from '../presentation';
 import { updateDraft } from '../state/drafts';
 import type { Chat, ChatMessage } from '../types';
 import { BlockedNotice, ClosedPeerNotice, UnknownSenderNotice } from './ChatNotices';
-import { ChatComposer, MessageEditor } from './ChatComposer';
+import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { LatestMessages } from './LatestMessages';
 import { MessageActionsSheet } from './MessageActionsSheet';
+import { MessageEditor } from './MessageEditor';
 import { MessageExcerpt } from './MessageExcerpt';
 import type { MessageFocus } from './MessageList';
 import { MessageSkeleton } from './MessageSkeleton';
 import { useChatHistory } from './useChatHistory';
 
 export function ChatScreen() {
-  return <ChatGate>{(chat) => <Conversation key={chat.id} chat={chat} />}</ChatGate>;
+  return (
+    <ChatGate skeleton={<MessageSkeleton />}>
+      {(chat) => <Conversation key={chat.id} chat={chat} />}
+    </ChatGate>
+  );
 }
 
 function parseFocusParam(text: string | undefined): MessageFocus | undefined {
@@ -71,7 +76,7 @@ function Conversation({ chat }: { chat: Chat }) {
         <QueryView
           query={historyQuery}
           errorTitle={t('chat.loadFailed')}
-          skeleton={<MessageSkeleton />}
+          skeleton={<MessageSkeleton hasScreenInset />}
         >
           {(history) =>
             focus?.sequence !== undefined && focus.sequence < history.startSequence ? (

@@ -22,7 +22,7 @@ export function LatestMessages({ history, ...listProps }: Props) {
   const entries = useOutboxEntries(chat.id);
   const pageRequest = useMutation({ mutationFn: () => historySync.loadOlderPage(chat.id) });
   const hasOlder = hasOlderMessages(history);
-  // A sync can find unread messages after the cached ones are shown. The list then starts anew.
+  // A sync can find unread messages after the cached ones are shown. The list then remounts.
   const listKey = useLastDefined(listProps.firstUnreadSequence);
 
   const items = useMemo(() => {

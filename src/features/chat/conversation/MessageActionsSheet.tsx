@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ReplyIcon from 'lucide-react-native/icons/reply';
@@ -8,14 +7,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { IconBadge } from '@/components/IconBadge';
-import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
-import { Sheet } from '@/components/Sheet';
 import { useShareFile } from '@/features/files';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useProfile } from '@/hooks/useProfile';
 
+import { ActionSheet } from '../ActionSheet';
 import { isStoredMessage, type MessageItem } from '../messageItem';
 import { useDeleteMessageMutation } from '../mutations';
 import { useHistoryStore } from '../state/histories';
@@ -53,20 +49,7 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
   const { body } = item;
   const storedFile = message?.file;
   const isOwnContent = !message || (message.sender.id === userId && Boolean(body ?? storedFile));
-
-  function renderAction(title: string, icon: LucideIcon, runAction: () => void, tone?: 'error') {
-    return (
-      <ListItem
-        title={title}
-        titleColor={tone}
-        leading={<IconBadge icon={icon} tone={tone} />}
-        onPress={() => {
-          onClose();
-          runAction();
-        }}
-      />
-    );
-  }
+  const canEdit = message?.kind === 'text' && isOwnContent && canWrite;
 
   function closeConfirmation() {
     deletion.reset();
@@ -84,20 +67,36 @@ export function MessageActionsSheet({ selection, canWrite, onClose, onReply, onE
 
   return (
     <>
-      <Sheet title={t('chat.message')} isOpen={selection !== undefined} onClose={onClose}>
-        <ListGroup>
-          {message && canWrite && renderAction(t('chat.reply'), ReplyIcon, () => onReply(message))}
-          {body !== undefined && renderAction(t('chat.copy'), CopyIcon, () => copyText(body))}
-          {storedFile &&
-            renderAction(t('common.share'), ShareIcon, () => shareRequest.mutate(storedFile))}
-          {message?.kind === 'text' &&
-            isOwnContent &&
-            canWrite &&
-            renderAction(t('chat.edit'), PencilIcon, () => onEdit(message))}
-          {isOwnContent &&
-            renderAction(t('chat.delete'), TrashIcon, () => setIsConfirming(true), 'error')}
-        </ListGroup>
-      </Sheet>
+      <ActionSheet
+        title={t('chat.message')}
+        isOpen={selection !== undefined}
+        onClose={onClose}
+        actions={[
+          message &&
+            canWrite && {
+              label: t('chat.reply'),
+              icon: ReplyIcon,
+              onPress: () => onReply(message),
+            },
+          body !== undefined && {
+            label: t('chat.copy'),
+            icon: CopyIcon,
+            onPress: () => copyText(body),
+          },
+          storedFile && {
+            label: t('common.share'),
+            icon: ShareIcon,
+            onPress: () => shareRequest.mutate(storedFile),
+          },
+          canEdit && { label: t('chat.edit'), icon: PencilIcon, onPress: () => onEdit(message) },
+          isOwnContent && {
+            label: t('chat.delete'),
+            icon: TrashIcon,
+            tone: 'error',
+            onPress: () => setIsConfirming(true),
+          },
+        ]}
+      />
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={closeConfirmation}

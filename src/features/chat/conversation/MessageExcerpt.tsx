@@ -50,7 +50,11 @@ export function MessageExcerpt({ centerSequence, firstSequence, ...props }: Prop
   }
 
   return (
-    <QueryView query={query} errorTitle={t('chat.loadFailed')} skeleton={<MessageSkeleton />}>
+    <QueryView
+      query={query}
+      errorTitle={t('chat.loadFailed')}
+      skeleton={<MessageSkeleton hasScreenInset />}
+    >
       {(messages) => (
         <MessageList
           {...props}

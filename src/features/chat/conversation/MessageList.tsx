@@ -12,10 +12,10 @@ import { getSentAt, isStoredMessage, type MessageItem } from '../messageItem';
 import { MessageRow } from '../messages/MessageRow';
 import type { Chat } from '../types';
 
-/** Within this share of the list's height from its end, a new message scrolls into view. */
+/** Within this fraction of the list's height from its end, a new message scrolls into view. */
 const AUTOSCROLL_THRESHOLD = 0.2;
 
-/** Where the user asked to go: to a found or quoted message, or without `sequence` to the latest. */
+/** The scroll target: a search result or quoted message, or without `sequence` the latest one. */
 export type MessageFocus = { sequence?: number };
 
 export type ConversationProps = {

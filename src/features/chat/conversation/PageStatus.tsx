@@ -5,7 +5,7 @@ import { Spinner } from '@/components/Spinner';
 import { TextButton } from '@/components/TextButton';
 import { size } from '@/theme';
 
-/** Stands where more messages can be loaded. Both states have one height, so the list stays still. */
+/** Shows the state of a page request. Both states have one height, so the scroll offset is stable. */
 export function PageStatus({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   return (

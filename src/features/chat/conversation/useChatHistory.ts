@@ -7,12 +7,20 @@ import { useProfile } from '@/hooks/useProfile';
 
 import { type ChatHistory, getContiguousSequence } from '../delivery/history';
 import { historySync, useHistoryStore } from '../state/histories';
+import { useOutboxEntries } from '../state/outbox';
 import { markChatRead } from '../state/readReceipts';
 import type { Chat } from '../types';
 
 /** The most pages that are loaded to reach the first unread message. */
 const MAX_UNREAD_PAGE_COUNT = 4;
 const READ_RECEIPT_INTERVAL_MS = 500;
+
+const EMPTY_HISTORY: ChatHistory = {
+  messages: [],
+  revision: 0,
+  startSequence: 1,
+  firstSequence: 1,
+};
 
 type SequenceRange = { start: number; end: number };
 
@@ -71,5 +79,8 @@ export function useChatHistory(chat: Chat) {
   });
   const firstUnreadSequence = useFirstUnreadSequence(chat, history, data);
   useReadReceipts(chat, history);
-  return { historyQuery: { data: history, error, isPaused, refetch }, firstUnreadSequence };
+  // Offline and without a saved history, the outbox entries must still be visible.
+  const hasOutboxEntries = useOutboxEntries(chat.id).length > 0;
+  const shownHistory = history ?? (isPaused && hasOutboxEntries ? EMPTY_HISTORY : undefined);
+  return { historyQuery: { data: shownHistory, error, isPaused, refetch }, firstUnreadSequence };
 }

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand';
 import type { LocalFile } from '@/features/files';
 import { ApiError, type ApiErrorCode, hasErrorCode, type Schemas } from '@/services/api';
 
-import type { ChatMessage } from '../types';
+import type { Chat, ChatMessage } from '../types';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -20,6 +20,8 @@ const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
 export type OutboxEntry = Schemas['MessageSendEvent'] & {
   createdAtMs: number;
   file?: LocalFile;
+  /** Set if the chat had no stored message, because the server omits such a chat from its list. */
+  newChat?: Chat;
   failure?: Pick<ApiError, 'code' | 'parameters'>;
 };
 
@@ -38,7 +40,7 @@ type Backoff = { failureCount: number; timer: ReturnType<typeof setTimeout> };
 
 /**
  * Sends each chat's entries in order, one at a time. An entry stays until it is acknowledged, and
- * the server stores a repeated ID once. A failed entry does not hold up the later ones.
+ * the server stores a repeated ID once. A failed entry does not block the later ones.
  */
 export class Outbox {
   private readonly sendingChatIds = new Set<string>();
@@ -82,7 +84,9 @@ export class Outbox {
         await this.sendEntry(entry);
       } catch (error) {
         if (this.scheduleRetry(entry.id, error)) break;
-        this.markFailed(entry.id, error);
+        // A former member cannot open the chat, so could neither retry nor delete a failed entry.
+        if (hasErrorCode(error, 'not_found')) this.removeEntry(entry.id);
+        else this.markFailed(entry.id, error);
       }
     }
     this.sendingChatIds.delete(chatId);
@@ -106,7 +110,7 @@ export class Outbox {
     this.removeEntry(id);
   }
 
-  /** Returns false if the entry must not be tried again by itself. */
+  /** Returns false if the entry must not be retried automatically. */
   private scheduleRetry(entryId: string, error: unknown): boolean {
     const failureCount = (this.backoffsByEntryId.get(entryId)?.failureCount ?? 0) + 1;
     this.clearBackoff(entryId);

@@ -77,13 +77,13 @@ export function findMessage({ messages, startSequence }: ChatHistory, sequence: 
 export function trimHistory(
   history: ChatHistory,
   maxMessageCount: number,
-  maxBodyLengthSum: number,
+  maxJsonLength: number,
 ): ChatHistory {
   const messages: ChatMessage[] = [];
-  let bodyLengthSum = 0;
+  let jsonLength = 0;
   for (const message of history.messages.slice(-maxMessageCount).reverse()) {
-    bodyLengthSum += message.body?.length ?? 0;
-    if (bodyLengthSum > maxBodyLengthSum && messages.length > 0) break;
+    jsonLength += JSON.stringify(message).length;
+    if (jsonLength > maxJsonLength && messages.length > 0) break;
     messages.unshift(message);
   }
   return { ...history, messages, startSequence: messages[0]?.sequence ?? history.startSequence };

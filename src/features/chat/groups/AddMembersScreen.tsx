@@ -26,19 +26,21 @@ export function AddMembersScreen() {
     <Screen
       header={<ScreenHeader title={t('groups.addMembers')} />}
       footer={
-        <>
-          <ErrorBanner error={addition.error} />
-          <Button
-            label={
-              userIds.length > 0
-                ? t('groups.addCount', { count: userIds.length })
-                : t('groups.chooseMembers')
-            }
-            isDisabled={userIds.length === 0}
-            isLoading={addition.isPending}
-            onPress={() => addition.mutate(userIds, { onSuccess: navigateBack })}
-          />
-        </>
+        membersQuery.data && (
+          <>
+            <ErrorBanner error={addition.error} />
+            <Button
+              label={
+                userIds.length > 0
+                  ? t('groups.addCount', { count: userIds.length })
+                  : t('groups.chooseMembers')
+              }
+              isDisabled={userIds.length === 0}
+              isLoading={addition.isPending}
+              onPress={() => addition.mutate(userIds, { onSuccess: navigateBack })}
+            />
+          </>
+        )
       }
     >
       <QueryView query={membersQuery} errorTitle={t('groups.membersFailed')}>

@@ -1,4 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
+import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +38,13 @@ export function GroupPhotoField({ title, fileId, onChange }: Props) {
         disabled={upload.isPending}
         onPress={() => setIsPicking(true)}
       >
-        <Avatar name={title} fileId={fileId} diameter={PHOTO_DIAMETER} />
+        {title.trim() || fileId ? (
+          <Avatar name={title} fileId={fileId} diameter={PHOTO_DIAMETER} />
+        ) : (
+          <View style={styles.placeholder}>
+            <UsersIcon size={size.iconLarge} color={colors.onPrimary} />
+          </View>
+        )}
         <View style={styles.badge}>
           {upload.isPending ? (
             <Spinner />
@@ -63,6 +70,14 @@ export function GroupPhotoField({ title, fileId, onChange }: Props) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: {
+    width: PHOTO_DIAMETER,
+    height: PHOTO_DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
   badge: {
     position: 'absolute',
     right: -spacing.xs,

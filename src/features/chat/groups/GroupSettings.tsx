@@ -7,7 +7,6 @@ import { GroupedList } from '@/components/GroupedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { StatusBadge } from '@/components/StatusBadge';
 import { UserListItem } from '@/components/UserListItem';
 import { useProfile } from '@/hooks/useProfile';
 import type { UserSummary } from '@/services/api';
@@ -41,7 +40,7 @@ export function GroupSettings({ chat }: { chat: Chat }) {
         renderItem={({ user, role }) => (
           <UserListItem
             user={user}
-            trailing={role === 'owner' && <StatusBadge tone="primary" label={t('groups.owner')} />}
+            badge={role === 'owner' ? { label: t('groups.owner'), tone: 'primary' } : undefined}
             onPress={user.id === userId ? undefined : () => setSelectedUser(user)}
           />
         )}

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
+import UserXIcon from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { Sheet } from '@/components/Sheet';
 import type { UserSummary } from '@/services/api';
 
+import { ActionSheet } from '../ActionSheet';
 import type { Chat } from '../types';
 import { useLastDefined } from '../useLastDefined';
 import { useRemoveMemberMutation } from './mutations';
@@ -27,26 +28,24 @@ export function MemberSheet({ chat, selectedUser, onClose }: Props) {
 
   return (
     <>
-      <Sheet title={user.displayName} isOpen={selectedUser !== undefined} onClose={onClose}>
-        <Button
-          variant="secondary"
-          label={t('groups.messageMember')}
-          onPress={() => {
-            onClose();
-            router.push(`/chats/new?userId=${user.id}`);
-          }}
-        />
-        {chat.role === 'owner' && (
-          <Button
-            variant="destructive"
-            label={t('groups.removeFromGroup')}
-            onPress={() => {
-              onClose();
-              setIsConfirming(true);
-            }}
-          />
-        )}
-      </Sheet>
+      <ActionSheet
+        title={user.displayName}
+        isOpen={selectedUser !== undefined}
+        onClose={onClose}
+        actions={[
+          {
+            label: t('groups.messageMember'),
+            icon: MessageCircleIcon,
+            onPress: () => router.push(`/chats/new?userId=${user.id}`),
+          },
+          chat.role === 'owner' && {
+            label: t('groups.removeFromGroup'),
+            icon: UserXIcon,
+            tone: 'error',
+            onPress: () => setIsConfirming(true),
+          },
+        ]}
+      />
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={closeConfirmation}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +18,10 @@ import { useCreateGroupMutation } from './mutations';
 
 type GroupForm = { title: string; photoFileId?: string; members: UserSummary[] };
 
+/** Creates a group and opens it, or with the route's `isSplit` continues to split a bill in it. */
 export function NewGroupScreen() {
   const { t } = useTranslation();
+  const { isSplit } = useLocalSearchParams<{ isSplit?: string }>();
   const userId = useProfile().id;
   const [id] = useState(randomUUID);
   const creation = useCreateGroupMutation();
@@ -38,10 +40,11 @@ export function NewGroupScreen() {
     creation.mutate({ ...form, id, userIds: users.map((user) => user.id) }),
   );
 
-  // The effect runs after the render that lifts the guard against leaving.
+  // The effect runs after the render that disables `UnsavedChangesSheet`.
   useEffect(() => {
-    if (creation.isSuccess) router.replace(`/chats/${id}`);
-  }, [creation.isSuccess, id]);
+    if (!creation.isSuccess) return;
+    router.replace(isSplit ? `/request?chatId=${id}&isSplit=true` : `/chats/${id}`);
+  }, [creation.isSuccess, id, isSplit]);
 
   return (
     <Screen

@@ -4,10 +4,7 @@ import { discardLocalFile, type LocalFile, uploadFile } from '@/features/files';
 import { callApi, type Schemas } from '@/services/api';
 
 import { receiveChat, refetchChat } from '../state/chatCache';
-
-function updateGroup(chatId: string, body: Schemas['GroupChatUpdate']) {
-  return callApi((api) => api.PATCH('/chats/{chatId}', { params: { path: { chatId } }, body }));
-}
+import { clearDraft } from '../state/drafts';
 
 export function useUploadPhotoMutation() {
   return useMutation({
@@ -25,7 +22,8 @@ export function useCreateGroupMutation() {
 
 export function useUpdateGroupMutation(chatId: string) {
   return useMutation({
-    mutationFn: (body: Schemas['GroupChatUpdate']) => updateGroup(chatId, body),
+    mutationFn: (body: Schemas['GroupChatUpdate']) =>
+      callApi((api) => api.PATCH('/chats/{chatId}', { params: { path: { chatId } }, body })),
     onSuccess: receiveChat,
   });
 }
@@ -57,6 +55,7 @@ export function useLeaveGroupMutation(chatId: string, onLeft: () => void) {
     // A callback of `mutate` would not run: `chat:update` can unmount the screen first.
     onSuccess() {
       onLeft();
+      clearDraft(chatId);
       refetchChat(chatId);
     },
   });

@@ -8,10 +8,13 @@ import { GroupedList } from '@/components/GroupedList';
 import { ListGroup } from '@/components/ListGroup';
 import type { Schemas } from '@/services/api';
 
+import type { OutboxEntry } from '../delivery/Outbox';
 import { useChatExtensions } from '../extensions';
 import { useOlderChatsQuery } from '../queries';
+import { useOutboxStore } from '../state/outbox';
 import type { Chat } from '../types';
 import { ChatListItem } from './ChatListItem';
+import { NewChatListItem } from './NewChatListItem';
 
 export function renderChatItems(chats: Chat[]): ReactElement[] {
   return chats.flatMap((chat) =>
@@ -23,17 +26,32 @@ export function renderChatItems(chats: Chat[]): ReactElement[] {
   );
 }
 
+function renderNewChatItems(entries: OutboxEntry[]): ReactElement[] {
+  const lastEntriesByChatId = new Map(entries.map((entry) => [entry.chatId, entry]));
+  return [...lastEntriesByChatId.values()].flatMap((entry) =>
+    entry.newChat ? (
+      <NewChatListItem key={entry.chatId} chat={entry.newChat} lastEntry={entry} />
+    ) : (
+      []
+    ),
+  );
+}
+
 export function ChatList({ firstPage }: { firstPage: Schemas['ChatPage'] }) {
   const { t } = useTranslation();
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const olderQuery = useOlderChatsQuery(hasReachedEnd ? firstPage.nextCursor : undefined);
+  const outboxEntries = useOutboxStore(({ entries }) => entries);
   const pinnedRows = useChatExtensions().flatMap(({ PinnedRow }, index) =>
     PinnedRow ? <PinnedRow key={index} /> : [],
   );
 
   const recentChatIds = new Set(firstPage.items.map(({ id }) => id));
   const olderChats = (olderQuery.data ?? []).filter(({ id }) => !recentChatIds.has(id));
-  const chatRows = renderChatItems([...firstPage.items, ...olderChats]);
+  const chatRows = [
+    ...renderNewChatItems(outboxEntries.filter(({ chatId }) => !recentChatIds.has(chatId))),
+    ...renderChatItems([...firstPage.items, ...olderChats]),
+  ];
   const isEmpty = chatRows.length === 0;
 
   function loadOlderChats() {

@@ -12,7 +12,7 @@ import { useDraft } from '../state/drafts';
 import { useOutboxEntries } from '../state/outbox';
 import { useTypingUserIds } from '../state/typing';
 import type { Chat, ChatMessage } from '../types';
-import { describeContent, useMessagePreview } from '../useMessagePreview';
+import { describeOutboxEntry, useMessagePreview } from '../useMessagePreview';
 import { CHAT_AVATAR_DIAMETER, ChatListRow } from './ChatListRow';
 
 /** Returns "You: " or a group member's first name, to precede the text of `message`. */
@@ -36,10 +36,7 @@ function useChatPreview(chat: Chat, lastMessage: ChatMessage): MessagePreview {
   if (isTyping) return { text: t('chat.typing'), isHighlighted: true };
   if (chat.isPeerUnknown) return { text: t('chats.unknownSender', { text: preview.text }) };
   if (chat.unreadCount === 0 && draftText) return { text: t('chats.draft', { text: draftText }) };
-  if (chat.unreadCount === 0 && lastEntry) {
-    const text = describeContent(lastEntry, t);
-    return { text: t(lastEntry.failure ? 'chats.notSent' : 'chats.sending', { text }) };
-  }
+  if (chat.unreadCount === 0 && lastEntry) return { text: describeOutboxEntry(lastEntry, t) };
   return { ...preview, text: senderPrefix + preview.text };
 }
 

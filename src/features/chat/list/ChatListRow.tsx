@@ -6,8 +6,17 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Formatter } from '@/i18n/formatter';
-import { createThemedStyles, fontFamily, radius, size, spacing, useTheme } from '@/theme';
+import {
+  createThemedStyles,
+  fontFamily,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+  useTheme,
+} from '@/theme';
 import { type DateInput, getDayOffset, isInCurrentYear } from '@/utils/dates';
 
 const MAX_SHOWN_UNREAD_COUNT = 99;
@@ -51,17 +60,18 @@ export function ChatListRow({
   const { colors } = useTheme();
   const formatter = useFormatter();
   const styles = useStyles();
+  const maxLineCount = useIsLargeText() ? 2 : 1;
 
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {leading}
       <View style={styles.fill}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
+          <Text variant="rowTitle" numberOfLines={maxLineCount} style={styles.fill}>
             {title}
           </Text>
           {time !== undefined && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {formatRowTime(time, formatter)}
             </Text>
           )}
@@ -70,7 +80,7 @@ export function ChatListRow({
           <Text
             variant="caption"
             color={isHighlighted ? 'primary' : 'textMuted'}
-            numberOfLines={1}
+            numberOfLines={maxLineCount}
             style={[styles.fill, isHighlighted && styles.highlighted]}
           >
             {preview}
@@ -86,7 +96,11 @@ export function ChatListRow({
               aria-label={t('chat.unreadCount', { amount: formatUnreadCount(unreadCount) })}
               style={[styles.badge, isMuted && styles.mutedBadge]}
             >
-              <Text variant="badge" color={isMuted ? 'textMuted' : 'onPrimary'}>
+              <Text
+                variant="badge"
+                color={isMuted ? 'textMuted' : 'onPrimary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {formatUnreadCount(unreadCount)}
               </Text>
             </View>

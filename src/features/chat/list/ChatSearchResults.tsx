@@ -40,11 +40,12 @@ function MessageResult({
 }) {
   const { t } = useTranslation();
   const { message, chatKind, chatTitle, chatPhotoFileId, peer } = result;
-  const { text } = useMessagePreview(message);
+  const { text, note } = useMessagePreview(message);
+  const snippet = createSnippet(note ? `${note} · ${text}` : text, search);
   return (
     <ChatListRow
       title={peer ? getUserName(peer, t) : chatTitle}
-      preview={useSenderPrefix(message, chatKind) + createSnippet(text, search)}
+      preview={useSenderPrefix(message, chatKind) + snippet}
       leading={<Avatar name={chatTitle} fileId={chatPhotoFileId} diameter={CHAT_AVATAR_DIAMETER} />}
       time={message.sentAt}
       onPress={() => router.push(`/chats/${message.chatId}?sequence=${message.sequence}`)}

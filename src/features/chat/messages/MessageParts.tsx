@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, radius, size, spacing } from '@/theme';
 
 import type { OutboxEntry } from '../delivery/Outbox';
@@ -59,13 +60,14 @@ function selectCardChat({ id, kind, title, peer, isPeerBlocked }: Chat): Message
 
 export function CardFrame({ Card, message, isOwn }: CardFrameProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const chat = useQuery({
     ...createChatQuery(message.chatId),
     select: selectCardChat,
     refetchOnMount: false,
   }).data;
   return (
-    <View style={[styles.card, isOwn && styles.ownCard]}>
+    <View style={[styles.card, isLargeText && styles.wideCard, isOwn && styles.ownCard]}>
       {chat && <Card message={message} chat={chat} isOwn={isOwn} />}
     </View>
   );
@@ -110,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   markerLine: { flex: 1, height: 1, backgroundColor: colors.wave },
   card: { width: CARD_WIDTH, maxWidth: '100%' },
+  wideCard: { width: '95%' },
   ownCard: { alignSelf: 'flex-end' },
   failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   failureText: { flex: 1 },

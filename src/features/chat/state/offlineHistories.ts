@@ -9,10 +9,10 @@ import type { HistoriesByChatId } from '../delivery/HistorySync';
 import { recentChatsQuery } from '../queries';
 import { historySync, isSocketConnected, useHistoryStore } from './histories';
 
-// Together these keep the entry below Android's limit of about 2 MB.
+// Together these keep the AsyncStorage entry below 1.5 MB. The last two apply to each chat.
 const SAVED_CHAT_COUNT = 15;
 const SAVED_MESSAGE_COUNT = 50;
-const SAVED_BODY_LENGTH_SUM = 20_000;
+const SAVED_JSON_LENGTH = 32_000;
 const SAVE_DELAY_MS = 300;
 
 const useSavedHistoryStore = createPersistedUserStore<HistoriesByChatId>('chatHistories', {});
@@ -26,10 +26,7 @@ function saveHistories(): void {
   if (!chats) return;
   const entries = chats.map(({ id }) => {
     const history = useHistoryStore.getState()[id];
-    return [
-      id,
-      history && trimHistory(history, SAVED_MESSAGE_COUNT, SAVED_BODY_LENGTH_SUM),
-    ] as const;
+    return [id, history && trimHistory(history, SAVED_MESSAGE_COUNT, SAVED_JSON_LENGTH)] as const;
   });
   useSavedHistoryStore.setState(Object.fromEntries(entries), true);
 }

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { MoneyRequestHost, OpenRequestsSection } from '@/features/moneyRequests';
+import { MoneyRequestCard } from '@/features/moneyRequests/MoneyRequestCard';
+import type { MoneyRequest } from '@/features/moneyRequests/queries';
+import { UnknownRequesterBanner } from '@/features/moneyRequests/UnknownRequesterBanner';
+import type { UserSummary } from '@/services/api';
+
+import { profile, stubServer } from '../../support/fixtures';
+import { CHAT_ID, createChat, peer } from '../chat/fixtures';
+import { pressButton, renderWithProviders } from '../chat/renderWithProviders';
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
+const CLOSED_STATUSES = [
+  ['declined', 'Declined'],
+  ['cancelled', 'Cancelled'],
+  ['expired', 'Expired'],
+] as const;
+
+function createRequest(
+  requester: UserSummary,
+  payer: UserSummary,
+  status: MoneyRequest['status'] = 'open',
+): MoneyRequest {
+  return {
+    id: 'request-1',
+    chatId: CHAT_ID,
+    requester,
+    total: { currency: 'EUR', amountMinor: 15_00 },
+    shares: [{ payer, amountMinor: 15_00, status }],
+    note: 'Dinner',
+    status,
+    createdAt: '2027-01-08T09:41:00Z',
+    expiresAt: '2027-01-15T09:41:00Z',
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(CLOSED_STATUSES)('the card of a request with status %s', (status, expectedLabel) => {
+  beforeEach(() =>
+    renderWithProviders(<MoneyRequestCard request={createRequest(peer, profile, status)} />),
+  );
+
+  test('shows the status', () => {
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('has no button', () => {
+    expect(screen.queryAllByRole('button')).toEqual([]);
+  });
+});
+
+test('the requester cancels a request from its card', async () => {
+  const httpRequests = stubServer(() => new Promise(() => undefined));
+  await renderWithProviders(
+    <>
+      <MoneyRequestCard request={createRequest(profile, peer)} />
+      <MoneyRequestHost />
+    </>,
+  );
+  await pressButton('Cancel request');
+
+  await pressButton('Cancel request');
+
+  expect(httpRequests.map(({ url }) => new URL(url).pathname)).toContain(
+    '/money-requests/request-1/cancel',
+  );
+});
+
+test('a banner warns of an unknown requester', async () => {
+  stubServer(() => Response.json({ ...createChat(1), isPeerUnknown: true }));
+
+  await renderWithProviders(<UnknownRequesterBanner chatId={CHAT_ID} />);
+
+  expect(screen.getByText('Unknown sender')).toBeOnTheScreen();
+});
+
+describe('the wallet’s row of a split bill', () => {
+  function createSplit(requester: UserSummary, payer: UserSummary): MoneyRequest {
+    return {
+      ...createRequest(requester, payer),
+      total: { currency: 'EUR', amountMinor: 100_00 },
+      shares: [
+        { payer, amountMinor: 25_00, status: 'open' },
+        { payer: { ...peer, id: 'user-3' }, amountMinor: 25_00, status: 'open' },
+        { payer: { ...peer, id: 'user-4' }, amountMinor: 25_00, status: 'paid' },
+      ],
+    };
+  }
+
+  test.each([
+    ['the requester the sum of the open shares', createSplit(profile, peer), '€50.00'],
+    ['a payer that payer’s share', createSplit(peer, profile), '€25.00'],
+  ])('shows %s', async (_description, request, expectedAmount) => {
+    stubServer(() => Response.json({ items: [request] }));
+
+    await renderWithProviders(<OpenRequestsSection />);
+
+    expect(screen.getByText(expectedAmount)).toBeOnTheScreen();
+  });
+});
