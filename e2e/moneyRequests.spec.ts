@@ -49,17 +49,6 @@ test('a request in the wallet is paid from another currency', async ({ openApp, 
   await expect(getText(page, 'No open requests')).toBeVisible();
 });
 
-test('a declined request shows Declined on its card', async ({ openApp, server }) => {
-  const maya = await server.createUser();
-  const { chatId } = await createMoneyRequest(server, await server.createUser(), maya);
-  const page = await openApp({ user: maya, path: `/chats/${chatId}` });
-
-  await pressButton(page, 'Decline');
-  await pressButton(page, 'Decline request');
-
-  await expect(getText(page, 'Declined')).toBeVisible();
-});
-
 test('a bill is split exactly among the members of a new group', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createUser(), path: '/request' });
 

@@ -53,20 +53,23 @@ describe.each(CLOSED_STATUSES)('the card of a request with status %s', (status, 
   });
 });
 
-test('the requester cancels a request from its card', async () => {
+test.each([
+  ['cancel', createRequest(profile, peer), 'Cancel request', 'Cancel request'],
+  ['decline', createRequest(peer, profile), 'Decline', 'Decline request'],
+])('a card can %s its request', async (action, request, buttonLabel, confirmationLabel) => {
   const httpRequests = stubServer(() => new Promise(() => undefined));
   await renderWithProviders(
     <>
-      <MoneyRequestCard request={createRequest(profile, peer)} />
+      <MoneyRequestCard request={request} />
       <MoneyRequestHost />
     </>,
   );
-  await pressButton('Cancel request');
+  await pressButton(buttonLabel);
 
-  await pressButton('Cancel request');
+  await pressButton(confirmationLabel);
 
   expect(httpRequests.map(({ url }) => new URL(url).pathname)).toContain(
-    '/money-requests/request-1/cancel',
+    `/money-requests/request-1/${action}`,
   );
 });
 
