@@ -64,11 +64,12 @@ export function GroupedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, items.length === 0 && styles.emptyContent]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: size.screenInset, paddingBottom: spacing.lg },
+  emptyContent: { flexGrow: 1 },
 });
