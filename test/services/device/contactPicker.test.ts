@@ -41,3 +41,15 @@ test('rejects when the picked contact cannot be read', async () => {
 
   await expect(contactPicker.pickContact()).rejects.toThrow('contact not found');
 });
+
+test('reports a contact outside of limited access as denied', async () => {
+  (requestPermissionsAsync as jest.Mock).mockResolvedValue({
+    granted: true,
+    accessPrivileges: 'limited',
+  });
+  (Contact.presentPicker as jest.Mock).mockResolvedValue({
+    getPhones: () => Promise.reject(new Error('contact not found')),
+  });
+
+  expect(await contactPicker.pickContact()).toEqual({ status: 'denied' });
+});
