@@ -18,7 +18,7 @@ import type { Money, Transaction } from '@/services/api';
 import { createThemedStyles, size, spacing, useTheme } from '@/theme';
 
 import { describeReceipt } from './describeReceipt';
-import { STATUS_STYLES } from './presentation';
+import { describeStatus } from './presentation';
 
 type Props = {
   transaction: Transaction;
@@ -34,7 +34,7 @@ export function ReceiptView({ transaction, amount, children }: Props) {
   const { colors } = useTheme();
   const copyText = useCopyText();
   const receipt = describeReceipt(transaction, t, useFormatter());
-  const { tone, icon } = STATUS_STYLES[transaction.status];
+  const { tone, icon, label } = describeStatus(transaction, t);
   const referenceLabel = t('transactions.receipt.reference');
 
   return (
@@ -48,7 +48,7 @@ export function ReceiptView({ transaction, amount, children }: Props) {
         </Text>
         <AmountDisplay money={amount ?? receipt.amount} />
       </View>
-      {receipt.failureMessage ? <Banner tone="error" message={receipt.failureMessage} /> : null}
+      {receipt.failureMessage ? <Banner tone={tone} message={receipt.failureMessage} /> : null}
       {transaction.status === 'reversed' && (
         <Banner
           tone={tone}
@@ -59,7 +59,7 @@ export function ReceiptView({ transaction, amount, children }: Props) {
       {children}
       <Card>
         <DetailRow label={t('transactions.receipt.status')}>
-          <StatusBadge tone={tone} label={t(`transactions.statuses.${transaction.status}`)} />
+          <StatusBadge tone={tone} label={label} />
         </DetailRow>
         <DetailList details={receipt.priceDetails} />
         <View style={styles.divider} />

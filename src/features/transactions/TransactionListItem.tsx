@@ -13,7 +13,7 @@ import { usePreferencesStore } from '@/store/preferencesStore';
 import { tones } from '@/theme';
 
 import { openReceipt } from './openReceipt';
-import { getTransactionTitle, STATUS_STYLES, TYPE_ICONS } from './presentation';
+import { describeStatus, getTransactionTitle, TYPE_ICONS } from './presentation';
 
 export const TransactionListItem = memo(function TransactionListItem({
   transaction,
@@ -27,6 +27,7 @@ export const TransactionListItem = memo(function TransactionListItem({
     transaction;
 
   const title = getTransactionTitle(transaction, t);
+  const { tone, label: statusLabel } = describeStatus(transaction, t);
   const typeLabel = t(`transactions.types.${type}`);
   const time = formatDate(createdAt, 'time');
   const isVoid = status === 'failed' || status === 'reversed';
@@ -52,8 +53,8 @@ export const TransactionListItem = memo(function TransactionListItem({
             {isHidden ? HIDDEN_AMOUNT : amount}
           </Text>
           {status !== 'completed' && (
-            <Text variant="badge" color={tones[STATUS_STYLES[status].tone].foreground}>
-              {t(`transactions.statuses.${status}`)}
+            <Text variant="badge" color={tones[tone].foreground}>
+              {statusLabel}
             </Text>
           )}
         </>

@@ -5,7 +5,7 @@ import type { Formatter } from '@/i18n/formatter';
 import type { ApiErrorCode, Money, Transaction } from '@/services/api';
 import { getUserFirstName, isClosedUser } from '@/utils/userNames';
 
-import { getTransactionTitle } from './presentation';
+import { describeStatus, getTransactionTitle } from './presentation';
 
 /** The types whose title, such as a card's name, does not identify the kind of transaction. */
 const PREFIXED_TYPES: Transaction['type'][] = ['topup', 'cashout', 'chargeback', 'exchange'];
@@ -111,10 +111,7 @@ export function formatReceiptText(
     formatter,
   );
   const details = [
-    {
-      label: t('transactions.receipt.status'),
-      value: t(`transactions.statuses.${transaction.status}`),
-    },
+    { label: t('transactions.receipt.status'), value: describeStatus(transaction, t).label },
     ...priceDetails,
     ...summaryDetails,
     { label: t('transactions.receipt.reference'), value: transaction.reference },

@@ -36,12 +36,20 @@ export const TYPE_ICONS: Record<Transaction['type'], LucideIcon> = {
   chargeback: CreditCardIcon,
 };
 
-export const STATUS_STYLES: Record<Transaction['status'], { tone: Tone; icon: LucideIcon }> = {
+type DisplayStatus = Transaction['status'] | 'cancelled';
+
+const STATUS_STYLES: Record<DisplayStatus, { tone: Tone; icon: LucideIcon }> = {
   pending: { tone: 'warning', icon: ClockIcon },
   completed: { tone: 'success', icon: CheckIcon },
   failed: { tone: 'error', icon: XIcon },
   reversed: { tone: 'neutral', icon: RotateCcwIcon },
+  cancelled: { tone: 'neutral', icon: XIcon },
 };
+
+export function describeStatus({ status, failureCode }: Transaction, t: TFunction) {
+  const displayStatus = failureCode === 'provider_cancelled' ? 'cancelled' : status;
+  return { ...STATUS_STYLES[displayStatus], label: t(`transactions.statuses.${displayStatus}`) };
+}
 
 export function getTransactionTitle(transaction: Transaction, t: TFunction): string {
   const { type, conversion, counterparty, title } = transaction;

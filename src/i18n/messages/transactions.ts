@@ -33,6 +33,7 @@ export const transactions = defineMessages({
       completed: 'Completed',
       failed: 'Failed',
       reversed: 'Reversed',
+      cancelled: 'Cancelled',
     },
     receipt: {
       title: 'Receipt',
@@ -90,6 +91,7 @@ export const transactions = defineMessages({
       completed: 'Abgeschlossen',
       failed: 'Fehlgeschlagen',
       reversed: 'Storniert',
+      cancelled: 'Abgebrochen',
     },
     receipt: {
       title: 'Beleg',
