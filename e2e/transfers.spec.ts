@@ -23,10 +23,14 @@ const test = baseTest.extend<{ sender: TestUser; recipient: TestUser }>({
   page: async ({ openApp, sender }, use) => use(await openApp({ user: sender, path: '/wallet' })),
 });
 
-async function fillTransfer(page: Page, { profile }: TestUser, amount: string) {
-  await pressButton(page, 'Send');
+async function selectRecipient(page: Page, { profile }: TestUser) {
   await page.getByLabel('Name, @handle or phone').fill(profile.handle);
   await pressButton(page, /^Find @/);
+}
+
+async function fillTransfer(page: Page, recipient: TestUser, amount: string) {
+  await pressButton(page, 'Send');
+  await selectRecipient(page, recipient);
   for (const digit of amount) await pressButton(page, digit);
 }
 
@@ -65,14 +69,18 @@ test('acceptance check 3: sending more than the balance disables the button', as
   await expect(getButton(page, 'Insufficient funds')).toBeDisabled();
 });
 
-test('a transfer arrives in the currency of the recipient’s country', async ({
+test('a changed recipient gets the currency of their own country', async ({
   page,
   openApp,
   server,
 }) => {
   const recipient = await server.createUser({ displayName: 'Aiko Kimura', homeCountry: 'JP' });
+  await fillTransfer(page, await server.createUser({ homeCountry: 'PH' }), '10');
+  await pressButton(page, /^Receive in/);
+  await pressButton(page, /^US dollar/);
 
-  await fillTransfer(page, recipient, '10');
+  await pressButton(page, 'Change');
+  await selectRecipient(page, recipient);
   await confirmPayment(page);
   await expect(getText(page, 'Sent to Aiko')).toBeVisible();
   const recipientPage = await openApp({ user: recipient, path: '/wallet' });

@@ -86,7 +86,7 @@ test('send money', async ({ openApp, server }) => {
   await pressButton(page, 'Review');
   await typePin(page, '246');
   await captureScreen(page, 'send-confirm');
-  // The German capture changed the figures' text, which cleared the pad.
+  await getButton(page.getByRole('dialog'), 'Delete last digit').click({ clickCount: 3 });
   await typePin(page);
   await expect(getText(page, 'Sent to Rosa')).toBeVisible();
   await captureScreen(page, 'receipt');

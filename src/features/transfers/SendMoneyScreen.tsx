@@ -3,17 +3,14 @@ import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextButton } from '@/components/TextButton';
 import { TextField } from '@/components/TextField';
-import { UserListItem } from '@/components/UserListItem';
 import { getCountryCurrency, parseCurrencyCode } from '@/config/currencies';
 import { PaymentScreen } from '@/features/payments';
 import { useRecentRecipientsQuery, UserPicker } from '@/features/recipients';
 import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useProfile } from '@/hooks/useProfile';
-import type { CurrencyCode, UserSummary } from '@/services/api';
+import type { CurrencyCode, Schemas, UserSummary } from '@/services/api';
 import { navigateBack } from '@/utils/navigation';
 import { parseAmountMinorParam } from '@/utils/routeParams';
 import { getFirstName } from '@/utils/text';
@@ -22,6 +19,7 @@ import { CashOutSection } from './CashOutSection';
 import { ConversionCard } from './ConversionCard';
 import { ConversionFooter } from './ConversionFooter';
 import { ConversionReviewSheet } from './ConversionReviewSheet';
+import { RecipientCard } from './RecipientCard';
 import { type ConversionForm, useConversionForm } from './useConversionForm';
 
 type Params = {
@@ -43,11 +41,12 @@ export function SendMoneyScreen() {
   return <SendMoneyForm key={params.handle} params={params} />;
 }
 
-function useDefaultTargetCurrency(recipient: UserSummary | undefined): CurrencyCode | undefined {
-  const recentRecipient = useRecentRecipientsQuery().data?.find(
-    ({ user }) => user.id === recipient?.id,
-  );
-  return recentRecipient?.currency ?? (recipient && getCountryCurrency(recipient.homeCountry));
+function getDefaultTargetCurrency(
+  recipient: UserSummary,
+  recentRecipients: Schemas['RecentRecipient'][] = [],
+): CurrencyCode | undefined {
+  const recentRecipient = recentRecipients.find(({ user }) => user.id === recipient.id);
+  return recentRecipient?.currency ?? getCountryCurrency(recipient.homeCountry);
 }
 
 function SendMoneyForm({ params }: { params: Params }) {
@@ -58,7 +57,8 @@ function SendMoneyForm({ params }: { params: Params }) {
   const [note, setNote] = useState(params.note?.slice(0, MAX_NOTE_LENGTH) ?? '');
 
   const defaultSource = useDefaultSourceCurrency(displayCurrency);
-  const defaultTarget = useDefaultTargetCurrency(recipient);
+  const { data: recentRecipients } = useRecentRecipientsQuery();
+  const defaultTarget = recipient && getDefaultTargetCurrency(recipient, recentRecipients);
   const fixedSide = params.fixedSide === 'target' ? 'target' : 'source';
   const linkedCurrencies: Partial<ConversionForm['currencies']> = {
     target: parseCurrencyCode(params.targetCurrency),
@@ -71,6 +71,19 @@ function SendMoneyForm({ params }: { params: Params }) {
     parseAmountMinorParam(params.amountMinor),
     fixedSide,
   );
+
+  function selectRecipient(user: UserSummary) {
+    if (recipient && recipient.id !== user.id) {
+      // An amount that was typed in the previous target currency must not keep its digits.
+      form.selectSide('source');
+      form.setCurrencies({
+        source: form.currencies.source,
+        target: getDefaultTargetCurrency(user, recentRecipients) ?? form.currencies.source,
+      });
+    }
+    setRecipient(user);
+    setIsChangingRecipient(false);
+  }
 
   if (!recipient || isChangingRecipient) {
     return (
@@ -86,10 +99,7 @@ function SendMoneyForm({ params }: { params: Params }) {
         <UserPicker
           initialHandle={recipient ? undefined : params.handle}
           onScan={() => router.push('/pay')}
-          onSelect={(user) => {
-            setRecipient(user);
-            setIsChangingRecipient(false);
-          }}
+          onSelect={selectRecipient}
         />
         <CashOutSection />
       </PaymentScreen>
@@ -103,14 +113,7 @@ function SendMoneyForm({ params }: { params: Params }) {
         header={<ScreenHeader title={t('transfers.sendTitle')} />}
         footer={<ConversionFooter form={form} />}
       >
-        <ListGroup>
-          <UserListItem
-            user={recipient}
-            accessory={
-              <TextButton label={t('common.change')} onPress={() => setIsChangingRecipient(true)} />
-            }
-          />
-        </ListGroup>
+        <RecipientCard user={recipient} onChange={() => setIsChangingRecipient(true)} />
         <ConversionCard
           form={form}
           labels={{ source: t('transfers.youSend'), target: targetLabel }}
