@@ -61,10 +61,17 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: cancelPayment
-      summary: Cancels the payment if it is still pending, and returns its state either way.
+      summary: Cancels the payment if that is still possible, and returns its state either way.
+      description: >-
+        The body is that of the PUT. A payment that the provider has not received is stored as
+        `cancelled`, so that a delayed PUT moves no money.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRequest' }
       responses:
         '200': { $ref: '#/components/responses/Payment' }
-        '404': { description: The provider never received this payment. }
 components:
   securitySchemes:
     apiKey: { type: http, scheme: bearer }

@@ -15,7 +15,9 @@ CREATE TABLE external_payments (
     instructions          jsonb,
     settlement_posting_id uuid,
     -- The part of a chargeback that the user still owes.
-    debt_minor bigint NOT NULL DEFAULT 0 CHECK (debt_minor >= 0),
+    debt_minor            bigint      NOT NULL DEFAULT 0 CHECK (debt_minor >= 0),
+    -- Set on the pending payouts of a frozen user.
+    is_cancellation_requested boolean NOT NULL DEFAULT false,
     next_lookup_at        timestamptz NOT NULL,
     created_at            timestamptz NOT NULL
 );

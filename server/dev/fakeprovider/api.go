@@ -11,7 +11,6 @@ import (
 	"github.com/google/uuid"
 
 	"tidewire/server/api"
-	"tidewire/server/internal/gateways/provider"
 )
 
 // newAPIHandler validates every request and response against the contract.
@@ -25,18 +24,15 @@ func (p *Provider) newAPIHandler() (http.Handler, error) {
 		return nil, err
 	}
 	routes := http.NewServeMux()
-	routes.Handle("PUT /v1/method-setups/{id}", newPutHandler(p.putSetup))
+	routes.Handle("PUT /v1/method-setups/{id}", newBodyHandler(p.putSetup))
 	routes.Handle("GET /v1/method-setups/{id}", newLookupHandler(p.getSetup))
 	routes.HandleFunc("DELETE /v1/method-setups/{id}", func(response http.ResponseWriter, request *http.Request) {
 		p.deleteSetup(parseID(request))
 		response.WriteHeader(http.StatusNoContent)
 	})
-	routes.Handle("PUT /v1/payments/{id}", newPutHandler(p.putPayment))
+	routes.Handle("PUT /v1/payments/{id}", newBodyHandler(p.putPayment))
 	routes.Handle("GET /v1/payments/{id}", newLookupHandler(p.getPayment))
-	routes.Handle("POST /v1/payments/{id}/cancel", newLookupHandler(func(paymentID uuid.UUID) (provider.Payment, bool) {
-		p.SetPaymentStatus(paymentID, provider.StatusCancelled, "")
-		return p.getPayment(paymentID)
-	}))
+	routes.Handle("POST /v1/payments/{id}/cancel", newBodyHandler(p.cancelPayment))
 	validator := openapi3filter.NewValidator(router, openapi3filter.Strict(true),
 		openapi3filter.ValidationOptions(openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc}))
 	return p.injectFaults(validator.Middleware(routes)), nil
@@ -44,9 +40,7 @@ func (p *Provider) newAPIHandler() (http.Handler, error) {
 
 func (p *Provider) injectFaults(next http.Handler) http.HandlerFunc {
 	return func(response http.ResponseWriter, request *http.Request) {
-		p.mutex.Lock()
-		behavior := p.behavior
-		p.mutex.Unlock()
+		behavior := p.getBehavior()
 		switch {
 		case request.Header.Get("Authorization") != "Bearer "+apiKey:
 			response.WriteHeader(http.StatusUnauthorized)
@@ -71,14 +65,14 @@ func parseID(request *http.Request) uuid.UUID {
 	return id
 }
 
-func newPutHandler[Request, State any](put func(uuid.UUID, Request) State) http.HandlerFunc {
+func newBodyHandler[Request, State any](handleBody func(uuid.UUID, Request) State) http.HandlerFunc {
 	return func(response http.ResponseWriter, request *http.Request) {
 		var body Request
 		if err := json.NewDecoder(request.Body).Decode(&body); err != nil {
 			http.Error(response, err.Error(), http.StatusBadRequest)
 			return
 		}
-		writeJSON(response, put(parseID(request), body))
+		writeJSON(response, handleBody(parseID(request), body))
 	}
 }
 

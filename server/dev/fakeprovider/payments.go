@@ -96,21 +96,34 @@ func (p *Provider) getPayment(paymentID uuid.UUID) (provider.Payment, bool) {
 }
 
 func (p *Provider) putPayment(paymentID uuid.UUID, request provider.PaymentRequest) provider.Payment {
-	p.mutex.Lock()
-	behavior, isNew := p.behavior, p.payments[paymentID] == nil
-	if isNew {
-		record := &PaymentRecord{Request: request, CreatedAt: p.clock.Now()}
-		record.Payment = provider.Payment{ID: paymentID, Status: provider.StatusPending, Amount: request.Amount}
-		record.Instructions = buildInstructions(*record)
-		p.payments[paymentID] = record
-	}
-	p.mutex.Unlock()
-	if isNew {
+	if isNew := p.insertPayment(paymentID, request); isNew {
+		behavior := p.getBehavior()
 		status, reason := decideInitialStatus(request)
 		p.SetPaymentStatus(paymentID, cmp.Or(behavior.Status, status), cmp.Or(behavior.Reason, reason))
 	}
 	state, _ := p.getPayment(paymentID)
 	return state
+}
+
+func (p *Provider) cancelPayment(paymentID uuid.UUID, request provider.PaymentRequest) provider.Payment {
+	p.insertPayment(paymentID, request)
+	p.SetPaymentStatus(paymentID, provider.StatusCancelled, "")
+	state, _ := p.getPayment(paymentID)
+	return state
+}
+
+// insertPayment stores a pending payment, unless paymentID exists.
+func (p *Provider) insertPayment(paymentID uuid.UUID, request provider.PaymentRequest) (isNew bool) {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	if p.payments[paymentID] != nil {
+		return false
+	}
+	record := &PaymentRecord{Request: request, CreatedAt: p.clock.Now()}
+	record.Payment = provider.Payment{ID: paymentID, Status: provider.StatusPending, Amount: request.Amount}
+	record.Instructions = buildInstructions(*record)
+	p.payments[paymentID] = record
+	return true
 }
 
 // decideInitialStatus reads the token instead of stored state, so that methods survive a restart.

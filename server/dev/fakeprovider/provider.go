@@ -95,6 +95,12 @@ func (p *Provider) SetBehavior(behavior Behavior) {
 	p.behavior = behavior
 }
 
+func (p *Provider) getBehavior() Behavior {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	return p.behavior
+}
+
 // SendEvent signs and delivers event without changing the provider's state.
 func (p *Provider) SendEvent(event provider.Event) {
 	p.mutex.Lock()

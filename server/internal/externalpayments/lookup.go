@@ -27,6 +27,9 @@ func (s *Service) ListJobs() []jobs.Job {
 func (s *Service) resolveDuePayments(ctx context.Context) error {
 	startTime := s.clock.Now()
 	for {
+		if err := s.store.markFrozenPayoutsForCancellation(ctx, startTime); err != nil {
+			return err
+		}
 		duePayments, err := s.store.listDuePayments(ctx, startTime, lookupBatchSize)
 		if err != nil || len(duePayments) == 0 {
 			return err
@@ -47,16 +50,31 @@ func (s *Service) resolveDuePayments(ctx context.Context) error {
 	}
 }
 
-// resolvePayment resubmits a payment that the provider never received, under the same ID.
 func (s *Service) resolvePayment(ctx context.Context, payment Payment) error {
-	state, err := s.provider.GetPayment(ctx, payment.ID)
-	if errors.Is(err, provider.ErrNotFound) {
-		state, err = s.provider.PutPayment(ctx, payment.ID, payment.Request)
-	}
+	state, err := s.requestProviderState(ctx, payment)
 	if err != nil {
 		return err
 	}
 	return s.applyDeferredState(ctx, state)
+}
+
+// requestProviderState resubmits a payment that the provider never received, under the same ID,
+// unless it is to be cancelled.
+func (s *Service) requestProviderState(ctx context.Context, payment Payment) (provider.Payment, error) {
+	if payment.IsCancellationRequested {
+		return s.provider.CancelPayment(ctx, payment.ID, payment.Request)
+	}
+	state, err := s.provider.GetPayment(ctx, payment.ID)
+	if !errors.Is(err, provider.ErrNotFound) {
+		return state, err
+	}
+	// The freeze can be newer than the batch. The next batch then marks this payout.
+	if !payment.isCollection() {
+		if err := s.checkNotFrozen(ctx, payment.UserID); err != nil {
+			return state, err
+		}
+	}
+	return s.provider.PutPayment(ctx, payment.ID, payment.Request)
 }
 
 // calculateNextLookupTime backs off exponentially: the interval is half of the payment's age.

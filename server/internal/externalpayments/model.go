@@ -1,5 +1,3 @@
-// Package externalpayments settles top-ups, cash-outs and bills with the payment provider. A payment
-// commits as pending first, and ends only when the provider reports its outcome.
 package externalpayments
 
 import (
@@ -39,9 +37,11 @@ type Payment struct {
 	// SettlementPostingID is the posting that moved a payout from clearing to settlement.
 	SettlementPostingID *uuid.UUID
 	// DebtMinor is the part of a chargeback that the user still owes.
-	DebtMinor    int64
-	NextLookupAt time.Time
-	CreatedAt    time.Time
+	DebtMinor int64
+	// IsCancellationRequested stays set after the freeze that caused it is removed.
+	IsCancellationRequested bool
+	NextLookupAt            time.Time
+	CreatedAt               time.Time
 }
 
 // TableName implements GORM's Tabler.

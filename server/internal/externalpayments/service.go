@@ -1,3 +1,5 @@
+// Package externalpayments settles top-ups, cash-outs and bills with the payment provider. A payment
+// commits as pending first, and ends only when the provider reports its outcome.
 package externalpayments
 
 import (
@@ -157,13 +159,10 @@ func (s *Service) createPayment(ctx context.Context, order Order) (payment Payme
 
 // createPendingCredit posts nothing, so it applies the checks that the ledger applies to a debit.
 func (s *Service) createPendingCredit(ctx context.Context, order payments.Order, grossAmount money.Money) (ledger.Transaction, error) {
-	freezeSources, err := s.ledger.ListFreezeSources(ctx, order.PayerID)
-	switch {
-	case err != nil:
+	if err := s.checkNotFrozen(ctx, order.PayerID); err != nil {
 		return ledger.Transaction{}, err
-	case len(freezeSources) > 0:
-		return ledger.Transaction{}, ledger.ErrAccountFrozen
-	case grossAmount.AmountMinor > money.MaxAmountMinor:
+	}
+	if grossAmount.AmountMinor > money.MaxAmountMinor {
 		return ledger.Transaction{}, ledger.ErrAmountTooLarge
 	}
 	return s.ledger.CreateTransaction(ctx, ledger.Transaction{
@@ -179,9 +178,23 @@ func (s *Service) createPendingCredit(ctx context.Context, order payments.Order,
 	})
 }
 
+func (s *Service) checkNotFrozen(ctx context.Context, userID uuid.UUID) error {
+	freezeSources, err := s.ledger.ListFreezeSources(ctx, userID)
+	if len(freezeSources) > 0 {
+		return ledger.ErrAccountFrozen
+	}
+	return err
+}
+
 // GetPayment returns a payment of userID. Another user's is problem.ErrNotFound.
 func (s *Service) GetPayment(ctx context.Context, userID, paymentID uuid.UUID) (Payment, error) {
 	return s.store.getPayment(ctx, userID, paymentID)
+}
+
+// ListLatestBeneficiaryPayments returns, for each country and channel, the latest pending or
+// successful payment of userID that names a beneficiary.
+func (s *Service) ListLatestBeneficiaryPayments(ctx context.Context, userID uuid.UUID) ([]Payment, error) {
+	return s.store.listLatestBeneficiaryPayments(ctx, userID)
 }
 
 // SumLimitUsage adds up the pending and successful payments of one type from startTime, per currency.
@@ -205,7 +218,7 @@ func (s *Service) CancelPayment(ctx context.Context, userID, paymentID uuid.UUID
 	case s.provider == nil:
 		return problem.ErrFeatureUnavailable
 	}
-	state, err := s.provider.CancelPayment(ctx, paymentID)
+	state, err := s.provider.CancelPayment(ctx, paymentID, payment.Request)
 	if err != nil {
 		return fmt.Errorf("%w: cancel payment_id=%s: %w", problem.ErrServiceUnavailable, paymentID, err)
 	}

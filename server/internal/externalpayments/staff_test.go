@@ -39,11 +39,17 @@ func TestReversal_OfCashOutRefundsFee(t *testing.T) {
 	f.requireOutcome(t, ledger.StatusReversed, initialTotals)
 }
 
-func TestReversal_RefusesPendingPayoutAndTopUp(t *testing.T) {
+func TestReversal_RejectsPendingPayout(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
 	f.CreateStaff().ReverseTransaction(f.createPickup().ID).RequireProblem("not_reversible")
+}
+
+func TestReversal_RejectsTopUp(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
 	f.CreateStaff().ReverseTransaction(f.createTopUp().ID).RequireProblem("not_reversible")
 }
 

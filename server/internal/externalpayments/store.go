@@ -60,6 +60,24 @@ func (s store) sumLimitUsage(
 	return usages, database.WrapError(err, "sum limit usage user_id=%s", userID)
 }
 
+func (s store) listLatestBeneficiaryPayments(ctx context.Context, userID uuid.UUID) ([]Payment, error) {
+	var latestPayments []Payment
+	err := s.db.Conn(ctx).Raw(`
+		SELECT DISTINCT ON (country, request->>'channel') * FROM external_payments
+		WHERE user_id = ? AND type = 'cashout' AND status IN ('pending', 'succeeded') AND request->>'beneficiaryName' IS NOT NULL
+		ORDER BY country, request->>'channel', created_at DESC, id DESC`, userID).Find(&latestPayments).Error
+	return latestPayments, database.WrapError(err, "select latest beneficiary payments user_id=%s", userID)
+}
+
+// markFrozenPayoutsForCancellation also makes them due at lookupTime, once.
+func (s store) markFrozenPayoutsForCancellation(ctx context.Context, lookupTime time.Time) error {
+	err := s.db.Conn(ctx).Exec(`
+		UPDATE external_payments SET is_cancellation_requested = true, next_lookup_at = ?
+		WHERE status = 'pending' AND type <> 'topup' AND NOT is_cancellation_requested
+			AND user_id IN (SELECT user_id FROM account_freezes)`, lookupTime).Error
+	return database.WrapError(err, "mark payouts of frozen users for cancellation")
+}
+
 func (s store) listDuePayments(ctx context.Context, now time.Time, limit int) ([]Payment, error) {
 	var duePayments []Payment
 	err := s.db.Conn(ctx).Where("status = 'pending' AND next_lookup_at <= ?", now).

@@ -92,9 +92,10 @@ func (c *Client) GetPayment(ctx context.Context, paymentID uuid.UUID) (payment P
 	return payment, err
 }
 
-// CancelPayment cancels the payment if it is pending, and returns its state either way.
-func (c *Client) CancelPayment(ctx context.Context, paymentID uuid.UUID) (payment Payment, err error) {
-	err = c.sendRequest(ctx, http.MethodPost, "/v1/payments/"+paymentID.String()+"/cancel", nil, &payment)
+// CancelPayment cancels the payment if that is still possible, and returns its state either way. The
+// provider stores an unknown paymentID as cancelled.
+func (c *Client) CancelPayment(ctx context.Context, paymentID uuid.UUID, request PaymentRequest) (payment Payment, err error) {
+	err = c.sendRequest(ctx, http.MethodPost, "/v1/payments/"+paymentID.String()+"/cancel", request, &payment)
 	return payment, err
 }
 
