@@ -22,6 +22,8 @@ CREATE TABLE loans (
     time_zone                text        NOT NULL,
     disbursal_date           date,
     disbursal_transaction_id uuid,
+    -- The sum of each day's repayments, keyed by the number of days since disbursal_date.
+    repaid_minor_by_day      jsonb,
     overdue_at               timestamptz,
     overdue_notified_at      timestamptz,
     created_at               timestamptz NOT NULL,

@@ -46,7 +46,7 @@ func (s *Service) CreateLoan(ctx context.Context, userID, idempotencyKey uuid.UU
 		}
 		if len(existingLoans) > 0 {
 			loan = existingLoans[0]
-			if loan.Currency != terms.Currency || loan.PrincipalMinor != terms.PrincipalMinor || loan.TermMonths != terms.TermMonths {
+			if !loan.hasTerms(terms) {
 				return payments.ErrIdempotencyKeyReused
 			}
 			return nil
@@ -99,7 +99,7 @@ func (s *Service) buildApplication(ctx context.Context, userID uuid.UUID, terms 
 		location:       time.UTC,
 	}
 	// The amounts do not depend on the date, so a schedule that is valid now is valid at approval.
-	_, err = buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, loan.CreatedAt)
+	err = amortization{principalMinor: loan.PrincipalMinor, aprPercent: loan.APRPercent, termMonths: loan.TermMonths, disbursalDate: loan.getLocalDate(loan.CreatedAt)}.checkTerm()
 	totalDebtMinor := offer.LimitMinor - availableMinor + loan.PrincipalMinor
 	return loan, totalDebtMinor < offer.AutoApprovalMinor, err
 }
@@ -146,14 +146,8 @@ func (s *Service) scheduleLoan(ctx context.Context, loan *Loan) error {
 	loan.location = user.GetLocation()
 	loan.TimeZone = loan.location.String()
 	loan.DisbursalDate = new(loan.getLocalDate(s.clock.Now()))
-	schedule, err := buildSchedule(loan.PrincipalMinor, loan.APRPercent, loan.TermMonths, *loan.DisbursalDate)
-	if err != nil {
-		return err
-	}
-	for index := range schedule {
-		schedule[index].ID, schedule[index].LoanID = database.NewID(), loan.ID
-	}
-	loan.setSchedule(schedule)
+	loan.RepaidMinorByDay = map[int]int64{}
+	loan.setSchedule(loan.getAmortization().buildSchedule())
 	return nil
 }
 

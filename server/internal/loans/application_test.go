@@ -102,7 +102,41 @@ func TestCreateLoan_RepeatedKeyReturnsSameLoan(t *testing.T) {
 
 	require.Equal(t, map[string]int{"ok": 4}, apptest.CountOutcomes(responses))
 	require.EqualValues(t, 200_00, fixture.maya.GetBalanceMinor(money.EUR))
-	fixture.maya.PayWithKey(key, "/loans", newTerms(101_00)).RequireProblem("idempotency_key_reused")
+}
+
+func TestCreateLoan_RejectsRepeatedKeyWithOtherTerms(t *testing.T) {
+	t.Parallel()
+	fixture, key := newLoanFixture(t), uuid.New()
+	fixture.maya.PayWithKey(key, "/loans", newTerms(100_00)).RequireStatus(http.StatusCreated)
+
+	for _, terms := range []loansapi.LoanTerms{
+		newTerms(101_00),
+		{Currency: money.EUR, PrincipalMinor: 100_00, TermMonths: 6, AprPercent: "12"},
+		{Currency: money.EUR, PrincipalMinor: 100_00, TermMonths: 3, AprPercent: "9"},
+		{Currency: money.USD, PrincipalMinor: 100_00, TermMonths: 3, AprPercent: "12"},
+	} {
+		fixture.maya.PayWithKey(key, "/loans", terms).RequireProblem("idempotency_key_reused")
+	}
+	require.Len(t, fixture.getOverview().Loans, 1)
+}
+
+func TestCreateLoan_AcceptsKeyOfRejectedRequest(t *testing.T) {
+	t.Parallel()
+	fixture, key := newLoanFixture(t), uuid.New()
+	fixture.maya.PayWithKey(key, "/loans", newTerms(3000_01)).RequireProblem("loan_limit_exceeded")
+
+	fixture.maya.PayWithKey(key, "/loans", newTerms(100_00)).RequireStatus(http.StatusCreated)
+}
+
+func TestCreateLoan_RepeatedKeyReturnsLoanAfterOfferChange(t *testing.T) {
+	t.Parallel()
+	fixture, key := newLoanFixture(t), uuid.New()
+	expected := apptest.DecodeBody[loansapi.Loan](fixture.maya.PayWithKey(key, "/loans", newTerms(100_00)))
+	fixture.importOffers("EUR,50,3000,20,3,24,")
+
+	actual := apptest.DecodeBody[loansapi.Loan](fixture.maya.PayWithKey(key, "/loans", newTerms(100_00)))
+
+	require.Equal(t, expected, actual)
 }
 
 func TestCreateLoan_RejectsEleventhOpenLoan(t *testing.T) {
@@ -123,17 +157,26 @@ func TestCreateLoan_RejectsFrozenAccount(t *testing.T) {
 	fixture.maya.Pay("/loans", newTerms(50_00)).RequireProblem("account_frozen")
 }
 
-func TestOverdueLoan_BlocksApplicationAndApprovalUntilPaid(t *testing.T) {
+func TestOverdueLoan_BlocksApplicationUntilPaid(t *testing.T) {
 	t.Parallel()
 	fixture := newLoanFixture(t)
-	loan, application := fixture.createActiveLoan(), fixture.applyForLoan(50_00)
+	loan := fixture.createActiveLoan()
 	fixture.server.Clock.Advance(32 * day)
-
 	fixture.maya.Pay("/loans", newTerms(50_00)).RequireProblem("loan_overdue")
-	fixture.approveLoan(application).RequireProblem("loan_overdue")
+
 	fixture.repayLoan(loan, 340_02).RequireStatus(http.StatusCreated)
 
 	fixture.maya.Pay("/loans", newTerms(50_00)).RequireStatus(http.StatusCreated)
+}
+
+func TestOverdueLoan_BlocksApproval(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	fixture.createActiveLoan()
+	application := fixture.applyForLoan(50_00)
+	fixture.server.Clock.Advance(32 * day)
+
+	fixture.approveLoan(application).RequireProblem("loan_overdue")
 }
 
 func TestApproveLoan_DisbursesOnce(t *testing.T) {

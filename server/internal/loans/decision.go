@@ -7,6 +7,7 @@ import (
 
 	"tidewire/server/internal/api/loansapi"
 	"tidewire/server/internal/platform/pagination"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 )
 
@@ -89,18 +90,13 @@ func (s *Service) ListLoans(
 	if err != nil {
 		return result, err
 	}
-	userIDs := make([]uuid.UUID, len(loans))
-	for index, loan := range loans {
-		userIDs[index] = loan.UserID
-	}
-	summaries, err := s.users.GetSummaries(ctx, userIDs)
+	summaries, err := s.users.GetSummaries(ctx, sliceutil.Map(loans, func(loan Loan) uuid.UUID { return loan.UserID }))
 	if err != nil {
 		return result, err
 	}
-	items := make([]loansapi.StaffLoan, len(loans))
-	for index, loan := range loans {
-		items[index] = loansapi.StaffLoan{User: summaries[loan.UserID], Loan: loan.ToAPI(s.clock.Now())}
-	}
+	items := sliceutil.Map(loans, func(loan Loan) loansapi.StaffLoan {
+		return loansapi.StaffLoan{User: summaries[loan.UserID], Loan: loan.ToAPI(s.clock.Now())}
+	})
 	return pagination.BuildPage(page, items, func(item loansapi.StaffLoan) pagination.TimeKey {
 		return pagination.TimeKey{Time: item.Loan.CreatedAt, ID: item.Loan.ID}
 	})

@@ -7,6 +7,7 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -71,15 +72,11 @@ func (h handler) RepayLoan(ctx context.Context, request loansapi.RepayLoanReques
 }
 
 func (h handler) ListConfiguredLoanOffers(ctx context.Context, _ loansapi.ListConfiguredLoanOffersRequestObject) (loansapi.ListConfiguredLoanOffersResponseObject, error) {
-	offers, err := h.service.store.listOffers(ctx)
+	offers, err := h.service.ListOffers(ctx)
 	if err != nil {
 		return nil, err
 	}
-	items := make([]loansapi.ConfiguredLoanOffer, len(offers))
-	for index, offer := range offers {
-		items[index] = loansapi.ConfiguredLoanOffer{Offer: offer.toAPI(offer.LimitMinor), AutoApprovalMinor: offer.AutoApprovalMinor}
-	}
-	return loansapi.ListConfiguredLoanOffers200JSONResponse{Items: items}, nil
+	return loansapi.ListConfiguredLoanOffers200JSONResponse{Items: sliceutil.Map(offers, Offer.toStaffAPI)}, nil
 }
 
 func (h handler) ListStaffLoans(ctx context.Context, request loansapi.ListStaffLoansRequestObject) (loansapi.ListStaffLoansResponseObject, error) {

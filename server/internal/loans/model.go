@@ -10,6 +10,7 @@ import (
 	"tidewire/server/internal/ledger"
 	"tidewire/server/internal/money"
 	"tidewire/server/internal/platform/civil"
+	"tidewire/server/internal/platform/database"
 )
 
 // Loan is an application and, once it is paid out, the debt.
@@ -30,6 +31,8 @@ type Loan struct {
 	TimeZone               string
 	DisbursalDate          *time.Time
 	DisbursalTransactionID *uuid.UUID
+	// RepaidMinorByDay is keyed by the number of days since DisbursalDate.
+	RepaidMinorByDay map[int]int64 `gorm:"serializer:json"`
 	// OverdueAt is when the oldest unpaid instalment becomes late.
 	OverdueAt *time.Time
 	Schedule  Schedule `gorm:"-"`
@@ -46,6 +49,16 @@ func (l *Loan) getAccount() ledger.Account {
 	return ledger.Account{Kind: ledger.KindLoanBook, OwnerID: l.ID}
 }
 
+func (l *Loan) hasTerms(terms loansapi.LoanTerms) bool {
+	return terms.Currency == l.Currency && terms.PrincipalMinor == l.PrincipalMinor &&
+		terms.TermMonths == l.TermMonths && hasRate(terms, l.APRPercent)
+}
+
+func hasRate(terms loansapi.LoanTerms, expectedAPRPercent decimal.Decimal) bool {
+	aprPercent, err := decimal.NewFromString(terms.AprPercent)
+	return err == nil && aprPercent.Equal(expectedAPRPercent)
+}
+
 func (l *Loan) getStatus(now time.Time) loansapi.LoanStatus {
 	if l.OverdueAt != nil && !now.Before(*l.OverdueAt) {
 		return loansapi.LoanStatusOverdue
@@ -53,12 +66,16 @@ func (l *Loan) getStatus(now time.Time) loansapi.LoanStatus {
 	return l.Status
 }
 
+func (l *Loan) getAmortization() amortization {
+	return amortization{l.PrincipalMinor, l.APRPercent, l.TermMonths, *l.DisbursalDate, l.RepaidMinorByDay}
+}
+
 // getPayoffSchedule returns the schedule of a repayment in full at now.
 func (l *Loan) getPayoffSchedule(now time.Time) Schedule {
 	if l.Status != loansapi.LoanStatusActive {
 		return nil
 	}
-	return l.Schedule.waiveFutureInterest(*l.DisbursalDate, l.getLocalDate(now))
+	return l.getAmortization().buildScheduleUntil(l.getLocalDate(now))
 }
 
 // getOutstandingMinor returns the unpaid principal. Interest paid before it has accrued reduces it.
@@ -66,8 +83,16 @@ func (l *Loan) getOutstandingMinor(now time.Time) int64 {
 	return min(l.Schedule.sumUnpaidPrincipalMinor(), l.getPayoffSchedule(now).sumRemainingMinor())
 }
 
-// setSchedule also derives Status and OverdueAt.
+// setSchedule keeps the ID of each existing instalment, and derives Status and OverdueAt.
 func (l *Loan) setSchedule(schedule Schedule) {
+	for index := range schedule {
+		schedule[index].LoanID = l.ID
+		if index < len(l.Schedule) {
+			schedule[index].ID = l.Schedule[index].ID
+		} else {
+			schedule[index].ID = database.NewID()
+		}
+	}
 	l.Schedule, l.Status, l.OverdueAt = schedule, loansapi.LoanStatusRepaid, nil
 	if unpaid := schedule.listUnpaid(); len(unpaid) > 0 {
 		l.Status, l.OverdueAt = loansapi.LoanStatusActive, new(civil.GetStartOfDay(unpaid[0].DueDate.AddDate(0, 0, 1), l.location))

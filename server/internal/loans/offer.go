@@ -47,9 +47,12 @@ func (o Offer) toAPI(availableMinor int64) loansapi.LoanOffer {
 	}
 }
 
+func (o Offer) toStaffAPI() loansapi.ConfiguredLoanOffer {
+	return loansapi.ConfiguredLoanOffer{Offer: o.toAPI(o.LimitMinor), AutoApprovalMinor: o.AutoApprovalMinor}
+}
+
 func (o Offer) matchesTerms(terms loansapi.LoanTerms) bool {
-	aprPercent, err := decimal.NewFromString(terms.AprPercent)
-	return err == nil && aprPercent.Equal(o.APRPercent) && terms.Currency == o.Currency &&
+	return hasRate(terms, o.APRPercent) && terms.Currency == o.Currency &&
 		terms.TermMonths >= o.MinTermMonths && terms.TermMonths <= o.MaxTermMonths
 }
 
@@ -69,6 +72,11 @@ func (o Offer) getAvailableMinor(openLoans []Loan, rates fx.RateTable, now time.
 		availableMinor -= debtMinor
 	}
 	return availableMinor
+}
+
+// ListOffers returns the offers in currency order.
+func (s *Service) ListOffers(ctx context.Context) ([]Offer, error) {
+	return s.store.listOffers(ctx)
 }
 
 // NewOfferImport returns the import of loan offers.

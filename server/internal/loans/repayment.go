@@ -12,8 +12,8 @@ import (
 	"tidewire/server/internal/payments"
 )
 
-// RepayLoan pays the oldest instalments first. Today's payoff amount closes the loan and waives the
-// interest that has not accrued.
+// RepayLoan pays the oldest instalments first, and the amount bears no interest from today. Today's
+// payoff amount closes the loan.
 func (s *Service) RepayLoan(ctx context.Context, userID, loanID uuid.UUID, repayment loansapi.LoanRepayment) (ledger.Transaction, error) {
 	return s.payments.Execute(ctx, userID, func(ctx context.Context) (ledger.Transaction, error) {
 		loan, err := s.lockLoan(ctx, userID, loanID)
@@ -45,16 +45,18 @@ func (s *Service) applyRepayment(loan *Loan, repayment loansapi.LoanRepayment) e
 	if loan.Status != loansapi.LoanStatusActive {
 		return ErrNotRepayable.WithDetail("loan has status=%s, expected active", loan.Status)
 	}
-	payoffSchedule := loan.getPayoffSchedule(s.clock.Now())
-	payoffMinor := payoffSchedule.sumRemainingMinor()
-	schedule := loan.Schedule
-	if repayment.AmountMinor == payoffMinor {
-		schedule = payoffSchedule
-	} else if repayment.AmountMinor > payoffMinor || (repayment.IsPayoff != nil && *repayment.IsPayoff) {
+	now := s.clock.Now()
+	payoffMinor := loan.getPayoffSchedule(now).sumRemainingMinor()
+	isPayoff, expectsPayoff := repayment.AmountMinor == payoffMinor, repayment.IsPayoff != nil && *repayment.IsPayoff
+	if repayment.AmountMinor > payoffMinor || (expectsPayoff && !isPayoff) {
 		return ErrPayoffMismatch.WithParameter("payoff", money.New(loan.Currency, payoffMinor))
 	}
-	schedule.applyPayment(repayment.AmountMinor)
-	loan.setSchedule(schedule)
+	loan.RepaidMinorByDay[loan.getAmortization().getDayIndex(loan.getLocalDate(now))] += repayment.AmountMinor
+	if isPayoff {
+		loan.setSchedule(loan.getPayoffSchedule(now))
+	} else {
+		loan.setSchedule(loan.getAmortization().buildSchedule())
+	}
 	return nil
 }
 

@@ -45,6 +45,37 @@ func TestRepayLoan_OnScheduleClosesLoanAndBooksInterest(t *testing.T) {
 	require.Zero(t, fixture.server.GetBalanceMinor(ledger.Account{Kind: ledger.KindLoanBook, OwnerID: loan.ID}, money.EUR))
 }
 
+func TestRepayLoan_EarlyPartLowersInterestPaid(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	loan := fixture.createActiveLoan()
+
+	fixture.repayLoan(loan, 400_00).RequireStatus(http.StatusCreated)
+	fixture.server.Clock.Advance(59 * day)
+	fixture.repayLoan(loan, 280_04).RequireStatus(http.StatusCreated)
+	fixture.server.Clock.Advance(31 * day)
+	fixture.repayLoan(loan, 335_34).RequireStatus(http.StatusCreated)
+
+	require.EqualValues(t, 15_38, fixture.server.GetBalanceMinor(ledger.Account{Kind: ledger.KindFees}, money.EUR))
+	require.Zero(t, fixture.server.GetBalanceMinor(ledger.Account{Kind: ledger.KindLoanBook, OwnerID: loan.ID}, money.EUR))
+}
+
+func TestRepayLoan_RemovesInstalmentsThatSavedInterestCovers(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	terms := newTerms(3000_00)
+	terms.TermMonths = 24
+	loan := apptest.DecodeBody[loansapi.Loan](fixture.maya.Pay("/loans", terms))
+	fixture.approveLoan(loan).RequireStatus(http.StatusOK)
+
+	fixture.repayLoan(loan, 2999_99).RequireStatus(http.StatusCreated)
+
+	// Without interest, 3,000.00 is 21 instalments of 141.22 and one of 34.38.
+	actual := fixture.getLoan(loan).Instalments
+	require.Len(t, actual, 22)
+	require.EqualValues(t, 34_38, actual[21].AmountMinor)
+}
+
 func TestRepayLoan_InFullWaivesInterestThatHasNotAccrued(t *testing.T) {
 	t.Parallel()
 	fixture := newLoanFixture(t)
@@ -165,6 +196,20 @@ func TestListUnpaidInstalments_ReturnsRemainders(t *testing.T) {
 	require.Len(t, actual, 2)
 	require.Equal(t, money.New(money.EUR, 280_04), actual[0].Remaining)
 	require.Equal(t, time.Date(2027, time.March, 8, 0, 0, 0, 0, time.UTC), actual[0].DueDate)
+}
+
+func TestListUnpaidInstalments_KeepsIDsAcrossRepayment(t *testing.T) {
+	t.Parallel()
+	fixture := newLoanFixture(t)
+	loan := fixture.createActiveLoan()
+	before, err := fixture.server.App.Loans.ListUnpaidInstalments(t.Context(), fixture.maya.ID)
+	require.NoError(t, err)
+
+	fixture.repayLoan(loan, 400_00).RequireStatus(http.StatusCreated)
+
+	after, err := fixture.server.App.Loans.ListUnpaidInstalments(t.Context(), fixture.maya.ID)
+	require.NoError(t, err)
+	require.Equal(t, before[2].ID, after[1].ID)
 }
 
 func TestChangeHook_FailureRollsRepaymentBack(t *testing.T) {

@@ -39,10 +39,13 @@ func (s store) replaceOffers(ctx context.Context, offers []Offer) error {
 
 func (s store) upsertLoan(ctx context.Context, loan Loan) error {
 	err := s.db.Conn(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&loan).Error
-	if err == nil && len(loan.Schedule) > 0 {
-		err = s.db.Conn(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&loan.Schedule).Error
+	if err != nil || len(loan.Schedule) == 0 {
+		return database.WrapError(err, "upsert loan id=%s", loan.ID)
 	}
-	return database.WrapError(err, "upsert loan id=%s", loan.ID)
+	if err := s.db.Conn(ctx).Exec("DELETE FROM instalments WHERE loan_id = ?", loan.ID).Error; err != nil {
+		return database.WrapError(err, "delete instalments loan_id=%s", loan.ID)
+	}
+	return database.WrapError(s.db.Conn(ctx).Create(&loan.Schedule).Error, "insert instalments loan_id=%s", loan.ID)
 }
 
 func newNotFoundError(loanID uuid.UUID) error {
