@@ -323,6 +323,10 @@ components:
       $ref: ./domains/funding.yaml#/components/schemas/FundingRequest
     Beneficiary:
       $ref: ./domains/funding.yaml#/components/schemas/Beneficiary
+    RecentBeneficiary:
+      $ref: ./domains/funding.yaml#/components/schemas/RecentBeneficiary
+    RecentBeneficiaryList:
+      $ref: ./domains/funding.yaml#/components/schemas/RecentBeneficiaryList
     FxErrorCode:
       $ref: ./domains/fx.yaml#/components/schemas/FxErrorCode
     ExchangeRate:
@@ -791,6 +795,8 @@ paths:
     $ref: ./domains/funding.yaml#/paths/~1country-rules
   /funding-allowance:
     $ref: ./domains/funding.yaml#/paths/~1funding-allowance
+  /recent-beneficiaries:
+    $ref: ./domains/funding.yaml#/paths/~1recent-beneficiaries
   /top-ups:
     $ref: ./domains/funding.yaml#/paths/~1top-ups
   /cash-outs:

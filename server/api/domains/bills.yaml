@@ -175,6 +175,10 @@ components:
         amountMinor: { $ref: './common.yaml#/components/schemas/PositiveAmountMinor' }
         quoteId: { type: string, format: uuid }
         nickname: { $ref: '#/components/schemas/BillerNickname' }
+        savedBillerId:
+          description: This saved biller takes `fieldValues`, if no payment to it has completed.
+          type: string
+          format: uuid
     SavedBiller:
       type: object
       required: [id, nickname, biller, fieldValues]

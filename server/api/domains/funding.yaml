@@ -34,6 +34,16 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/FundingAllowance' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
+  /recent-beneficiaries:
+    get:
+      operationId: listRecentBeneficiaries
+      responses:
+        '200':
+          description: That of the latest pending or completed cash-out, for each country and channel.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RecentBeneficiaryList' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
   /top-ups:
     post:
       operationId: createTopUp
@@ -169,3 +179,15 @@ components:
         name: { $ref: './common.yaml#/components/schemas/DisplayName' }
         accountNumber: { type: string, maxLength: 50, x-go-type-skip-optional-pointer: true }
         bankCode: { type: string, maxLength: 20, x-go-type-skip-optional-pointer: true }
+    RecentBeneficiary:
+      type: object
+      required: [country, channel, beneficiary]
+      properties:
+        country: { $ref: './common.yaml#/components/schemas/CountryCode' }
+        channel: { $ref: '#/components/schemas/FundingChannel' }
+        beneficiary: { $ref: '#/components/schemas/Beneficiary' }
+    RecentBeneficiaryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecentBeneficiary' } }

@@ -7,6 +7,7 @@ import (
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/pagination"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -35,11 +36,7 @@ func (h handler) ListBillersForStaff(ctx context.Context, request billsapi.ListB
 	if err != nil {
 		return nil, err
 	}
-	items := make([]billsapi.Biller, len(page.Items))
-	for index, biller := range page.Items {
-		items[index] = biller.ToAPI()
-	}
-	return billsapi.ListBillersForStaff200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+	return billsapi.ListBillersForStaff200JSONResponse{Items: sliceutil.Map(page.Items, Biller.ToAPI), NextCursor: page.NextCursor}, nil
 }
 
 func (h handler) GetBiller(ctx context.Context, request billsapi.GetBillerRequestObject) (billsapi.GetBillerResponseObject, error) {
@@ -63,11 +60,7 @@ func (h handler) ListSavedBillers(ctx context.Context, _ billsapi.ListSavedBille
 	if err != nil {
 		return nil, err
 	}
-	items := make([]billsapi.SavedBiller, len(savedBillers))
-	for index, saved := range savedBillers {
-		items[index] = saved.ToAPI()
-	}
-	return billsapi.ListSavedBillers200JSONResponse{Items: items}, nil
+	return billsapi.ListSavedBillers200JSONResponse{Items: sliceutil.Map(savedBillers, SavedBiller.ToAPI)}, nil
 }
 
 func (h handler) RenameSavedBiller(ctx context.Context, request billsapi.RenameSavedBillerRequestObject) (billsapi.RenameSavedBillerResponseObject, error) {

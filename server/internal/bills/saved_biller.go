@@ -83,6 +83,14 @@ func (s *Service) saveBiller(ctx context.Context, userID uuid.UUID, request bill
 	return err
 }
 
+// correctSavedBiller replaces a mistyped account, which was saved with a payment that was then declined.
+func (s *Service) correctSavedBiller(ctx context.Context, userID uuid.UUID, request billsapi.BillPaymentRequest) error {
+	if err := s.ledger.LockOwner(ctx, userID); err != nil {
+		return err
+	}
+	return s.store.updateUnpaidFieldValues(ctx, SavedBiller{ID: *request.SavedBillerID, UserID: userID, BillerID: request.BillerID, FieldValues: request.FieldValues})
+}
+
 // RecordCompletedPayment updates the saved biller that payment went to, if there is one.
 func (s *Service) RecordCompletedPayment(ctx context.Context, payment externalpayments.Payment) error {
 	if payment.BillerID == nil {

@@ -44,6 +44,20 @@ func (s store) upsertSavedBiller(ctx context.Context, saved SavedBiller) error {
 	return database.WrapError(err, "upsert saved biller user_id=%s", saved.UserID)
 }
 
+// updateUnpaidFieldValues has no effect if saved has been paid, or another saved biller has its values.
+func (s store) updateUnpaidFieldValues(ctx context.Context, saved SavedBiller) error {
+	fieldValues, err := json.Marshal(saved.FieldValues)
+	if err != nil {
+		return fmt.Errorf("encode field values saved_biller_id=%s: %w", saved.ID, err)
+	}
+	_, err = s.db.SQL(ctx).ExecContext(ctx, `
+		UPDATE saved_billers SET field_values = $4
+		WHERE id = $1 AND user_id = $2 AND biller_id = $3 AND last_paid_at IS NULL
+			AND NOT EXISTS (SELECT FROM saved_billers WHERE user_id = $2 AND biller_id = $3 AND field_values = $4)`,
+		saved.ID, saved.UserID, saved.BillerID, fieldValues)
+	return database.WrapError(err, "update field values of saved biller id=%s", saved.ID)
+}
+
 // updateLastPayment changes the saved biller of payment, unless it records a later one.
 func (s store) updateLastPayment(ctx context.Context, payment externalpayments.Payment, amountMinor *int64, paidAt *time.Time) error {
 	fieldValues, err := json.Marshal(payment.Request.BillerFields)

@@ -11,6 +11,7 @@ import (
 	"tidewire/server/internal/api/billsapi"
 	"tidewire/server/internal/apptest"
 	"tidewire/server/internal/gateways/provider"
+	"tidewire/server/internal/money"
 )
 
 func listSavedBillers(user *apptest.User) []billsapi.SavedBiller {
@@ -36,6 +37,49 @@ func TestPayBill_SavesOneAccountOnce(t *testing.T) {
 	require.Len(t, actual, 1)
 	require.Equal(t, "Mum’s electricity", actual[0].Nickname)
 	require.Equal(t, "Luzon Light", actual[0].Biller.Name)
+}
+
+// payFirstSavedBiller pays 100.00 PHP to account from the form of Maya's first saved biller.
+func (f fixture) payFirstSavedBiller(payer *apptest.User, account string) {
+	request := f.buildRequest(100_00)
+	request.FieldValues["account"], request.SavedBillerID = account, &listSavedBillers(f.maya)[0].ID
+	payer.Pay("/bill-payments", request).RequireStatus(http.StatusCreated)
+}
+
+func (f fixture) saveDeclinedBiller() {
+	f.Provider.SetBehavior(fakeprovider.Behavior{Status: provider.StatusDeclined})
+	f.saveBiller("Mum")
+	f.Provider.SetBehavior(fakeprovider.Behavior{})
+}
+
+func TestPayBill_CorrectsAccountOfDeclinedSavedBiller(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.saveDeclinedBiller()
+
+	f.payFirstSavedBiller(f.maya, "00184472")
+
+	require.Equal(t, "00184472", listSavedBillers(f.maya)[0].FieldValues["account"])
+}
+
+func TestPayBill_KeepsAccountOfPaidSavedBiller(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.saveBiller("Mum")
+
+	f.payFirstSavedBiller(f.maya, "00184472")
+
+	require.Equal(t, "00184471", listSavedBillers(f.maya)[0].FieldValues["account"])
+}
+
+func TestPayBill_KeepsSavedBillerOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.saveDeclinedBiller()
+
+	f.payFirstSavedBiller(f.CreateUser("Leo", money.New(money.PHP, 100_00)), "00184472")
+
+	require.Equal(t, "00184471", listSavedBillers(f.maya)[0].FieldValues["account"])
 }
 
 func TestSavedBiller_RecordsLatestCompletedAmount(t *testing.T) {

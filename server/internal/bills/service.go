@@ -73,6 +73,11 @@ func (s *Service) PayBill(ctx context.Context, userID uuid.UUID, request billsap
 		if request.FieldValues, err = biller.parseFieldValues(request.FieldValues); err != nil {
 			return order, err
 		}
+		if request.SavedBillerID != nil {
+			if err := s.correctSavedBiller(ctx, userID, request); err != nil {
+				return order, err
+			}
+		}
 		if request.Nickname != nil {
 			if err := s.saveBiller(ctx, userID, request); err != nil {
 				return order, err

@@ -99,6 +99,11 @@ func TestTopUp_IsUnavailableWithoutProvider(t *testing.T) {
 	maya := apptest.NewServer(t).CreateUser("Maya")
 
 	maya.Pay("/top-ups", fixture{}.buildCardRequest(100_00, 50)).RequireProblem("feature_unavailable")
+}
+
+func TestGetConfig_ReportsMissingProvider(t *testing.T) {
+	t.Parallel()
+	maya := apptest.NewServer(t).CreateUser("Maya")
 
 	require.False(t, apptest.DecodeBody[systemapi.PublicConfig](maya.Get("/config")).Features.PaymentProvider)
 }

@@ -6,6 +6,7 @@ import (
 	"tidewire/server/internal/api/fundingapi"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -18,28 +19,27 @@ func RegisterRoutes(router *httpapi.Router, service *Service) {
 }
 
 func (h handler) ListCountryRules(ctx context.Context, _ fundingapi.ListCountryRulesRequestObject) (fundingapi.ListCountryRulesResponseObject, error) {
-	items, err := h.listRuleItems(ctx)
+	rules, err := h.service.ListCountryRules(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return fundingapi.ListCountryRules200JSONResponse{Items: items}, nil
+	return fundingapi.ListCountryRules200JSONResponse{Items: sliceutil.Map(rules, CountryRule.ToAPI)}, nil
 }
 
 func (h handler) ListCountryRulesForStaff(ctx context.Context, _ fundingapi.ListCountryRulesForStaffRequestObject) (fundingapi.ListCountryRulesForStaffResponseObject, error) {
-	items, err := h.listRuleItems(ctx)
+	rules, err := h.service.ListCountryRules(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return fundingapi.ListCountryRulesForStaff200JSONResponse{Items: items}, nil
+	return fundingapi.ListCountryRulesForStaff200JSONResponse{Items: sliceutil.Map(rules, CountryRule.ToAPI)}, nil
 }
 
-func (h handler) listRuleItems(ctx context.Context) ([]fundingapi.CountryRule, error) {
-	rules, err := h.service.ListCountryRules(ctx)
-	items := make([]fundingapi.CountryRule, len(rules))
-	for index, rule := range rules {
-		items[index] = rule.ToAPI()
+func (h handler) ListRecentBeneficiaries(ctx context.Context, _ fundingapi.ListRecentBeneficiariesRequestObject) (fundingapi.ListRecentBeneficiariesResponseObject, error) {
+	items, err := h.service.ListRecentBeneficiaries(ctx, requestctx.GetUserID(ctx))
+	if err != nil {
+		return nil, err
 	}
-	return items, err
+	return fundingapi.ListRecentBeneficiaries200JSONResponse{Items: items}, nil
 }
 
 func (h handler) GetFundingAllowance(ctx context.Context, request fundingapi.GetFundingAllowanceRequestObject) (fundingapi.GetFundingAllowanceResponseObject, error) {

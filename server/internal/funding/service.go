@@ -19,6 +19,7 @@ import (
 	"tidewire/server/internal/platform/clock"
 	"tidewire/server/internal/platform/database"
 	"tidewire/server/internal/platform/problem"
+	"tidewire/server/internal/platform/sliceutil"
 	"tidewire/server/internal/platform/usertext"
 )
 
@@ -64,6 +65,19 @@ func (s *Service) SetCountryRules(ctx context.Context, rules []CountryRule) erro
 // ListCountryRules returns the rules that offer at least one channel, in country order.
 func (s *Service) ListCountryRules(ctx context.Context) ([]CountryRule, error) {
 	return s.store.listCountryRules(ctx)
+}
+
+// ListRecentBeneficiaries returns the latest beneficiary of userID for each country and channel.
+func (s *Service) ListRecentBeneficiaries(ctx context.Context, userID uuid.UUID) ([]fundingapi.RecentBeneficiary, error) {
+	cashOuts, err := s.externalPayments.ListLatestBeneficiaryPayments(ctx, userID)
+	return sliceutil.Map(cashOuts, func(cashOut externalpayments.Payment) fundingapi.RecentBeneficiary {
+		request := cashOut.Request
+		return fundingapi.RecentBeneficiary{
+			Country:     request.Country,
+			Channel:     fundingapi.FundingChannel(request.Channel),
+			Beneficiary: fundingapi.Beneficiary{Name: request.BeneficiaryName, AccountNumber: request.AccountNumber, BankCode: request.BankCode},
+		}
+	}), err
 }
 
 // CreatePayment executes a top-up or cash-out once per idempotency key.

@@ -6,6 +6,7 @@ import (
 	"tidewire/server/internal/api/linkedmethodsapi"
 	"tidewire/server/internal/platform/httpapi"
 	"tidewire/server/internal/platform/requestctx"
+	"tidewire/server/internal/platform/sliceutil"
 )
 
 type handler struct {
@@ -22,11 +23,7 @@ func (h handler) ListLinkedMethods(ctx context.Context, _ linkedmethodsapi.ListL
 	if err != nil {
 		return nil, err
 	}
-	items := make([]linkedmethodsapi.LinkedMethod, len(methods))
-	for index, method := range methods {
-		items[index] = method.ToAPI()
-	}
-	return linkedmethodsapi.ListLinkedMethods200JSONResponse{Items: items}, nil
+	return linkedmethodsapi.ListLinkedMethods200JSONResponse{Items: sliceutil.Map(methods, Method.ToAPI)}, nil
 }
 
 func (h handler) CreateCardSetup(ctx context.Context, _ linkedmethodsapi.CreateCardSetupRequestObject) (linkedmethodsapi.CreateCardSetupResponseObject, error) {

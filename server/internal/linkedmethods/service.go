@@ -1,3 +1,5 @@
+// Package linkedmethods owns the cards and external wallets that users link through the provider.
+// It stores the provider's token and never receives a card number.
 package linkedmethods
 
 import (
