@@ -1,7 +1,7 @@
 import { getButton, getText, openTab, pressButton, typePin } from '../support/actions';
-import { captureScreen } from '../support/capture';
+import { captureFormErrors, captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { fillField, pickOption } from '../support/funding';
+import { DECLINED_CARD, fillField, pickOption, submitCardForm } from '../support/funding';
 
 test.use({ isSeeded: true });
 
@@ -10,7 +10,7 @@ test('top up', async ({ server, openApp }) => {
   await pressButton(page, 'Top up');
   await fillField(page, 'Amount', '1234567890');
   await captureScreen(page, 'top-up-over-limit');
-  await pressButton(page, '€200');
+  await fillField(page, 'Amount', '200');
   await captureScreen(page, 'top-up');
   await pressButton(page, 'Top up €200.00');
   await captureScreen(page, 'top-up-review');
@@ -39,12 +39,11 @@ test('cash out', async ({ server, openApp }) => {
     path: '/cash-out?country=GB&channel=bank&amountMinor=10000',
   });
   await pressButton(page, 'Cash out £100.00');
-  await pressButton(page, 'Review');
-  await captureScreen(page, 'cash-out-bank-errors');
+  await captureFormErrors(getButton(page, 'Review'), 'cash-out-bank-errors');
   await pressButton(page, 'Back');
   await pickOption(page, /^United Kingdom/, /^Philippines/);
   await pickOption(page, /^Bank account/, /^Cash pickup/);
-  await pressButton(page, '₱5,000');
+  await fillField(page, 'Amount', '5000');
   await captureScreen(page, 'cash-out');
   await pressButton(page, 'Cash out ₱5,000.00');
   await fillField(page, 'Full name', 'Rosa Santos');
@@ -53,20 +52,29 @@ test('cash out', async ({ server, openApp }) => {
   await typePin(page);
   await getText(page, 'Pickup code').waitFor();
   await captureScreen(page, 'cash-out-pickup');
+  await pressButton(page, 'Cancel pickup');
+  await captureScreen(page, 'cash-out-cancel');
+  await pressButton(page, 'Yes, cancel it');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'cash-out-cancelled');
 });
 
 test('linked methods', async ({ server, openApp }) => {
   await server.advanceClock(32 * 24 * 3600);
+  // Notifications that are now due would otherwise cover the screen.
+  await server.runJobs();
   const page = await openApp({ user: await server.createSession('maya'), path: '/methods' });
   await pressButton(page, 'Link a wallet');
   await fillField(page, 'Wallet ID', 'maya@wallet.example');
   await captureScreen(page, 'methods-link-wallet');
   await pressButton(page, 'Continue');
   await getText(page, 'Waiting').waitFor();
-  await getText(page, 'Request sent to your wallet').waitFor({ state: 'hidden' });
+  await getText(page, 'Now confirm it in that wallet’s app').waitFor({ state: 'hidden' });
   await captureScreen(page, 'methods');
-  await pressButton(page, /^maya@wallet\.example.*Outside wallet/);
+  await pressButton(page, /^maya@wallet\.example.*External wallet/);
   await captureScreen(page, 'methods-actions');
+  await pressButton(page, 'Remove');
+  await captureScreen(page, 'methods-remove');
 });
 
 test('funding for a new user', async ({ server, openApp }) => {
@@ -76,6 +84,9 @@ test('funding for a new user', async ({ server, openApp }) => {
   });
   await pressButton(page, 'Methods');
   await captureScreen(page, 'methods-empty');
+  await submitCardForm(page, DECLINED_CARD);
+  await getText(page, /Your bank declined this card\./).waitFor();
+  await captureScreen(page, 'methods-card-declined');
   await pressButton(page, 'Back');
   await pressButton(page, 'Top up');
   await captureScreen(page, 'top-up-unsupported');
@@ -92,8 +103,7 @@ test('bills', async ({ server, openApp }) => {
   await captureScreen(page, 'bills-no-match');
   await fillField(page, 'Search providers', '');
   await pressButton(page, /^Bayside Water Water/);
-  await pressButton(page, 'Review');
-  await captureScreen(page, 'bill-form-errors');
+  await captureFormErrors(getButton(page, 'Review'), 'bill-form-errors');
   await pressButton(page, 'Back');
   await pressButton(page, /^Mum’s electricity/);
   await captureScreen(page, 'bill-form');

@@ -72,7 +72,7 @@ export function BillForm({ header, biller, saved, initialFieldValues, initialAmo
             title={saved?.nickname ?? biller.name}
             subtitle={`${saved ? biller.name : t(`bills.categories.${biller.category}`)} · ${formatCountry(biller.country)}`}
             leading={<IconBadge icon={CATEGORY_ICONS[biller.category]} />}
-            trailing={<Flag countryCode={biller.country} diameter={size.iconLarge} />}
+            accessory={<Flag countryCode={biller.country} diameter={size.iconLarge} />}
           />
         </ListGroup>
         {fields.map((field) => (
@@ -127,6 +127,7 @@ export function BillForm({ header, biller, saved, initialFieldValues, initialAmo
               billerId: biller.id,
               fieldValues: reviewedValues.fieldValues,
               nickname: reviewedValues.nickname || undefined,
+              savedBillerId: saved?.id,
               quoteId,
             },
           })

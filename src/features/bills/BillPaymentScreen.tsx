@@ -91,6 +91,7 @@ export function BillPaymentScreen() {
                   icon={ReceiptTextIcon}
                   title={name}
                   message={formatErrorCode('biller_inactive')}
+                  action={{ label: t('bills.browse'), onPress: () => router.dismissTo('/bills') }}
                 />
               )
             }

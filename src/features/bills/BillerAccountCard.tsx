@@ -19,6 +19,7 @@ export function BillerAccountCard({ billerId, fieldValues }: Props) {
     <Card>
       <DetailList
         details={[
+          { label: t('bills.provider'), value: biller.name },
           ...listFieldDetails(biller.fields, fieldValues),
           { label: t('common.country'), value: formatCountry(biller.country) },
         ]}

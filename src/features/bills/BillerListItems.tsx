@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
-import { StatusBadge } from '@/components/StatusBadge';
 import { getDayOffset } from '@/utils/dates';
 import { maskIdentifier } from '@/utils/identifiers';
 
@@ -43,13 +42,8 @@ export function SavedBillerListItem({
       title={saved.nickname}
       subtitle={account ? `${biller.name} · ${maskIdentifier(account.value)}` : biller.name}
       leading={<IconBadge icon={CATEGORY_ICONS[biller.category]} />}
-      trailing={
-        isDueSoon && (
-          <StatusBadge
-            tone="warning"
-            label={dayCount === 0 ? t('bills.dueToday') : t('bills.dueIn', { count: dayCount })}
-          />
-        )
+      badge={
+        isDueSoon ? { tone: 'warning', label: t('bills.dueIn', { count: dayCount }) } : undefined
       }
       hasChevron={!isDueSoon}
       onPress={() => router.push(`/bills/${biller.id}?savedBillerId=${saved.id}`)}

@@ -37,6 +37,7 @@ export function SavedBillerScreen() {
             icon={ReceiptTextIcon}
             title={t('bills.removedTitle')}
             message={t('bills.removeMessage')}
+            action={{ label: t('bills.browse'), onPress: () => router.dismissTo('/bills') }}
           />
         )}
       </QueryView>
@@ -52,8 +53,13 @@ function SavedBillerForm({ saved }: { saved: SavedBiller }) {
   const removal = useDeleteSavedBillerMutation(saved.id);
   const nickname = text.trim();
 
-  function returnToBills() {
+  function closeConfirmation() {
+    removal.reset();
     setIsConfirmingRemoval(false);
+  }
+
+  function returnToBills() {
+    closeConfirmation();
     router.dismissTo('/bills');
   }
 
@@ -85,7 +91,7 @@ function SavedBillerForm({ saved }: { saved: SavedBiller }) {
       />
       <ConfirmationSheet
         isOpen={isConfirmingRemoval}
-        onClose={() => setIsConfirmingRemoval(false)}
+        onClose={closeConfirmation}
         title={t('bills.removeTitle', { name: saved.nickname })}
         message={t('bills.removeMessage')}
         confirmLabel={t('bills.confirmRemoval')}

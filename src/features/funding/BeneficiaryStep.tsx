@@ -10,7 +10,7 @@ import { PaymentScreen } from '@/features/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import type { Schemas } from '@/services/api';
-import { createPersistedUserStore } from '@/store/userStores';
+import { createUserStore } from '@/store/userStores';
 import { normalizeIdentifier } from '@/utils/identifiers';
 
 import { FundingReviewSheet } from './FundingReviewSheet';
@@ -21,11 +21,8 @@ type Beneficiary = Required<Schemas['Beneficiary']>;
 
 const MAX_NAME_LENGTH = 60;
 
-/** The latest entry for each country and channel, so that an IBAN is typed only once. */
-const useBeneficiaryStore = createPersistedUserStore<Partial<Record<string, Beneficiary>>>(
-  'beneficiaries',
-  {},
-);
+/** What was typed for each country and channel. It stays in memory, as it holds bank accounts. */
+const useDraftStore = createUserStore<Partial<Record<string, Beneficiary>>>({});
 
 /** Asks who collects the cash, or whose bank account receives it. */
 export function BeneficiaryStep({ form, onBack }: { form: FundingForm; onBack: () => void }) {
@@ -33,23 +30,24 @@ export function BeneficiaryStep({ form, onBack }: { form: FundingForm; onBack: (
   const { formatMoney } = useFormatter();
   const { displayName } = useProfile();
   const channel = form.option?.channel === 'bank' ? 'bank' : 'cash';
-  const storeKey = `${form.rule.country}.${channel}`;
-  const entry = useBeneficiaryStore((entries) => entries[storeKey]) ?? {
+  const draftKey = `${form.rule.country}.${channel}`;
+  const draft = useDraftStore((drafts) => drafts[draftKey]) ?? {
     name: displayName,
     accountNumber: '',
     bankCode: '',
+    ...form.recentBeneficiary,
   };
-  const { control, getValues, handleSubmit } = useForm({ defaultValues: entry });
+  const { control, getValues, handleSubmit } = useForm({ defaultValues: draft });
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   function leaveStep() {
-    useBeneficiaryStore.setState({ [storeKey]: getValues() });
+    useDraftStore.setState({ [draftKey]: getValues() });
     onBack();
   }
 
   const openReview = () =>
     void handleSubmit((values) => {
-      useBeneficiaryStore.setState({ [storeKey]: values });
+      useDraftStore.setState({ [draftKey]: values });
       setIsReviewOpen(true);
     })();
 
@@ -101,9 +99,9 @@ export function BeneficiaryStep({ form, onBack }: { form: FundingForm; onBack: (
       <FundingReviewSheet
         form={form}
         beneficiary={{
-          name: entry.name.trim(),
-          accountNumber: normalizeIdentifier(entry.accountNumber),
-          bankCode: normalizeIdentifier(entry.bankCode),
+          name: draft.name.trim(),
+          accountNumber: normalizeIdentifier(draft.accountNumber),
+          bankCode: normalizeIdentifier(draft.bankCode),
         }}
         isOpen={isReviewOpen}
         onClose={() => setIsReviewOpen(false)}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { AmountDisplay } from '@/components/AmountDisplay';
-import { AmountField } from '@/components/AmountField';
 import { Card } from '@/components/Card';
+import { CenteredAmountField } from '@/components/CenteredAmountField';
 import { Chip } from '@/components/Chip';
 import { CurrencyChip } from '@/components/CurrencyChip';
-import { DetailList } from '@/components/DetailList';
+import { DetailList, DetailRow } from '@/components/DetailList';
 import { FieldError } from '@/components/FieldError';
 import { CURRENCY_CODES } from '@/config/currencies';
 import { useBalanceMinor } from '@/features/wallet';
@@ -16,6 +15,7 @@ import { spacing } from '@/theme';
 import { formatMoneyParts } from '@/utils/money';
 
 import { listPresetAmountsMinor } from './amounts';
+import { useCashOutPrice } from './useCashOutPrice';
 import type { FundingForm } from './useFundingForm';
 
 export function FundingAmountCard({ form }: { form: FundingForm }) {
@@ -43,6 +43,14 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
     );
   }
 
+  const currencyChip = form.canSelectCurrency && (
+    <CurrencyChip
+      label={t('common.currency')}
+      value={currency}
+      options={CURRENCY_CODES.map((code) => ({ currency: code }))}
+      onSelect={form.selectCurrency}
+    />
+  );
   const presetsMinor = listPresetAmountsMinor(currency);
   const chips = (
     <ScrollView
@@ -52,14 +60,7 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
       style={styles.chipRow}
       contentContainerStyle={styles.chips}
     >
-      {form.canSelectCurrency && (
-        <CurrencyChip
-          label={t('common.currency')}
-          value={currency}
-          options={CURRENCY_CODES.map((code) => ({ currency: code }))}
-          onSelect={form.selectCurrency}
-        />
-      )}
+      {currencyChip}
       {(form.canSelectCurrency ? presetsMinor.slice(0, -1) : presetsMinor).map(renderPreset)}
     </ScrollView>
   );
@@ -70,7 +71,10 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
     },
     { label: t('funding.remaining'), value: remaining ? formatMoney(remaining) : '…' },
   ];
-  if (form.direction === 'cashout' && balanceMinor !== undefined) {
+  const { price, shortfall, isPricing } = useCashOutPrice(form);
+  if (isPricing || (price?.quote && !shortfall)) {
+    details.push({ label: t('funding.cost'), value: price ? formatMoney(price.total) : '…' });
+  } else if (form.direction === 'cashout' && balanceMinor !== undefined) {
     details.push({
       label: t('funding.balance'),
       value: formatMoney({ currency: form.sourceCurrency, amountMinor: balanceMinor }),
@@ -79,36 +83,20 @@ export function FundingAmountCard({ form }: { form: FundingForm }) {
 
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
-      <View>
-        <AmountDisplay money={amount} />
-        <AmountField
-          caretHidden
-          label={t('funding.amount')}
-          value={amountInput.text}
-          onChangeText={amountInput.setText}
-          style={styles.pasteTarget}
-        />
-      </View>
+      <CenteredAmountField label={t('funding.amount')} input={amountInput} />
       <FieldError align="center" message={getErrorMessage()} />
       {!isCompact && chips}
-      <DetailList isInset details={details} />
-      {isCompact && chips}
+      <DetailList isInset={!isCompact} details={details} />
+      {isCompact && currencyChip && (
+        <DetailRow label={t('common.currency')}>{currencyChip}</DetailRow>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  compactCard: { gap: 0, paddingTop: spacing.xs },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  pasteTarget: {
-    position: 'absolute',
-    inset: 0,
-    color: 'transparent',
-    opacity: 0.02,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  compactCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   chipRow: { marginHorizontal: -spacing.lg },
   chips: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { ProviderGate, useLinkedMethodsQuery } from '@/features/methods';
 import { PaymentScreen } from '@/features/payments';
 import { useProfile } from '@/hooks/useProfile';
+import { createPersistedUserStore } from '@/store/userStores';
 
 import { FundingFlow } from './FundingFlow';
 import { listChannels } from './fundingOptions';
@@ -18,6 +19,12 @@ import { type FundingDirection, useCountryRulesQuery } from './queries';
 import type { FundingParams } from './useFundingForm';
 
 const DIRECTIONS = ['topup', 'cashout'] as const;
+
+/** Someone who works abroad tops up in one country and cashes out in another. */
+const useRecentCountryStore = createPersistedUserStore<Partial<Record<FundingDirection, string>>>(
+  'fundingCountries',
+  {},
+);
 
 export function TopUpScreen() {
   return <FundingScreen initialDirection="topup" />;
@@ -32,11 +39,18 @@ function FundingScreen({ initialDirection }: { initialDirection: FundingDirectio
   const params = useLocalSearchParams<FundingParams>();
   const { homeCountry } = useProfile();
   const [direction, setDirection] = useState(initialDirection);
-  const [country, setCountry] = useState(params.country ?? homeCountry);
+  const [selectedCountry, setSelectedCountry] = useState(params.country);
+  const recentCountry = useRecentCountryStore((countries) => countries[direction]);
   const [isCountryPickerOpen, setIsCountryPickerOpen] = useState(false);
   const rulesQuery = useCountryRulesQuery();
   const methodsQuery = useLinkedMethodsQuery();
 
+  function selectCountry(countryCode: string) {
+    setSelectedCountry(countryCode);
+    useRecentCountryStore.setState({ [direction]: countryCode });
+  }
+
+  const country = selectedCountry ?? recentCountry ?? homeCountry;
   const rules = rulesQuery.data?.filter((rule) => listChannels(rule, direction).length > 0) ?? [];
   const selectedRule = rules.find((rule) => rule.country === country);
   const openCountryPicker = () => setIsCountryPickerOpen(true);
@@ -89,7 +103,7 @@ function FundingScreen({ initialDirection }: { initialDirection: FundingDirectio
         onClose={() => setIsCountryPickerOpen(false)}
         countryCodes={rules.map((rule) => rule.country)}
         value={country}
-        onSelect={setCountry}
+        onSelect={selectCountry}
       />
     </ProviderGate>
   );

@@ -15,7 +15,7 @@ import type { FundingForm } from './useFundingForm';
 
 type Props = { form: FundingForm; onChangeCountry: () => void; onChangeOption: () => void };
 
-/** The country and the method. A short phone shows chips, so that the amount stays in view. */
+/** The country and the method. A compact screen shows chips, so that the amount stays in view. */
 export function FundingSelectors({ form, onChangeCountry, onChangeOption }: Props) {
   const { t } = useTranslation();
   const { direction, channels, option, rule } = form;
@@ -35,11 +35,12 @@ export function FundingSelectors({ form, onChangeCountry, onChangeOption }: Prop
       <ChipRow>
         <Chip
           hasMenu
-          label={countryName}
+          label={rule.country}
+          accessibilityLabel={countryName}
           leading={<Flag countryCode={rule.country} diameter={size.icon} />}
           onPress={onChangeCountry}
         />
-        <Chip hasMenu label={title} onPress={onChangeOption} />
+        <Chip hasMenu label={option ? title : t('funding.method')} onPress={onChangeOption} />
       </ChipRow>
     );
   }

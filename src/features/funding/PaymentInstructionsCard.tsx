@@ -15,6 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { getAdapters } from '@/services/adapters';
 import type { Schemas } from '@/services/api';
 import { createThemedStyles, radius, spacing, type TextVariant } from '@/theme';
+import { formatAmountInput } from '@/utils/money';
 
 import { formatAccountNumber } from './bankAccount';
 import { type ExternalPayment, useCancelPaymentMutation } from './queries';
@@ -25,19 +26,18 @@ type Props = { payment: ExternalPayment; instructions: Schemas['PaymentInstructi
 export function PaymentInstructionsCard({ payment, instructions }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const copyText = useCopyText();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatDate, formatMoney, locale } = useFormatter();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const cancellation = useCancelPaymentMutation(payment.id);
 
   const { amount, beneficiaryName } = payment;
   const depositKind = payment.channel === 'bank' ? 'transfer' : 'deposit';
   const kind = beneficiaryName ? 'pickup' : depositKind;
-  const amountMinor = amount.amountMinor + (kind === 'pickup' ? 0 : payment.feeMinor);
+  const amountDue = { ...amount, amountMinor: amount.amountMinor + payment.feeMinor };
   const codeLabel = t(`funding.instructions.${kind}.code`);
   const message = t(`funding.instructions.${kind}.message`, {
     name: beneficiaryName ?? '',
-    amount: formatMoney({ ...amount, amountMinor }),
+    amount: formatMoney(kind === 'pickup' ? amount : amountDue),
     date: formatDate(instructions.expiresAt, 'dateTime'),
   });
   const shareCode = () =>
@@ -48,34 +48,28 @@ export function PaymentInstructionsCard({ payment, instructions }: Props) {
     setIsConfirmingCancel(false);
   }
 
-  function renderValue(label: string, value: string | undefined, variant: TextVariant = 'label') {
-    if (!value) return null;
-    return (
-      <View style={styles.valueRow}>
-        <View style={styles.valueText}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text variant={variant}>{value}</Text>
-        </View>
-        <IconButton
-          isPlain
-          icon={CopyIcon}
-          color="primary"
-          label={t('common.copy', { label })}
-          onPress={() => copyText(value)}
-        />
-      </View>
-    );
-  }
-
   return (
     <Card>
       <View style={styles.values}>
-        {renderValue(codeLabel, instructions.code, 'screenTitle')}
-        {renderValue(t('funding.beneficiary.bank.name'), instructions.accountHolder)}
-        {renderValue(t('funding.account'), formatAccountNumber(instructions.accountNumber ?? ''))}
-        {renderValue(t('funding.bankCode'), instructions.bankCode)}
+        <CopyableValue label={codeLabel} value={instructions.code} variant="screenTitle" />
+        {kind !== 'pickup' && (
+          <CopyableValue
+            label={t('funding.amountDue')}
+            value={formatMoney(amountDue)}
+            copiedText={formatAmountInput(amountDue, locale)}
+            variant="heading"
+          />
+        )}
+        <CopyableValue
+          label={t('funding.beneficiary.bank.name')}
+          value={instructions.accountHolder}
+        />
+        <CopyableValue
+          label={t('funding.account')}
+          value={formatAccountNumber(instructions.accountNumber ?? '')}
+          copiedText={instructions.accountNumber}
+        />
+        <CopyableValue label={t('funding.bankCode')} value={instructions.bankCode} />
       </View>
       <Text variant="detail" color="textMuted">
         {message}
@@ -108,6 +102,38 @@ export function PaymentInstructionsCard({ payment, instructions }: Props) {
         onConfirm={() => cancellation.mutate(undefined, { onSuccess: closeConfirmation })}
       />
     </Card>
+  );
+}
+
+type CopyableValueProps = {
+  label: string;
+  value: string | undefined;
+  /** What a banking app accepts when pasted, if it differs from `value`. */
+  copiedText?: string;
+  variant?: TextVariant;
+};
+
+function CopyableValue({ label, value, copiedText, variant = 'label' }: CopyableValueProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const copyText = useCopyText();
+  if (!value) return null;
+  return (
+    <View style={styles.valueRow}>
+      <View style={styles.valueText}>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant={variant}>{value}</Text>
+      </View>
+      <IconButton
+        isPlain
+        icon={CopyIcon}
+        color="primary"
+        label={t('common.copy', { label })}
+        onPress={() => copyText(copiedText ?? value)}
+      />
+    </View>
   );
 }
 

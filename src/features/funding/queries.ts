@@ -29,6 +29,16 @@ export function useAllowanceQuery(query: {
   });
 }
 
+/** Not persisted, so that no bank account is stored on the device. */
+export function useRecentBeneficiariesQuery(isEnabled: boolean) {
+  return useQuery({
+    queryKey: ['transactions', 'recentBeneficiaries'],
+    queryFn: () => callApi((api) => api.GET('/recent-beneficiaries')),
+    select: ({ items }) => items,
+    enabled: isEnabled,
+  });
+}
+
 export function createExternalPaymentQuery(paymentId: string | undefined) {
   return queryOptions({
     queryKey: ['transactions', 'externalPayment', paymentId],

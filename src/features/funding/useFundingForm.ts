@@ -8,7 +8,12 @@ import { parseAmountMinorParam } from '@/utils/routeParams';
 
 import { calculateFeeMinor } from './amounts';
 import { findDefaultOption, listChannels, listFundingOptions } from './fundingOptions';
-import { type CountryRule, type FundingDirection, useAllowanceQuery } from './queries';
+import {
+  type CountryRule,
+  type FundingDirection,
+  useAllowanceQuery,
+  useRecentBeneficiariesQuery,
+} from './queries';
 
 export type FundingParams = {
   country?: string;
@@ -52,6 +57,9 @@ export function useFundingForm({ direction, rule, methods, params }: FundingForm
   const sourceCurrency = useDefaultSourceCurrency(currency, Math.max(amountMinor + feeMinor, 1));
   const allowanceQuery = useAllowanceQuery({ direction, country: rule.country, currency });
   const remaining = allowanceQuery.data?.remaining;
+  const recentBeneficiary = useRecentBeneficiariesQuery(direction === 'cashout').data?.find(
+    ({ country, channel }) => country === rule.country && channel === option?.channel,
+  )?.beneficiary;
 
   return {
     direction,
@@ -72,5 +80,6 @@ export function useFundingForm({ direction, rule, methods, params }: FundingForm
     remaining,
     allowanceError: allowanceQuery.error,
     isOverLimit: remaining !== undefined && amountMinor > remaining.amountMinor,
+    recentBeneficiary,
   };
 }

@@ -7,8 +7,9 @@ import { Sheet } from '@/components/Sheet';
 import type { SheetState } from '@/components/SheetModal';
 import { AuthorizationPad, type PaymentProof, sendAuthorizedRequest } from '@/features/payments';
 import { useFormatter } from '@/hooks/useFormatter';
-import { isRejection, type Schemas } from '@/services/api';
+import { hasErrorCode, isRejection, type Schemas } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
+import { showToast } from '@/store/toastStore';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
 import { LabelledAmount } from './LabelledAmount';
@@ -22,6 +23,13 @@ type Props = SheetState & {
 export function ApplicationSheet({ isOpen, onClose, terms, details, idempotencyKey }: Props) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
+
+  /** An attempt whose response was lost has succeeded, and the terms have been edited since. */
+  function showEarlierApplication() {
+    onClose();
+    showToast(t('loans.alreadyApplied'));
+    router.dismissTo('/loans');
+  }
 
   const application = useMutation({
     mutationFn: (proof: PaymentProof) =>
@@ -39,7 +47,10 @@ export function ApplicationSheet({ isOpen, onClose, terms, details, idempotencyK
           : `/loans/${id}`,
       );
     },
-    onError: playErrorHaptic,
+    onError: (error) => {
+      playErrorHaptic();
+      if (hasErrorCode(error, 'idempotency_key_reused')) showEarlierApplication();
+    },
     onSettled: () => void queryClient.invalidateQueries(),
   });
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
 
-import { LoanStatusBadge } from './LoanStatusBadge';
+import { describeLoanStatus } from './describeLoanStatus';
 import type { Loan } from './queries';
 import { getRemainingMinor } from './rules';
 import { useLoanFormatter } from './useLoanFormatter';
@@ -30,7 +30,7 @@ export function LoanListItem({ loan }: { loan: Loan }) {
     <ListItem
       {...text}
       leading={<IconBadge icon={LandmarkIcon} />}
-      trailing={<LoanStatusBadge status={loan.status} />}
+      badge={describeLoanStatus(loan, t)}
       onPress={() => router.push(`/loans/${loan.id}`)}
     />
   );

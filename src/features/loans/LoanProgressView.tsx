@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { DetailList } from '@/components/DetailList';
 import { ProgressSteps } from '@/components/ProgressSteps';
+import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
 import { LabelledAmount } from './LabelledAmount';
-import { LoanStatusBadge } from './LoanStatusBadge';
 import { ScheduleSection } from './ScheduleSection';
+import { describeLoanStatus } from './describeLoanStatus';
 import type { Loan } from './queries';
 import { useLoanFormatter } from './useLoanFormatter';
 
@@ -18,11 +19,11 @@ const MAX_STEP_COUNT = 24;
 /** A loan that is being repaid. */
 export function LoanProgressView({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
-  const { currency, termMonths, instalments } = loan;
+  const { currency, instalments } = loan;
   const { formatMinor, formatPercent } = useLoanFormatter(currency);
   const paidCount = instalments.filter(({ status }) => status === 'paid').length;
-  const progressText = t('loans.progress', { paidCount, count: termMonths });
-  const stepCount = Math.min(termMonths, MAX_STEP_COUNT);
+  const progressText = t('loans.progress', { paidCount, count: instalments.length });
+  const stepCount = Math.min(instalments.length, MAX_STEP_COUNT);
   return (
     <>
       <LabelledAmount
@@ -35,12 +36,12 @@ export function LoanProgressView({ loan }: { loan: Loan }) {
           <Text variant="rowTitle" style={styles.progressText}>
             {progressText}
           </Text>
-          <LoanStatusBadge status={loan.status} />
+          <StatusBadge {...describeLoanStatus(loan, t)} />
         </View>
         <ProgressSteps
           label={progressText}
           stepCount={stepCount}
-          completedCount={Math.floor((paidCount * stepCount) / termMonths)}
+          completedCount={Math.floor((paidCount * stepCount) / instalments.length)}
         />
         <DetailList
           details={[
@@ -56,6 +57,6 @@ export function LoanProgressView({ loan }: { loan: Loan }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  progressText: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  progressText: { flexGrow: 1 },
 });

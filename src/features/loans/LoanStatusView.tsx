@@ -2,10 +2,12 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { DetailList } from '@/components/DetailList';
 import { EmptyView } from '@/components/EmptyView';
+import { spacing } from '@/theme';
 
 import type { Loan } from './queries';
 import { useLoanFormatter } from './useLoanFormatter';
@@ -25,11 +27,13 @@ export function LoanStatusView({ loan, status }: Props) {
   const { formatMinor, formatPercent, formatLoanDate } = useLoanFormatter(loan.currency);
   return (
     <>
-      <EmptyView
-        {...STATUS_STYLES[status]}
-        title={t(`loans.${status}.title`)}
-        message={loan.rejectionReason ?? t(`loans.${status}.message`)}
-      />
+      <View style={styles.status}>
+        <EmptyView
+          {...STATUS_STYLES[status]}
+          title={t(`loans.${status}.title`)}
+          message={loan.rejectionReason ?? t(`loans.${status}.message`)}
+        />
+      </View>
       <Card>
         <DetailList
           details={[
@@ -45,3 +49,7 @@ export function LoanStatusView({ loan, status }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { paddingVertical: spacing.sm },
+});

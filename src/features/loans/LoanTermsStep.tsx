@@ -72,8 +72,10 @@ export function LoanTermsStep({ form, onReview }: Props) {
               label: t('loans.monthly'),
               value: formatEstimate(preview?.instalments[0]?.amountMinor),
             },
-            { label: t('loans.rate'), value: formatPercent(offer.aprPercent) },
-            { label: t('loans.interest'), value: formatEstimate(preview?.interestMinor) },
+            {
+              label: t('loans.interestAtRate', { rate: formatPercent(offer.aprPercent) }),
+              value: formatEstimate(preview?.interestMinor),
+            },
           ]}
         />
       </Card>

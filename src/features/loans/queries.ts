@@ -1,4 +1,4 @@
-import { skipToken, queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import { callApi, type Schemas } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
@@ -38,6 +38,14 @@ export function useLoanPreviewQuery(terms: Schemas['LoanTerms'] | undefined) {
     // The figures under review do not change in the background.
     staleTime: 'static',
     gcTime: 0,
+  });
+}
+
+export function useWithdrawLoanMutation(loanId: string) {
+  return useMutation({
+    mutationFn: () =>
+      callApi((api) => api.POST('/loans/{loanId}/withdrawal', { params: { path: { loanId } } })),
+    onSettled: () => void invalidateLoans(),
   });
 }
 

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { useFormatter } from '@/hooks/useFormatter';
 import { showToast } from '@/store/toastStore';
 import { navigateBack } from '@/utils/navigation';
@@ -14,25 +14,27 @@ import { useLinkWalletMutation } from './queries';
 
 const WALLET_ID_PATTERN = /^[A-Za-z0-9@._+-]{4,80}$/;
 
+function removeSpaces(text: string): string {
+  return text.replace(/\s/g, '');
+}
+
 export function ExternalWalletScreen() {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { walletId: '' } });
   const linking = useLinkWalletMutation();
 
-  function submitWalletId() {
-    const walletId = text.replace(/\s/g, '');
-    if (linking.isPending) return;
-    if (!WALLET_ID_PATTERN.test(walletId)) return setErrorMessage(t('methods.walletIdInvalid'));
-    linking.mutate(walletId, {
-      onSuccess: ({ status }) => {
-        if (status === 'pending') showToast(t('methods.walletRequested'));
-        navigateBack();
-      },
-      onError: (error) => setErrorMessage(formatError(error)),
-    });
-  }
+  const submitWalletId = () =>
+    void handleSubmit(({ walletId }) => {
+      if (linking.isPending) return;
+      linking.mutate(removeSpaces(walletId), {
+        onSuccess: ({ status }) => {
+          if (status === 'pending') showToast(t('methods.walletRequested'));
+          navigateBack();
+        },
+        onError: (error) => setError('walletId', { message: formatError(error) }),
+      });
+    })();
 
   return (
     <Screen
@@ -46,15 +48,14 @@ export function ExternalWalletScreen() {
       }
     >
       <Text color="textMuted">{t('methods.linkWalletMessage')}</Text>
-      <TextField
+      <FormTextField
+        control={control}
+        name="walletId"
         label={t('methods.walletId')}
         hint={t('methods.walletIdHint')}
-        value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setErrorMessage(undefined);
-        }}
-        errorMessage={errorMessage}
+        validate={(text) =>
+          WALLET_ID_PATTERN.test(removeSpaces(text)) ? undefined : t('methods.walletIdInvalid')
+        }
         autoFocus
         inputMode="email"
         autoCapitalize="none"

@@ -56,7 +56,8 @@ export function LinkedMethodsScreen() {
           </ScreenHeader>
         }
         footer={
-          isOnline && (
+          isOnline &&
+          query.data && (
             <>
               <Button
                 variant="secondary"

@@ -48,8 +48,8 @@ export function MethodActionsSheet({
       <ConfirmationSheet
         isOpen={isConfirmingRemoval}
         onClose={closeSheets}
-        title={t('methods.removeTitle', { name: method.label })}
-        message={t('methods.removeMessage')}
+        title={t(`methods.removeTitle.${method.kind}`)}
+        message={t('methods.removeMessage', { name: method.label })}
         confirmLabel={t(`methods.confirmRemoval.${method.kind}`)}
         isLoading={removal.isPending}
         error={removal.error}

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/IconBadge';
 import { ListItem } from '@/components/ListItem';
-import { StatusBadge } from '@/components/StatusBadge';
-import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import type { Tone } from '@/theme';
 
 import type { LinkedMethod } from './queries';
@@ -15,7 +13,6 @@ type Props = { method: LinkedMethod; onPress?: () => void };
 export function MethodListItem({ method, onPress }: Props) {
   const { t } = useTranslation();
   const { kind, status, expiry } = method;
-  const isCompact = useIsCompactScreen();
 
   function getSubtitle() {
     if (status === 'pending') return t('methods.pendingHint');
@@ -34,17 +31,14 @@ export function MethodListItem({ method, onPress }: Props) {
   }
 
   const badge = getBadge();
-  // A small phone has no room for a badge beside the name.
-  const hasTrailingBadge = badge !== undefined && !isCompact;
   return (
     <ListItem
       title={method.label}
-      subtitle={[isCompact && badge?.label, getSubtitle()].filter(Boolean).join(' · ')}
+      subtitle={getSubtitle()}
       leading={
         <IconBadge icon={kind === 'card' ? CreditCardIcon : WalletIcon} tone={badge?.tone} />
       }
-      trailing={hasTrailingBadge && <StatusBadge {...badge} />}
-      hasChevron={onPress !== undefined && !hasTrailingBadge}
+      badge={badge}
       onPress={onPress}
     />
   );

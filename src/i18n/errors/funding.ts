@@ -25,9 +25,9 @@ export const funding = defineMessages({
     provider_expired: 'Der Code ist ungenutzt abgelaufen. Dein Guthaben ist wie zuvor.',
     payment_not_cancellable: 'Diese Zahlung lässt sich nicht mehr stornieren.',
     method_declined: 'Das Verknüpfen hat nicht geklappt. {{reason}}',
-    method_not_active: 'Diese Karte oder Wallet ist nicht mehr nutzbar. Wähle eine andere.',
+    method_not_active: 'Dieses Zahlungsmittel ist nicht mehr nutzbar. Wähle ein anderes.',
     method_limit_reached:
-      'Du kannst bis zu {{maxCount}} Karten und Wallets verknüpfen. Entferne zuerst eine.',
+      'Du kannst bis zu {{maxCount}} Zahlungsmittel verknüpfen. Entferne zuerst eines.',
     country_not_supported: 'Aufladen und Auszahlen gibt es in diesem Land nicht.',
     channel_not_offered: 'Diese Methode gibt es in diesem Land nicht.',
     daily_limit_exceeded: 'Das liegt über dem Tageslimit. Dir bleiben {{remaining}}.',
