@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getText, pressButton, typePin } from './actions';
 import type { DevServer, TestUser } from './DevServer';
 import { expect } from './fixtures';
+import { sendEuros } from './transfers';
 
 export const NEW_PIN = '802461';
 export const RECOVERY_CODE_PATTERN = /^(\w{4}-){3}\w{4}$/;
@@ -53,9 +54,6 @@ export async function sendOneEuro(
   sender: TestUser,
 ): Promise<string | undefined> {
   const recipient = await server.createUser();
-  const { error } = await server.createApiClient(sender).POST('/transfers', {
-    params: { header: { 'Idempotency-Key': crypto.randomUUID() } },
-    body: { recipientId: recipient.profile.id, currency: 'EUR', amountMinor: 100 },
-  });
+  const { error } = await sendEuros(server, sender, recipient, 100);
   return error?.code;
 }

@@ -18,6 +18,7 @@ import { SignOutSheet } from '@/components/SignOutSheet';
 import { Text } from '@/components/Text';
 import { formatContact, SupportContact } from '@/features/security';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
 
@@ -29,6 +30,7 @@ export function AccountSettingsScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const separator = useIsCompactScreen() ? '\n' : ' · ';
   const contact = profile.phone
     ? formatContact('phone', profile.phone)
@@ -39,7 +41,7 @@ export function AccountSettingsScreen() {
         <ListItem
           hasChevron
           title={profile.displayName}
-          subtitle={`@${profile.handle}${separator}${contact}`}
+          subtitle={isLargeText ? `@${profile.handle}` : `@${profile.handle}${separator}${contact}`}
           leading={<UserAvatar user={profile} diameter={spacing.page} />}
           onPress={() => router.push('/settings/profile')}
         />
