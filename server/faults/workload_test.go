@@ -27,6 +27,12 @@ const (
 	progressOperationCount = 3
 )
 
+// disableRateLimitsSQL keeps each counter at its first request. A client pays 40 times a second, which
+// exceeds the per-user limits of quotes and cancellations.
+const disableRateLimitsSQL = `
+CREATE FUNCTION keep_old_row() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RETURN OLD; END';
+CREATE TRIGGER keep_first_count BEFORE UPDATE ON rate_limits FOR EACH ROW EXECUTE FUNCTION keep_old_row()`
+
 var seed = flag.Uint64("seed", rand.Uint64(), "seed of the payments and of the order of faults")
 
 // workload runs a payment client and a chat client for each user.
@@ -46,6 +52,7 @@ type workload struct {
 func startWorkload(d *deployment) *workload {
 	d.t.Helper()
 	d.t.Logf("seed=%d", *seed)
+	require.NoError(d.t, d.fixtureApp.DB.Conn(d.t.Context()).Exec(disableRateLimitsSQL).Error)
 	ctx, cancel := context.WithTimeout(d.t.Context(), workloadTimeout)
 	w := &workload{deployment: d, users: d.createUsers(workloadUserCount)}
 	w.clientGroup, w.ctx = errgroup.WithContext(ctx)
