@@ -113,17 +113,24 @@ func TestReadTable_RejectsAmbiguousXLSXTextCell(t *testing.T) {
 	require.ErrorContains(t, err, `row 4, column fee_percent: "1.082" is ambiguous`)
 }
 
-func TestReadTable_RequiresChoiceBetweenMatchingSheets(t *testing.T) {
-	t.Parallel()
-	workbook := newWorkbook(t, map[string][][]any{
+func newWorkbookWithTwoMatchingSheets(t *testing.T) *excelize.File {
+	return newWorkbook(t, map[string][][]any{
 		"2026": {{"name", "fee_percent"}, {"A", 1}},
 		"2027": {{"name", "fee_percent"}, {"A", 2}},
 	})
+}
 
-	_, errWithoutChoice := parseWorkbook(t, workbook, "")
-	actual, err := parseWorkbook(t, workbook, "2027")
+func TestReadTable_RequiresChoiceBetweenMatchingSheets(t *testing.T) {
+	t.Parallel()
+	_, err := parseWorkbook(t, newWorkbookWithTwoMatchingSheets(t), "")
 
-	require.ErrorContains(t, errWithoutChoice, "select one with --sheet")
+	require.ErrorContains(t, err, "select one with --sheet")
+}
+
+func TestReadTable_ReadsSelectedSheet(t *testing.T) {
+	t.Parallel()
+	actual, err := parseWorkbook(t, newWorkbookWithTwoMatchingSheets(t), "2027")
+
 	require.NoError(t, err)
 	require.Equal(t, []string{"A=2"}, actual)
 }

@@ -23,7 +23,7 @@ func listAuditEntries(client apptest.Staff, query string) staffapi.AuditEntryPag
 	return apptest.DecodeBody[staffapi.AuditEntryPage](client.Get("/staff/audit-entries" + query))
 }
 
-func TestCreateToken_GrantsAccessAndRecordsCreator(t *testing.T) {
+func TestCreateToken_RecordsCreator(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 
@@ -60,19 +60,33 @@ func TestStaffAndSessionTokens_AreNotInterchangeable(t *testing.T) {
 	server.CreateStaff().Get("/wallet").RequireProblem("unauthenticated")
 }
 
-func TestAuditLog_RecordsWritesWithOutcomeButNotReads(t *testing.T) {
+func TestAuditLog_RecordsTokenAndRequestOfWrite(t *testing.T) {
 	t.Parallel()
 	client := apptest.NewServer(t).CreateStaff()
-	createToken(client, "nina")
-	createToken(client, "nina")
-	client.Get("/staff/tokens")
 
-	entries := listAuditEntries(client, "").Items
+	createToken(client, "nina")
 
-	require.Len(t, entries, 2)
-	require.Equal(t, []int{409, 201}, []int{*entries[0].Status, *entries[1].Status})
-	require.Equal(t, []string{"dev", "POST", "/staff/tokens", `{"name":"nina"}`},
-		[]string{entries[1].TokenName, entries[1].Method, entries[1].URL, entries[1].Details})
+	entry := listAuditEntries(client, "").Items[0]
+	require.Equal(t, []any{"dev", "POST", "/staff/tokens", `{"name":"nina"}`, 201},
+		[]any{entry.TokenName, entry.Method, entry.URL, entry.Details, *entry.Status})
+}
+
+func TestAuditLog_RecordsRejectedWrite(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+
+	createToken(client, "dev").RequireProblem("token_name_taken")
+
+	require.Equal(t, http.StatusConflict, *listAuditEntries(client, "").Items[0].Status)
+}
+
+func TestAuditLog_OmitsReads(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+
+	client.Get("/staff/tokens").RequireStatus(http.StatusOK)
+
+	require.Empty(t, listAuditEntries(client, "").Items)
 }
 
 func TestAuditLog_RecordsStatusOfConvertedDatabaseError(t *testing.T) {
@@ -107,16 +121,26 @@ func TestAuditLog_FailureBlocksWrite(t *testing.T) {
 	require.Len(t, apptest.DecodeBody[staffapi.StaffTokenList](client.Get("/staff/tokens")).Items, 1)
 }
 
-func TestListAuditEntries_FiltersByTokenAndPages(t *testing.T) {
+func TestListAuditEntries_FiltersByToken(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	client := server.CreateStaff()
-	nina := server.WithToken(apptest.DecodeBody[staffapi.IssuedStaffToken](createToken(client, "nina")).Secret)
-	nina.Delete("/staff/tokens/first")
-	nina.Delete("/staff/tokens/second")
+	server.WithToken(apptest.DecodeBody[staffapi.IssuedStaffToken](createToken(client, "nina")).Secret).Delete("/staff/tokens/first")
 
-	firstPage := listAuditEntries(client, "?token=nina&limit=1")
-	secondPage := listAuditEntries(client, "?token=nina&limit=1&cursor="+*firstPage.NextCursor)
+	entries := listAuditEntries(client, "?token=nina").Items
+
+	require.Len(t, entries, 1)
+	require.Equal(t, "nina", entries[0].TokenName)
+}
+
+func TestListAuditEntries_PagesNewestFirst(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).CreateStaff()
+	client.Delete("/staff/tokens/first")
+	client.Delete("/staff/tokens/second")
+
+	firstPage := listAuditEntries(client, "?limit=1")
+	secondPage := listAuditEntries(client, "?limit=1&cursor="+*firstPage.NextCursor)
 
 	require.Equal(t, "/staff/tokens/second", firstPage.Items[0].URL)
 	require.Equal(t, "/staff/tokens/first", secondPage.Items[0].URL)
