@@ -72,7 +72,7 @@ func saveFormFile(c fiber.Ctx, outputPath string) (name string, err error) {
 	case isDiskError, errors.Is(err, errFormMetadataTooLarge):
 		return "", err
 	case err != nil:
-		return "", problem.ErrInvalidRequest.WithDetail("body is not a complete multipart form")
+		return "", httpapi.ConvertBodyError(err)
 	}
 	part, err := c.FormFile("file")
 	if err != nil {
