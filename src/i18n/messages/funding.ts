@@ -28,6 +28,7 @@ export const funding = defineMessages({
     keepPayment: 'Keep it',
     pendingMessage: 'It’s on its way. We’ll tell you as soon as it’s confirmed.',
     detailsLoadFailed: 'We couldn’t load the details.',
+    detailsOffline: 'You’re offline. Connect to see the details.',
     topup: {
       name: 'Top up',
       submit: 'Top up {{amount}}',
@@ -130,6 +131,7 @@ export const funding = defineMessages({
     keepPayment: 'Behalten',
     pendingMessage: 'Die Zahlung ist unterwegs. Wir melden uns, sobald sie bestätigt ist.',
     detailsLoadFailed: 'Die Details konnten nicht geladen werden.',
+    detailsOffline: 'Du bist offline. Die Details siehst du, sobald du verbunden bist.',
     topup: {
       name: 'Aufladen',
       submit: '{{amount}} aufladen',
