@@ -10,9 +10,9 @@ import (
 )
 
 func (a *App) wireMoneyRequests() error {
-	announcer := transfers.Announcer{Chat: a.Chat, Notifications: a.Notifications}
-	a.Transfers.AddHook(announcer.PostCard)
-	a.Ledger.AddSubscriber(announcer.NotifyRecipients)
+	notifier := transfers.Notifier{Chat: a.Chat, Notifications: a.Notifications}
+	a.Transfers.AddHook(notifier.PostCard)
+	a.Ledger.AddSubscriber(notifier.NotifyRecipients)
 
 	a.MoneyRequests = moneyrequests.NewService(moneyrequests.Dependencies{
 		DB:            a.DB,
@@ -33,7 +33,7 @@ func (a *App) wireMoneyRequests() error {
 		if err := a.Ledger.Reverse(ctx, *debit.PostingID); err != nil {
 			return err
 		}
-		return announcer.MarkCardReversed(ctx, debit)
+		return notifier.MarkCardReversed(ctx, debit)
 	})
 
 	moneyrequests.RegisterRoutes(a.router, a.MoneyRequests)

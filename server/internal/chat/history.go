@@ -35,7 +35,7 @@ func (s *Service) SyncChat(ctx context.Context, chatID, userID uuid.UUID, afterR
 	messages = slices.DeleteFunc(messages, func(stored message) bool {
 		return stored.Sequence < chat.FirstSequence || stored.Sequence > chat.LastSequence
 	})
-	items, err := s.presentMessages(ctx, messages)
+	items, err := s.buildMessageViews(ctx, messages)
 	return chatapi.ChatSync{Items: items, Revision: chat.Revision, FirstSequence: chat.FirstSequence, IsSnapshot: isSnapshot}, err
 }
 
@@ -49,5 +49,5 @@ func (s *Service) ListMessages(ctx context.Context, chatID, userID uuid.UUID, be
 	if err != nil {
 		return nil, err
 	}
-	return s.presentMessages(ctx, messages)
+	return s.buildMessageViews(ctx, messages)
 }

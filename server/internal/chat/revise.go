@@ -47,7 +47,7 @@ func (s *Service) DeleteMessage(ctx context.Context, reference MessageReference)
 		case err != nil:
 			return err
 		case stored.DeletedAt != nil:
-			result, err = s.presentWithSender(ctx, stored)
+			result, err = s.loadMessageView(ctx, stored)
 		case stored.Kind == chatapi.MessageKindText || stored.Kind == chatapi.MessageKindFile:
 			result, err = s.eraseContent(ctx, stored)
 		default:
@@ -102,7 +102,7 @@ func (s *Service) reviseMessage(ctx context.Context, changed message) (result ch
 	if err != nil {
 		return chatapi.ChatMessage{}, err
 	}
-	if result, err = s.presentWithSender(ctx, changed); err != nil {
+	if result, err = s.loadMessageView(ctx, changed); err != nil {
 		return chatapi.ChatMessage{}, err
 	}
 	s.hub.PublishToUsers(ctx, readerIDs, eventMessageUpdate, result)

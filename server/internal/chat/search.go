@@ -28,7 +28,7 @@ func (s *Service) SearchChats(ctx context.Context, userID uuid.UUID, term string
 	if err != nil {
 		return results, err
 	}
-	if results.Chats, err = s.presentChats(ctx, chats); err != nil {
+	if results.Chats, err = s.buildChatViews(ctx, chats); err != nil {
 		return results, err
 	}
 	results.Messages, err = s.searchMessages(ctx, userID, term)
@@ -51,11 +51,11 @@ func (s *Service) searchMessages(ctx context.Context, userID uuid.UUID, term str
 	slices.SortFunc(messages, func(first, second message) int {
 		return cmp.Or(second.SentAt.Compare(first.SentAt), cmp.Compare(second.Sequence, first.Sequence))
 	})
-	return s.presentSearchResults(ctx, userID, messages[:min(len(messages), maxSearchResultCount)])
+	return s.buildSearchResults(ctx, userID, messages[:min(len(messages), maxSearchResultCount)])
 }
 
-func (s *Service) presentSearchResults(ctx context.Context, userID uuid.UUID, messages []message) ([]chatapi.MessageSearchResult, error) {
-	items, err := s.presentMessages(ctx, messages)
+func (s *Service) buildSearchResults(ctx context.Context, userID uuid.UUID, messages []message) ([]chatapi.MessageSearchResult, error) {
+	items, err := s.buildMessageViews(ctx, messages)
 	if err != nil {
 		return nil, err
 	}

@@ -56,7 +56,7 @@ func (s *Service) resolveFailedSend(ctx context.Context, draft message, sendErr 
 	case stored.SenderID != draft.SenderID || stored.ChatID != draft.ChatID:
 		return chatapi.ChatMessage{}, problem.ErrInvalidRequest.WithDetail("id=%s belongs to another message", draft.ID)
 	default:
-		return s.presentWithSender(ctx, stored)
+		return s.loadMessageView(ctx, stored)
 	}
 }
 
@@ -143,7 +143,7 @@ func (s *Service) postMessage(ctx context.Context, draft message, payload any) e
 }
 
 func (s *Service) publishMessage(ctx context.Context, appended appendedMessage, excludedSessionID uuid.UUID) (chatapi.ChatMessage, error) {
-	result, err := s.presentMessage(ctx, appended.message, appended.sender)
+	result, err := s.buildMessageView(ctx, appended.message, appended.sender)
 	if err != nil {
 		return chatapi.ChatMessage{}, err
 	}

@@ -98,7 +98,7 @@ func (s *Service) GetChat(ctx context.Context, chatID, userID uuid.UUID) (chatap
 	if err != nil {
 		return chatapi.Chat{}, err
 	}
-	items, err := s.presentChats(ctx, []memberChat{chat})
+	items, err := s.buildChatViews(ctx, []memberChat{chat})
 	if err != nil {
 		return chatapi.Chat{}, err
 	}
@@ -117,7 +117,7 @@ func (s *Service) ListChats(ctx context.Context, userID uuid.UUID, request pagin
 	if err != nil {
 		return chatapi.ChatPage{}, err
 	}
-	items, err := s.presentChats(ctx, page.Items)
+	items, err := s.buildChatViews(ctx, page.Items)
 	return chatapi.ChatPage{Items: items, NextCursor: page.NextCursor}, err
 }
 

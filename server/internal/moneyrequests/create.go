@@ -40,7 +40,7 @@ func (s *Service) CreateRequest(
 			return err
 		}
 		if isInserted {
-			result, err = s.announceRequest(ctx, request)
+			result, err = s.deliverRequest(ctx, request)
 		} else {
 			result, err = s.GetRequest(ctx, requesterID, request.ID)
 		}
@@ -108,7 +108,7 @@ func (s *Service) resolveChatID(ctx context.Context, request moneyRequest, chatI
 	return *chatID, nil
 }
 
-func (s *Service) announceRequest(ctx context.Context, request moneyRequest) (moneyrequestsapi.MoneyRequest, error) {
+func (s *Service) deliverRequest(ctx context.Context, request moneyRequest) (moneyrequestsapi.MoneyRequest, error) {
 	result, err := s.publishRequest(ctx, request)
 	if err != nil {
 		return result, err

@@ -79,7 +79,7 @@ func (s *Service) GetRequest(ctx context.Context, userID, requestID uuid.UUID) (
 		return moneyrequestsapi.MoneyRequest{}, errNotFound
 	}
 	request.applyExpiry(s.clock.Now())
-	return s.presentRequest(ctx, request)
+	return s.buildView(ctx, request)
 }
 
 // ListOpenRequests returns the open requests that userID made or has yet to answer, newest first.
@@ -106,14 +106,14 @@ func (s *Service) ListOpenRequests(
 	})
 }
 
-func (s *Service) presentRequest(ctx context.Context, request moneyRequest) (moneyrequestsapi.MoneyRequest, error) {
+func (s *Service) buildView(ctx context.Context, request moneyRequest) (moneyrequestsapi.MoneyRequest, error) {
 	summaries, err := s.users.GetSummaries(ctx, request.listParticipantIDs())
 	return request.toAPI(summaries), err
 }
 
 // publishRequest tells the participants, whose wallets list the request, of its new state.
 func (s *Service) publishRequest(ctx context.Context, request moneyRequest) (moneyrequestsapi.MoneyRequest, error) {
-	result, err := s.presentRequest(ctx, request)
+	result, err := s.buildView(ctx, request)
 	if err == nil {
 		s.hub.PublishToUsers(ctx, request.listParticipantIDs(), "request:update", result)
 	}

@@ -31,8 +31,8 @@ func (m *message) encodePayload(payload any) (err error) {
 	return nil
 }
 
-// presentMessage converts a stored message. Only a group event with targets needs a query.
-func (s *Service) presentMessage(ctx context.Context, stored message, sender users.Summary) (chatapi.ChatMessage, error) {
+// buildMessageView converts a stored message. Only a group event with targets needs a query.
+func (s *Service) buildMessageView(ctx context.Context, stored message, sender users.Summary) (chatapi.ChatMessage, error) {
 	result := chatapi.ChatMessage{
 		ID:              stored.ID,
 		ChatID:          stored.ChatID,
@@ -51,14 +51,14 @@ func (s *Service) presentMessage(ctx context.Context, stored message, sender use
 	case chatapi.MessageKindFile:
 		err = stored.decodePayload(&result.File)
 	case chatapi.MessageKindSystem:
-		result.GroupEvent, err = s.presentGroupEvent(ctx, stored)
+		result.GroupEvent, err = s.buildGroupEventView(ctx, stored)
 	default:
 		result.Payload = stored.Payload
 	}
 	return result, err
 }
 
-func (s *Service) presentGroupEvent(ctx context.Context, stored message) (*chatapi.GroupEvent, error) {
+func (s *Service) buildGroupEventView(ctx context.Context, stored message) (*chatapi.GroupEvent, error) {
 	var event groupEvent
 	if err := stored.decodePayload(&event); err != nil {
 		return nil, err
@@ -74,7 +74,7 @@ func (s *Service) presentGroupEvent(ctx context.Context, stored message) (*chata
 	return result, nil
 }
 
-func (s *Service) presentMessages(ctx context.Context, messages []message) ([]chatapi.ChatMessage, error) {
+func (s *Service) buildMessageViews(ctx context.Context, messages []message) ([]chatapi.ChatMessage, error) {
 	senderIDs := sliceutil.Map(messages, func(stored message) uuid.UUID { return stored.SenderID })
 	senders, err := s.users.GetSummaries(ctx, removeDuplicateIDs(senderIDs))
 	if err != nil {
@@ -82,15 +82,15 @@ func (s *Service) presentMessages(ctx context.Context, messages []message) ([]ch
 	}
 	items := make([]chatapi.ChatMessage, len(messages))
 	for index, stored := range messages {
-		if items[index], err = s.presentMessage(ctx, stored, senders[stored.SenderID]); err != nil {
+		if items[index], err = s.buildMessageView(ctx, stored, senders[stored.SenderID]); err != nil {
 			return nil, err
 		}
 	}
 	return items, nil
 }
 
-func (s *Service) presentWithSender(ctx context.Context, stored message) (chatapi.ChatMessage, error) {
-	items, err := s.presentMessages(ctx, []message{stored})
+func (s *Service) loadMessageView(ctx context.Context, stored message) (chatapi.ChatMessage, error) {
+	items, err := s.buildMessageViews(ctx, []message{stored})
 	if err != nil {
 		return chatapi.ChatMessage{}, err
 	}
@@ -131,7 +131,7 @@ func (c memberChat) toAPI(peers summariesByID) chatapi.Chat {
 	return result
 }
 
-func (s *Service) presentChats(ctx context.Context, chats []memberChat) ([]chatapi.Chat, error) {
+func (s *Service) buildChatViews(ctx context.Context, chats []memberChat) ([]chatapi.Chat, error) {
 	peers, err := s.getPeers(ctx, chats)
 	if err != nil {
 		return nil, err
@@ -140,7 +140,7 @@ func (s *Service) presentChats(ctx context.Context, chats []memberChat) ([]chata
 	if err != nil {
 		return nil, err
 	}
-	lastMessages, err := s.presentMessages(ctx, storedMessages)
+	lastMessages, err := s.buildMessageViews(ctx, storedMessages)
 	if err != nil {
 		return nil, err
 	}

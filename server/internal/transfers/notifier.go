@@ -14,15 +14,15 @@ import (
 	"tidewire/server/internal/notifications"
 )
 
-// Announcer shows transfers in the messenger.
-type Announcer struct {
+// Notifier shows transfers in the messenger.
+type Notifier struct {
 	Chat          *chat.Service
 	Notifications *notifications.Service
 }
 
 // PostCard is the Hook that adds a transfer to the direct chat. A block stops the card, not the money.
-func (a Announcer) PostCard(ctx context.Context, transfer Transfer, debit ledger.Transaction) error {
-	err := a.Chat.PostDirectCard(ctx, transfer.RecipientID, chat.Card{
+func (n Notifier) PostCard(ctx context.Context, transfer Transfer, debit ledger.Transaction) error {
+	err := n.Chat.PostDirectCard(ctx, transfer.RecipientID, chat.Card{
 		SenderID:   transfer.SenderID,
 		Kind:       chatapi.MessageKindTransfer,
 		SubjectID:  debit.ID,
@@ -36,21 +36,21 @@ func (a Announcer) PostCard(ctx context.Context, transfer Transfer, debit ledger
 }
 
 // MarkCardReversed updates the card of debit. It locks the chat, so call it after ledger.Reverse.
-func (a Announcer) MarkCardReversed(ctx context.Context, debit ledger.Transaction) error {
+func (n Notifier) MarkCardReversed(ctx context.Context, debit ledger.Transaction) error {
 	card := transfersapi.TransferCard{
 		Amount: money.New(debit.Currency, debit.AmountMinor), Note: debit.Note, Reference: debit.Reference, IsReversed: true,
 	}
 	if debit.Conversion != nil {
 		card.Amount = debit.Conversion.Target
 	}
-	return a.Chat.UpdateCard(ctx, chatapi.MessageKindTransfer, debit.ID, card)
+	return n.Chat.UpdateCard(ctx, chatapi.MessageKindTransfer, debit.ID, card)
 }
 
 // NotifyRecipients is the ledger.Subscriber that tells users of money from another user.
-func (a Announcer) NotifyRecipients(ctx context.Context, transactions []ledger.Transaction) {
+func (n Notifier) NotifyRecipients(ctx context.Context, transactions []ledger.Transaction) {
 	for _, transaction := range transactions {
 		if transaction.Type == walletapi.TransactionTypeTransferIn && transaction.Status == ledger.StatusCompleted {
-			a.Notifications.Notify(ctx, notifications.Notification{
+			n.Notifications.Notify(ctx, notifications.Notification{
 				UserIDs:  []uuid.UUID{transaction.UserID},
 				Kind:     notifications.KindPayments,
 				Route:    "/transactions/" + transaction.ID.String(),
