@@ -1,8 +1,7 @@
 import type { Schemas } from './types';
 
 /** The server's codes, and the app's own for a request that got no response or was not sent. */
-export type ApiErrorCode =
-  Schemas['ErrorCode'] | 'network_unreachable' | 'request_timeout' | 'payment_in_progress';
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network_unreachable' | 'payment_in_progress';
 
 type ApiErrorDetails = { detail: string; status?: number; parameters?: Record<string, unknown> };
 
@@ -28,7 +27,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** Reports whether the server answered with a 4xx status, so the request had no effect. */
+/**
+ * Reports whether the server refused the request, so it had no effect. A 408 is no refusal: it can
+ * answer the system's retransmission of a request that has already run.
+ */
 export function isRejection(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+  if (!(error instanceof ApiError) || error.status === undefined) return false;
+  return error.status < 500 && error.code !== 'request_timeout';
 }

@@ -35,8 +35,11 @@ test('discards the key of a rejected payment', async () => {
   expect(await readStoredPayment()).toBeNull();
 });
 
-test('treats a server error as an unknown result', async () => {
-  stubServer(() => createProblemResponse(500, 'internal_error'));
+test.each([
+  [500, 'internal_error'],
+  [408, 'request_timeout'],
+])('treats status %i as an unknown result', async (status, code) => {
+  stubServer(() => createProblemResponse(status, code));
 
   expect(await submitPayment(order, { pin: PIN })).toMatchObject({ status: 'unknown' });
 });
