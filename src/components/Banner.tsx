@@ -4,7 +4,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
-import { fontFamily, radius, size, spacing, type Tone, tones, useTheme } from '@/theme';
+import {
+  fontFamily,
+  getMaxFontScale,
+  radius,
+  size,
+  spacing,
+  textVariants,
+  type Tone,
+  tones,
+  useTheme,
+} from '@/theme';
 
 import type { Action } from './Action';
 import { Text } from './Text';
@@ -18,10 +28,12 @@ type Props = { message: string; tone?: Tone; icon?: LucideIcon; action?: Action 
 export function Banner({ message, tone = 'warning', icon: Icon = CircleAlertIcon, action }: Props) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const lineHeight =
+    textVariants.detail.lineHeight * Math.min(fontScale, getMaxFontScale('detail'));
   const { background, foreground } = tones[tone];
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon size={size.icon} color={colors[foreground]} />
       </View>
       <View style={styles.content}>
@@ -51,9 +63,9 @@ export function ErrorBanner({ error }: { error: unknown }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { justifyContent: 'center' },
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.tile,

@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
 
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -30,7 +33,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
       <ErrorBanner error={error} />
@@ -44,3 +47,5 @@ export function ConfirmationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm } });

@@ -64,12 +64,11 @@ export function GroupedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, items.length === 0 && styles.emptyContent]}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: size.screenInset, paddingBottom: spacing.lg },
-  emptyContent: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: size.screenInset, paddingBottom: spacing.lg },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, spacing } from '@/theme';
 import { foldText } from '@/utils/text';
 
+import { ListGroup } from './ListGroup';
 import { ListItem } from './ListItem';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -57,7 +58,7 @@ export function PickerSheet<Value extends string>({
   if (options.length <= MAX_UNSEARCHABLE_OPTION_COUNT) {
     return (
       <Sheet title={title} isOpen={isOpen} onClose={closeSheet}>
-        <View>{options.map(renderOption)}</View>
+        <ListGroup>{options.map(renderOption)}</ListGroup>
       </Sheet>
     );
   }

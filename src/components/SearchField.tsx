@@ -3,6 +3,8 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme';
+
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -21,6 +23,7 @@ export function SearchField(props: Props) {
       autoCorrect={false}
       returnKeyType="search"
       maxLength={100}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       trailing={
         props.value !== '' && (
           <IconButton

@@ -6,6 +6,9 @@ const MAX_SCALED_FONT_SIZE = 32;
 /** The limit for text in a bar or a keypad, which cannot wrap or scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** The limit at which a row still holds a 10-digit amount on one line. */
+export const MAX_ROW_AMOUNT_FONT_SCALE = 1.6;
+
 /** Body text can double. Larger styles grow less, as they do in both systems' own apps. */
 export function getMaxFontScale(variant: TextVariant): number {
   const fontScale = MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize;

@@ -9,7 +9,7 @@ import { CodeForm } from '@/components/CodeForm';
 import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { callApi } from '@/services/api';
@@ -52,7 +52,7 @@ export function PhoneLinkForm({ linkedNumber }: { linkedNumber: string | undefin
 
   const submitNumber = handleSubmit(({ text }) => {
     const phoneNumber = normalizePhoneNumber(text, countryCode);
-    if (!phoneNumber) setError('text', { message: t('calls.link.invalidNumber') });
+    if (!phoneNumber) setError('text', { message: t('onboarding.welcome.invalid.phone') });
     else if (!codeRequest.isPending) codeRequest.mutate(phoneNumber);
   });
 
@@ -67,10 +67,7 @@ export function PhoneLinkForm({ linkedNumber }: { linkedNumber: string | undefin
         />
       }
     >
-      <Text role="heading" variant="screenTitle">
-        {t('calls.link.callerId')}
-      </Text>
-      <Text color="textMuted">{t('calls.link.explanation')}</Text>
+      <StepHeading title={t('calls.link.callerId')} message={t('calls.link.explanation')} />
       <PhoneField
         countryCode={countryCode}
         onChangeCountry={setCountryCode}

@@ -35,8 +35,7 @@ export function FundingSelectors({ form, onChangeCountry, onChangeOption }: Prop
       <ChipRow>
         <Chip
           hasMenu
-          label={rule.country}
-          accessibilityLabel={countryName}
+          label={countryName}
           leading={<Flag countryCode={rule.country} diameter={size.icon} />}
           onPress={onChangeCountry}
         />

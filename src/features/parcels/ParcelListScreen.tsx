@@ -106,6 +106,6 @@ export function ParcelListScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: size.screenInset },
+  content: { flexGrow: 1, paddingHorizontal: size.screenInset },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Transaction } from '@/services/api';
 import { usePreferencesStore } from '@/store/preferencesStore';
-import { tones } from '@/theme';
+import { MAX_ROW_AMOUNT_FONT_SCALE, tones } from '@/theme';
 
 import { openReceipt } from './openReceipt';
 import { describeStatus, getTransactionTitle, TYPE_ICONS } from './presentation';
@@ -47,6 +47,7 @@ export const TransactionListItem = memo(function TransactionListItem({
           <Text
             isTabular
             variant="rowTitle"
+            maxFontSizeMultiplier={MAX_ROW_AMOUNT_FONT_SCALE}
             color={status === 'completed' ? completedColor : 'textMuted'}
             style={isVoid && styles.voidAmount}
           >

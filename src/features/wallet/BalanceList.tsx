@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
 import { usePreferencesStore } from '@/store/preferencesStore';
+import { MAX_ROW_AMOUNT_FONT_SCALE } from '@/theme';
 
 export function BalanceList({ wallet }: { wallet: Schemas['Wallet'] }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function BalanceList({ wallet }: { wallet: Schemas['Wallet'] }) {
           onPress={() => router.push(`/balances/${currency}`)}
           trailing={
             <>
-              <Text isTabular variant="rowTitle">
+              <Text isTabular variant="rowTitle" maxFontSizeMultiplier={MAX_ROW_AMOUNT_FONT_SCALE}>
                 {isHidden ? HIDDEN_AMOUNT : formatMoney({ currency, amountMinor })}
               </Text>
               {!isHidden && currency !== displayCurrency && displayAmountMinor !== undefined && (

@@ -98,7 +98,6 @@ export const calls = defineMessages({
       explanation:
         'Before you call a phone, link the number that people will see. We’ll text you a code to confirm it.',
       sendCode: 'Send me a code',
-      invalidNumber: 'That doesn’t look like a phone number. Check it and the country.',
       linked: 'Your number is linked',
       callerId: 'Your caller ID',
       linkedMessage:
@@ -209,7 +208,6 @@ export const calls = defineMessages({
       explanation:
         'Verknüpfe zuerst die Nummer, die andere bei deinen Anrufen sehen. Du bestätigst sie mit einem SMS-Code.',
       sendCode: 'Code senden',
-      invalidNumber: 'Das sieht nicht nach einer Telefonnummer aus. Prüfe sie und das Land.',
       linked: 'Deine Nummer ist verknüpft',
       callerId: 'Deine Rufnummer',
       linkedMessage: 'Wen du anrufst, sieht diese Nummer und kann dich darauf zurückrufen.',

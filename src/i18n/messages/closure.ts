@@ -61,12 +61,12 @@ export const closure = defineMessages({
     blockedCount_other: 'Noch {{count}} Punkte offen',
     blockers: {
       balance: {
-        title: '{{amount}} in deiner Wallet',
+        title: '{{amount}} in deinem Wallet',
         action: 'Zahle es aus oder sende es',
       },
       call_credit: {
         title: '{{amount}} Telefonguthaben',
-        action: 'Tippe, um es in die Wallet zu buchen',
+        action: 'Tippe, um es ins Wallet zu buchen',
       },
       loan: {
         title: 'Ein offener Kredit',

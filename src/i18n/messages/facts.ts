@@ -22,25 +22,25 @@ export const facts = defineMessages({
     kinds: {
       birthday: {
         name: 'Birthday',
-        example: 'Mum’s birthday',
+        example: 'e.g. Mum’s birthday',
         date: 'Date of birth',
         hint: 'We’ll remind you the day before, every year.',
       },
       document_expiry: {
         name: 'Document',
-        example: 'Passport expires',
+        example: 'e.g. Passport expires',
         date: 'Expiry date',
         hint: 'We’ll remind you 30 days before it expires.',
       },
       bill_due: {
         name: 'Bill',
-        example: 'Rent',
+        example: 'e.g. Rent',
         date: 'Due date',
         hint: 'We’ll remind you 3 days before it’s due, and warn you if your balance is too low.',
       },
       custom: {
         name: 'Other',
-        example: 'Dentist',
+        example: 'e.g. Dentist',
         date: 'Date',
         hint: 'We’ll remind you on the day, at this time.',
       },
@@ -86,25 +86,25 @@ export const facts = defineMessages({
     kinds: {
       birthday: {
         name: 'Geburtstag',
-        example: 'Mamas Geburtstag',
+        example: 'z. B. Mamas Geburtstag',
         date: 'Geburtsdatum',
         hint: 'Wir erinnern dich jedes Jahr am Tag davor.',
       },
       document_expiry: {
         name: 'Dokument',
-        example: 'Reisepass läuft ab',
+        example: 'z. B. Reisepass läuft ab',
         date: 'Ablaufdatum',
         hint: 'Wir erinnern dich 30 Tage vor dem Ablauf.',
       },
       bill_due: {
         name: 'Rechnung',
-        example: 'Miete',
+        example: 'z. B. Miete',
         date: 'Fällig am',
         hint: 'Wir erinnern dich 3 Tage vorher und warnen dich, wenn dein Guthaben nicht reicht.',
       },
       custom: {
         name: 'Sonstiges',
-        example: 'Zahnarzt',
+        example: 'z. B. Zahnarzt',
         date: 'Datum',
         hint: 'Wir erinnern dich am selben Tag zu dieser Uhrzeit.',
       },

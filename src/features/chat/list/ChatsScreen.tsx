@@ -14,7 +14,6 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { recentChatsQuery } from '../queries';
@@ -26,7 +25,6 @@ export function ChatsScreen() {
   const chatsQuery = useQuery(recentChatsQuery);
   const [searchText, setSearchText] = useState('');
   const isCompact = useIsCompactScreen();
-  const isLargeText = useIsLargeText();
   const search = searchText.trim();
 
   return (
@@ -36,11 +34,7 @@ export function ChatsScreen() {
       header={
         <TabHeader title={t('shell.tabs.chats')}>
           <ConnectivityBanner updatedAtMs={chatsQuery.dataUpdatedAt} />
-          <SearchField
-            label={t(isLargeText ? 'common.search' : 'chats.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label={t('chats.search')} value={searchText} onChangeText={setSearchText} />
           {!search && (
             <View style={styles.actions}>
               <Button
