@@ -6,7 +6,7 @@ import type { DevServer } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
 
 const QUERY_RETRY_DELAY_MS = 1000;
-/** No request is answered, so the ID need not exist. */
+/** No object has this ID. */
 const ID = '01940000-0000-7000-8000-000000000001';
 
 const DATA_ROUTES = {
@@ -101,4 +101,10 @@ test('unknown route', async ({ openApp }) => {
   const page = await openApp({ path: '/unknown' });
   await expect(page.getByRole('heading')).toBeVisible();
   await saveScreenshots(page, 'states/not-found');
+});
+
+test('unknown object', async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.createUser(), path: `/loans/${ID}` });
+  await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
+  await saveScreenshots(page, 'states/object-not-found');
 });
