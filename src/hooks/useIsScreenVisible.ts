@@ -12,6 +12,8 @@ export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   const isCovered = use(ScreenCoveredContext);
   const isLocked = useSessionStore((state) => state.isLocked);
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   return isFocused && isInForeground && !isLocked && !isCovered;
 }

@@ -7,4 +7,3 @@ export function useBillerCurrency(savedBillerId: string | undefined) {
     isLoading: isLoading && savedBillerId !== undefined,
   };
 }
-
