@@ -43,5 +43,6 @@ module.exports = {
     createProject('ios', '<rootDir>/test/**/*.test.{ts,tsx}'),
     createProject('android', PLATFORM_TEST_PATTERN),
   ],
+  maxWorkers: '100%',
   testTimeout: 30_000,
 };

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -20,7 +21,17 @@ export default async function buildArtifacts(): Promise<void> {
     runCommand('go', ['-C', 'server', 'build', '-o', SERVER_BINARY_PATH, './dev']),
     runCommand(
       'npx',
-      ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', WEB_DIRECTORY],
+      [
+        'expo',
+        'export',
+        '--platform',
+        'web',
+        '--no-minify',
+        '--max-workers',
+        String(availableParallelism()),
+        '--output-dir',
+        WEB_DIRECTORY,
+      ],
       { env, cwd: 'dev' },
     ),
   ]);
