@@ -33,6 +33,4 @@ const missingRoutes = routes.filter((route) => !capturedRoutes.has(route));
 if (missingRoutes.length > 0) {
   throw new Error(`routes without a capture in e2e/screenshots: ${missingRoutes.join(', ')}`);
 }
-console.log(
-  `${capturedPaths.length} states of ${routes.length} routes in ${SCREENSHOTS_DIRECTORY}/`,
-);
+console.log(`Captured ${routes.length} routes in ${SCREENSHOTS_DIRECTORY}/`);
