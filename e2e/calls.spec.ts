@@ -166,6 +166,8 @@ test('a rate from the list starts a number on the keypad', async ({ openApp, ser
 
   await openTab(page, 'Rates');
   await page.getByRole('textbox', { name: 'Country or code' }).fill('philip');
+  // The unfiltered list has the same row, which moves when the results arrive.
+  await expect(page.getByRole('button', { name: /per min$/ })).toHaveCount(2);
   await pressButton(page, /^Philippines mobile/);
   for (const digit of '917') await pressButton(page, digit);
 
