@@ -1,7 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import net from 'node:net';
 
 import { expect } from '@playwright/test';
 import createClient from 'openapi-fetch';
@@ -12,57 +11,46 @@ import type { paths } from '@/services/api/schema';
 import { SERVER_BINARY_PATH } from './buildArtifacts';
 
 export const PIN = '246810';
+const URL_LINE_PATTERN = /^Tidewire dev server: (\S+)\n/m;
 
 export type TestUser = { token: string; profile: Profile };
 type UserOptions = { displayName?: string; homeCountry?: string; balances?: Money[] };
 
-async function findFreePort(): Promise<number> {
-  const listener = net.createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as net.AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
 /** A `server/dev` process on its own database, which it drops when it stops. */
 export class DevServer {
   output = '';
+  url = '';
 
-  private constructor(
-    readonly url: string,
-    private readonly child: ChildProcess,
-  ) {
+  private constructor(private readonly child: ChildProcess) {
     for (const stream of [child.stdout, child.stderr]) {
       stream?.on('data', (chunk: Buffer) => (this.output += chunk.toString()));
     }
   }
 
   static async start(isSeeded: boolean): Promise<DevServer> {
-    const address = `127.0.0.1:${await findFreePort()}`;
     const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///postgres');
     databaseUrl.pathname = `/tidewire_e2e_${randomUUID().replaceAll('-', '')}`;
     const child = spawn(SERVER_BINARY_PATH, [`-seed=${isSeeded}`, '-drop-database'], {
       cwd: 'server',
       env: {
         ...process.env,
-        HTTP_ADDRESS: address,
+        // The kernel assigns the port when the server binds it, so parallel tests cannot share one.
+        HTTP_ADDRESS: '127.0.0.1:0',
         DATABASE_URL: databaseUrl.href,
         FILES_DIRECTORY: '../test-results/files',
       },
     });
-    const server = new DevServer(`http://${address}`, child);
+    const server = new DevServer(child);
     await expect
       .poll(() => server.checkReadiness(), { timeout: 60_000, intervals: [50] })
       .toBe(true);
     return server;
   }
 
-  private checkReadiness(): Promise<boolean> {
+  private async checkReadiness(): Promise<boolean> {
     if (this.child.exitCode !== null) throw new Error(`dev server exited:\n${this.output}`);
-    return fetch(`${this.url}/health/ready`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
+    this.url = URL_LINE_PATTERN.exec(this.output)?.[1] ?? '';
+    return this.url !== '' && (await fetch(`${this.url}/health/ready`)).ok;
   }
 
   async stop(): Promise<void> {

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -13,6 +12,7 @@ import type { LaunchOptions } from '../../dev/browser/controls';
 import { unlockApp } from './actions';
 import { WEB_DIRECTORY } from './buildArtifacts';
 import { DevServer, PIN, type TestUser } from './DevServer';
+import { printDiagnostic, printPageDiagnostics } from './diagnostics';
 
 type AppOptions = {
   user?: TestUser;
@@ -69,11 +69,10 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
     const server = await DevServer.start(isSeeded);
     await use(server);
     await server.stop();
-    if (testInfo.status !== 'passed')
-      await writeFile(testInfo.outputPath('server.log'), server.output);
+    if (testInfo.status !== 'passed') printDiagnostic(testInfo, 'server output', server.output);
   },
 
-  openApp: async ({ browser, appUrl, server }, use) => {
+  openApp: async ({ browser, appUrl, server }, use, testInfo) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await use(async ({ user, path = '/', device, isLocked } = {}) => {
@@ -95,6 +94,11 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
       if (user && !isLocked) await unlockApp(page);
       return page;
     });
+    if (testInfo.status !== 'passed') {
+      for (const page of contexts.flatMap((context) => context.pages())) {
+        await printPageDiagnostics(testInfo, page);
+      }
+    }
     await Promise.all(contexts.map((context) => context.close()));
     expect(errors, 'errors logged by the app').toEqual([]);
   },
