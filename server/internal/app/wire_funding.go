@@ -39,6 +39,7 @@ func (a *App) wireFunding() error {
 	})
 	a.Bills = bills.NewService(a.DB, a.Ledger, a.ExternalPayments)
 	a.ExternalPayments.AddCompletionHook(a.Bills.RecordCompletedPayment)
+	a.Ledger.AddUnfreezeHook(a.ExternalPayments.RequestPayoutCancellation)
 	// A top-up is not reversible: the provider would keep the money that it collected from the user.
 	a.Reversals.AllowType(walletapi.TransactionTypeBill, a.Bills.ReversePayment)
 	a.Reversals.AllowType(walletapi.TransactionTypeCashout, a.ExternalPayments.ReversePayout)

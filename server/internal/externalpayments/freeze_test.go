@@ -87,6 +87,30 @@ func TestFreeze_CancellationIsRetriedAfterUnfreeze(t *testing.T) {
 	f.requireOutcome(t, ledger.StatusFailed, initialTotals)
 }
 
+func TestFreeze_CancelsPayoutIfRemovedBeforeJobRuns(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.createPickup()
+
+	f.addStaffFreeze()
+	f.removeStaffFreeze()
+	f.RunJob("resolve_pending_payments")
+
+	f.requireOutcome(t, ledger.StatusFailed, initialTotals)
+}
+
+func TestFreeze_KeepsPayoutCreatedAfterUnfreeze(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.addStaffFreeze()
+	f.removeStaffFreeze()
+
+	f.createPickup()
+	f.runStatusLookup()
+
+	f.requireOutcome(t, ledger.StatusPending, paymentTypes["cashout"].pendingTotals)
+}
+
 func TestFreeze_KeepsPendingTopUp(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

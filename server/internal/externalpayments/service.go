@@ -231,6 +231,12 @@ func (s *Service) CancelPayment(ctx context.Context, userID, paymentID uuid.UUID
 	return nil
 }
 
+// RequestPayoutCancellation is a ledger.UnfreezeHook. It marks the pending payouts of userID, because
+// a freeze can end before the job resolve_pending_payments has read it.
+func (s *Service) RequestPayoutCancellation(ctx context.Context, userID uuid.UUID) error {
+	return s.store.markUserPayoutsForCancellation(ctx, userID, s.clock.Now())
+}
+
 // EraseUserData removes names, account numbers and tokens from the ended payments of userID.
 func (s *Service) EraseUserData(ctx context.Context, userID uuid.UUID) error {
 	return s.store.erasePersonalData(ctx, userID)

@@ -69,13 +69,19 @@ func (s store) listLatestBeneficiaryPayments(ctx context.Context, userID uuid.UU
 	return latestPayments, database.WrapError(err, "select latest beneficiary payments user_id=%s", userID)
 }
 
-// markFrozenPayoutsForCancellation also makes them due at lookupTime, once.
+// markPayoutsForCancellationSQL also sets their next lookup time, once.
+const markPayoutsForCancellationSQL = `
+UPDATE external_payments SET is_cancellation_requested = true, next_lookup_at = ?
+WHERE status = 'pending' AND type <> 'topup' AND NOT is_cancellation_requested`
+
 func (s store) markFrozenPayoutsForCancellation(ctx context.Context, lookupTime time.Time) error {
-	err := s.db.Conn(ctx).Exec(`
-		UPDATE external_payments SET is_cancellation_requested = true, next_lookup_at = ?
-		WHERE status = 'pending' AND type <> 'topup' AND NOT is_cancellation_requested
-			AND user_id IN (SELECT user_id FROM account_freezes)`, lookupTime).Error
+	err := s.db.Conn(ctx).Exec(markPayoutsForCancellationSQL+" AND user_id IN (SELECT user_id FROM account_freezes)", lookupTime).Error
 	return database.WrapError(err, "mark payouts of frozen users for cancellation")
+}
+
+func (s store) markUserPayoutsForCancellation(ctx context.Context, userID uuid.UUID, lookupTime time.Time) error {
+	err := s.db.Conn(ctx).Exec(markPayoutsForCancellationSQL+" AND user_id = ?", lookupTime, userID).Error
+	return database.WrapError(err, "mark payouts for cancellation user_id=%s", userID)
 }
 
 func (s store) listDuePayments(ctx context.Context, now time.Time, limit int) ([]Payment, error) {

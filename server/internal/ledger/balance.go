@@ -62,6 +62,11 @@ func (s *Service) FreezeUser(ctx context.Context, userID uuid.UUID, source Freez
 
 // UnfreezeUser removes the freeze of source. A freeze of the other source stays in effect.
 func (s *Service) UnfreezeUser(ctx context.Context, userID uuid.UUID, source FreezeSource) error {
+	for _, runHook := range s.unfreezeHooks {
+		if err := runHook(ctx, userID); err != nil {
+			return err
+		}
+	}
 	return s.store.deleteFreeze(ctx, userID, source)
 }
 

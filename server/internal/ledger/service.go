@@ -16,13 +16,17 @@ import (
 // on the committing goroutine. Counterparty may be nil even if CounterpartyID is set.
 type Subscriber func(ctx context.Context, transactions []Transaction)
 
+// UnfreezeHook runs in the database transaction that removes a freeze of userID.
+type UnfreezeHook func(ctx context.Context, userID uuid.UUID) error
+
 // Service reads and writes the ledger.
 type Service struct {
-	db          *database.DB
-	store       store
-	clock       clock.Clock
-	users       *users.Service
-	subscribers []Subscriber
+	db            *database.DB
+	store         store
+	clock         clock.Clock
+	users         *users.Service
+	subscribers   []Subscriber
+	unfreezeHooks []UnfreezeHook
 }
 
 // NewService returns a Service.
@@ -33,6 +37,11 @@ func NewService(db *database.DB, clock clock.Clock, users *users.Service) *Servi
 // AddSubscriber registers subscriber. Call it during wiring only.
 func (s *Service) AddSubscriber(subscriber Subscriber) {
 	s.subscribers = append(s.subscribers, subscriber)
+}
+
+// AddUnfreezeHook registers hook. Call it during wiring only.
+func (s *Service) AddUnfreezeHook(hook UnfreezeHook) {
+	s.unfreezeHooks = append(s.unfreezeHooks, hook)
 }
 
 func (s *Service) notifySubscribers(ctx context.Context, transactions []Transaction) {
