@@ -34,6 +34,19 @@ async function fillTransfer(page: Page, recipient: TestUser, amount: string) {
   for (const digit of amount) await pressButton(page, digit);
 }
 
+async function scanPersonalCode(page: Page, { profile }: TestUser) {
+  await pressButton(page, 'Scan a QR code');
+  await page.getByLabel('Fake camera').fill(`tidewire://send?handle=${profile.handle}`);
+  await page.keyboard.press('Enter');
+}
+
+function dropResponses(page: Page, urlPattern: string) {
+  return page.route(urlPattern, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+}
+
 async function confirmPayment(page: Page) {
   await pressButton(page, 'Review');
   await typePin(page);
@@ -125,23 +138,32 @@ test('a fingerprint confirms a payment', async ({ page, recipient }) => {
   await expect(getText(page, 'Sent to Leo')).toBeVisible();
 });
 
-test('topping up a shortfall leads back to the transfer', async ({
-  page,
-  server,
-  sender,
-  recipient,
-}) => {
-  await importCatalogue(server);
-  await linkCard(server, sender, VISA_CARD);
-  await fillTransfer(page, recipient, '130');
+test.describe('the top-up of a shortfall', () => {
+  test.beforeEach(async ({ page, server, sender, recipient }) => {
+    await importCatalogue(server);
+    await linkCard(server, sender, VISA_CARD);
+    await fillTransfer(page, recipient, '130');
+    await pressButton(page, 'Top up the missing €30.00');
+    await pressButton(page, 'Top up €30.00');
+  });
 
-  await pressButton(page, 'Top up the missing €30.00');
-  await pressButton(page, 'Top up €30.00');
-  await typePin(page);
-  await pressButton(page, 'Done');
+  test('leads back to the transfer', async ({ page }) => {
+    await typePin(page);
+    await pressButton(page, 'Done');
 
-  await expect(page.getByLabel('You send')).toHaveValue('130');
-  await expect(getButton(page, 'Review')).toBeEnabled();
+    await expect(page.getByLabel('You send')).toHaveValue('130');
+    await expect(getButton(page, 'Review')).toBeEnabled();
+  });
+
+  test('leads back to the transfer after a lost response', async ({ page }) => {
+    await dropResponses(page, '**/top-ups');
+
+    await typePin(page);
+    await pressButton(page, 'Done');
+
+    await expect(page.getByLabel('You send')).toHaveValue('130');
+    await expect(getButton(page, 'Review')).toBeEnabled();
+  });
 });
 
 test('a payment succeeds after a wrong PIN', async ({ page, recipient }) => {
@@ -170,10 +192,7 @@ test('a balance update during the request leaves the sheet unchanged', async ({
 });
 
 test('a lost response is resolved to one transfer after a restart', async ({ page, recipient }) => {
-  await page.route('**/transfers', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await dropResponses(page, '**/transfers');
   await page.route('**/resolve', (route) => route.abort());
   await fillTransfer(page, recipient, '30');
   await confirmPayment(page);
@@ -226,12 +245,19 @@ test('a repeated transfer keeps its target currency', async ({ openApp, server, 
 
 test('a scanned personal code selects the recipient', async ({ page, recipient }) => {
   await pressButton(page, 'Send');
-  await pressButton(page, 'Scan a QR code');
 
-  await page.getByLabel('Fake camera').fill(`tidewire://send?handle=${recipient.profile.handle}`);
-  await page.keyboard.press('Enter');
+  await scanPersonalCode(page, recipient);
 
   await expect(getText(page, 'Leo gets')).toBeVisible();
+});
+
+test('changing the recipient by a scan keeps the amount', async ({ page, server, recipient }) => {
+  await fillTransfer(page, await server.createUser({ displayName: 'Aiko Kimura' }), '30');
+  await pressButton(page, 'Change');
+
+  await scanPersonalCode(page, recipient);
+
+  await expect(page.getByLabel('Leo gets')).toHaveValue('€30.00');
 });
 
 test('a phone-book contact selects the recipient', async ({ page, recipient }) => {

@@ -5,7 +5,6 @@ import type { SheetState } from '@/components/SheetModal';
 import { AmountDueSheet, PaymentSheet } from '@/features/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/services/api';
-import { navigateBack } from '@/utils/navigation';
 
 import { formatAccountNumber } from './bankAccount';
 import { describeOption } from './fundingOptions';
@@ -47,8 +46,7 @@ export function FundingReviewSheet({ form, beneficiary, ...sheetState }: Props) 
       {...sheetState}
       title={title}
       total={total}
-      returnsToScreen={form.isForShortfall}
-      onAccepted={form.isForShortfall ? navigateBack : undefined}
+      returnTarget={form.isForShortfall ? 'previousScreen' : 'tabs'}
       details={details}
       sendRequest={(api, header) => api.POST('/top-ups', { params: { header }, body })}
     />

@@ -28,7 +28,7 @@ export function LoanScreen() {
 function LoadedLoanScreen({ loan, updatedAtMs }: { loan: Loan; updatedAtMs: number }) {
   const { t } = useTranslation();
   const { formatMinor } = useLoanFormatter(loan.currency);
-  const { reviewRepayment, repaymentSheet } = useRepaymentSheet(loan);
+  const { reviewRepayment, repaymentSheet } = useRepaymentSheet(loan, 'currentScreen');
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const { status } = loan;
 

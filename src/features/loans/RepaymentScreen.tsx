@@ -7,7 +7,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { PaymentScreen } from '@/features/payments';
 import { useAmountInput } from '@/hooks/useAmountInput';
-import { navigateBack } from '@/utils/navigation';
 
 import { LoanLoader } from './LoanLoader';
 import type { Loan } from './queries';
@@ -25,7 +24,7 @@ export function RepaymentScreen() {
 function RepaymentForm({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { formatMinor } = useLoanFormatter(loan.currency);
-  const { reviewRepayment, repaymentSheet } = useRepaymentSheet(loan, navigateBack);
+  const { reviewRepayment, repaymentSheet } = useRepaymentSheet(loan, 'previousScreen');
   const amountInput = useAmountInput(loan.currency);
   const amountMinor = amountInput.amountMinor ?? 0;
   const payoff = formatMinor(loan.payoffMinor);

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Detail } from '@/components/DetailList';
-import { AmountDueSheet } from '@/features/payments';
+import { AmountDueSheet, type ReturnTarget } from '@/features/payments';
 
 import type { Loan } from './queries';
 import { getRemainingMinor } from './rules';
 import { useLoanFormatter } from './useLoanFormatter';
 
 /** The figures are fixed when the sheet opens, so a live update cannot change them during review. */
-export function useRepaymentSheet(loan: Loan, onAccepted?: () => void) {
+export function useRepaymentSheet(loan: Loan, returnTarget: ReturnTarget) {
   const { t } = useTranslation();
   const { formatMinor } = useLoanFormatter(loan.currency);
   const [isOpen, setIsOpen] = useState(false);
@@ -38,10 +38,9 @@ export function useRepaymentSheet(loan: Loan, onAccepted?: () => void) {
 
   const repaymentSheet = (
     <AmountDueSheet
-      returnsToScreen
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
-      onAccepted={onAccepted}
+      returnTarget={returnTarget}
       title={t(isPayoff ? 'loans.payoffTitle' : 'loans.repaymentTitle')}
       amountDue={{ currency: loan.currency, amountMinor }}
       details={details}

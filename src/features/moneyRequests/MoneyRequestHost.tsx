@@ -47,7 +47,7 @@ function PayRequestSheet({ request, isOpen }: SheetProps) {
   const { displayName, handle } = request.requester;
   return (
     <AmountDueSheet
-      returnsToScreen
+      returnTarget="currentScreen"
       isOpen={isOpen}
       onClose={closeRequestSheet}
       title={t('moneyRequests.payTitle', { name: displayName, handle })}

@@ -16,13 +16,20 @@ import { parsePersonalLink } from '@/utils/handle';
 import { useMerchantLookup } from './checkout';
 
 export function ScanToPayScreen() {
+  return <PaymentCodeScanner onScanHandle={(handle) => router.replace(`/send?handle=${handle}`)} />;
+}
+
+type Props = { onScanHandle: (handle: string) => void; onBack?: () => void };
+
+/** Opens the checkout of a shop's code, and reports the handle of a personal one. */
+export function PaymentCodeScanner({ onScanHandle, onBack }: Props) {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
   const { lookUpMerchant, latestLookup, error, isPending } = useMerchantLookup();
 
   function handleScan(text: string) {
     const handle = parsePersonalLink(text);
-    if (handle) router.dismissTo(`/send?handle=${handle}`);
+    if (handle) onScanHandle(handle);
     else lookUpMerchant({ payload: text });
   }
 
@@ -48,7 +55,7 @@ export function ScanToPayScreen() {
 
   return (
     <PaymentScreen
-      header={<ScreenHeader title={t('pay.title')} />}
+      header={<ScreenHeader title={t('pay.title')} onBack={onBack} />}
       footer={
         <Button
           variant="secondary"

@@ -1,3 +1,3 @@
 export { CheckoutScreen } from './CheckoutScreen';
 export { MerchantCodeScreen } from './MerchantCodeScreen';
-export { ScanToPayScreen } from './ScanToPayScreen';
+export { PaymentCodeScanner, ScanToPayScreen } from './ScanToPayScreen';

@@ -15,7 +15,7 @@ import { usePrice } from './usePrice';
 
 type Props = Pick<
   PaymentSheetProps,
-  'isOpen' | 'onClose' | 'title' | 'details' | 'returnsToScreen' | 'onAccepted'
+  'isOpen' | 'onClose' | 'title' | 'details' | 'returnTarget'
 > & {
   amountDue: Money;
   createRequest: (quoteId: string | undefined) => AuthorizedRequest<Transaction>;

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +14,6 @@ import type { SheetState } from '@/components/SheetModal';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Transaction } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
 import { textVariants } from '@/theme';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -24,6 +22,7 @@ import { AuthorizationPad } from './AuthorizationPad';
 import { UnresolvedPaymentBanner } from './UnresolvedPaymentBanner';
 import type { PaymentProof } from './authorization';
 import { openPaymentStatus, useUnresolvedPaymentStore } from './pendingPayment';
+import { dismissToTarget, type ReturnTarget } from './returnTarget';
 import { showPaymentReceipt } from './showPaymentReceipt';
 import { type PaymentOrder, submitPayment } from './submitPayment';
 
@@ -37,9 +36,8 @@ export type PaymentSheetProps = SheetState &
     recoveryAction?: Action;
     /** True while the figures are being priced. */
     isPricing?: boolean;
-    /** By default the receipt leads back to the tabs. True leads back to the current screen. */
-    returnsToScreen?: boolean;
-    onAccepted?: (transaction: Transaction) => void;
+    /** The default is `tabs`. */
+    returnTarget?: ReturnTarget;
     onRejected?: (error: unknown) => void;
     children?: ReactNode;
   };
@@ -57,9 +55,8 @@ export function PaymentSheet(props: PaymentSheetProps) {
       submitPayment(order, proof),
     onSuccess: (submission) => {
       onClose();
-      if (submission.status === 'unknown') return openPaymentStatus();
-      props.onAccepted?.(submission.transaction);
-      if (!props.returnsToScreen && router.canDismiss()) router.dismissAll();
+      if (submission.status === 'unknown') return openPaymentStatus(props.returnTarget);
+      dismissToTarget(props.returnTarget);
       showPaymentReceipt(submission.transaction);
     },
     onError: (error) => {

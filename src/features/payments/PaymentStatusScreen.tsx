@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
@@ -22,9 +22,16 @@ import {
   type PendingPayment,
   useUnresolvedPaymentStore,
 } from './pendingPayment';
+import { dismissToTarget, type ReturnTarget } from './returnTarget';
 import { showPaymentReceipt } from './showPaymentReceipt';
 
 const RETRY_DELAY_MS = 2000;
+
+function dismissStatusScreen(returnTarget: ReturnTarget): void {
+  if (returnTarget === 'tabs') return router.dismissAll();
+  router.back();
+  dismissToTarget(returnTarget);
+}
 
 export function PaymentStatusScreen() {
   // The store is cleared when the payment resolves, while this screen still shows its result.
@@ -35,6 +42,7 @@ export function PaymentStatusScreen() {
 function PaymentStatus({ payment }: { payment: PendingPayment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const { returnTarget = 'tabs' } = useLocalSearchParams<{ returnTarget?: ReturnTarget }>();
   const { idempotencyKey, title, total } = payment;
   const { data: resolution } = useQuery({
     queryKey: ['paymentResolution', idempotencyKey],
@@ -51,9 +59,9 @@ function PaymentStatus({ payment }: { payment: PendingPayment }) {
     if (!resolution) return;
     void clearPendingPayment();
     if (!resolution.transaction) return;
-    router.dismissAll();
+    dismissStatusScreen(returnTarget);
     showPaymentReceipt(resolution.transaction);
-  }, [resolution]);
+  }, [resolution, returnTarget]);
 
   const summary = (
     <Card>

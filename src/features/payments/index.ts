@@ -6,6 +6,7 @@ export { PaymentScreen } from './PaymentScreen';
 export { PaymentSheet, type PaymentSheetProps } from './PaymentSheet';
 export { PaymentStatusScreen } from './PaymentStatusScreen';
 export { resumePendingPayment } from './pendingPayment';
+export type { ReturnTarget } from './returnTarget';
 export { SourceCurrencyChip } from './SourceCurrencyChip';
 export { UnresolvedPaymentBanner } from './UnresolvedPaymentBanner';
 export { type Price, usePrice } from './usePrice';

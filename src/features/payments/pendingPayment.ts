@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import type { Money } from '@/services/api';
 import { createUserStore } from '@/store/userStores';
 
+import type { ReturnTarget } from './returnTarget';
+
 const STORAGE_KEY = 'tidewire.pendingPayment';
 
 /** A payment whose result has not arrived. */
@@ -21,8 +23,9 @@ export async function clearPendingPayment(): Promise<void> {
   await AsyncStorage.removeItem(STORAGE_KEY);
 }
 
-export function openPaymentStatus(): void {
-  router.navigate('/payment-status');
+/** Only the screen that started the payment passes `returnTarget`. */
+export function openPaymentStatus(returnTarget?: ReturnTarget): void {
+  router.navigate({ pathname: '/payment-status', params: { returnTarget } });
 }
 
 /** Shows the payment that was pending when the app last stopped, if there is one. */

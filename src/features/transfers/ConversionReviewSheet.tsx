@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import type { ConversionForm } from './useConversionForm';
 
-type Props = Pick<PaymentSheetProps, 'title' | 'returnsToScreen' | 'onAccepted'> & {
+type Props = Pick<PaymentSheetProps, 'title' | 'returnTarget'> & {
   form: ConversionForm;
   targetLabel: string;
   createRequest: (price: Price) => PaymentSheetProps['sendRequest'];

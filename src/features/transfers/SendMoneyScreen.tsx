@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,18 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextField } from '@/components/TextField';
 import { getCountryCurrency, parseCurrencyCode } from '@/config/currencies';
 import { PaymentScreen } from '@/features/payments';
-import { useRecentRecipientsQuery, UserPicker } from '@/features/recipients';
+import { useRecentRecipientsQuery } from '@/features/recipients';
 import { useDefaultSourceCurrency } from '@/features/wallet';
 import { useProfile } from '@/hooks/useProfile';
 import type { CurrencyCode, Schemas, UserSummary } from '@/services/api';
-import { navigateBack } from '@/utils/navigation';
 import { parseAmountMinorParam } from '@/utils/routeParams';
 import { getFirstName } from '@/utils/text';
 
-import { CashOutSection } from './CashOutSection';
 import { ConversionCard } from './ConversionCard';
 import { ConversionFooter } from './ConversionFooter';
 import { ConversionReviewSheet } from './ConversionReviewSheet';
 import { RecipientCard } from './RecipientCard';
+import { RecipientStep } from './RecipientStep';
 import { type ConversionForm, useConversionForm } from './useConversionForm';
 
 type Params = {
@@ -37,7 +36,7 @@ const MAX_NOTE_LENGTH = 140;
 
 export function SendMoneyScreen() {
   const params = useLocalSearchParams<Params>();
-  // A scanned code returns to this screen with another handle, which starts a new form.
+  // A link can open this screen again with another handle, which starts a new form.
   return <SendMoneyForm key={params.handle} params={params} />;
 }
 
@@ -87,22 +86,11 @@ function SendMoneyForm({ params }: { params: Params }) {
 
   if (!recipient || isChangingRecipient) {
     return (
-      <PaymentScreen
-        key="recipient"
-        header={
-          <ScreenHeader
-            title={t('transfers.sendTitle')}
-            onBack={recipient && (() => setIsChangingRecipient(false))}
-          />
-        }
-      >
-        <UserPicker
-          initialHandle={recipient ? undefined : params.handle}
-          onScan={() => router.push('/pay')}
-          onSelect={selectRecipient}
-        />
-        <CashOutSection />
-      </PaymentScreen>
+      <RecipientStep
+        initialHandle={recipient ? undefined : params.handle}
+        onSelect={selectRecipient}
+        onBack={recipient && (() => setIsChangingRecipient(false))}
+      />
     );
   }
 
@@ -133,8 +121,7 @@ function SendMoneyForm({ params }: { params: Params }) {
         form={form}
         title={t('transfers.reviewTitle', { name: recipient.displayName })}
         targetLabel={targetLabel}
-        returnsToScreen={Boolean(params.returnsToChat)}
-        onAccepted={params.returnsToChat ? navigateBack : undefined}
+        returnTarget={params.returnsToChat ? 'previousScreen' : 'tabs'}
         createRequest={(price) => (api, header) =>
           api.POST('/transfers', {
             params: { header },
