@@ -1,3 +1,4 @@
+import { completeDate } from './intents/completeDate';
 import { correctTypos, expandAbbreviations } from './intents/correctTypos';
 import { extractSchedule } from './intents/extractSchedule';
 import { parseCreateFact } from './intents/factRules';
@@ -101,6 +102,9 @@ export function completeIntent(
       QUESTION.test(normalizedText) ||
       isCompleteCreation(newIntent);
   if (isNewRequest) return newIntent;
+
+  const completion = intent.date ? undefined : completeDate(intent.title ?? '', normalizedText);
+  if (completion) return { ...intent, ...completion };
 
   const { date, time, recurrence, remainder } = extractSchedule(normalizedText, options);
   const title = newIntent.type === 'create_reminder' ? newIntent.title : createTitle(remainder);

@@ -65,6 +65,26 @@ test.each([
   expect(intent).toMatchObject(expected);
 });
 
+test.each([
+  ['Passport expires in June 2031', 'the 15th', 'Passport expires', '2031-06-15'],
+  ['Passport expires in June 2031', '15', 'Passport expires', '2031-06-15'],
+  ['Passport expires in June 2031', 'June 15th', 'Passport expires', '2031-06-15'],
+  ['Visa expires 06/2031', 'on the 1st of June', 'Visa expires', '2031-06-01'],
+  ['Pass läuft im März 2031 ab', 'am 15.', 'Pass läuft ab', '2031-03-15'],
+  ['Passport expires in June 2031', 'the 31st', 'Passport expires in June 2031', undefined],
+  ['Renew visa in June 2031', '3 May 2030', 'Renew visa in June 2031', '2030-05-03'],
+  ['Plan the trip in June 2031', 'in 3 days', 'Plan the trip in June 2031', '2027-01-11'],
+  ['Book flights for June 2031', 'the 15th', 'Book flights for June 2031', '2027-01-15'],
+])('completes the title "%s" with the day "%s"', (title, text, expectedTitle, expectedDate) => {
+  const intent = { type: 'create_reminder', title, recurrence: 'none' } as const;
+
+  expect(completeIntent(intent, text, options)).toEqual({
+    ...intent,
+    title: expectedTitle,
+    date: expectedDate,
+  });
+});
+
 test('keeps a reminder incomplete if the next message has no valid day', () => {
   const intent = { type: 'create_reminder', title: 'Rent', recurrence: 'none' } as const;
 

@@ -1,5 +1,6 @@
+import { extractDate } from './extractDate';
 import { extractAmount, listCurrencies } from './extractMoney';
-import type { IntentRule } from './Intent';
+import type { IntentRule, ParseOptions } from './Intent';
 import { collapseSpaces, compileWords, removeAll, removeFirst, trimWords } from './patterns';
 import { PHONE_NUMBER } from './phoneNumber';
 import { BILL, QUESTION } from './vocabulary';
@@ -54,8 +55,16 @@ const MONEY = compileWords(
 const OTHER_PAYEE = compileWords(/loan|instal+ments?|parcel|package/, /kredit\w*|rate|paket/);
 const MAX_NAME_WORD_COUNT = 3;
 
+/** Removes a day after the name ("Leo tomorrow"), but not a first name such as "Sunday". */
+function extractName(payeeText: string, options: ParseOptions): string {
+  const name = collapseSpaces(removeAll(payeeText, FILLER).replace(/[?!,:.]/g, ' '));
+  const [firstWord = '', ...laterWords] = name.split(' ');
+  const { remainder } = extractDate(laterWords.join(' '), options);
+  return collapseSpaces(`${firstWord} ${remainder}`);
+}
+
 /** "Send Leo 20 euros for pizza", "Leo owes me 15". */
-export const parsePayment: IntentRule = (text, { locale }) => {
+export const parsePayment: IntentRule = (text, options) => {
   const shortForm = listCurrencies(text).length < 2 ? AMOUNT_AND_PREPOSITION.exec(text) : null;
   const isRequest = REQUEST_COMMAND.test(text) || shortForm?.[1] !== undefined;
   if (QUESTION.test(text) || !(isRequest || shortForm || SEND_COMMAND.test(text))) return undefined;
@@ -63,11 +72,11 @@ export const parsePayment: IntentRule = (text, { locale }) => {
   const [phoneNumber] = PHONE_NUMBER.exec(text) ?? [];
   const { remainder, ...amount } = extractAmount(
     removeFirst(removeAll(text, isRequest ? REQUEST_COMMAND : SEND_COMMAND), PHONE_NUMBER),
-    locale,
+    options.locale,
   );
   const [noteText = '', note = ''] = NOTE.exec(remainder) ?? [];
   const payeeText = remainder.replace(noteText, ' ').trim();
-  const name = collapseSpaces(removeAll(payeeText, FILLER).replace(/[?!,:.]/g, ' '));
+  const name = extractName(payeeText, options);
   const isPayment =
     amount.amountText !== undefined || amount.currency !== undefined || MONEY.test(text);
   const isPerson =
