@@ -4,6 +4,7 @@ import {
   blockUser,
   chooseMessageAction,
   createDirectChat,
+  createGroupChat,
   getComposer,
   getMessage,
   getStatus,
@@ -130,6 +131,28 @@ test('storage limits', async ({ openApp, server }) => {
   await captureScreen(page, 'chat-outbox-full');
   await pressButton(page, 'Back');
   await captureScreen(page, 'chats-unsent-chat');
+});
+
+test('former member', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const owner = await server.createUser({ displayName: 'Leo Novak' });
+  const chatId = await createGroupChat(server, owner, [user]);
+  const page = await openApp({ user, path: `/chats/${chatId}` });
+  await expect(getText(page, /created/)).toBeVisible();
+  await page.context().setOffline(true);
+  await submitText(page, 'I left the keys with Rosa');
+  await getComposer(page).fill('The door code is 4821');
+  await server.createApiClient(owner).DELETE('/chats/{chatId}/members/{userId}', {
+    params: { path: { chatId, userId: user.profile.id } },
+  });
+  await page.context().setOffline(false);
+  await expect(getText(page, 'Unsent messages')).toBeVisible();
+  await captureScreen(page, 'chat-unavailable-unsent');
+  await pressButton(page, 'Go to Chats');
+  await captureScreen(page, 'chats-unavailable-chat');
+  await pressButton(page, /^Unsent messages/);
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'chat-unavailable-delete');
 });
 
 test('closed account', async ({ openApp, server }) => {

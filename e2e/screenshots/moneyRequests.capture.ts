@@ -80,6 +80,18 @@ test('request above the balance', async ({ openApp, server }) => {
   await captureScreen(page, 'request-pay-shortfall');
 });
 
+test('request of an unknown group member', async ({ openApp, server }) => {
+  const user = await createFundedUser(server, 'Maya Santos');
+  const requester = await server.createUser({ displayName: 'Sam Weber' });
+  const chatId = await createGroupChat(server, requester, [user]);
+  await createMoneyRequest(server, requester, user, { chatId });
+  const page = await openApp({ user, path: `/chats/${chatId}` });
+  await expect(getText(page, 'Unknown sender')).toBeVisible();
+  await captureScreen(page, 'request-unknown-member');
+  await pressButton(page, 'Block');
+  await captureScreen(page, 'request-unknown-member-block');
+});
+
 test('request outside a chat', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createSession('maya'), path: '/request' });
   await captureScreen(page, 'request-recipient');

@@ -372,10 +372,15 @@ components:
         userIds: { $ref: '#/components/schemas/ChatUserIds' }
     ChatMember:
       type: object
-      required: [user, role]
+      required: [user, role, isUnknown]
       properties:
         user: { $ref: './common.yaml#/components/schemas/UserSummary' }
         role: { $ref: '#/components/schemas/ChatRole' }
+        isUnknown:
+          description: >-
+            The caller has no accepted direct chat with this member, and has sent none of this chat's latest 2,000
+            messages since the member joined.
+          type: boolean
     ChatMemberList:
       type: object
       required: [items]

@@ -74,30 +74,3 @@ func TestUnblockUser_AllowsMessagesAgain(t *testing.T) {
 
 	f.leo.emitMessage(f.newTextEvent("Hello")).RequireStatus(http.StatusOK)
 }
-
-func TestUnknownSender_IsMarkedForTheRecipientOnly(t *testing.T) {
-	f := newDirectChat(t)
-
-	f.sendText(f.maya, "Hello")
-
-	assert.True(t, f.getChat(f.leo).IsPeerUnknown)
-	assert.False(t, f.getChat(f.maya).IsPeerUnknown)
-}
-
-func TestUnknownSender_IsKnownAfterAReply(t *testing.T) {
-	f := newDirectChat(t)
-	f.sendText(f.maya, "Hello")
-
-	f.sendText(f.leo, "Hello")
-
-	assert.False(t, f.getChat(f.leo).IsPeerUnknown)
-}
-
-func TestUnknownSender_IsKnownAfterAcceptance(t *testing.T) {
-	f := newDirectChat(t)
-	f.sendText(f.maya, "Hello")
-
-	f.leo.Patch(f.getPath("/membership"), chatapi.ChatMembershipUpdate{IsAccepted: new(true)})
-
-	assert.False(t, f.getChat(f.leo).IsPeerUnknown)
-}

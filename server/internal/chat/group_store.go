@@ -35,6 +35,29 @@ func (s store) listMembers(ctx context.Context, chatID uuid.UUID) ([]member, err
 	return members, database.WrapError(err, "select members chat_id=%s", chatID)
 }
 
+// senderWindowSize bounds the messages that are read to find the viewer's latest one.
+const senderWindowSize = 2000
+
+// selectUnknownMembersSQL computes direct_key as buildDirectKey does.
+const selectUnknownMembersSQL = `
+SELECT ARRAY(
+    SELECT user_id FROM chat_members AS member
+    WHERE chat_id = $1 AND user_id <> $2
+      AND first_sequence > (
+        SELECT coalesce(max(sequence), 0) FROM messages
+        WHERE chat_id = $1 AND sender_id = $2 AND sequence > (SELECT last_sequence - $3 FROM chats WHERE id = $1))
+      AND NOT EXISTS (
+        SELECT FROM chats JOIN chat_members AS viewer ON viewer.chat_id = chats.id
+        WHERE direct_key = concat(least($2, member.user_id), greatest($2, member.user_id))
+          AND viewer.user_id = $2 AND viewer.is_accepted))`
+
+// listUnknownMemberIDs returns the members for which chatapi.ChatMember.IsUnknown is true.
+func (s store) listUnknownMemberIDs(ctx context.Context, chatID, viewerID uuid.UUID) ([]uuid.UUID, error) {
+	var memberIDs idList
+	err := s.db.SQL(ctx).QueryRowContext(ctx, selectUnknownMembersSQL, chatID, viewerID, senderWindowSize).Scan(&memberIDs)
+	return memberIDs, database.WrapError(err, "select unknown members chat_id=%s viewer_id=%s", chatID, viewerID)
+}
+
 const insertMembersSQL = `
 WITH chat AS (UPDATE chats SET member_ids = member_ids || $2::uuid[] WHERE id = $1 RETURNING last_sequence)
 INSERT INTO chat_members (chat_id, user_id, role, first_sequence)

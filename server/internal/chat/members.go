@@ -26,8 +26,12 @@ func (s *Service) ListMembers(ctx context.Context, chatID, userID uuid.UUID) ([]
 	if err != nil {
 		return nil, err
 	}
+	unknownIDs, err := s.store.listUnknownMemberIDs(ctx, chatID, userID)
+	if err != nil {
+		return nil, err
+	}
 	items := sliceutil.Map(members, func(member member) chatapi.ChatMember {
-		return chatapi.ChatMember{User: summaries[member.UserID], Role: member.Role}
+		return chatapi.ChatMember{User: summaries[member.UserID], Role: member.Role, IsUnknown: slices.Contains(unknownIDs, member.UserID)}
 	})
 	return items, nil
 }

@@ -1,6 +1,7 @@
 export { ActionSheet } from './ActionSheet';
 export { BlockedUsersScreen } from './blocks/BlockedUsersScreen';
 export { BlockUserSheet } from './blocks/BlockUserSheet';
+export { useBlockedUsersQuery } from './blocks/queries';
 export { ChatDetailsScreen } from './ChatDetailsScreen';
 export { ChatProvider } from './ChatProvider';
 export { ChatScreen } from './conversation/ChatScreen';

@@ -60,13 +60,16 @@ export function useChatQuery(chatId: string) {
   return useQuery(createChatQuery(chatId));
 }
 
-export function useChatMembersQuery(chatId: string) {
-  return useQuery({
+export function createChatMembersQuery(chatId: string) {
+  return queryOptions({
     queryKey: ['chats', chatId, 'members'],
     queryFn: () =>
       callApi((api) => api.GET('/chats/{chatId}/members', { params: { path: { chatId } } })),
-    select: (list) => list.items,
   });
+}
+
+export function useChatMembersQuery(chatId: string) {
+  return useQuery({ ...createChatMembersQuery(chatId), select: (list) => list.items });
 }
 
 export function useChatSearchQuery(search: string) {

@@ -43,7 +43,7 @@ export function OpenRequestCard({ request }: { request: MoneyRequest }) {
             onPress={() => router.push(`/chats/${request.chatId}`)}
           />
         </View>
-        <UnknownRequesterBanner key={request.chatId} chatId={request.chatId} />
+        <UnknownRequesterBanner request={request} />
       </MoneyRequestCard>
     </View>
   );

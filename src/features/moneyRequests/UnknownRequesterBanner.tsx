@@ -2,22 +2,34 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { BlockUserSheet, useChatQuery } from '@/features/chat';
+import {
+  BlockUserSheet,
+  useBlockedUsersQuery,
+  useChatMembersQuery,
+  useChatQuery,
+} from '@/features/chat';
+import type { UserSummary } from '@/services/api';
 
-/** Repeats the chat's warning where a request can be paid without opening the chat. */
-export function UnknownRequesterBanner({ chatId }: { chatId: string }) {
-  const { t } = useTranslation();
+import type { MoneyRequest } from './queries';
+
+/** For a request that has no chat notice above it: one in a group, or outside its chat. */
+export function UnknownRequesterBanner({ request }: { request: MoneyRequest }) {
+  const { chatId, requester } = request;
   const { data: chat } = useChatQuery(chatId);
+  const member = useChatMembersQuery(chatId).data?.find(({ user }) => user.id === requester.id);
+  if (!chat?.isPeerUnknown && !member?.isUnknown) return null;
+  return <UnknownUserBanner key={requester.id} user={requester} />;
+}
+
+function UnknownUserBanner({ user }: { user: UserSummary }) {
+  const { t } = useTranslation();
   const [isBlocking, setIsBlocking] = useState(false);
-  if (!chat?.peer || !chat.isPeerUnknown) return null;
+  const isBlocked = useBlockedUsersQuery().data?.some(({ id }) => id === user.id);
   const blockAction = { label: t('blocks.block'), onPress: () => setIsBlocking(true) };
   return (
     <>
-      <Banner
-        message={t('blocks.unknownTitle')}
-        action={chat.isPeerBlocked ? undefined : blockAction}
-      />
-      <BlockUserSheet user={chat.peer} isOpen={isBlocking} onClose={() => setIsBlocking(false)} />
+      <Banner message={t('blocks.unknownTitle')} action={isBlocked ? undefined : blockAction} />
+      <BlockUserSheet user={user} isOpen={isBlocking} onClose={() => setIsBlocking(false)} />
     </>
   );
 }

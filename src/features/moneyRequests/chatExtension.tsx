@@ -9,6 +9,7 @@ import { getUserName } from '@/utils/userNames';
 import { MoneyButton } from './MoneyButton';
 import { MoneyRequestCard } from './MoneyRequestCard';
 import { TransferCard } from './TransferCard';
+import { UnknownRequesterBanner } from './UnknownRequesterBanner';
 import { getSolePayer, getUserPosition } from './describeRequest';
 import type { MoneyRequest } from './queries';
 
@@ -23,6 +24,9 @@ function RequestMessageCard({ message, chat }: MessageCardProps) {
         <Text variant="detail">
           {t('moneyRequests.fromPayer', { name: getUserName(payer, t) })}
         </Text>
+      )}
+      {chat.kind === 'group' && getUserPosition(request, userId).canPay && (
+        <UnknownRequesterBanner request={request} />
       )}
     </MoneyRequestCard>
   );

@@ -50,6 +50,9 @@ export const chat = defineMessages({
     pageFailed: 'Couldn’t load more. Try again',
     unavailableTitle: 'You’re not in this chat',
     unavailableMessage: 'You may have left it or been removed.',
+    unsentTitle: 'Unsent messages',
+    deleteUnsentTitle: 'Delete unsent messages?',
+    deleteUnsentMessage: 'They’re only on this phone, so you can’t get them back.',
     goToChats: 'Go to Chats',
   },
   de: {
@@ -102,6 +105,9 @@ export const chat = defineMessages({
     pageFailed: 'Laden fehlgeschlagen. Erneut versuchen',
     unavailableTitle: 'Du bist nicht in diesem Chat',
     unavailableMessage: 'Du hast ihn vielleicht verlassen oder wurdest entfernt.',
+    unsentTitle: 'Nicht gesendet',
+    deleteUnsentTitle: 'Nicht gesendete Nachrichten löschen?',
+    deleteUnsentMessage: 'Sie sind nur auf diesem Handy und lassen sich nicht zurückholen.',
     goToChats: 'Zu den Chats',
   },
 });

@@ -68,13 +68,13 @@ test('a rejected entry does not block the next one', async () => {
   expect(listSentIds()).toEqual(['first', 'second']);
 });
 
-test('an entry of a former member is removed', async () => {
+test('an entry of a former member is kept as failed', async () => {
   const { store, sendMessage, sendEntries } = createOutbox();
   sendMessage.mockRejectedValue(new ApiError('not_found', { detail: '', status: 404 }));
 
   await sendEntries({ id: 'first' });
 
-  expect(store.getState().entries).toEqual([]);
+  expect(store.getState().entries).toMatchObject([{ id: 'first', failure: { code: 'not_found' } }]);
 });
 
 test('an upload blocks its own chat only', async () => {

@@ -73,12 +73,34 @@ test.each([
   );
 });
 
-test('a banner warns of an unknown requester', async () => {
-  stubServer(() => Response.json({ ...createChat(1), isPeerUnknown: true }));
+describe('the unknown requester banner', () => {
+  function renderBanner({ isPeerUnknown = false, isMemberUnknown = false }) {
+    stubServer(({ url }) => {
+      if (url.endsWith('/blocked-users')) return Response.json({ items: [] });
+      if (url.endsWith('/members')) {
+        return Response.json({
+          items: [{ user: peer, role: 'owner', isUnknown: isMemberUnknown }],
+        });
+      }
+      return Response.json({ ...createChat(1), isPeerUnknown });
+    });
+    return renderWithProviders(<UnknownRequesterBanner request={createRequest(peer, profile)} />);
+  }
 
-  await renderWithProviders(<UnknownRequesterBanner chatId={CHAT_ID} />);
+  test.each([{ isPeerUnknown: true }, { isMemberUnknown: true }])(
+    'appears for %j',
+    async (state) => {
+      await renderBanner(state);
 
-  expect(screen.getByText('Unknown sender')).toBeOnTheScreen();
+      expect(screen.getByText('Unknown sender')).toBeOnTheScreen();
+    },
+  );
+
+  test('is absent for a known requester', async () => {
+    await renderBanner({});
+
+    expect(screen.queryByText('Unknown sender')).toBeNull();
+  });
 });
 
 describe('the wallet’s row of a split bill', () => {

@@ -84,9 +84,7 @@ export class Outbox {
         await this.sendEntry(entry);
       } catch (error) {
         if (this.scheduleRetry(entry.id, error)) break;
-        // A former member cannot open the chat, so could neither retry nor delete a failed entry.
-        if (hasErrorCode(error, 'not_found')) this.removeEntry(entry.id);
-        else this.markFailed(entry.id, error);
+        this.markFailed(entry.id, error);
       }
     }
     this.sendingChatIds.delete(chatId);

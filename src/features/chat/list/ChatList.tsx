@@ -15,6 +15,7 @@ import { useOutboxStore } from '../state/outbox';
 import type { Chat } from '../types';
 import { ChatListItem } from './ChatListItem';
 import { NewChatListItem } from './NewChatListItem';
+import { UnavailableChatListItem } from './UnavailableChatListItem';
 
 export function renderChatItems(chats: Chat[]): ReactElement[] {
   return chats.flatMap((chat) =>
@@ -26,15 +27,14 @@ export function renderChatItems(chats: Chat[]): ReactElement[] {
   );
 }
 
-function renderNewChatItems(entries: OutboxEntry[]): ReactElement[] {
+function renderUnlistedChatItems(entries: OutboxEntry[]): ReactElement[] {
   const lastEntriesByChatId = new Map(entries.map((entry) => [entry.chatId, entry]));
-  return [...lastEntriesByChatId.values()].flatMap((entry) =>
-    entry.newChat ? (
-      <NewChatListItem key={entry.chatId} chat={entry.newChat} lastEntry={entry} />
-    ) : (
-      []
-    ),
-  );
+  return [...lastEntriesByChatId.values()].flatMap((entry) => {
+    const { chatId, newChat, failure } = entry;
+    if (newChat) return <NewChatListItem key={chatId} chat={newChat} lastEntry={entry} />;
+    if (failure?.code !== 'not_found') return [];
+    return <UnavailableChatListItem key={chatId} lastEntry={entry} />;
+  });
 }
 
 export function ChatList({ firstPage }: { firstPage: Schemas['ChatPage'] }) {
@@ -48,9 +48,11 @@ export function ChatList({ firstPage }: { firstPage: Schemas['ChatPage'] }) {
 
   const recentChatIds = new Set(firstPage.items.map(({ id }) => id));
   const olderChats = (olderQuery.data ?? []).filter(({ id }) => !recentChatIds.has(id));
+  const listedChats = [...firstPage.items, ...olderChats];
+  const listedChatIds = new Set(listedChats.map(({ id }) => id));
   const chatRows = [
-    ...renderNewChatItems(outboxEntries.filter(({ chatId }) => !recentChatIds.has(chatId))),
-    ...renderChatItems([...firstPage.items, ...olderChats]),
+    ...renderUnlistedChatItems(outboxEntries.filter(({ chatId }) => !listedChatIds.has(chatId))),
+    ...renderChatItems(listedChats),
   ];
   const isEmpty = chatRows.length === 0;
 

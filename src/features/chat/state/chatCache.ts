@@ -2,7 +2,12 @@ import type { Schemas } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
 import { useSessionStore } from '@/store/sessionStore';
 
-import { createChatQuery, findRecentChat, recentChatsQuery } from '../queries';
+import {
+  createChatMembersQuery,
+  createChatQuery,
+  findRecentChat,
+  recentChatsQuery,
+} from '../queries';
 import type { Chat, ChatMessage } from '../types';
 import { historySync } from './histories';
 
@@ -69,10 +74,19 @@ function applyMessageToChat(chat: Chat, message: ChatMessage): Chat {
   return { ...chat, lastMessage: message, unreadCount };
 }
 
+/** A message of the current user can clear `isUnknown`. */
+function refetchUnknownMembers(chatId: string): void {
+  const { queryKey } = createChatMembersQuery(chatId);
+  if (queryClient.getQueryData(queryKey)?.items.some(({ isUnknown }) => isUnknown)) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 /** Applies a new or changed message to its history and to the list. */
 export function receiveMessage(message: ChatMessage): void {
   historySync.receiveMessage(message);
   updateCachedChat(message.chatId, (chat) => applyMessageToChat(chat, message));
+  if (isCurrentUser(message.sender.id)) refetchUnknownMembers(message.chatId);
 }
 
 export function receiveReadStatus({
