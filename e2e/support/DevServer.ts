@@ -30,7 +30,7 @@ export class DevServer {
   static async start(isSeeded: boolean): Promise<DevServer> {
     const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///postgres');
     databaseUrl.pathname = `/tidewire_e2e_${randomUUID().replaceAll('-', '')}`;
-    const child = spawn(SERVER_BINARY_PATH, [`-seed=${isSeeded}`, '-drop-database'], {
+    const child = spawn(SERVER_BINARY_PATH, [`-seed=${isSeeded}`, '-temporary-database'], {
       cwd: 'server',
       env: {
         ...process.env,

@@ -7,6 +7,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"tidewire/server/internal/platform/database"
+	"tidewire/server/internal/platform/database/databasetest"
 	"tidewire/server/internal/platform/database/maintenance"
 )
 
@@ -25,6 +26,16 @@ func openOrCreateDatabase(ctx context.Context, config database.Config) (*databas
 		return nil, err
 	}
 	return database.Open(ctx, config)
+}
+
+// createTemporaryDatabase copies the tests' template, which is faster than running the migrations.
+// It fails if config's database exists.
+func createTemporaryDatabase(ctx context.Context, config database.Config) error {
+	target, err := database.ParseURL(config.URL)
+	if err != nil {
+		return err
+	}
+	return databasetest.CopyTemplate(ctx, target.Database)
 }
 
 // runMaintenance calls run with a maintenance connection and the name of config's database.

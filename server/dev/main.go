@@ -40,9 +40,9 @@ var defaultEnvironment = map[string]string{
 }
 
 type options struct {
-	shouldSeed         bool
-	shouldDropDatabase bool
-	usersPath          string
+	shouldSeed          bool
+	isDatabaseTemporary bool
+	usersPath           string
 }
 
 // devServer is the app together with its fakes.
@@ -61,7 +61,7 @@ type devServer struct {
 func main() {
 	var parsed options
 	flag.BoolVar(&parsed.shouldSeed, "seed", true, "create the sample data if it is missing")
-	flag.BoolVar(&parsed.shouldDropDatabase, "drop-database", false, "drop the database on exit")
+	flag.BoolVar(&parsed.isDatabaseTemporary, "temporary-database", false, "create a new database, and drop it on exit")
 	flag.StringVar(&parsed.usersPath, "users", "../dev/test-users.json", "path of the sample users")
 	flag.Parse()
 	if err := runServer(parsed); err != nil {
@@ -82,13 +82,18 @@ func runServer(options options) (err error) {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
+	if options.isDatabaseTemporary {
+		if err := createTemporaryDatabase(ctx, config.Database); err != nil {
+			return err
+		}
+	}
 	db, err := openOrCreateDatabase(ctx, config.Database)
 	if err != nil {
 		return err
 	}
 	defer func() {
 		err = errors.Join(err, db.Close())
-		if options.shouldDropDatabase {
+		if options.isDatabaseTemporary {
 			err = errors.Join(err, runMaintenance(context.WithoutCancel(ctx), config.Database, maintenance.DropDatabase))
 		}
 	}()

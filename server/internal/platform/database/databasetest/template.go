@@ -14,6 +14,17 @@ import (
 	"tidewire/server/migrations"
 )
 
+// CopyTemplate creates the migrated, empty database name. The caller drops it.
+func CopyTemplate(ctx context.Context, name string) error {
+	s, err := connectOnce()
+	if err != nil {
+		return err
+	}
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return maintenance.CreateDatabase(ctx, s.connection, name, s.templateName)
+}
+
 // prepareTemplate creates the template for the current migrations and drops outdated databases.
 // A process holds a shared lock on its template, so that another checkout's tests do not drop it
 // or its copies.
