@@ -18,12 +18,13 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
         '--disable-quic',
+        // A test's page closes before V8's optimizing compilers save the CPU time that they use.
+        '--js-flags=--no-maglev --no-turbofan',
         // Chromium's background services would otherwise send DNS queries.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--use-fake-device-for-media-stream',

@@ -73,15 +73,15 @@ test('acceptance check 11: the PIN pad appears after three failed scans', async 
 test('a deep link keeps its parameters through the lock', async ({ openApp, server }) => {
   const recipient = await server.createUser({ displayName: 'Leo Novak' });
   const user = await server.createUser({ balances: [{ currency: 'EUR', amountMinor: 10000 }] });
-  const page = await openApp({ user });
+  const path = `/send?handle=${recipient.profile.handle}`;
+  const page = await openApp({ user, path, isLocked: true });
 
-  await page.goto(`/send?handle=${recipient.profile.handle}`);
   await unlockApp(page);
 
   await expect(getText(page, 'Leo Novak')).toBeVisible();
 });
 
-test('a fingerprint confirms a payment', async ({ openApp, server }) => {
+test('a fingerprint enabled at sign-in confirms a payment', async ({ openApp, server }) => {
   const page = await openApp();
   await signInWithFingerprint(page, server);
 

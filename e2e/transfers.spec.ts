@@ -125,9 +125,12 @@ test('a moved rate shows the preview again', async ({ page, server }) => {
   await expect(page.getByRole('dialog')).toContainText('¥1,500');
 });
 
-test('a fingerprint confirms a payment', async ({ page, recipient }) => {
-  await page.goto('/settings');
-  await unlockApp(page);
+test('a fingerprint enabled in the settings confirms a payment', async ({
+  openApp,
+  sender,
+  recipient,
+}) => {
+  const page = await openApp({ user: sender, path: '/settings' });
   await enableFingerprint(page);
   await pressButton(page, 'Back');
   await fillTransfer(page, recipient, '30');

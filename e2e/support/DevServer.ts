@@ -38,6 +38,8 @@ export class DevServer {
         HTTP_ADDRESS: '127.0.0.1:0',
         DATABASE_URL: databaseUrl.href,
         FILES_DIRECTORY: '../test-results/files',
+        PIN_HASH_MEMORY_KIB: '8',
+        PIN_HASH_ITERATIONS: '1',
       },
     });
     const server = new DevServer(child);

@@ -26,7 +26,6 @@ export default async function buildArtifacts(): Promise<void> {
         'export',
         '--platform',
         'web',
-        '--no-minify',
         '--max-workers',
         String(availableParallelism()),
         '--output-dir',

@@ -11,3 +11,10 @@ export async function printPageDiagnostics(testInfo: TestInfo, page: Page): Prom
   printDiagnostic(testInfo, 'console', messages.map((message) => message.text()).join('\n'));
   printDiagnostic(testInfo, 'screen', await page.locator('body').ariaSnapshot());
 }
+
+/** Replaces `screenshot: 'only-on-failure'`, which also captures the pages that a passed test closes. */
+export async function attachScreenshot(testInfo: TestInfo, page: Page): Promise<void> {
+  const path = testInfo.outputPath(`screenshot-${testInfo.attachments.length}.png`);
+  await page.screenshot({ path });
+  await testInfo.attach('screenshot', { path });
+}

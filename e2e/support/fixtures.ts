@@ -12,7 +12,7 @@ import type { LaunchOptions } from '../../dev/browser/controls';
 import { unlockApp } from './actions';
 import { WEB_DIRECTORY } from './buildArtifacts';
 import { DevServer, PIN, type TestUser } from './DevServer';
-import { printDiagnostic, printPageDiagnostics } from './diagnostics';
+import { attachScreenshot, printDiagnostic, printPageDiagnostics } from './diagnostics';
 
 type AppOptions = {
   user?: TestUser;
@@ -28,7 +28,12 @@ type TestFixtures = {
   openApp: (options?: AppOptions) => Promise<Page>;
 };
 
-function createStoredCredentials({ token, profile }: TestUser) {
+/** Stores the credentials for this load only. `storageState` would start a second renderer for them. */
+async function loadSignedInApp(
+  page: Page,
+  path: string,
+  { token, profile }: TestUser,
+): Promise<void> {
   const credentials: Credentials = {
     version: 1,
     token,
@@ -39,7 +44,12 @@ function createStoredCredentials({ token, profile }: TestUser) {
     pinLockedUntilMs: 0,
     biometricStatus: 'disabled',
   };
-  return { name: 'fake.credentials', value: JSON.stringify(credentials) };
+  const script = await page.addInitScript(
+    (json) => localStorage.setItem('fake.credentials', json),
+    JSON.stringify(credentials),
+  );
+  await page.goto(path);
+  await script.dispose();
 }
 
 function collectErrors(page: Page, errors: string[]): void {
@@ -76,11 +86,7 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await use(async ({ user, path = '/', device, isLocked } = {}) => {
-      const localStorage = user ? [createStoredCredentials(user)] : [];
-      const context = await browser.newContext({
-        baseURL: appUrl,
-        storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
-      });
+      const context = await browser.newContext({ baseURL: appUrl });
       contexts.push(context);
       await context.addInitScript(
         (options) => {
@@ -90,13 +96,15 @@ export const test = baseTest.extend<TestFixtures, { appUrl: string }>({
       );
       const page = await context.newPage();
       collectErrors(page, errors);
-      await page.goto(path);
+      if (user) await loadSignedInApp(page, path, user);
+      else await page.goto(path);
       if (user && !isLocked) await unlockApp(page);
       return page;
     });
     if (testInfo.status !== 'passed') {
       for (const page of contexts.flatMap((context) => context.pages())) {
         await printPageDiagnostics(testInfo, page);
+        await attachScreenshot(testInfo, page);
       }
     }
     await Promise.all(contexts.map((context) => context.close()));
