@@ -97,6 +97,20 @@ test('request outside a chat', async ({ openApp, server }) => {
   await captureScreen(page, 'request-recipient');
 });
 
+test('open requests offline', async ({ openApp, server }) => {
+  const user = await server.createUser();
+  const leo = await server.createSession('leo');
+  for (const note of ['Rent', 'Taxi', 'Tickets', 'Dinner']) {
+    await createMoneyRequest(server, leo, user, { note });
+  }
+  const page = await openApp({ user, path: '/wallet' });
+  await expect(getText(page, 'Dinner')).toBeVisible();
+  await page.context().setOffline(true);
+  await pressButton(page, /Leo Novak.*Dinner/);
+  await getText(page, 'Rent').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'requests-cached');
+});
+
 test('no requests', async ({ openApp, server }) => {
   const page = await openApp({ user: await server.createUser(), path: '/requests' });
   await captureScreen(page, 'requests-empty');

@@ -21,6 +21,8 @@ import {
 } from './describeRequest';
 import { type MoneyRequest, useRecentRequestsQuery } from './queries';
 
+const WALLET_REQUEST_COUNT = 3;
+
 function openRequestList(): void {
   router.push('/requests');
 }
@@ -36,7 +38,7 @@ export function OpenRequestsSection() {
       action={{ label: t('moneyRequests.seeAll'), onPress: openRequestList }}
     >
       <ListGroup>
-        {requests.map((request) => (
+        {requests.slice(0, WALLET_REQUEST_COUNT).map((request) => (
           <RequestListItem key={request.id} request={request} />
         ))}
       </ListGroup>

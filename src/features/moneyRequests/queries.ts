@@ -4,7 +4,7 @@ import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 import { callApi, type Schemas } from '@/services/api';
 import { persistedQueryOptions, queryClient } from '@/services/queryClient';
 
-const WALLET_REQUEST_COUNT = 3;
+const PERSISTED_REQUEST_COUNT = 30;
 
 export type MoneyRequest = Schemas['MoneyRequest'];
 
@@ -26,7 +26,7 @@ function invalidateRequestsAndChats(): void {
 export function useRecentRequestsQuery() {
   return useQuery({
     queryKey: ['moneyRequests', 'recent'],
-    queryFn: () => fetchOpenRequests({ limit: WALLET_REQUEST_COUNT }),
+    queryFn: () => fetchOpenRequests({ limit: PERSISTED_REQUEST_COUNT }),
     select: (page) => page.items,
     ...persistedQueryOptions,
   });

@@ -7,8 +7,9 @@ import { UnknownRequesterBanner } from '@/features/moneyRequests/UnknownRequeste
 import type { UserSummary } from '@/services/api';
 
 import { profile, stubServer } from '../../support/fixtures';
-import { CHAT_ID, createChat, peer } from '../chat/fixtures';
+import { createChat, peer } from '../chat/fixtures';
 import { pressButton, renderWithProviders } from '../chat/renderWithProviders';
+import { createRequest } from './fixtures';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 
@@ -17,24 +18,6 @@ const CLOSED_STATUSES = [
   ['cancelled', 'Cancelled'],
   ['expired', 'Expired'],
 ] as const;
-
-function createRequest(
-  requester: UserSummary,
-  payer: UserSummary,
-  status: MoneyRequest['status'] = 'open',
-): MoneyRequest {
-  return {
-    id: 'request-1',
-    chatId: CHAT_ID,
-    requester,
-    total: { currency: 'EUR', amountMinor: 15_00 },
-    shares: [{ payer, amountMinor: 15_00, status }],
-    note: 'Dinner',
-    status,
-    createdAt: '2027-01-08T09:41:00Z',
-    expiresAt: '2027-01-15T09:41:00Z',
-  };
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
